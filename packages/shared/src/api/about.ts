@@ -1,0 +1,20 @@
+import { z } from 'zod'
+import type { Endpoints } from './endpoint'
+
+const aboutSchema = z.object({
+  sampleData: z.boolean().describe('True in the demo, whose animals are invented'),
+  publicUrl: z.string().describe('The address that shared links start with'),
+  mapTiles: z.object({ url: z.string(), attribution: z.string() }).nullable(),
+})
+
+export type About = z.infer<typeof aboutSchema>
+
+export const aboutApi = {
+  getAbout: {
+    method: 'get',
+    path: '/about',
+    summary: 'How this server is set up',
+    access: 'public',
+    response: aboutSchema,
+  },
+} satisfies Endpoints

@@ -1,0 +1,21 @@
+/** A calendar date with no time or zone, as `YYYY-MM-DD`. Days sort and compare as strings. */
+export type Day = string
+
+const DAY_MS = 86_400_000
+const KOREA_OFFSET_MS = 9 * 3_600_000
+
+// All arithmetic is in UTC, where every day has 24 hours.
+const utcDay = (ms: number): Day => new Date(ms).toISOString().slice(0, 10)
+
+export const addDays = (day: Day, days: number): Day => utcDay(Date.parse(day) + days * DAY_MS)
+
+/** Negative when `to` comes first. */
+export const daysBetween = (from: Day, to: Day) => (Date.parse(to) - Date.parse(from)) / DAY_MS
+
+/** The date on this device's calendar. */
+export const localDay = (at: Date): Day => utcDay(at.getTime() - at.getTimezoneOffset() * 60_000)
+
+/** The date in Korea, which keeps no daylight-saving time. */
+export const koreaDay = (at: Date): Day => utcDay(at.getTime() + KOREA_OFFSET_MS)
+
+export const koreaHour = (at: Date) => new Date(at.getTime() + KOREA_OFFSET_MS).getUTCHours()
