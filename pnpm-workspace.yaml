@@ -12,4 +12,4 @@ onlyBuiltDependencies:
   - node
 
 ignoredBuiltDependencies:
-  - "@parcel/watcher"
+  - '@parcel/watcher'

@@ -1,0 +1,11 @@
+import type { ErrorCode } from '@adoption/shared'
+
+/** A failure that the caller is told about, message included. */
+export class ApiError extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string
+  ) {
+    super(message)
+  }
+}

@@ -1,0 +1,4 @@
+import type { Context } from '../context'
+import type { Services } from '../services'
+
+export async function startPhotoJobs(_context: Context, _services: Services) {}
