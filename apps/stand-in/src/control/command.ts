@@ -1,0 +1,78 @@
+import { Argument, Command, Option } from 'commander'
+import { FAULT_KINDS, FAULT_TARGETS } from '../provider/faults'
+import { KINDS, PROCESS_STATES } from '../provider/rows'
+import { CONTROL_PATH } from './routes'
+
+/** Where the demo's stand-in listens, and where the command looks for it. */
+export const DEMO_STAND_IN_PORT = 3900
+
+interface Reply {
+  noticeNo?: string
+  kindFullNm?: string
+  orgNm?: string
+  error?: { message: string }
+}
+
+async function post(command: Command, action: string, body: object) {
+  const { url } = command.optsWithGlobals<{ url: string }>()
+  const reply = await fetch(`${url.replace(/\/$/, '')}${CONTROL_PATH}/${action}`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: JSON.stringify(body),
+    signal: AbortSignal.timeout(10_000),
+  })
+    .then(response => response.json() as Promise<Reply>)
+    .catch(() => command.error(`No stand-in answers at ${url}. Start the demo, or pass --url.`))
+  return reply.error ? command.error(reply.error.message) : reply
+}
+
+const say = (line: string) => void process.stdout.write(`${line}\n`)
+
+export function standInCommand() {
+  const standIn = new Command('stand-in')
+    .description('change the sample data of a running demo')
+    .addOption(
+      new Option('--url <url>', "the stand-in's address")
+        .env('STAND_IN_URL')
+        .default(`http://127.0.0.1:${DEMO_STAND_IN_PORT}`)
+    )
+    .configureHelp({ showGlobalOptions: true })
+
+  standIn
+    .command('insert')
+    .description('register a new animal, found today')
+    .addOption(new Option('--kind <kind>', 'its kind').choices(Object.keys(KINDS)).default('dog'))
+    .option('--region <name>', 'its province and district, in Korean', '서울특별시 강남구')
+    .option('--breed <name>', 'its breed, in Korean')
+    .option('--photos <count>', 'how many photos it has, from 0 to 8', Number)
+    .option('--notice-end <date>', 'the last day of its notice, as YYYY-MM-DD')
+    .action(async (animal: object, command: Command) => {
+      const { noticeNo, kindFullNm, orgNm } = await post(command, 'insert', animal)
+      say(`Inserted ${noticeNo}: ${kindFullNm} in ${orgNm}`)
+    })
+
+  standIn
+    .command('status')
+    .description("change an animal's status")
+    .argument('<notice-number>', 'as its detail screen shows it')
+    .addArgument(new Argument('<status>', 'its new status').choices(Object.keys(PROCESS_STATES)))
+    .action(async (noticeNo: string, status: string, _options: object, command: Command) => {
+      await post(command, 'status', { noticeNo, status })
+      say(`${noticeNo} is now marked ${status}`)
+    })
+
+  standIn
+    .command('fault')
+    .description('make the provider slow or failing, or mend it with "none"')
+    .addArgument(new Argument('<kind>', 'what goes wrong').choices([...FAULT_KINDS, 'none']))
+    .addOption(new Option('--target <calls>', 'by default, all but photos').choices(FAULT_TARGETS))
+    .option('--delay-ms <ms>', 'how long "slow" waits (default: 8000)', Number)
+    .option('--after <calls>', 'let this many calls succeed first', Number)
+    .option('--times <calls>', 'recover after this many calls', Number)
+    .action(async (kind: string, options: object, command: Command) => {
+      await post(command, 'fault', { fault: kind === 'none' ? null : { kind, ...options } })
+      say(kind === 'none' ? 'The provider works again' : `The provider's fault is now ${kind}`)
+    })
+
+  return standIn
+}

@@ -1,0 +1,55 @@
+import express, { Router, type ErrorRequestHandler } from 'express'
+import { z } from 'zod'
+import { faultSchema } from '../provider/faults'
+import type { ProviderControls } from '../provider/provider'
+import { KINDS, PHOTO_FIELDS, PROCESS_STATES } from '../provider/rows'
+
+export const CONTROL_PATH = '/control'
+
+const keyOf = <Key extends string>(table: Record<Key, unknown>) =>
+  z.enum(Object.keys(table) as Key[])
+
+const phrase = z.string().trim().normalize().min(1)
+const status = keyOf(PROCESS_STATES)
+
+const newAnimal = z
+  .strictObject({
+    kind: keyOf(KINDS),
+    region: phrase,
+    breed: phrase,
+    status,
+    photos: z.int().min(0).max(PHOTO_FIELDS.length),
+    foundDate: z.iso.date(),
+    noticeStart: z.iso.date().nullable(),
+    noticeEnd: z.iso.date().nullable(),
+    noticeNo: phrase,
+    fields: z.record(z.string(), z.string()),
+  })
+  .partial()
+
+const statusChange = z.strictObject({ noticeNo: phrase, status })
+const faultChange = z.strictObject({ fault: faultSchema.nullable() })
+
+const refuse: ErrorRequestHandler = (error: Error, _request, response, _next) => {
+  const message = error instanceof z.ZodError ? z.prettifyError(error) : error.message
+  response.status(400).json({ error: { message } })
+}
+
+/** Every call needs a JSON body, which no web page can send to another origin unasked. */
+export function controlRoutes(provider: ProviderControls) {
+  return Router()
+    .use(express.json())
+    .post('/insert', ({ body }, response) => {
+      response.json(provider.insertAnimal(newAnimal.parse(body)))
+    })
+    .post('/status', ({ body }, response) => {
+      const change = statusChange.parse(body)
+      response.json(provider.setStatus(change.noticeNo, change.status))
+    })
+    .post('/fault', ({ body }, response) => {
+      const change = faultChange.parse(body)
+      provider.setFault(change.fault)
+      response.json(change)
+    })
+    .use(refuse)
+}

@@ -1,0 +1,5 @@
+export { DEMO_STAND_IN_PORT, standInCommand } from './control/command'
+export type { NewAnimal } from './country/country'
+export type { Fault } from './provider/faults'
+export type { AnimalRow } from './provider/rows'
+export { startStandIn, type StandIn, type StandInOptions } from './stand-in'

@@ -1,0 +1,43 @@
+import { Router } from 'express'
+import { readdirSync } from 'node:fs'
+import { readFile } from 'node:fs/promises'
+import { join } from 'node:path'
+import { isDeadPhoto, isPngPhoto } from '../country/photo-names'
+import { createRandom } from '../country/random'
+import { text } from './answers'
+import type { Gateway } from './gateway'
+import type { PhotoOwner, Register } from './register'
+import { KINDS, PHOTO_FOLDER } from './rows'
+import { drawPicture } from '../pictures/picture'
+
+const FILE_NAMES = { [KINDS.dog.code]: /dog|puppy/i, [KINDS.cat.code]: /cat|kitty/i }
+
+function openAlbum(folder: string) {
+  const files = readdirSync(folder).filter(name => /\.(jpe?g|png|webp)$/i.test(name))
+  return ({ animal, position }: PhotoOwner) => {
+    const fitting = files.filter(name => FILE_NAMES[animal.upKindCd ?? '']?.test(name))
+    const first = createRandom(animal.desertionNo).int(0, fitting.length)
+    const file = fitting[(first + position) % fitting.length]
+    return file === undefined ? undefined : readFile(join(folder, file))
+  }
+}
+
+async function render({ animal, position }: PhotoOwner, asPng: boolean) {
+  // Loaded late: most stand-ins are never asked for a photo.
+  const { default: sharp } = await import('sharp')
+  const picture = sharp(Buffer.from(drawPicture(animal, position)))
+  return (asPng ? picture.png() : picture.jpeg({ quality: 90 })).toBuffer()
+}
+
+export function photoRoutes(gateway: Gateway, register: Register, folder?: string) {
+  const fromAlbum = folder ? openAlbum(folder) : undefined
+  const download = gateway('photos', async (_query, { method, params }) => {
+    if (method !== 'GET') return text(405, 'Method Not Allowed')
+    const name = String(params.name)
+    const owner = register.photoOwner(name)
+    if (!owner || isDeadPhoto(name)) return text(404, 'Not Found')
+    const body = await (fromAlbum?.(owner) ?? render(owner, isPngPhoto(name)))
+    return { status: 200, type: 'application/octet-stream', body }
+  })
+  return Router().all(`${PHOTO_FOLDER}/:year/:month/:name`, download)
+}

@@ -1,0 +1,91 @@
+import { Router } from 'express'
+import { openCaptures } from '../captures'
+import { createCountry, type NewAnimal, type Population } from '../country/country'
+import { regionLists } from '../country/regions'
+import { createFaults, type Fault } from './faults'
+import { createGateway, type Call } from './gateway'
+import { photoRoutes } from './photo-routes'
+import { createRegister } from './register'
+import { providerRoutes } from './routes'
+import { PROCESS_STATES, type Fields, type RegionYear, type Status } from './rows'
+
+const ANIMALS_PER_EMPTY_ROW = 700
+
+export interface ProviderOptions extends Partial<Population> {
+  seed?: number
+  /** A folder of real answers to replay in place of the invented country. */
+  captures?: string
+  /** A folder of photos, with dog, puppy, cat or kitty in their names, in place of drawings. */
+  photos?: string
+  /** The region lists to start with: 2026 for the invented country, 2025 for captures. */
+  regions?: RegionYear
+  /** Called after every change to the data or the fault. */
+  onChange?: () => void
+}
+
+export function createProvider(origin: string, now: () => Date, options: ProviderOptions) {
+  const { animals = 3000, days = 60, inCareShare, seed = 1, onChange } = options
+  const year = options.regions ?? (options.captures ? '2025' : '2026')
+  const captures = options.captures ? openCaptures(options.captures, origin, now) : undefined
+  const country = createCountry({ seed, year, photoOrigin: origin, now })
+  const shelters = captures?.shelters ?? country.shelters
+  const listsOf = captures?.regions ?? regionLists
+  let regions = listsOf(year)
+
+  const register = createRegister(now)
+  if (captures) register.overlay(captures.animals)
+  else {
+    country.populate({ animals, days, inCareShare }).forEach((row, index) => {
+      register.addAnimal(row)
+      if ((index + 1) % ANIMALS_PER_EMPTY_ROW === 0) register.addMalformed({}, row)
+    })
+  }
+
+  const faults = createFaults()
+  const calls: Call[] = []
+  const gateway = createGateway(faults, calls)
+  const routes = Router().use(
+    providerRoutes(gateway, { register, shelters, regions: () => regions, now }),
+    photoRoutes(gateway, register, options.photos)
+  )
+
+  const announced =
+    <Args extends unknown[], Result>(change: (...args: Args) => Result) =>
+    (...args: Args) => {
+      const result = change(...args)
+      onChange?.()
+      return result
+    }
+
+  const controls = {
+    calls,
+    /** Newest intake first, without malformed rows. */
+    animals: register.animals,
+    shelters: () => shelters,
+    insertAnimal: announced((animal: NewAnimal = {}) => {
+      const { row, shelter } = country.admit(animal)
+      if (shelter && !shelters.includes(shelter)) shelters.push(shelter)
+      register.addAnimal(row)
+      return { ...row }
+    }),
+    /** Serves `row` as it is, among today's intakes unless it has a `happenDt`. */
+    insertRow: announced((row: unknown) => register.addMalformed(row)),
+    /** `number` is a notice number or a desertion number, here and below. */
+    setStatus: announced((number: string, status: Status) => {
+      return register.update(number, { processState: PROCESS_STATES[status] })
+    }),
+    updateAnimal: announced((number: string, fields: Fields) => register.update(number, fields)),
+    removeAnimal: announced(register.remove),
+    setFault: announced((fault: Fault | null) => faults.set(fault)),
+    useRegions: announced((next: RegionYear) => {
+      regions = listsOf(next)
+    }),
+    replay: announced((fileName: string) => {
+      if (!captures) throw new Error('Only a stand-in started with `captures` can replay one')
+      register.overlay(captures.later(fileName))
+    }),
+  }
+  return { routes, controls }
+}
+
+export type ProviderControls = ReturnType<typeof createProvider>['controls']
