@@ -1,4 +1,4 @@
-import type { Animal } from '../api/animals'
+import type { Animal, AnimalFilter } from '../api/animals'
 import { addDays, daysBetween, type Day } from './day'
 
 /** The owner has this long to claim an animal, whatever the length of its notice. */
@@ -89,4 +89,22 @@ const ENDED_RANK = 10_000_000
 export function endingSoonRank(daysToEnd: number, inCare: boolean) {
   if (!inCare) return 3 * ENDED_RANK - daysToEnd
   return daysToEnd >= 0 ? daysToEnd : ENDED_RANK - daysToEnd
+}
+
+/** Whether the `stage` filter takes an animal of this urgency, which is null for a closed one. */
+export function isAtStage(stage: AnimalFilter['stage'], urgency: Urgency | null) {
+  switch (stage) {
+    case 'any':
+      return true
+    case 'closed':
+      return urgency === null
+    case 'inCare':
+      return urgency !== null
+    case 'onNotice':
+      return urgency !== null && urgency !== 'ended'
+    case 'endsSoon':
+      return urgency === 'endsSoon' || urgency === 'lastDay'
+    case 'noticeEnded':
+      return urgency === 'ended'
+  }
 }
