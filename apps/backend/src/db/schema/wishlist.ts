@@ -1,0 +1,29 @@
+import { index, integer, pgTable, primaryKey, text, timestamp } from 'drizzle-orm/pg-core'
+import { users } from './accounts'
+import { animals } from './animals'
+
+const owner = () =>
+  text('user_id')
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' })
+
+/** One row for each member. Every write locks it, which puts a member's writes in one order. */
+export const wishlists = pgTable('wishlists', {
+  userId: owner().primaryKey(),
+  revision: integer('revision').notNull().default(0),
+})
+
+export const wishlistItems = pgTable(
+  'wishlist_items',
+  {
+    userId: owner(),
+    noticeNo: text('notice_no')
+      .notNull()
+      .references(() => animals.noticeNo),
+    addedAt: timestamp('added_at', { withTimezone: true }).notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.userId, table.noticeNo] }),
+    index('wishlist_items_by_animal').on(table.noticeNo),
+  ]
+)
