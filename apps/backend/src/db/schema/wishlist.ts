@@ -1,4 +1,13 @@
-import { index, integer, pgTable, primaryKey, text, timestamp } from 'drizzle-orm/pg-core'
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+} from 'drizzle-orm/pg-core'
 import { users } from './accounts'
 import { animals } from './animals'
 
@@ -26,4 +35,18 @@ export const wishlistItems = pgTable(
     primaryKey({ columns: [table.userId, table.noticeNo] }),
     index('wishlist_items_by_animal').on(table.noticeNo),
   ]
+)
+
+/** The latest change that each device sent for an animal, by which late and repeated ones are known. */
+export const wishlistReceipts = pgTable(
+  'wishlist_receipts',
+  {
+    userId: owner(),
+    noticeNo: text('notice_no').notNull(),
+    device: text('device').notNull(),
+    sequence: bigint('sequence', { mode: 'number' }).notNull(),
+    refused: boolean('refused').notNull(),
+    receivedAt: timestamp('received_at', { withTimezone: true }).notNull(),
+  },
+  table => [primaryKey({ columns: [table.userId, table.noticeNo, table.device] })]
 )

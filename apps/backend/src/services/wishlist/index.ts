@@ -1,11 +1,131 @@
+import {
+  MAX_MERGED_WISHLIST_ITEMS,
+  MAX_WISHLIST_ITEMS,
+  type WishlistUpdate,
+} from '@adoption/shared'
+import { ApiError } from '../../api-error'
 import type { Context } from '../../context'
+import type { Db } from '../../db/database'
 import type { Catalogue } from '../catalogue'
 import type { Realtime } from '../realtime'
 import type { Sync } from '../sync'
+import {
+  countItems,
+  deleteItems,
+  insertItems,
+  nextRevision,
+  readSnapshot,
+  readStandings,
+  readWatchers,
+} from './items'
+import { keepReceipts, sortOut, type Stamped } from './receipts'
+
+type Addition = Stamped & { addedAt?: string }
+
+const keysOf = (items: { noticeNo: string }[]) => items.map(({ noticeNo }) => noticeNo)
+
+const onceEach = <Item extends { noticeNo: string }>(items: Item[]) => [
+  ...new Map(items.map(item => [item.noticeNo, item])).values(),
+]
+
+const full = (limit: number) =>
+  new ApiError('wishlist_full', `This would take the wishlist past ${limit} animals`)
 
 export function createWishlist(
-  _context: Context,
-  _deps: { catalogue: Catalogue; realtime: Realtime; sync: Sync }
+  { db, now }: Context,
+  { catalogue, realtime, sync }: { catalogue: Catalogue; realtime: Realtime; sync: Sync }
 ) {
-  return {}
+  /** A device's clock may be wrong. */
+  function dateOf({ addedAt }: Addition) {
+    const latest = now().getTime()
+    return new Date(Math.max(0, Math.min(latest, addedAt ? Date.parse(addedAt) : latest)))
+  }
+
+  /** Runs the work as one revision, and tells the member's devices where it left these animals. */
+  async function revise<Result>(
+    userId: string,
+    noticeNos: string[],
+    work: (tx: Db) => Promise<Result>
+  ) {
+    const revised = await db.transaction(async tx => {
+      const revision = await nextRevision(tx, userId)
+      const result = await work(tx)
+      const standings = await readStandings(tx, userId, noticeNos)
+      const update: WishlistUpdate = { revision, present: [], absent: [] }
+      for (const noticeNo of noticeNos) {
+        const standing = standings.get(noticeNo)
+        if (standing?.addedAt) {
+          const addedAt = standing.addedAt.toISOString()
+          update.present.push({ noticeNo, addedAt, lastKnownStatus: standing.status })
+        } else update.absent.push(noticeNo)
+      }
+      return { update, result }
+    })
+    realtime.send(userId, 'wishlistChanged', revised.update)
+    return revised
+  }
+
+  /** Adds all the known animals, or none if they would take the list past the limit. */
+  async function addWithin(limit: number, tx: Db, userId: string, additions: Addition[]) {
+    const standings = await readStandings(tx, userId, keysOf(additions))
+    const known = additions.filter(({ noticeNo }) => standings.has(noticeNo))
+    const { fresh, refusedBefore } = await sortOut(tx, userId, known)
+    const rows = fresh
+      .filter(({ noticeNo }) => !standings.get(noticeNo)?.addedAt)
+      .map(addition => ({ userId, noticeNo: addition.noticeNo, addedAt: dateOf(addition) }))
+    const fits = rows.length === 0 || (await countItems(tx, userId)) + rows.length <= limit
+    if (fits && rows.length > 0) await insertItems(tx, rows)
+    await keepReceipts(tx, userId, fresh, { refused: !fits, receivedAt: now() })
+    return { refused: !fits || refusedBefore, known }
+  }
+
+  sync.onChanges(async (_tx, { statusChanged }) => async () => {
+    const watchers = await readWatchers(db, keysOf(statusChanged))
+    const changed = await catalogue.findMany([...new Set(watchers.flatMap(row => row.noticeNos))])
+    for (const { userId, noticeNos } of watchers) {
+      const animals = noticeNos.flatMap(noticeNo => changed.get(noticeNo) ?? [])
+      realtime.send(userId, 'wishlistStatusChanged', { animals })
+    }
+  })
+
+  return {
+    list: (userId: string) => readSnapshot(db, userId),
+
+    async add(userId: string, addition: Addition) {
+      // A refusal is committed too: a late twin of this request must not succeed in its place.
+      const { update, result } = await revise(userId, [addition.noticeNo], tx =>
+        addWithin(MAX_WISHLIST_ITEMS, tx, userId, [addition])
+      )
+      if (result.known.length === 0) throw new ApiError('not_found', 'No such animal')
+      if (result.refused) throw full(MAX_WISHLIST_ITEMS)
+      return update
+    },
+
+    async remove(userId: string, removal: Stamped) {
+      const { update } = await revise(userId, [removal.noticeNo], async tx => {
+        const { fresh } = await sortOut(tx, userId, [removal])
+        await deleteItems(tx, userId, keysOf(fresh))
+        await keepReceipts(tx, userId, fresh, { refused: false, receivedAt: now() })
+      })
+      return update
+    },
+
+    async merge(userId: string, items: Addition[]) {
+      const additions = onceEach(items)
+      await revise(userId, keysOf(additions), async tx => {
+        const { refused } = await addWithin(MAX_MERGED_WISHLIST_ITEMS, tx, userId, additions)
+        // Rolled back, receipts and all, so that the same list can be offered again.
+        if (refused) throw full(MAX_MERGED_WISHLIST_ITEMS)
+      })
+      return readSnapshot(db, userId)
+    },
+
+    async lookUp(items: { noticeNo: string; updatedAt?: string }[]) {
+      const animals = await catalogue.findMany(keysOf(items))
+      return onceEach(items).flatMap(({ noticeNo, updatedAt }) => {
+        const animal = animals.get(noticeNo)
+        return animal && animal.updatedAt !== updatedAt ? animal : []
+      })
+    },
+  }
 }
