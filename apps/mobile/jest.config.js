@@ -1,0 +1,22 @@
+const project = platform => {
+  const preset = require(`jest-expo/${platform}/jest-preset`)
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ['<rootDir>/src/**/*.native.test.{ts,tsx}'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/native-setup.ts'],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/../../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+    // These packages ship only ES modules.
+    transformIgnorePatterns: preset.transformIgnorePatterns.map(pattern =>
+      pattern.replace('(?!(', '(?!(@shopify/flash-list|@gorhom|')
+    ),
+  }
+}
+
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 60_000 }

@@ -1,0 +1,35 @@
+import { StatusBar } from 'expo-status-bar'
+import { useEffect } from 'react'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { ConfirmationHost } from '@/components/ui/ConfirmationHost'
+import { ToastHost } from '@/components/ui/ToastHost'
+import { watchConnection } from '@/lib/watch-connection'
+import { RootNavigator } from '@/navigation/RootNavigator'
+import { QueryProvider } from '@/providers/QueryProvider'
+import { RestoreGate } from '@/providers/RestoreGate'
+import { WishlistEffects } from '@/providers/WishlistEffects'
+import { keepTodayCurrent } from '@/store/today'
+import { useColors } from '@/theme'
+
+export function App() {
+  const colors = useColors()
+  useEffect(() => watchConnection(), [])
+  useEffect(() => keepTodayCurrent(), [])
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
+      <SafeAreaProvider>
+        <QueryProvider>
+          <StatusBar style="auto" />
+          <WishlistEffects />
+          <RestoreGate>
+            <RootNavigator />
+          </RestoreGate>
+          <ToastHost />
+          <ConfirmationHost />
+        </QueryProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  )
+}

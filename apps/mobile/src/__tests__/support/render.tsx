@@ -1,0 +1,17 @@
+import { NavigationContainer } from '@react-navigation/native'
+import { QueryClientProvider } from '@tanstack/react-query'
+import { render } from '@testing-library/react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import '@/i18n'
+import { queryClient } from '@/lib/query-client'
+import { navigationRef } from '@/navigation/ref'
+
+/** Renders inside the providers that the app gives every screen. */
+export const renderInApp = element =>
+  render(
+    <GestureHandlerRootView>
+      <QueryClientProvider client={queryClient}>
+        <NavigationContainer ref={navigationRef}>{element}</NavigationContainer>
+      </QueryClientProvider>
+    </GestureHandlerRootView>
+  )

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react'
+
+export function OwnPosts({ header }: { readonly header: ReactElement }) {
+  return header
+}

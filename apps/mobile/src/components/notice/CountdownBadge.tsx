@@ -1,0 +1,25 @@
+import type { Animal } from '@adoption/shared'
+import AlarmClock from 'lucide-react-native/icons/alarm-clock'
+import Calendar from 'lucide-react-native/icons/calendar'
+import Hourglass from 'lucide-react-native/icons/hourglass'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
+import { View } from 'react-native'
+import { Badge } from '@/components/ui/Badge'
+import { useCountdown } from '@/hooks/use-countdown'
+
+const looks = {
+  running: { icon: Calendar, fill: 'card', ink: 'text' },
+  endsSoon: { icon: Hourglass, fill: 'highlight', ink: 'onHighlight' },
+  lastDay: { icon: AlarmClock, fill: 'brand', ink: 'onBrand' },
+  ended: { icon: TriangleAlert, fill: 'card', ink: 'danger' },
+} as const
+
+export function CountdownBadge({ animal }: { readonly animal: Animal }) {
+  const notice = useCountdown(animal)
+  if (!notice) return null
+  return (
+    <View accessible role="img" aria-label={notice.spoken}>
+      <Badge large label={notice.label} {...looks[notice.urgency]} />
+    </View>
+  )
+}

@@ -1,0 +1,39 @@
+import type { LucideIcon } from 'lucide-react-native'
+import { StyleSheet, View } from 'react-native'
+import { radius, spacing, useColors, type ColorName } from '@/theme'
+import { Icon } from './Icon'
+import { Text } from './Text'
+
+interface Props {
+  readonly label: string
+  readonly icon?: LucideIcon
+  readonly fill?: ColorName
+  readonly ink?: ColorName
+  readonly large?: boolean
+}
+
+export function Badge({ label, icon, fill = 'muted', ink = 'text', large }: Props) {
+  const colors = useColors()
+  return (
+    <View style={[styles.badge, large && styles.large, { backgroundColor: colors[fill] }]}>
+      {icon && <Icon icon={icon} size={large ? 16 : 14} color={ink} />}
+      <Text variant={large ? 'smallStrong' : 'captionStrong'} color={ink} style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.chip,
+  },
+  large: { paddingHorizontal: spacing.md, paddingVertical: 6 },
+  label: { flexShrink: 1 },
+})

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react'
+import { View, type StyleProp, type ViewStyle } from 'react-native'
+import { makeStyles, radius, spacing } from '@/theme'
+import { Text } from './Text'
+
+interface Props {
+  readonly title?: string
+  readonly style?: StyleProp<ViewStyle>
+  readonly children: ReactNode
+}
+
+export function Card({ title, style, children }: Props) {
+  const styles = useStyles()
+  return (
+    <View style={[styles.card, style]}>
+      {title !== undefined && (
+        <Text variant="heading" level={2}>
+          {title}
+        </Text>
+      )}
+      {children}
+    </View>
+  )
+}
+
+const useStyles = makeStyles(colors => ({
+  card: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+}))

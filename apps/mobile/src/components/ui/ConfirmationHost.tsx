@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next'
+import { useConfirmation } from '@/store/confirmation'
+import { Button } from './Button'
+import { Dialog } from './Dialog'
+import { Text } from './Text'
+
+export function ConfirmationHost() {
+  const { t } = useTranslation()
+  const { pending } = useConfirmation()
+  if (!pending) return null
+  const { title, message, confirmLabel, answer } = pending
+  return (
+    <Dialog title={title} onClose={() => answer(false)}>
+      <Text color="textSecondary">{message}</Text>
+      <Button variant="danger" label={confirmLabel} onPress={() => answer(true)} />
+      <Button variant="secondary" label={t('common.cancel')} onPress={() => answer(false)} />
+    </Dialog>
+  )
+}

@@ -1,0 +1,19 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off'
+import { useTranslation } from 'react-i18next'
+import { describeFailure } from '@/i18n'
+import { Button } from './Button'
+import { Message } from './Message'
+
+interface Props {
+  readonly error: unknown
+  readonly onRetry: () => unknown
+}
+
+export function ErrorMessage({ error, onRetry }: Props) {
+  const { t } = useTranslation()
+  return (
+    <Message icon={CloudOff} title={t('common.errorTitle')} text={describeFailure(error)}>
+      <Button label={t('common.retry')} onPress={() => void onRetry()} />
+    </Message>
+  )
+}

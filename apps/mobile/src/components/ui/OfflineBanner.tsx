@@ -1,0 +1,36 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { useOnline } from '@/hooks/use-online'
+import { makeStyles, spacing } from '@/theme'
+import { Icon } from './Icon'
+import { Text } from './Text'
+
+export function OfflineBanner() {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  if (useOnline()) return null
+  return (
+    <View role="alert" style={styles.banner}>
+      <Icon icon={WifiOff} size={16} color="onHighlight" />
+      <Text variant="smallStrong" color="onHighlight">
+        {t('common.offline')}
+      </Text>
+      <Text variant="caption" color="onHighlight" style={styles.hint}>
+        {t('common.offlineHint')}
+      </Text>
+    </View>
+  )
+}
+
+const useStyles = makeStyles(colors => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.highlight,
+  },
+  hint: { flexShrink: 1 },
+}))

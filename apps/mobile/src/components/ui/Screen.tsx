@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native'
+import ChevronLeft from 'lucide-react-native/icons/chevron-left'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { KeyboardAvoidingView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { makeStyles, readingColumn, spacing, TOUCH_TARGET } from '@/theme'
+import { IconButton } from './IconButton'
+import { OfflineBanner } from './OfflineBanner'
+import { Text } from './Text'
+
+interface Props {
+  readonly title: string
+  /** A tab has a large title, and the tab bar below it. Any other screen has a Back button. */
+  readonly tab?: boolean
+  /** Fills a wide window, where by default the screen keeps to a reading column. */
+  readonly wide?: boolean
+  /** Controls at the end of the title's row. */
+  readonly actions?: ReactNode
+  /** Stays in view below the content, above the keyboard. */
+  readonly footer?: ReactNode
+  readonly children: ReactNode
+}
+
+export function Screen({ title, tab, wide, actions, footer, children }: Props) {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const navigation = useNavigation()
+  const { top, bottom, left, right } = useSafeAreaInsets()
+  const safeArea = { paddingTop: top, paddingLeft: left, paddingRight: right }
+  const homeBar = { paddingBottom: tab ? 0 : bottom }
+  const column = !wide && readingColumn
+
+  return (
+    <KeyboardAvoidingView role="main" behavior="padding" style={[styles.screen, safeArea]}>
+      <OfflineBanner />
+      <View style={[styles.header, !tab && styles.headerWithBack, column]}>
+        {!tab && (
+          <IconButton icon={ChevronLeft} label={t('common.back')} onPress={navigation.goBack} />
+        )}
+        <Text
+          variant={tab ? 'display' : 'heading'}
+          level={1}
+          numberOfLines={2}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        {actions}
+      </View>
+      <View style={[styles.content, column, !footer && homeBar]}>{children}</View>
+      {footer ? (
+        <View style={[styles.footer, homeBar]}>
+          <View style={[styles.footerContent, readingColumn]}>{footer}</View>
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  )
+}
+
+const useStyles = makeStyles(colors => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: TOUCH_TARGET + spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  headerWithBack: { paddingHorizontal: spacing.sm },
+  title: { flex: 1 },
+  content: { flex: 1 },
+  footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
+  footerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+}))

@@ -1,0 +1,106 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
+import X from 'lucide-react-native/icons/x'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Modal, Pressable, View } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { useReducedMotion } from 'react-native-reanimated'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { makeStyles, radius, readingColumn, spacing } from '@/theme'
+import { IconButton } from './IconButton'
+import { Text } from './Text'
+
+interface Props {
+  readonly title: string
+  readonly onClose: () => void
+  /** Its share of the window. Sized by its content, the sheet can open as a sliver. */
+  readonly height?: `${number}%`
+  readonly footer?: ReactNode
+  readonly children: ReactNode
+}
+
+/** Open while mounted. The `Modal` brings Android's Back, Escape and a focus trap. */
+export function Sheet({ title, onClose, height = '88%', footer, children }: Props) {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const reducedMotion = useReducedMotion()
+  const { top, bottom } = useSafeAreaInsets()
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.fill}>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+        <BottomSheet
+          snapPoints={[height]}
+          topInset={top}
+          enableDynamicSizing={false}
+          enableOverDrag={false}
+          enablePanDownToClose
+          animateOnMount={!reducedMotion}
+          onClose={onClose}
+          handleComponent={null}
+          backgroundComponent={null}
+          // Left accessible, the sheet hides its controls from screen readers behind one element.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+        >
+          <View style={[styles.sheet, { paddingBottom: bottom }]}>
+            <View style={styles.handle} />
+            <View style={styles.header}>
+              <Text variant="title" level={2} style={styles.fill}>
+                {title}
+              </Text>
+              <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+            </View>
+            <BottomSheetScrollView tabIndex={0} contentContainerStyle={styles.content}>
+              {children}
+            </BottomSheetScrollView>
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </View>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Modal>
+  )
+}
+
+const useStyles = makeStyles(colors => ({
+  fill: { flex: 1 },
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  sheet: {
+    ...readingColumn,
+    flex: 1,
+    borderTopLeftRadius: radius.chip,
+    borderTopRightRadius: radius.chip,
+    backgroundColor: colors.page,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: spacing.xxxl,
+    height: spacing.xs,
+    marginTop: spacing.sm,
+    borderRadius: radius.round,
+    backgroundColor: colors.outline,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.sm,
+    paddingLeft: spacing.lg,
+  },
+  content: { gap: spacing.xl, padding: spacing.lg, paddingTop: spacing.sm },
+  footer: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}))

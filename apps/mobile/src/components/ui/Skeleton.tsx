@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View, type StyleProp, type ViewStyle } from 'react-native'
+import { radius, useColors } from '@/theme'
+
+interface BlockProps {
+  readonly height: number
+  readonly width?: ViewStyle['width']
+}
+
+export function SkeletonBlock({ height, width }: BlockProps) {
+  const backgroundColor = useColors().muted
+  return <View style={{ height, width, backgroundColor, borderRadius: radius.control }} />
+}
+
+interface Props {
+  readonly style?: StyleProp<ViewStyle>
+  readonly children: ReactNode
+}
+
+/** Blocks in the shape of what is loading, read out as one "Loading". */
+export function Skeleton({ style, children }: Props) {
+  const { t } = useTranslation()
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={style}>
+      {children}
+    </View>
+  )
+}

@@ -1,0 +1,63 @@
+import { useEffect } from 'react'
+import { AccessibilityInfo, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { hideToast, useToast } from '@/store/toast'
+import { makeStyles, radius, readingColumn, spacing, TOUCH_TARGET } from '@/theme'
+import { Tappable } from './Tappable'
+import { Text } from './Text'
+
+const SHOWN_MS = 4000
+const SHOWN_WITH_ACTION_MS = 7000
+const CLEAR_OF_TAB_BAR = 76
+
+export function ToastHost() {
+  const styles = useStyles()
+  const { bottom } = useSafeAreaInsets()
+  const { toast } = useToast()
+
+  useEffect(() => {
+    if (!toast) return
+    AccessibilityInfo.announceForAccessibility(toast.message)
+    const timer = setTimeout(hideToast, toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS)
+    return () => clearTimeout(timer)
+  }, [toast])
+
+  if (!toast) return null
+  const { message, action } = toast
+  return (
+    <View role="alert" style={[styles.anchor, { bottom: bottom + CLEAR_OF_TAB_BAR }]}>
+      <View style={styles.toast}>
+        <Text variant="small" color="page" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Tappable
+            style={styles.action}
+            onPress={() => {
+              hideToast()
+              action.onPress()
+            }}
+          >
+            <Text variant="smallStrong" color="page" style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Tappable>
+        )}
+      </View>
+    </View>
+  )
+}
+
+const useStyles = makeStyles(colors => ({
+  anchor: { position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'box-none' },
+  toast: {
+    ...readingColumn,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.control,
+    backgroundColor: colors.text,
+  },
+  message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  action: { justifyContent: 'center', minHeight: TOUCH_TARGET, paddingHorizontal: spacing.lg },
+  actionLabel: { textDecorationLine: 'underline' },
+}))

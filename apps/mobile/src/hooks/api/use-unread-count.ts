@@ -1,0 +1,1 @@
+export const useUnreadCount = (): number => 0

@@ -1,0 +1,81 @@
+import {
+  pathOf,
+  type AnswerOf,
+  type Endpoint,
+  type ErrorAnswer,
+  type ErrorCode,
+  type RequestOf,
+} from '@adoption/shared'
+import axios, { isAxiosError, isCancel, type AxiosRequestConfig } from 'axios'
+import { connection } from './connection'
+import { serverUrl } from './server-url'
+
+const TIMEOUT_MS = 15_000
+
+export type FailureCode = ErrorCode | 'unreachable'
+
+export class ApiFailure extends Error {
+  constructor(
+    readonly code: FailureCode,
+    readonly status?: number
+  ) {
+    super(code)
+  }
+}
+
+export const failureCode = (error: unknown) =>
+  error instanceof ApiFailure ? error.code : 'internal'
+
+/** Whether the same call may succeed later. */
+export const isTemporary = (error: unknown) =>
+  error instanceof ApiFailure && (!error.status || error.status >= 500 || error.status === 429)
+
+interface Credentials {
+  token: () => string | null
+  onRefused: (token: string) => void
+}
+
+let credentials: Credentials | undefined
+
+/** The session store lends its token to every call, and hears when the server refuses it. */
+export function setCredentials(next: Credentials) {
+  credentials = next
+}
+
+interface Options extends Pick<AxiosRequestConfig, 'signal' | 'timeout' | 'onUploadProgress'> {
+  /** Sent in place of the session's. */
+  token?: string | null
+  form?: FormData
+  headers?: Record<string, string>
+}
+
+export async function request<E extends Endpoint>(
+  endpoint: E,
+  input: RequestOf<E>,
+  { token = credentials?.token(), form, headers, ...options }: Options = {}
+): Promise<AnswerOf<E>> {
+  const { params, query, body } = input as Partial<Record<string, Record<string, unknown>>>
+  try {
+    const { data } = await axios.request<AnswerOf<E>>({
+      method: endpoint.method,
+      url: serverUrl + pathOf(endpoint, params),
+      params: query,
+      data: form ?? body,
+      headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) },
+      timeout: TIMEOUT_MS,
+      // A Wi-Fi sign-in page answers 200 with HTML, which must not pass for data.
+      responseType: 'json',
+      transitional: { silentJSONParsing: false },
+      ...options,
+    })
+    connection.setState({ serverReachable: true })
+    return data
+  } catch (error) {
+    if (isCancel(error) || !isAxiosError<Partial<ErrorAnswer> | undefined>(error)) throw error
+    // An answer without our error body comes from a proxy, not from the server.
+    const code = error.response?.data?.error?.code
+    connection.setState({ serverReachable: code !== undefined })
+    if (code === 'unauthorized' && token) credentials?.onRefused(token)
+    throw code ? new ApiFailure(code, error.response?.status) : new ApiFailure('unreachable')
+  }
+}

@@ -1,0 +1,42 @@
+import type { DehydratedState, InfiniteData } from '@tanstack/react-query'
+import type { PersistedClient } from '@tanstack/react-query-persist-client'
+
+/** Android cannot read back an AsyncStorage entry of 2 MB or more. */
+export const SNAPSHOT_BYTES = 1_500_000
+export const SNAPSHOT_PAGES = 10
+
+type SavedQuery = DehydratedState['queries'][number]
+
+const isPaged = (data: unknown): data is InfiniteData<unknown> =>
+  typeof data === 'object' && data !== null && 'pageParams' in data
+
+export const firstPages = <Page, Param>(data: InfiniteData<Page, Param>, count: number) => ({
+  pages: data.pages.slice(0, count),
+  pageParams: data.pageParams.slice(0, count),
+})
+
+/** A failed refetch leaves good data under an error; only the data is worth keeping. */
+function asLastGood({ state, ...query }: SavedQuery): SavedQuery {
+  const data = isPaged(state.data) ? firstPages(state.data, SNAPSHOT_PAGES) : state.data
+  const good = { status: 'success', error: null, fetchFailureReason: null } as const
+  return { ...query, state: { ...state, ...good, data } }
+}
+
+const priority = ({ meta, state }: SavedQuery) =>
+  meta?.keep === 'always' ? Number.MAX_SAFE_INTEGER : state.dataUpdatedAt
+
+/** The cache as text: the essential queries, then the latest ones that fit. */
+export function snapshotCache({ clientState, ...envelope }: PersistedClient) {
+  const encoder = new TextEncoder()
+  const queries: SavedQuery[] = []
+  let room = SNAPSHOT_BYTES
+  for (const query of clientState.queries
+    .map(asLastGood)
+    .sort((a, b) => priority(b) - priority(a))) {
+    const bytes = encoder.encode(JSON.stringify(query)).length
+    if (bytes > room) continue
+    room -= bytes
+    queries.push(query)
+  }
+  return JSON.stringify({ ...envelope, clientState: { mutations: [], queries } })
+}

@@ -1,0 +1,85 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AccountEffects } from '@/providers/AccountEffects'
+import { AlertEffects } from '@/providers/AlertEffects'
+import { AnimalDetailScreen } from '@/screens/AnimalDetailScreen'
+import { useColors, useScheme } from '@/theme'
+import { linking } from './linking'
+import { onDemand, preloadScreens } from './on-demand'
+import { navigationRef } from './ref'
+import { TabNavigator } from './TabNavigator'
+import type { RootRoutes } from './types'
+
+const ShelterMap = onDemand(
+  async () => (await import('@/screens/ShelterMapScreen')).ShelterMapScreen
+)
+const PhotoViewer = onDemand(
+  async () => (await import('@/screens/PhotoViewerScreen')).PhotoViewerScreen
+)
+const SignIn = onDemand(async () => (await import('@/screens/SignInScreen')).SignInScreen)
+const Nickname = onDemand(async () => (await import('@/screens/NicknameScreen')).NicknameScreen)
+const PostDetail = onDemand(
+  async () => (await import('@/screens/PostDetailScreen')).PostDetailScreen
+)
+const ComposePost = onDemand(
+  async () => (await import('@/screens/ComposePostScreen')).ComposePostScreen
+)
+
+const Stack = createNativeStackNavigator<RootRoutes>()
+const PRELOAD_AFTER_MS = 1500
+
+const overlay = {
+  presentation: 'transparentModal',
+  animation: 'fade',
+  contentStyle: { backgroundColor: 'transparent' },
+} as const
+
+function useNavigationTheme() {
+  const { brandText, page, card, text, border, brand } = useColors()
+  return {
+    ...DefaultTheme,
+    dark: useScheme() === 'dark',
+    colors: { primary: brandText, background: page, card, text, border, notification: brand },
+  }
+}
+
+export function RootNavigator() {
+  const { t } = useTranslation()
+  const theme = useNavigationTheme()
+  const [ready, setReady] = useState(false)
+
+  useEffect(() => {
+    const timer = setTimeout(() => void preloadScreens(), PRELOAD_AFTER_MS)
+    return () => clearTimeout(timer)
+  }, [])
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={theme}
+      documentTitle={{ formatter: () => t('common.appName') }}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen
+          name="AnimalDetail"
+          component={AnimalDetailScreen}
+          getId={({ params }) => params.noticeNo}
+        />
+        <Stack.Screen name="ShelterMap" component={ShelterMap} />
+        <Stack.Screen name="PhotoViewer" component={PhotoViewer} options={overlay} />
+        <Stack.Screen name="SignIn" component={SignIn} />
+        <Stack.Screen name="Nickname" component={Nickname} />
+        <Stack.Screen name="PostDetail" component={PostDetail} />
+        <Stack.Screen name="ComposePost" component={ComposePost} />
+      </Stack.Navigator>
+      {/* These navigate, so they wait for the navigator. */}
+      {ready && <AccountEffects />}
+      {ready && <AlertEffects />}
+    </NavigationContainer>
+  )
+}

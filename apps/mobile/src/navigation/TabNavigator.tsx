@@ -1,0 +1,68 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import Bell from 'lucide-react-native/icons/bell'
+import Heart from 'lucide-react-native/icons/heart'
+import MessagesSquare from 'lucide-react-native/icons/messages-square'
+import PawPrint from 'lucide-react-native/icons/paw-print'
+import UserRound from 'lucide-react-native/icons/user-round'
+import { useTranslation } from 'react-i18next'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { Icon } from '@/components/ui/Icon'
+import { useUnreadCount } from '@/hooks/api/use-unread-count'
+import { AnimalListScreen } from '@/screens/AnimalListScreen'
+import { WishlistScreen } from '@/screens/WishlistScreen'
+import { useColors } from '@/theme'
+import { onDemand } from './on-demand'
+import type { TabRoutes } from './types'
+
+const Alerts = onDemand(async () => (await import('@/screens/AlertsScreen')).AlertsScreen)
+const Feed = onDemand(async () => (await import('@/screens/FeedScreen')).FeedScreen)
+const Profile = onDemand(async () => (await import('@/screens/ProfileScreen')).ProfileScreen)
+
+const Tab = createBottomTabNavigator<TabRoutes>()
+const icons = {
+  Animals: PawPrint,
+  Wishlist: Heart,
+  Alerts: Bell,
+  Feed: MessagesSquare,
+  Profile: UserRound,
+}
+const BAR_HEIGHT = 60
+
+export function TabNavigator() {
+  const { t } = useTranslation()
+  const colors = useColors()
+  const { bottom } = useSafeAreaInsets()
+  const unread = useUnreadCount()
+
+  return (
+    <Tab.Navigator
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        title: t(`common.tabs.${route.name}`),
+        tabBarIcon: ({ focused }) => (
+          <Icon
+            icon={icons[route.name]}
+            size={24}
+            filled={focused}
+            color={focused ? 'brandText' : 'textSecondary'}
+          />
+        ),
+        tabBarActiveTintColor: colors.brandText,
+        tabBarInactiveTintColor: colors.textSecondary,
+        tabBarStyle: { height: BAR_HEIGHT + bottom },
+        tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+        tabBarBadgeStyle: { backgroundColor: colors.brand, color: colors.onBrand },
+      })}
+    >
+      <Tab.Screen name="Animals" component={AnimalListScreen} />
+      <Tab.Screen name="Wishlist" component={WishlistScreen} />
+      <Tab.Screen
+        name="Alerts"
+        component={Alerts}
+        options={{ tabBarBadge: unread > 99 ? '99+' : unread || undefined }}
+      />
+      <Tab.Screen name="Feed" component={Feed} />
+      <Tab.Screen name="Profile" component={Profile} />
+    </Tab.Navigator>
+  )
+}

@@ -1,0 +1,31 @@
+import type { LinkingOptions } from '@react-navigation/native'
+import { createURL } from 'expo-linking'
+import { serverUrl } from '@/lib/server-url'
+import type { RootRoutes } from './types'
+
+export const linking: LinkingOptions<RootRoutes> = {
+  prefixes: [createURL('/'), 'adoption://', serverUrl],
+  config: {
+    path: 'app',
+    // A link opens above the tabs, so that Back has somewhere to go.
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Animals: '',
+          Wishlist: 'wishlist',
+          Alerts: 'alerts',
+          Feed: 'feed',
+          Profile: 'profile',
+        },
+      },
+      AnimalDetail: 'animals/:noticeNo',
+      ShelterMap: 'animals/:noticeNo/map',
+      PhotoViewer: 'photos',
+      SignIn: 'sign-in',
+      Nickname: 'nickname',
+      PostDetail: 'posts/:postId',
+      ComposePost: 'compose',
+    },
+  },
+}

@@ -1,0 +1,3 @@
+export interface PhotoViewerParams {
+  index: number
+}

@@ -1,0 +1,33 @@
+import type { NavigatorScreenParams } from '@react-navigation/native'
+import type { NativeStackScreenProps } from '@react-navigation/native-stack'
+import type { PhotoViewerParams } from './photo-viewer-params'
+
+export type TabRoutes = {
+  Animals: undefined
+  Wishlist: undefined
+  Alerts: undefined
+  Feed: undefined
+  Profile: undefined
+}
+
+export type RootRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined
+  AnimalDetail: { noticeNo: string }
+  ShelterMap: { noticeNo: string }
+  PhotoViewer: PhotoViewerParams
+  SignIn: undefined
+  Nickname: undefined
+  PostDetail: { postId: string }
+  /** With a post's id, it edits that post. */
+  ComposePost: { postId?: string } | undefined
+}
+
+export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's own way to type `useNavigation`
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- as above
+    interface RootParamList extends RootRoutes {}
+  }
+}

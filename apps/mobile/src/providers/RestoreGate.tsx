@@ -1,0 +1,19 @@
+import { useIsRestoring } from '@tanstack/react-query'
+import { useEffect, useState, type ReactNode } from 'react'
+import { usePreferences } from '@/store/preferences'
+import { useSavedSearch } from '@/store/saved-search'
+
+/** Holds the first screen until the device's storage is read, so it opens as it was left. */
+export function RestoreGate({ children }: { readonly children: ReactNode }) {
+  const restoringCache = useIsRestoring()
+  const [restored, setRestored] = useState(false)
+
+  useEffect(() => {
+    const stores = [usePreferences, useSavedSearch]
+    void Promise.all(stores.map(async store => store.persist.rehydrate())).then(() =>
+      setRestored(true)
+    )
+  }, [])
+
+  return restored && !restoringCache ? children : null
+}

@@ -1,0 +1,5 @@
+import { Screen } from '@/components/ui/Screen'
+
+export function AnimalDetailScreen() {
+  return <Screen title="AnimalDetail">{null}</Screen>
+}

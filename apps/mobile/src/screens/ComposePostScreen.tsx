@@ -1,0 +1,5 @@
+import { Screen } from '@/components/ui/Screen'
+
+export function ComposePostScreen() {
+  return <Screen title="ComposePost">{null}</Screen>
+}

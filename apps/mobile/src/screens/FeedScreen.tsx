@@ -1,0 +1,9 @@
+import { Screen } from '@/components/ui/Screen'
+
+export function FeedScreen() {
+  return (
+    <Screen title="Feed" tab>
+      {null}
+    </Screen>
+  )
+}

@@ -1,0 +1,9 @@
+import { Screen } from '@/components/ui/Screen'
+
+export function ProfileScreen() {
+  return (
+    <Screen title="Profile" tab>
+      {null}
+    </Screen>
+  )
+}

@@ -1,0 +1,9 @@
+import { Screen } from '@/components/ui/Screen'
+
+export function WishlistScreen() {
+  return (
+    <Screen title="Wishlist" tab>
+      {null}
+    </Screen>
+  )
+}

@@ -1,0 +1,28 @@
+import {
+  StyleSheet,
+  useColorScheme,
+  type ImageStyle,
+  type TextStyle,
+  type ViewStyle,
+} from 'react-native'
+import { palettes, type Palette } from './palettes'
+
+export type { ColorName } from './palettes'
+export * from './scales'
+
+export const useScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light')
+
+export const useColors = () => palettes[useScheme()]
+
+/** Builds a style sheet for each scheme once, and returns the hook that picks between them. */
+export function makeStyles<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
+  build: (colors: Palette) => Styles
+) {
+  const sheets = {
+    light: StyleSheet.create(build(palettes.light)),
+    dark: StyleSheet.create(build(palettes.dark)),
+  }
+  return function useStyles() {
+    return sheets[useScheme()]
+  }
+}

@@ -1,0 +1,2 @@
+/** A phone scales text by the reader's setting on its own. */
+export const textSize = (points: number) => points
