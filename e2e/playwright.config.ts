@@ -1,0 +1,13 @@
+import { defineConfig } from '@playwright/test'
+import { launchOptions, phone } from './support/browser'
+
+export default defineConfig({
+  testDir: 'specs',
+  testIgnore: process.env.CAPTURES_DIR ? [] : '*.captures.spec.ts',
+  forbidOnly: Boolean(process.env.CI),
+  workers: '50%',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: { ...phone, launchOptions, screenshot: 'only-on-failure' },
+})
