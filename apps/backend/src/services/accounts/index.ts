@@ -1,21 +1,55 @@
+import { eq } from 'drizzle-orm'
 import type { Context } from '../../context'
 import type { Db } from '../../db/database'
+import { users } from '../../db/schema/accounts'
+import { createAuth } from './auth'
+import { createEmailSignIn } from './email-sign-in'
+import { createProfiles } from './profiles'
+import { createSessions, type Member } from './sessions'
 
-export interface Member {
-  id: string
-  sessionId: string
-  /** Null until the first sign-in has chosen one. */
-  nickname: string | null
-}
+export type { Member }
 
 /** Runs in the transaction that deletes the account; what it returns runs after the commit. */
 export type DeletionHook = (tx: Db, memberId: string) => Promise<(() => Promise<void>) | void>
 
-export interface Accounts {
-  memberOf: (token: string) => Promise<Member | null>
-  onDelete: (hook: DeletionHook) => void
+export async function createAccounts(context: Context) {
+  const { db, log } = context
+  const auth = createAuth(context)
+  await auth.$context
+  const sessions = createSessions(context)
+  const deletionHooks: DeletionHook[] = []
+  const signOutListeners: ((sessionId: string) => void)[] = []
+
+  async function signOut(sessionId: string) {
+    await sessions.end(sessionId)
+    for (const listener of signOutListeners) listener(sessionId)
+  }
+
+  async function deleteAccount(memberId: string) {
+    const followUps = await db.transaction(async tx => {
+      // The lock holds back new rows that point to the member, which the hooks would miss.
+      await tx.select({ id: users.id }).from(users).where(eq(users.id, memberId)).for('update')
+      const results = []
+      for (const hook of deletionHooks) results.push(await hook(tx, memberId))
+      await tx.delete(users).where(eq(users.id, memberId))
+      return results
+    })
+    for (const followUp of followUps) {
+      await followUp?.().catch((err: unknown) =>
+        log.error({ err }, 'Could not clean up after a deleted account')
+      )
+    }
+  }
+
+  return {
+    ...createProfiles(context),
+    email: createEmailSignIn(context, auth, sessions),
+    memberOf: sessions.memberOf,
+    signOut,
+    deleteAccount,
+    onSignOut: (listener: (sessionId: string) => void) => void signOutListeners.push(listener),
+    onDelete: (hook: DeletionHook) => void deletionHooks.push(hook),
+  }
 }
 
-export async function createAccounts(_context: Context): Promise<Accounts> {
-  return { memberOf: async () => null, onDelete() {} }
-}
+export type Accounts = Awaited<ReturnType<typeof createAccounts>>
