@@ -10,14 +10,14 @@ type SavedQuery = DehydratedState['queries'][number]
 const isPaged = (data: unknown): data is InfiniteData<unknown> =>
   typeof data === 'object' && data !== null && 'pageParams' in data
 
-export const firstPages = <Page, Param>(data: InfiniteData<Page, Param>, count: number) => ({
-  pages: data.pages.slice(0, count),
-  pageParams: data.pageParams.slice(0, count),
+const firstPages = ({ pages, pageParams }: InfiniteData<unknown>) => ({
+  pages: pages.slice(0, SNAPSHOT_PAGES),
+  pageParams: pageParams.slice(0, SNAPSHOT_PAGES),
 })
 
 /** A failed refetch leaves good data under an error; only the data is worth keeping. */
 function asLastGood({ state, ...query }: SavedQuery): SavedQuery {
-  const data = isPaged(state.data) ? firstPages(state.data, SNAPSHOT_PAGES) : state.data
+  const data = isPaged(state.data) ? firstPages(state.data) : state.data
   const good = { status: 'success', error: null, fetchFailureReason: null } as const
   return { ...query, state: { ...state, ...good, data } }
 }

@@ -22,12 +22,11 @@ export type NarrowingField = (typeof NARROWING)[number]
 export const activeFields = (filter: AnimalFilter) =>
   NARROWING.filter(field => filter[field] !== NO_FILTER[field])
 
-/** The filter with one field a step wider: a district gives way to its province. */
-export function widen(
-  filter: AnimalFilter,
-  field: NarrowingField,
-  regions?: RegionList
-): AnimalFilter {
-  if (field !== 'region') return { ...filter, [field]: NO_FILTER[field] }
-  return { ...filter, region: findRegion(regions, filter.region)?.parentCode ?? undefined }
+/** The filter without each of its conditions, nearest first. A district gives way to its province. */
+export function widerSearches(filter: AnimalFilter, regions: RegionList | undefined) {
+  const province = findRegion(regions, filter.region)?.parentCode
+  return activeFields(filter).flatMap(field => {
+    const values = field === 'region' && province ? [province, undefined] : [NO_FILTER[field]]
+    return values.map(value => ({ field, filter: { ...filter, [field]: value } }))
+  })
 }

@@ -1,5 +1,94 @@
+import MapIcon from 'lucide-react-native/icons/map'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { SampleDataBadge } from '@/components/animals/SampleDataBadge'
+import { StaleNotice } from '@/components/animals/StaleNotice'
+import { StatusBadge } from '@/components/animals/StatusBadge'
+import { AnimalFacts } from '@/components/detail/AnimalFacts'
+import { AnimalPending } from '@/components/detail/AnimalPending'
+import { ContactButtons } from '@/components/detail/ContactButtons'
+import { OpenInApp } from '@/components/detail/OpenInApp'
+import { ShareButton } from '@/components/detail/ShareButton'
+import { ShelterFacts } from '@/components/detail/ShelterFacts'
+import { PhotoCarousel } from '@/components/gallery/PhotoCarousel'
+import { Advice } from '@/components/notice/Advice'
+import { CountdownBadge } from '@/components/notice/CountdownBadge'
+import { NoticeCard } from '@/components/notice/NoticeCard'
 import { Screen } from '@/components/ui/Screen'
+import { Text } from '@/components/ui/Text'
+import { HeartButton } from '@/components/wishlist/HeartButton'
+import { useAnimal } from '@/hooks/api/use-animal'
+import { useAnimalWords } from '@/hooks/use-animal-words'
+import { useLanguage } from '@/i18n'
+import { formatAgo } from '@/i18n/dates'
+import type { ScreenProps } from '@/navigation/types'
+import { spacing } from '@/theme'
 
-export function AnimalDetailScreen() {
-  return <Screen title="AnimalDetail">{null}</Screen>
+const PHOTO_HEIGHT = 320
+
+export function AnimalDetailScreen({ route, navigation }: ScreenProps<'AnimalDetail'>) {
+  const { t } = useTranslation()
+  const { animal, query } = useAnimal(route.params.noticeNo)
+  if (!animal) return <AnimalPending title={t('detail.title')} query={query} />
+  return (
+    <Detail animal={animal} onOpenMap={() => navigation.navigate('ShelterMap', route.params)} />
+  )
 }
+
+interface Props {
+  readonly animal: NonNullable<ReturnType<typeof useAnimal>['animal']>
+  readonly onOpenMap: () => void
+}
+
+function Detail({ animal, onOpenMap }: Props) {
+  const { t } = useTranslation()
+  const language = useLanguage()
+  const { breed } = useAnimalWords(animal)
+  const { syncedAt } = animal
+
+  return (
+    <Screen
+      title={breed}
+      actions={
+        <>
+          <ShareButton animal={animal} />
+          <HeartButton animal={animal} />
+        </>
+      }
+      footer={
+        <>
+          <Advice animal={animal} />
+          <ContactButtons
+            shelter={animal.shelter}
+            beside={{ icon: MapIcon, label: t('detail.map'), onPress: onOpenMap }}
+          />
+        </>
+      }
+    >
+      <ScrollView>
+        <PhotoCarousel photos={animal} kind={animal.kind} height={PHOTO_HEIGHT} />
+        <View style={styles.content}>
+          <View style={styles.badges}>
+            <CountdownBadge animal={animal} />
+            <StatusBadge standing={animal} large />
+            <SampleDataBadge />
+          </View>
+          <StaleNotice syncedAt={syncedAt} />
+          <AnimalFacts animal={animal} />
+          <NoticeCard animal={animal} />
+          <ShelterFacts animal={animal} />
+          <OpenInApp noticeNo={animal.noticeNo} />
+          <Text variant="caption" color="textSecondary">
+            {syncedAt && `${t('detail.checked', { ago: formatAgo(syncedAt, language) })} `}
+            {t('common.credit')}
+          </Text>
+        </View>
+      </ScrollView>
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.lg, padding: spacing.lg },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+})

@@ -1,9 +1,102 @@
+import type { Animal } from '@adoption/shared'
+import { useScrollToTop } from '@react-navigation/native'
+import type { FlashListRef } from '@shopify/flash-list'
+import Hourglass from 'lucide-react-native/icons/hourglass'
+import { useEffect, useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AnimalGrid, AnimalGridSkeleton } from '@/components/animals/AnimalGrid'
+import { SampleDataBadge } from '@/components/animals/SampleDataBadge'
+import { FilterSheet } from '@/components/filter/FilterSheet'
+import { ListHeader } from '@/components/list/ListHeader'
+import { NoResults } from '@/components/list/NoResults'
+import { SearchField } from '@/components/list/SearchField'
+import { ErrorMessage } from '@/components/ui/ErrorMessage'
+import { Message } from '@/components/ui/Message'
 import { Screen } from '@/components/ui/Screen'
+import { useAnimals } from '@/hooks/api/use-animals'
+import { describeFailure } from '@/i18n'
+import { activeFields } from '@/lib/filter'
+import { saveSearch, useSavedSearch } from '@/store/saved-search'
+import { showToast } from '@/store/toast'
+
+const search = (q: string | undefined) => saveSearch({ q })
 
 export function AnimalListScreen() {
+  const { t } = useTranslation()
+  const filter = useSavedSearch(saved => saved.filter)
+  const { animals, firstPage, urgent, query, reload } = useAnimals(filter)
+  const [filtering, setFiltering] = useState(false)
+  const [refreshing, setRefreshing] = useState(false)
+  const openFilters = () => setFiltering(true)
+
+  const list = useRef<FlashListRef<Animal>>(null)
+  useScrollToTop(list)
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter])
+
+  async function refresh() {
+    setRefreshing(true)
+    await reload().catch((error: unknown) => showToast(describeFailure(error)))
+    setRefreshing(false)
+  }
+
+  function empty() {
+    if (!firstPage) {
+      return query.isError ? (
+        <ErrorMessage error={query.error} onRetry={query.refetch} />
+      ) : (
+        <AnimalGridSkeleton />
+      )
+    }
+    if (firstPage.syncedAt === null) {
+      return (
+        <Message
+          icon={Hourglass}
+          title={t('browse.notSynced.title')}
+          text={t('browse.notSynced.text')}
+        />
+      )
+    }
+    return <NoResults filter={filter} onChange={saveSearch} />
+  }
+
+  function footer() {
+    if (!query.hasNextPage) return null
+    if (query.isError) return <ErrorMessage error={query.error} onRetry={query.fetchNextPage} />
+    return <AnimalGridSkeleton rows={1} />
+  }
+
   return (
-    <Screen title="AnimalList" tab>
-      {null}
+    <Screen tab wide title={t('common.tabs.Animals')} actions={<SampleDataBadge />}>
+      <SearchField
+        query={filter.q}
+        onSearch={search}
+        filterCount={activeFields(filter).filter(field => field !== 'q').length}
+        onOpenFilters={openFilters}
+      />
+      <AnimalGrid
+        ref={list}
+        data={animals}
+        refreshing={refreshing}
+        onRefresh={() => void refresh()}
+        onEndReachedThreshold={3}
+        onEndReached={() => {
+          if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage()
+        }}
+        ListHeaderComponent={
+          <ListHeader
+            filter={filter}
+            page={firstPage}
+            urgent={urgent}
+            onChange={saveSearch}
+            onOpenFilters={openFilters}
+          />
+        }
+        ListEmptyComponent={empty()}
+        ListFooterComponent={footer()}
+      />
+      {filtering && (
+        <FilterSheet filter={filter} onApply={saveSearch} onClose={() => setFiltering(false)} />
+      )}
     </Screen>
   )
 }

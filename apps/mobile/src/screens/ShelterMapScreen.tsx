@@ -1,5 +1,75 @@
+import Copy from 'lucide-react-native/icons/copy'
+import MapPinOff from 'lucide-react-native/icons/map-pin-off'
+import Navigation from 'lucide-react-native/icons/navigation'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, View } from 'react-native'
+import { copyText, navigateTo } from '@/components/detail/actions'
+import { AnimalPending } from '@/components/detail/AnimalPending'
+import { ContactButtons } from '@/components/detail/ContactButtons'
+import { canDrawMap, PinMap } from '@/components/map/PinMap'
+import { Button } from '@/components/ui/Button'
+import { Message } from '@/components/ui/Message'
 import { Screen } from '@/components/ui/Screen'
+import { Text } from '@/components/ui/Text'
+import { useAnimal } from '@/hooks/api/use-animal'
+import type { ScreenProps } from '@/navigation/types'
 
-export function ShelterMapScreen() {
-  return <Screen title="ShelterMap">{null}</Screen>
+export function ShelterMapScreen({ route }: ScreenProps<'ShelterMap'>) {
+  const { t } = useTranslation()
+  const { animal, query } = useAnimal(route.params.noticeNo)
+  const title = t('detail.mapTitle')
+  if (!animal) return <AnimalPending title={title} query={query} />
+
+  const { shelter } = animal
+  const { name, address, lat, lng } = shelter
+  const buttons = (
+    <ContactButtons
+      shelter={shelter}
+      beside={{
+        icon: Navigation,
+        label: t('detail.navigate'),
+        onPress: () => void navigateTo(shelter),
+      }}
+    />
+  )
+
+  if (lat === null || lng === null || !canDrawMap()) {
+    return (
+      <Screen title={title} footer={buttons}>
+        <ScrollView>
+          <Message icon={MapPinOff} title={name} text={t('detail.noMap')}>
+            <Text variant="bodyStrong" selectable style={{ textAlign: 'center' }}>
+              {address}
+            </Text>
+            <Button
+              variant="secondary"
+              icon={Copy}
+              label={t('detail.copyAddress')}
+              onPress={() => void copyText(address)}
+            />
+          </Message>
+        </ScrollView>
+      </Screen>
+    )
+  }
+
+  return (
+    <Screen
+      wide
+      title={title}
+      footer={
+        <>
+          <View>
+            <Text variant="bodyStrong">{name}</Text>
+            <Text variant="small" color="textSecondary" selectable>
+              {address}
+            </Text>
+          </View>
+          {buttons}
+        </>
+      }
+    >
+      <PinMap lat={lat} lng={lng} name={name} address={address} />
+    </Screen>
+  )
 }

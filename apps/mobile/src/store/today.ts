@@ -7,6 +7,9 @@ const MINUTE_MS = 60_000
 /** The one clock that every countdown reads. */
 export const useToday = create(() => localDay(new Date()))
 
+/** The time, to the minute. */
+export const useNow = create(() => Date.now())
+
 /**
  * Checks the date on every full minute, which is where midnight falls in any time zone, and on
  * returning to the app. One timer set for midnight would miss a changed zone or clock.
@@ -15,6 +18,7 @@ export function keepTodayCurrent() {
   let timer: ReturnType<typeof setTimeout>
   function check() {
     clearTimeout(timer)
+    useNow.setState(Date.now())
     useToday.setState(localDay(new Date()))
     timer = setTimeout(check, MINUTE_MS - (Date.now() % MINUTE_MS))
   }

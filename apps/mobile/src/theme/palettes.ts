@@ -17,6 +17,7 @@ const light = {
   danger: '#C62828',
   success: '#1B6B3A',
   successTint: '#E3F4E8',
+  water: '#DCEBF5',
   /** Laid over photos and behind sheets, in both schemes. */
   scrim: 'rgba(13, 17, 23, 0.62)',
   onScrim: '#FFFFFF',
@@ -42,6 +43,7 @@ const dark: Palette = {
   danger: '#F85149',
   success: '#56D364',
   successTint: '#14291C',
+  water: '#0B1A29',
 }
 
 export const palettes = { light, dark }

@@ -1,17 +1,23 @@
-import type { Standing } from '@adoption/shared'
+import type { Standing, Status } from '@adoption/shared'
+import type { ComponentProps } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Badge } from '@/components/ui/Badge'
 import { statusKey } from '@/hooks/use-animal-words'
 
-export function StatusBadge({ standing }: { readonly standing: Standing }) {
-  const label = useTranslation().t(statusKey(standing))
-  switch (standing.status) {
-    case 'protecting':
-      return <Badge label={label} fill="brandTint" ink="brandText" />
-    case 'adopted':
-    case 'returned':
-      return <Badge label={label} fill="successTint" ink="success" />
-    default:
-      return <Badge label={label} />
-  }
+const home = { fill: 'successTint', ink: 'success' } as const
+
+const looks: Partial<Record<Status, Pick<ComponentProps<typeof Badge>, 'fill' | 'ink'>>> = {
+  protecting: { fill: 'brandTint', ink: 'brandText' },
+  adopted: home,
+  returned: home,
+}
+
+interface Props {
+  readonly standing: Standing
+  readonly large?: boolean
+}
+
+export function StatusBadge({ standing, large }: Props) {
+  const { t } = useTranslation()
+  return <Badge label={t(statusKey(standing))} large={large} {...looks[standing.status]} />
 }

@@ -17,6 +17,8 @@ export const en = {
     title: 'No animals match',
     text: 'New animals arrive every day. Try a wider search, or set an alert for your region.',
     without: 'Search without “{{label}}” ({{count, number}})',
+    across: 'Search all of {{place}} ({{count, number}})',
+    korea: 'Korea',
     reset: 'Show all animals',
   },
   field: {
@@ -70,6 +72,8 @@ export const ko: typeof en = {
     title: '조건에 맞는 동물이 없어요',
     text: '매일 새로운 동물이 등록돼요. 조건을 넓히거나 지역 알림을 설정해 보세요.',
     without: '‘{{label}}’ 빼고 찾기 ({{count, number}})',
+    across: '{{place}}에서 찾기 ({{count, number}})',
+    korea: '전국',
     reset: '모든 동물 보기',
   },
   field: {

@@ -1,5 +1,9 @@
 export const en = {
   title: 'Animal',
+  notFound: {
+    title: 'No such animal',
+    text: 'Check the link, or go back and search for its notice number.',
+  },
   about: 'About',
   fact: {
     kind: 'Type',
@@ -18,6 +22,7 @@ export const en = {
     vaccinations: 'Vaccinations',
     healthChecks: 'Tests done',
     noticeNo: 'Notice number',
+    name: 'Name',
     address: 'Address',
     phone: 'Phone',
     weekdays: 'Weekdays',
@@ -25,6 +30,7 @@ export const en = {
     closedOn: 'Closed',
   },
   unknown: 'Unknown',
+  asWritten: 'Unclear: “{{text}}”',
   neutered: { Y: 'Yes', N: 'No', U: 'Unknown' },
   notes: 'Notes from the shelter',
   shelter: 'Shelter',
@@ -42,7 +48,6 @@ export const en = {
   cannotCall: 'This device cannot make calls. The number is {{phone}}.',
   map: 'Map',
   share: 'Share',
-  sharePhoto: 'Share photo',
   shareFailed: 'Could not share. Try again.',
   linkCopied: 'Link copied',
   openInApp: 'Open in the app',
@@ -58,6 +63,10 @@ export const en = {
 
 export const ko: typeof en = {
   title: '동물 정보',
+  notFound: {
+    title: '동물을 찾을 수 없어요',
+    text: '링크를 확인하거나, 뒤로 가서 공고 번호로 검색해 보세요.',
+  },
   about: '기본 정보',
   fact: {
     kind: '종류',
@@ -76,6 +85,7 @@ export const ko: typeof en = {
     vaccinations: '예방접종',
     healthChecks: '받은 검사',
     noticeNo: '공고 번호',
+    name: '이름',
     address: '주소',
     phone: '전화',
     weekdays: '평일',
@@ -83,6 +93,7 @@ export const ko: typeof en = {
     closedOn: '휴무',
   },
   unknown: '미상',
+  asWritten: '확인 필요: ‘{{text}}’',
   neutered: { Y: '예', N: '아니요', U: '미상' },
   notes: '보호소 메모',
   shelter: '보호소',
@@ -100,7 +111,6 @@ export const ko: typeof en = {
   cannotCall: '이 기기에서는 전화를 걸 수 없어요. 번호는 {{phone}}입니다.',
   map: '지도',
   share: '공유',
-  sharePhoto: '사진 공유',
   shareFailed: '공유하지 못했어요. 다시 시도해 주세요.',
   linkCopied: '링크를 복사했어요',
   openInApp: '앱에서 열기',

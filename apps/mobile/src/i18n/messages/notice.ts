@@ -7,6 +7,8 @@ export const en = {
     ended: 'Notice ended',
   },
   estimated: '{{text}} (estimated)',
+  days_one: '1 day',
+  days_other: '{{count}} days',
   title: 'Notice period',
   timeline: {
     found: 'Found',
@@ -17,9 +19,8 @@ export const en = {
     impossibleDate: 'The record says {{date}}, which does not fit its other dates.',
   },
   advice: {
-    askAhead: 'Adoption usually opens after {{date}}. You can call now to ask ahead.',
-    waiting_one: 'Waiting 1 day. Ask the shelter about adopting.',
-    waiting_other: 'Waiting {{count}} days. Ask the shelter about adopting.',
+    askAhead: 'Adoption usually opens after {{date}}, so call to ask ahead.',
+    waiting: 'Waiting {{days}}, ask the shelter about adopting.',
     closed: 'This animal is no longer listed for adoption.',
   },
   urgent: {
@@ -59,6 +60,8 @@ export const ko: typeof en = {
     ended: '공고 종료',
   },
   estimated: '{{text}} (추정)',
+  days_one: '1일째',
+  days_other: '{{count}}일째',
   title: '공고 기간',
   timeline: {
     found: '구조',
@@ -70,8 +73,7 @@ export const ko: typeof en = {
   },
   advice: {
     askAhead: '보통 {{date}} 이후에 입양할 수 있어요. 지금 미리 문의해 보세요.',
-    waiting_one: '1일째 기다리고 있어요. 보호소에 입양을 문의해 보세요.',
-    waiting_other: '{{count}}일째 기다리고 있어요. 보호소에 입양을 문의해 보세요.',
+    waiting: '{{days}} 기다리고 있어요. 보호소에 입양을 문의해 보세요.',
     closed: '지금은 입양을 기다리는 동물이 아니에요.',
   },
   urgent: {

@@ -1,0 +1,3 @@
+export function OpenInApp(_props: { readonly noticeNo: string }) {
+  return null
+}

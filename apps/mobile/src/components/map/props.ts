@@ -1,0 +1,6 @@
+export interface PinMapProps {
+  readonly lat: number
+  readonly lng: number
+  readonly name: string
+  readonly address: string
+}

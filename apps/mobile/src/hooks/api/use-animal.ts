@@ -1,0 +1,28 @@
+import { api } from '@adoption/shared'
+import { useQuery } from '@tanstack/react-query'
+import { useMemo } from 'react'
+import { request } from '@/lib/api'
+import { savedAnimal } from '@/store/wishlist'
+import { listedCopies } from './use-animals'
+
+/** The newest copy on the device at once, also offline, and then the server's. */
+export function useAnimal(noticeNo: string) {
+  const query = useQuery({
+    queryKey: ['animal', noticeNo],
+    queryFn: ({ signal }) => request(api.getAnimal, { params: { noticeNo } }, { signal }),
+    staleTime: 0,
+  })
+  const { data, isFetchedAfterMount, isSuccess } = query
+  const confirmed = isFetchedAfterMount && isSuccess
+
+  const animal = useMemo(() => {
+    if (confirmed) return data
+    const saved = savedAnimal(noticeNo)
+    const copies = [data, ...listedCopies(noticeNo), saved && { ...saved, syncedAt: null }]
+    return copies
+      .filter(copy => copy !== undefined)
+      .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt))[0]
+  }, [confirmed, data, noticeNo])
+
+  return { animal, query }
+}
