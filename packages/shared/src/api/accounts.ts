@@ -8,6 +8,12 @@ export const MAX_NICKNAME_LENGTH = 12
 export const CODE_LENGTH = 6
 export const CODE_MINUTES = 10
 
+export const socialProviders = ['kakao', 'google', 'apple'] as const
+export type SocialProvider = (typeof socialProviders)[number]
+
+/** Where a social sign-in returns to the phone app. The web build gives its origin instead. */
+export const APP_RETURN_URL = 'adoption://sign-in'
+
 const withoutInvisibles = (text: string) => text.replace(/\p{Default_Ignorable_Code_Point}/gu, '')
 
 /** Equal for nicknames that read the same. Going through upper case also folds "ß" and "ς". */
@@ -51,7 +57,38 @@ export type SignedIn = z.infer<typeof signedInSchema>
 
 const successSchema = z.object({ success: z.literal(true) })
 
+const providerSchema = z.enum(socialProviders)
+const issuerCodeSchema = z.string().min(1).max(2000)
+
+const signInMethodsSchema = z.object({
+  email: z.boolean(),
+  social: z.array(providerSchema),
+  mailboxUrl: z.string().nullable().describe('Only in the demo: the page where codes arrive'),
+})
+
+export type SignInMethods = z.infer<typeof signInMethodsSchema>
+
+/** What an issuer sends back. There is no code when the user declined. */
+export const issuerReturnSchema = z.object({
+  state: z.string().max(100),
+  code: issuerCodeSchema.optional(),
+})
+
+const issuerReturn = {
+  path: '/auth/callback/:provider',
+  access: 'public',
+  params: z.object({ provider: providerSchema }),
+  produces: 'text/html',
+} as const
+
 export const accountApi = {
+  getSignInMethods: {
+    method: 'get',
+    path: '/auth/methods',
+    summary: 'The ways to sign in that this server is set up for',
+    access: 'public',
+    response: signInMethodsSchema,
+  },
   sendCode: {
     method: 'post',
     path: '/auth/email-otp/send-verification-otp',
@@ -70,6 +107,39 @@ export const accountApi = {
     summary: 'Sign in with a mailed code, making the account if there is none',
     access: 'public',
     body: z.object({ email: emailSchema, otp: codeSchema }),
+    response: signedInSchema,
+  },
+  startSocialSignIn: {
+    method: 'post',
+    path: '/auth/sign-in/social',
+    summary: 'Start a social sign-in',
+    access: 'public',
+    body: z.object({
+      provider: providerSchema,
+      returnTo: z.url().max(300).describe(`${APP_RETURN_URL}, or the web build's origin`),
+    }),
+    response: z.object({
+      url: z.string().describe("The issuer's page, to open in a browser"),
+      verifier: z.string().describe('The secret to keep until the browser returns with a code'),
+    }),
+  },
+  returnFromIssuer: {
+    ...issuerReturn,
+    method: 'get',
+    summary: "Redirect the browser (303) from the issuer to the app, with the issuer's code",
+    query: issuerReturnSchema,
+  },
+  returnFromIssuerByForm: {
+    ...issuerReturn,
+    method: 'post',
+    summary: 'The same for Apple, which posts `state` and `code` as a URL-encoded form',
+  },
+  finishSocialSignIn: {
+    method: 'post',
+    path: '/auth/sign-in/social/finish',
+    summary: 'Sign in with the returned code, making the account if there is none',
+    access: 'public',
+    body: z.object({ code: issuerCodeSchema, verifier: z.string().max(100) }),
     response: signedInSchema,
   },
   signOut: {

@@ -40,7 +40,7 @@ export function createCodeMailer({ config, log, publicUrl }: Context) {
       // The error's text may quote the address, which the log must not hold.
       const { code: reason, command, responseCode } = error as Record<string, unknown>
       log.error({ reason, command, responseCode }, 'Could not mail a sign-in code')
-      throw new ApiError('unavailable', 'The mail server did not take the message')
+      throw new ApiError('mail_failed', 'The mail server did not take the message')
     }
   }
 }

@@ -9,9 +9,9 @@ import type { Sessions } from './sessions'
 
 function explainRefusal(error: unknown): never {
   const reason = error instanceof APIError ? error.body?.code : undefined
-  if (reason === 'INVALID_OTP') throw new ApiError('invalid_request', 'The code is not right')
+  if (reason === 'INVALID_OTP') throw new ApiError('wrong_code', 'The code is not right')
   if (reason === 'OTP_EXPIRED' || reason === 'TOO_MANY_ATTEMPTS') {
-    throw new ApiError('forbidden', 'The code is too old or was tried too often')
+    throw new ApiError('code_expired', 'The code is too old or was tried too often')
   }
   throw error
 }

@@ -1,3 +1,4 @@
+import type { SignInMethods } from '@adoption/shared'
 import { eq } from 'drizzle-orm'
 import type { Context } from '../../context'
 import type { Db } from '../../db/database'
@@ -6,6 +7,7 @@ import { createAuth } from './auth'
 import { createEmailSignIn } from './email-sign-in'
 import { createProfiles } from './profiles'
 import { createSessions, type Member } from './sessions'
+import { createSocialSignIn } from './social-sign-in'
 
 export type { Member }
 
@@ -15,8 +17,14 @@ export type DeletionHook = (tx: Db, memberId: string) => Promise<(() => Promise<
 export async function createAccounts(context: Context) {
   const { db, log } = context
   const auth = createAuth(context)
-  await auth.$context
   const sessions = createSessions(context)
+  const email = createEmailSignIn(context, auth, sessions)
+  const social = await createSocialSignIn(context, auth, sessions)
+  const methods: SignInMethods = {
+    email: email.available,
+    social: social.providers,
+    mailboxUrl: context.demo?.mailboxUrl ?? null,
+  }
   const deletionHooks: DeletionHook[] = []
   const signOutListeners: ((sessionId: string) => void)[] = []
 
@@ -43,7 +51,9 @@ export async function createAccounts(context: Context) {
 
   return {
     ...createProfiles(context),
-    email: createEmailSignIn(context, auth, sessions),
+    methods,
+    email,
+    social,
     memberOf: sessions.memberOf,
     signOut,
     deleteAccount,
