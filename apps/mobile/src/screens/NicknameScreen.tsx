@@ -1,5 +1,42 @@
+import { MAX_NICKNAME_LENGTH, MIN_NICKNAME_LENGTH, nicknameSchema } from '@adoption/shared'
+import { useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { FieldForm } from '@/components/account/FieldForm'
+import { FormBody } from '@/components/account/FormBody'
 import { Screen } from '@/components/ui/Screen'
+import { Text } from '@/components/ui/Text'
+import { useSignInExit } from '@/hooks/use-sign-in-exit'
+import type { ScreenProps } from '@/navigation/types'
+import { updateProfile, useMember } from '@/store/session'
 
-export function NicknameScreen() {
-  return <Screen title="Nickname">{null}</Screen>
+const limits = { min: MIN_NICKNAME_LENGTH, max: MAX_NICKNAME_LENGTH }
+
+export function NicknameScreen({ navigation }: ScreenProps<'Nickname'>) {
+  const { t } = useTranslation()
+  const member = useMember()
+  const [original] = useState(member?.nickname ?? undefined)
+  const exit = useSignInExit()
+
+  useEffect(() => {
+    if (!member) navigation.replace('SignIn')
+  }, [member, navigation])
+
+  return (
+    <Screen title={t(original ? 'account.nickname.edit' : 'account.nickname.choose')}>
+      <FormBody>
+        <Text color="textSecondary">{t('account.nickname.purpose')}</Text>
+        <FieldForm
+          autoFocus
+          label={t('account.nickname.label')}
+          hint={t('account.nickname.hint', limits)}
+          returnKeyType="done"
+          defaultValue={original}
+          schema={nicknameSchema}
+          rule={t('account.nickname.rule', limits)}
+          submitLabel={t('common.save')}
+          onSubmit={nickname => updateProfile({ nickname }).then(exit)}
+        />
+      </FormBody>
+    </Screen>
+  )
 }

@@ -1,5 +1,43 @@
+import { useEffect } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { FormBody } from '@/components/account/FormBody'
+import { SignInForm } from '@/components/account/SignInForm'
+import { ErrorMessage } from '@/components/ui/ErrorMessage'
 import { Screen } from '@/components/ui/Screen'
+import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton'
+import { useSignInMethods } from '@/hooks/api/use-sign-in'
+import { useSignInExit } from '@/hooks/use-sign-in-exit'
+import type { ScreenProps } from '@/navigation/types'
+import { useMember } from '@/store/session'
+import { spacing } from '@/theme'
 
-export function SignInScreen() {
-  return <Screen title="SignIn">{null}</Screen>
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+  const { t } = useTranslation()
+  const { data: methods, error, refetch } = useSignInMethods()
+  const member = useMember()
+  const exit = useSignInExit()
+
+  useEffect(() => {
+    if (member?.nickname) exit()
+    else if (member) navigation.replace('Nickname')
+  }, [member, exit, navigation])
+
+  return (
+    <Screen title={t('common.signIn')}>
+      <FormBody>
+        {methods && <SignInForm methods={methods} />}
+        {!methods && error && <ErrorMessage error={error} onRetry={refetch} />}
+        {!methods && !error && (
+          <Skeleton style={styles.skeleton}>
+            <SkeletonBlock height={48} width="80%" />
+            <SkeletonBlock height={72} />
+            <SkeletonBlock height={48} />
+          </Skeleton>
+        )}
+      </FormBody>
+    </Screen>
+  )
 }
+
+const styles = StyleSheet.create({ skeleton: { gap: spacing.lg } })

@@ -1,3 +1,97 @@
-export const en = {}
+export const en = {
+  profile: 'My Profile',
+  guest: 'You are browsing as a guest',
+  benefits: 'Sign in to keep your wishlist on every device, get alerts and share your story.',
+  or: 'or',
+  language: 'Language',
+  deviceLanguage: 'Automatic',
+  signOut: 'Sign out',
+  sessionEnded: 'You have been signed out. Sign in again, or go back to browse as a guest.',
+  notSaved: 'This device could not save the change to your sign-in.',
+  email: {
+    label: 'E-mail address',
+    hint: 'We will send you a code. There is no password.',
+    rule: 'Enter an address like name@example.com.',
+    submit: 'Send code',
+  },
+  code: {
+    sent: 'We sent a code to {{email}}. It works for {{minutes}} minutes.',
+    label: 'Code',
+    rule: 'Enter the {{digits}} digits from the e-mail.',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way.',
+    changeEmail: 'Use another address',
+    demo: 'This demo sends no real e-mail. Your code is in its mailbox.',
+    openMailbox: 'Open the demo mailbox',
+  },
+  social: {
+    kakao: 'Continue with Kakao',
+    google: 'Continue with Google',
+    apple: 'Continue with Apple',
+  },
+  nickname: {
+    choose: 'Choose a nickname',
+    edit: 'Edit nickname',
+    none: 'No nickname yet',
+    purpose: 'Other members see it on your posts and comments.',
+    label: 'Nickname',
+    hint: '{{min}} to {{max}} characters',
+    rule: 'Use {{min}} to {{max}} characters.',
+  },
+  deletion: {
+    action: 'Delete account',
+    title: 'Delete your account?',
+    message:
+      'Your wishlist, alerts, posts, comments and likes go with it, as do your e-mail address and social sign-in. This cannot be undone.',
+    done: 'Your account has been deleted.',
+  },
+}
 
-export const ko: typeof en = {}
+export const ko: typeof en = {
+  profile: '내 프로필',
+  guest: '로그인하지 않았어요',
+  benefits: '로그인하면 관심 동물을 어느 기기에서나 보고, 알림을 받고, 이야기를 나눌 수 있어요.',
+  or: '또는',
+  language: '언어',
+  deviceLanguage: '자동',
+  signOut: '로그아웃',
+  sessionEnded: '로그아웃되었어요. 다시 로그인하거나, 뒤로 가서 계속 둘러보세요.',
+  notSaved: '바뀐 로그인 정보를 이 기기에 저장하지 못했어요.',
+  email: {
+    label: '이메일 주소',
+    hint: '비밀번호 없이, 메일로 받은 코드로 로그인해요.',
+    rule: 'name@example.com 형식으로 입력해 주세요.',
+    submit: '인증 코드 받기',
+  },
+  code: {
+    sent: '{{email}} 주소로 코드를 보냈어요. {{minutes}}분 안에 입력해 주세요.',
+    label: '인증 코드',
+    rule: '메일에 적힌 숫자 {{digits}}자리를 입력해 주세요.',
+    resend: '코드 다시 받기',
+    resent: '새 코드를 보냈어요.',
+    changeEmail: '다른 주소로 받기',
+    demo: '데모에서는 실제 메일을 보내지 않아요. 코드는 데모 메일함에 있어요.',
+    openMailbox: '데모 메일함 열기',
+  },
+  social: {
+    kakao: '카카오로 계속하기',
+    google: 'Google로 계속하기',
+    apple: 'Apple로 계속하기',
+  },
+  nickname: {
+    choose: '닉네임 정하기',
+    edit: '닉네임 수정',
+    none: '닉네임이 아직 없어요',
+    purpose: '내 게시물과 댓글에 표시되는 이름이에요.',
+    label: '닉네임',
+    hint: '{{min}}~{{max}}자',
+    rule: '{{min}}~{{max}}자로 입력해 주세요.',
+  },
+  deletion: {
+    action: '계정 삭제',
+    title: '계정을 삭제할까요?',
+    message:
+      '관심 동물, 알림, 게시물, 댓글, 좋아요와 이메일 주소, 소셜 로그인 연결이 모두 지워져요. 되돌릴 수 없어요.',
+    done: '계정을 삭제했어요.',
+  },
+}

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native'
+import Pencil from 'lucide-react-native/icons/pencil'
+import UserRound from 'lucide-react-native/icons/user-round'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Card } from '@/components/ui/Card'
+import { Icon } from '@/components/ui/Icon'
+import { IconButton } from '@/components/ui/IconButton'
+import { Text } from '@/components/ui/Text'
+import { makeStyles, radius, spacing } from '@/theme'
+import { AccountActions } from './AccountActions'
+
+export function MemberCard({ nickname }: { readonly nickname: string | null }) {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const navigation = useNavigation()
+  return (
+    <Card>
+      <View style={styles.row}>
+        <View style={styles.disc}>
+          <Icon icon={UserRound} size={24} color="brandText" />
+        </View>
+        <Text variant="heading" level={2} style={styles.name}>
+          {nickname ?? t('account.nickname.none')}
+        </Text>
+        <IconButton
+          icon={Pencil}
+          label={t('account.nickname.edit')}
+          onPress={() => navigation.navigate('Nickname')}
+        />
+      </View>
+      <AccountActions />
+    </Card>
+  )
+}
+
+const useStyles = makeStyles(colors => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  disc: { padding: spacing.md, borderRadius: radius.round, backgroundColor: colors.brandTint },
+  name: { flex: 1 },
+}))

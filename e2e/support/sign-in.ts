@@ -1,0 +1,45 @@
+import { uniqueNickname } from '@adoption/backend/__tests__/support/members'
+import { expect, openTab } from './fixtures'
+
+const button = (page, name) => page.getByRole('button', { name, exact: true })
+const field = (page, name) => page.getByRole('textbox', { name, exact: true })
+
+export async function askForCode(page, email) {
+  await field(page, 'E-mail address').fill(email)
+  await button(page, 'Send code').click()
+}
+
+export async function enterCode(page, code) {
+  await field(page, 'Code').fill(code)
+  await field(page, 'Code').press('Enter')
+}
+
+export async function saveNickname(page, nickname) {
+  await field(page, 'Nickname').fill(nickname)
+  await button(page, 'Save').click()
+}
+
+/** Goes through the open Sign-in screen, and through Nickname for a new member. */
+export async function completeSignIn(page, server, email, { nickname = uniqueNickname() } = {}) {
+  await askForCode(page, email)
+  const answered = page.waitForResponse('**/auth/sign-in/email-otp')
+  await enterCode(page, await server.standIn.mailbox.codeFor(email))
+  const { token, user } = await (await answered).json()
+  if (!user.nickname) await saveNickname(page, nickname)
+  await expect(field(page, 'Code').or(field(page, 'Nickname'))).toBeHidden()
+  return { token, id: user.id, nickname: user.nickname ?? nickname }
+}
+
+/** Signs in from the Profile tab of the English app, opening it if need be, and ends on that tab. */
+export async function signInThroughApp(page, server, email, options) {
+  if (page.url() === 'about:blank') await page.goto(`${server.url}/app/profile`)
+  else await openTab(page, 'Profile')
+  await page.getByTestId('profile-sign-in').click()
+  return completeSignIn(page, server, email, options)
+}
+
+export async function signOutThroughApp(page) {
+  await openTab(page, 'Profile')
+  await button(page, 'Sign out').click()
+  await expect(page.getByTestId('profile-sign-in')).toBeVisible()
+}
