@@ -2,6 +2,7 @@ import { useIsRestoring } from '@tanstack/react-query'
 import { useEffect, useState, type ReactNode } from 'react'
 import { usePreferences } from '@/store/preferences'
 import { useSavedSearch } from '@/store/saved-search'
+import { restoreSession } from '@/store/session'
 
 /** Holds the first screen until the device's storage is read, so it opens as it was left. */
 export function RestoreGate({ children }: { readonly children: ReactNode }) {
@@ -9,10 +10,11 @@ export function RestoreGate({ children }: { readonly children: ReactNode }) {
   const [restored, setRestored] = useState(false)
 
   useEffect(() => {
-    const stores = [usePreferences, useSavedSearch]
-    void Promise.all(stores.map(async store => store.persist.rehydrate())).then(() =>
-      setRestored(true)
-    )
+    void Promise.all([
+      restoreSession(),
+      usePreferences.persist.rehydrate(),
+      useSavedSearch.persist.rehydrate(),
+    ]).then(() => setRestored(true))
   }, [])
 
   return restored && !restoringCache ? children : null
