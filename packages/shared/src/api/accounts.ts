@@ -24,12 +24,12 @@ export const nicknameSchema = textSchema
   .max(200)
   .overwrite(text => text.replace(/\s+/g, ' '))
   .refine(text => !/[\p{Control}\p{Bidi_Control}]/u.test(text), 'Contains a control character')
-  .refine(
-    text =>
-      countCharacters(withoutInvisibles(text).trim()) >= MIN_NICKNAME_LENGTH &&
-      countCharacters(text) <= MAX_NICKNAME_LENGTH,
-    `Must be ${MIN_NICKNAME_LENGTH} to ${MAX_NICKNAME_LENGTH} characters`
-  )
+  .refine(text => {
+    // Without its invisible joiners one emoji would count as several, so both counts matter.
+    const length = countCharacters(text)
+    const visible = Math.min(length, countCharacters(withoutInvisibles(text).trim()))
+    return visible >= MIN_NICKNAME_LENGTH && length <= MAX_NICKNAME_LENGTH
+  }, `Must be ${MIN_NICKNAME_LENGTH} to ${MAX_NICKNAME_LENGTH} characters`)
 
 const compact = (text: string) => foldText(withoutInvisibles(text)).replaceAll(' ', '')
 
