@@ -3,22 +3,35 @@ import type { ErrorCode, MemberEvents } from '@adoption/shared'
 import { Server, type DefaultEventsMap as Events } from 'socket.io'
 import type { Context } from '../context'
 import type { Accounts, Member } from './accounts'
+import { openPostgresAdapter } from './postgres-socket-adapter'
 
 export interface Realtime {
   attach: (http: HttpServer) => void
-  /** Reaches every connected device of the member, on any server. */
+  /** Reaches every connected device of the member. From another server, events may overtake. */
   send: <E extends keyof MemberEvents>(memberId: string, event: E, payload: MemberEvents[E]) => void
   close: () => Promise<void>
 }
+
+type Delivery = [memberId: string, event: string, payload: unknown]
+
+const DELIVERIES_PER_MESSAGE = 500
 
 const memberRoom = (id: string) => `member:${id}`
 const sessionRoom = (id: string) => `session:${id}`
 const refusal = (code: ErrorCode) => new Error(code)
 
-export function createRealtime({ log }: Context, { accounts }: { accounts: Accounts }): Realtime {
-  // Clients only listen, so nothing that they send is larger than a handshake.
+export function createRealtime(context: Context, { accounts }: { accounts: Accounts }): Realtime {
+  const { database, log } = context
+  // After a gap the devices reconnect, which checks their tokens and makes them catch up.
+  const cluster =
+    database.pool &&
+    openPostgresAdapter(database.pool.options, log, () => {
+      for (const socket of io.sockets.sockets.values()) socket.conn.close()
+    })
   const io = new Server<Events, Events, Events, { member: Member; token: string }>({
+    adapter: cluster?.adapter,
     serveClient: false,
+    // Clients only listen, so nothing that they send is larger than a handshake.
     maxHttpBufferSize: 4096,
   })
 
@@ -45,14 +58,38 @@ export function createRealtime({ log }: Context, { accounts }: { accounts: Accou
     if (!(await accounts.memberOf(token).catch(() => null))) socket.disconnect(true)
   })
 
-  accounts.onSignOut(sessionId => io.in(sessionRoom(sessionId)).disconnectSockets(true))
-  accounts.onDelete(
-    async (_tx, memberId) => async () => io.in(memberRoom(memberId)).disconnectSockets(true)
-  )
+  function disconnect(room: string) {
+    // The second call reaches this server's sockets too, but only after the database answers.
+    io.local.in(room).disconnectSockets(true)
+    io.in(room).disconnectSockets(true)
+  }
+  accounts.onSignOut(sessionId => disconnect(sessionRoom(sessionId)))
+  accounts.onDelete(async (_tx, memberId) => async () => disconnect(memberRoom(memberId)))
+
+  function deliver([memberId, event, payload]: Delivery) {
+    const room = memberRoom(memberId)
+    if (io.sockets.adapter.rooms.has(room)) io.local.to(room).emit(event, payload)
+  }
+
+  // One sync can alert thousands of members, so deliveries go to the other servers in batches.
+  const outbox: Delivery[] = []
+  function relay() {
+    while (outbox.length > 0) {
+      io.serverSideEmit('deliveries', JSON.stringify(outbox.splice(0, DELIVERIES_PER_MESSAGE)))
+    }
+  }
+  io.on('deliveries', (batch: string) => (JSON.parse(batch) as Delivery[]).forEach(deliver))
 
   return {
     attach: http => void io.attach(http),
-    send: (memberId, event, payload) => void io.to(memberRoom(memberId)).emit(event, payload),
-    close: () => io.close(),
+    send(...delivery) {
+      deliver(delivery)
+      if (cluster && outbox.push(delivery) === 1) setImmediate(relay)
+    },
+    async close() {
+      relay()
+      await io.close()
+      await cluster?.close()
+    },
   }
 }

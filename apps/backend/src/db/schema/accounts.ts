@@ -71,12 +71,17 @@ export const socialLinks = pgTable(
 )
 
 /** Values that work once: mailed codes, and the steps of a social sign-in. */
-export const verifications = pgTable('verifications', {
-  ...record(),
-  identifier: text('identifier').notNull().unique(),
-  value: text('value').notNull(),
-  expiresAt: instant('expires_at'),
-})
+export const verifications = pgTable(
+  'verifications',
+  {
+    ...record(),
+    // Not unique: of two codes made at once, better-auth stores both and honours the later.
+    identifier: text('identifier').notNull(),
+    value: text('value').notNull(),
+    expiresAt: instant('expires_at'),
+  },
+  table => [index('verifications_by_identifier').on(table.identifier)]
+)
 
 /** One row for each recent code that has not led to a sign-in. Both keys are digests. */
 export const codeRequests = pgTable(
