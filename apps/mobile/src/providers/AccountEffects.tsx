@@ -1,8 +1,8 @@
-import { useEffect } from 'react'
+import { useEffect, useLayoutEffect } from 'react'
 import { useOnline } from '@/hooks/use-online'
 import { i18n, useLanguage } from '@/i18n'
+import { claimMemberCache, refillMemberCache } from '@/lib/member-cache'
 import { onForeground } from '@/lib/on-foreground'
-import { queryClient } from '@/lib/query-client'
 import { keepSocketOpen } from '@/lib/socket'
 import { navigationRef } from '@/navigation/ref'
 import {
@@ -16,25 +16,16 @@ import {
 } from '@/store/session'
 import { showToast } from '@/store/toast'
 
-const memberQueries = { queryKey: ['member'] }
-
-// `resetQueries` would refetch at once, before a screen has learnt that its reader is a guest.
-function forgetMemberData() {
-  for (const query of queryClient.getQueryCache().findAll(memberQueries)) query.reset()
-}
-
 function useMemberDataKeptApart() {
   const memberId = useSession(session => session.member?.id)
 
-  useEffect(() => {
-    // A token may have been refused before this was mounted.
-    if (useSession.getState().refused) forgetMemberData()
-    return onMemberChange(forgetMemberData)
+  useLayoutEffect(() => {
+    const claim = () => claimMemberCache(useSession.getState().member?.id ?? null)
+    claim()
+    return onMemberChange(claim)
   }, [])
 
-  useEffect(() => {
-    void queryClient.refetchQueries({ ...memberQueries, type: 'active' }, { cancelRefetch: false })
-  }, [memberId])
+  useEffect(() => void refillMemberCache(), [memberId])
 }
 
 // It follows the store and not a render, so that no event slips in after a sign-out.

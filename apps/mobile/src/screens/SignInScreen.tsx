@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
@@ -16,12 +17,14 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation()
   const { data: methods, error, refetch } = useSignInMethods()
   const member = useMember()
+  const focused = useIsFocused()
   const exit = useSignInExit()
 
   useEffect(() => {
-    if (member?.nickname) exit()
-    else if (member) navigation.replace('Nickname')
-  }, [member, exit, navigation])
+    if (!member || !focused) return
+    if (member.nickname) exit()
+    else navigation.replace('Nickname')
+  }, [member, focused, exit, navigation])
 
   return (
     <Screen title={t('common.signIn')}>

@@ -1,9 +1,15 @@
 import { api, type SocialProvider } from '@adoption/shared'
+import {
+  CommonActions,
+  useNavigation,
+  type NavigationProp,
+  type ParamListBase,
+} from '@react-navigation/native'
 import { useMutation, useQuery } from '@tanstack/react-query'
 import { useEffect } from 'react'
 import { currentLanguage } from '@/i18n'
 import { request } from '@/lib/api'
-import { returnTo, takeAnswerAfterReload, visitIssuer, type IssuerAnswer } from '@/lib/auth-browser'
+import { returnTo, takeVisitAfterReload, visitIssuer, type FinishedVisit } from '@/lib/auth-browser'
 import { startSession } from '@/store/session'
 
 export const useSignInMethods = () =>
@@ -19,23 +25,33 @@ export const sendCode = (email: string) =>
 export const signInWithCode = (email: string, otp: string) =>
   request(api.signInWithCode, { body: { email, otp } }).then(startSession)
 
-async function askIssuer(provider: SocialProvider) {
-  const { url, verifier } = await request(api.startSocialSignIn, { body: { provider, returnTo } })
-  return visitIssuer(url, verifier)
-}
-
-/** A sign-in starts from a provider's name, or goes on from its answer. */
+/** A sign-in starts from a provider's name, or goes on from a visit that reloaded the app. */
 export function useSocialSignIn() {
+  const navigation = useNavigation<NavigationProp<ParamListBase>>()
+
+  async function askIssuer(provider: SocialProvider) {
+    const started = await request(api.startSocialSignIn, { body: { provider, returnTo } })
+    return visitIssuer({ ...started, screensBelow: navigation.getState().routes.slice(0, -1) })
+  }
+
   const signIn = useMutation({
-    async mutationFn(from: SocialProvider | IssuerAnswer) {
-      const body = typeof from === 'string' ? await askIssuer(from) : from
-      if (body) await request(api.finishSocialSignIn, { body }).then(startSession)
+    async mutationFn(from: SocialProvider | FinishedVisit) {
+      const { code, verifier } = typeof from === 'string' ? await askIssuer(from) : from
+      if (!code) return
+      await startSession(await request(api.finishSocialSignIn, { body: { code, verifier } }))
     },
   })
+
   const { mutate } = signIn
   useEffect(() => {
-    const answer = takeAnswerAfterReload()
-    if (answer) mutate(answer)
-  }, [mutate])
+    const visit = takeVisitAfterReload()
+    if (!visit) return
+    navigation.dispatch(state => {
+      const routes = [...visit.screensBelow, ...state.routes.slice(-1)]
+      return CommonActions.reset({ ...state, routes, index: routes.length - 1 })
+    })
+    mutate(visit)
+  }, [mutate, navigation])
+
   return signIn
 }

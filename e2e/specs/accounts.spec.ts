@@ -1,0 +1,145 @@
+import { signIn } from '@adoption/backend/__tests__/support/members'
+import { blockApi, expect, expectAccessible, openTab, test } from '../support/fixtures'
+import {
+  askForCode,
+  completeSignIn,
+  enterCode,
+  saveNickname,
+  signInThroughApp,
+  signOutThroughApp,
+} from '../support/sign-in'
+
+const EMAIL = 'mina@example.com'
+const button = (page, name) => page.getByRole('button', { name, exact: true })
+const heading = (page, name) => page.getByRole('heading', { name, exact: true })
+const me = (server, { token }) => server.call('GET', '/me', { token })
+
+test('a first sign-in explains each mistake and ends where it began', async ({ page, server }) => {
+  await signIn(server, 'other@example.com', { nickname: 'Bori' })
+  await page.goto('/app/profile')
+  await expect(page.getByText('국가동물보호정보시스템')).toBeVisible()
+  await expectAccessible(page)
+  await button(page, 'Sign in').click()
+
+  await askForCode(page, 'mina')
+  await expect(page.getByText('Enter an address like')).toBeVisible()
+  await expectAccessible(page)
+  await askForCode(page, ' Mina@Example.com ')
+  const code = await server.standIn.mailbox.codeFor(EMAIL)
+  await enterCode(page, code === '000000' ? '000001' : '000000')
+  await expect(page.getByText('That code is not right')).toBeVisible()
+  await expect(button(page, 'Open the demo mailbox')).toBeHidden()
+  await expectAccessible(page)
+  await button(page, 'Send a new code').click()
+  await expect(page.getByText('A new code is on its way')).toBeVisible()
+  await enterCode(page, await server.standIn.mailbox.codeFor(EMAIL))
+
+  await saveNickname(page, '가')
+  await expect(page.getByText('Use 2 to 12 characters')).toBeVisible()
+  await saveNickname(page, 'BORI')
+  await expect(page.getByText('That nickname is taken')).toBeVisible()
+  await expectAccessible(page)
+  await saveNickname(page, '미나')
+
+  await expect(heading(page, '미나')).toBeVisible()
+  await expect(page).toHaveURL('/app/profile')
+  await expectAccessible(page)
+})
+
+test('the nickname and the language reach the server', async ({ page, server }) => {
+  const member = await signInThroughApp(page, server, EMAIL)
+  await button(page, 'Edit nickname').click()
+  await saveNickname(page, 'Mina')
+  await expect(heading(page, 'Mina')).toBeVisible()
+  await expect
+    .poll(async () => (await me(server, member)).body)
+    .toEqual({ id: member.id, nickname: 'Mina', language: 'en' })
+
+  await page.getByRole('radio', { name: '한국어' }).click()
+  await expect(heading(page, '내 프로필')).toBeVisible()
+  await expect.poll(async () => (await me(server, member)).body.language).toBe('ko')
+})
+
+test('offline, a member stays known, and a sign-out is sent later', async ({ page, server }) => {
+  const member = await signInThroughApp(page, server, EMAIL, { nickname: 'Mina' })
+  await blockApi(page)
+  await page.reload()
+  await expect(heading(page, 'Mina')).toBeVisible()
+  await expect(button(page, 'Delete account')).toBeDisabled()
+
+  await signOutThroughApp(page)
+  await page.reload()
+  await expect(heading(page, 'You are browsing as a guest')).toBeVisible()
+  expect((await me(server, member)).status).toBe(200)
+
+  await page.unrouteAll()
+  await expect.poll(async () => (await me(server, member)).status).toBe(401)
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toContain(member.token)
+})
+
+test('a refused token leads to Sign-in, and a guest can go on', async ({ page, server }) => {
+  const { token } = await signInThroughApp(page, server, EMAIL, { nickname: 'Mina' })
+  await server.call('POST', '/auth/sign-out', { token })
+
+  await expect(page.getByText('You have been signed out')).toBeVisible()
+  await expect(heading(page, 'Sign in')).toBeVisible()
+  await button(page, 'Back').click()
+  await expect(heading(page, 'You are browsing as a guest')).toBeVisible()
+
+  await button(page, 'Sign in').click()
+  await completeSignIn(page, server, EMAIL)
+  await expect(heading(page, 'Mina')).toBeVisible()
+})
+
+test('deleting the account asks first', async ({ page, server }) => {
+  const member = await signInThroughApp(page, server, EMAIL)
+  await button(page, 'Delete account').click()
+  await button(page, 'Cancel').click()
+  expect((await me(server, member)).status).toBe(200)
+
+  await button(page, 'Delete account').click()
+  await button(page.getByRole('dialog'), 'Delete account').click()
+  await expect(page.getByText('Your account has been deleted')).toBeVisible()
+  await expect(heading(page, 'You are browsing as a guest')).toBeVisible()
+  expect((await me(server, member)).status).toBe(401)
+})
+
+for (const provider of ['Kakao', 'Google', 'Apple']) {
+  test(`signs in with ${provider}, with no token in any address`, async ({ page, server }) => {
+    const addresses = []
+    page.on('request', request => addresses.push(request.url()))
+    await page.goto(`${server.url.replace('127.0.0.1', 'localhost')}/app/`)
+    await openTab(page, 'Profile')
+    await button(page, 'Sign in').click()
+    await button(page, `Continue with ${provider}`).click()
+    await saveNickname(page, 'Mina')
+
+    await expect(heading(page, 'My Profile')).toBeVisible()
+    await expect(heading(page, 'Mina')).toBeVisible()
+    const { current } = await page.evaluate(() => JSON.parse(localStorage.getItem('session')))
+    expect(addresses.join()).not.toContain(current.token)
+  })
+}
+
+test.describe('without mail settings or Apple', () => {
+  test.use({ serverOptions: { env: { SMTP_URL: '', APPLE_CLIENT_ID: '' } } })
+
+  test('Sign-in offers only what is set up', async ({ page }) => {
+    await page.goto('/app/sign-in')
+    await expect(page.getByText('E-mail sign-in is not set up')).toBeVisible()
+    await expect(page.getByRole('button', { name: 'Continue with' })).toHaveText([
+      'Continue with Kakao',
+      'Continue with Google',
+    ])
+  })
+})
+
+test('Sign-in offers a retry when the server is out of reach', async ({ page }) => {
+  await blockApi(page)
+  await page.goto('/app/sign-in')
+  await expect(button(page, 'Retry')).toBeVisible()
+  await page.unrouteAll()
+  await expect(button(page, 'Send code')).toBeVisible()
+})
