@@ -1,3 +1,32 @@
+import { useEffect } from 'react'
+import { onOnlineChange } from '@/lib/connection'
+import { onForeground } from '@/lib/on-foreground'
+import { onForeignWrite } from '@/lib/on-foreign-write'
+import { onMemberEvent, onSocketConnect } from '@/lib/socket'
+import { onAccountDeleted, useSession } from '@/store/session'
+import { wishlist } from '@/store/wishlist'
+import { localSlot } from '@/store/wishlist/engine/format'
+
+function followSession() {
+  const { restored, member, token } = useSession.getState()
+  if (restored) wishlist.setSession(member && token ? { memberId: member.id, token } : null)
+}
+
 export function WishlistEffects() {
+  useEffect(() => {
+    followSession()
+    const stops = [
+      // Not through a render: no frame may show one member's hearts to the next.
+      useSession.subscribe(followSession),
+      onAccountDeleted(wishlist.forget),
+      onMemberEvent('wishlistChanged', wishlist.receiveUpdate),
+      onMemberEvent('wishlistStatusChanged', ({ animals }) => wishlist.receiveAnimals(animals)),
+      onSocketConnect(wishlist.reconnected),
+      onForeground(wishlist.reconnected),
+      onOnlineChange(online => online && wishlist.reconnected()),
+      onForeignWrite(localSlot.key, () => void wishlist.reread()),
+    ]
+    return () => stops.forEach(stop => stop())
+  }, [])
   return null
 }

@@ -1,9 +1,84 @@
+import type { Animal, AnimalFilter } from '@adoption/shared'
+import { useNavigation, useScrollToTop } from '@react-navigation/native'
+import type { FlashListRef } from '@shopify/flash-list'
+import Heart from 'lucide-react-native/icons/heart'
+import { useRef, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AnimalGrid, AnimalGridSkeleton } from '@/components/animals/AnimalGrid'
+import { Button } from '@/components/ui/Button'
+import { ErrorMessage } from '@/components/ui/ErrorMessage'
+import { Message } from '@/components/ui/Message'
 import { Screen } from '@/components/ui/Screen'
+import { Unheart } from '@/components/wishlist/HeartButton'
+import { WaitingSign } from '@/components/wishlist/WaitingSign'
+import { WishlistCard } from '@/components/wishlist/WishlistCard'
+import { WishlistHeader } from '@/components/wishlist/WishlistHeader'
+import { useWishlistTab } from '@/hooks/use-wishlist-tab'
+import { describeFailure, i18n } from '@/i18n'
+import { showToast } from '@/store/toast'
+import { removeWithUndo, wishlist } from '@/store/wishlist'
+
+const renderCard = (animal: Animal) => <WishlistCard animal={animal} />
+const removeCard = (animal: Animal) => removeWithUndo([animal], i18n.t('wishlist.removed'))
 
 export function WishlistScreen() {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const [sort, setSort] = useState<AnimalFilter['sort']>('newest')
+  const [refreshing, setRefreshing] = useState(false)
+  const { animals, changedCount, waitingCount, complete, failure } = useWishlistTab(sort)
+  const list = useRef<FlashListRef<Animal>>(null)
+  useScrollToTop(list)
+
+  async function refresh() {
+    setRefreshing(true)
+    await wishlist.refresh()
+    setRefreshing(false)
+    const outcome = wishlist.store.getState()
+    if (outcome.failure) showToast(describeFailure(outcome.failure))
+  }
+
+  function footer() {
+    if (!complete && failure) return <ErrorMessage error={failure} onRetry={wishlist.refresh} />
+    if (!complete) return <AnimalGridSkeleton rows={animals.length > 0 ? 1 : 2} />
+    if (animals.length > 0) return null
+    return (
+      <Message icon={Heart} title={t('wishlist.empty.title')} text={t('wishlist.empty.text')}>
+        <Button
+          label={t('wishlist.empty.browse')}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Animals' })}
+        />
+      </Message>
+    )
+  }
+
   return (
-    <Screen title="Wishlist" tab>
-      {null}
+    <Screen
+      tab
+      wide
+      title={t('common.tabs.Wishlist')}
+      actions={waitingCount > 0 && <WaitingSign count={waitingCount} />}
+    >
+      <Unheart value={removeCard}>
+        <AnimalGrid
+          ref={list}
+          data={animals}
+          renderCard={renderCard}
+          refreshing={refreshing}
+          onRefresh={() => void refresh()}
+          ListHeaderComponent={
+            animals.length > 0 ? (
+              <WishlistHeader
+                animals={animals}
+                changedCount={changedCount}
+                sort={sort}
+                onSort={setSort}
+              />
+            ) : null
+          }
+          ListFooterComponent={footer()}
+        />
+      </Unheart>
     </Screen>
   )
 }

@@ -1,0 +1,57 @@
+import { isInCare, sorts, type Animal, type AnimalFilter } from '@adoption/shared'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { ChoiceGroup } from '@/components/ui/ChoiceGroup'
+import { Text } from '@/components/ui/Text'
+import { TextButton } from '@/components/ui/TextButton'
+import { removeWithUndo } from '@/store/wishlist'
+import { spacing, TOUCH_TARGET } from '@/theme'
+
+interface Props {
+  readonly animals: Animal[]
+  readonly changedCount: number
+  readonly sort: AnimalFilter['sort']
+  readonly onSort: (sort: AnimalFilter['sort']) => void
+}
+
+export function WishlistHeader({ animals, changedCount, sort, onSort }: Props) {
+  const { t } = useTranslation()
+  const closed = animals.filter(animal => !isInCare(animal))
+
+  return (
+    <View style={styles.header}>
+      <ChoiceGroup
+        hideLabel
+        label={t('wishlist.sortBy')}
+        choices={sorts.map(value => ({ value, label: t(`wishlist.sort.${value}`) }))}
+        value={sort}
+        onChange={onSort}
+      />
+      <View style={styles.summary}>
+        <Text variant="small" color="textSecondary">
+          {t('wishlist.count', { count: animals.length })}
+          {changedCount > 0 && ` · ${t('wishlist.changedCount', { count: changedCount })}`}
+        </Text>
+        {closed.length > 0 && (
+          <TextButton
+            label={t('wishlist.clearClosed', { count: closed.length })}
+            onPress={() => removeWithUndo(closed, t('wishlist.cleared', { count: closed.length }))}
+          />
+        )}
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.sm },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    minHeight: TOUCH_TARGET,
+  },
+})

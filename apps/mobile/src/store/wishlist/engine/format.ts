@@ -1,0 +1,62 @@
+import { animalSchema, instantSchema, statuses } from '@adoption/shared'
+import { z } from 'zod'
+import type { Copy } from '../core/copies'
+import type { Account, Local } from '../core/lists'
+
+const VERSION = 1
+
+/** Android reads no entry over 2 MB, and a tap should rewrite few animals besides its own. */
+const SHARDS = 32
+
+/** One entry of the device's storage. */
+export interface Slot<Value> {
+  key: string
+  encode: (value: Value) => string
+  /** Throws on damaged text, and on a version that this release does not know. */
+  decode: (text: string) => Value
+}
+
+function slot<Value>(name: string, value: z.ZodType<Value>): Slot<Value> {
+  const stored = z.object({ version: z.literal(VERSION), value })
+  return {
+    key: `wishlist.${name}`,
+    encode: value => JSON.stringify({ version: VERSION, value }),
+    decode: text => stored.parse(JSON.parse(text)).value,
+  }
+}
+
+const entry = z.object({ noticeNo: z.string(), addedAt: instantSchema.nullable() })
+const changes = z.array(entry.extend({ sequence: z.int() }))
+const revision = z.object({ revision: z.int(), entries: z.array(entry) })
+const copies = z.array(z.object({ animal: animalSchema, seenStatus: z.enum(statuses) }))
+
+export const localSlot = slot<Local>(
+  'local',
+  z.object({
+    device: z.string(),
+    sequence: z.int(),
+    guest: changes,
+    queues: z.record(z.string(), changes),
+  })
+)
+
+export const accountSlot = slot<Account | null>(
+  'account',
+  z
+    .object({
+      memberId: z.string(),
+      confirmed: revision.extend({ ahead: z.array(revision) }).nullable(),
+    })
+    .nullable()
+)
+
+export const copySlots = Array.from({ length: SHARDS }, (_, shard) =>
+  slot<Copy[]>(`animals.${shard}`, copies)
+)
+
+export function copySlotOf(noticeNo: string) {
+  let hash = 0
+  for (let at = 0; at < noticeNo.length; at++)
+    hash = (hash * 131 + noticeNo.charCodeAt(at)) % 65_521
+  return copySlots[hash % SHARDS]!
+}
