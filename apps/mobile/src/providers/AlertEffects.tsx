@@ -1,3 +1,54 @@
+import { api } from '@adoption/shared'
+import { useEffect } from 'react'
+import { PushBanner } from '@/components/alerts/PushBanner'
+import { refreshInbox } from '@/hooks/api/use-inbox'
+import { useOnline } from '@/hooks/use-online'
+import { request } from '@/lib/api'
+import { onForeground } from '@/lib/on-foreground'
+import { pushChannel } from '@/lib/push/channel'
+import { onMemberEvent, onSocketConnect } from '@/lib/socket'
+import { openAlert } from '@/navigation/open-alert'
+import { announceNews, forgetAnnounced } from '@/store/push/news'
+import { onAccountDeleted, onMemberChange, useMember, useSession } from '@/store/session'
+
+/** A sync's events come in a burst, which deserves one look at the inbox. */
+const BURST_MS = 50
+
+function followInbox() {
+  let timer: ReturnType<typeof setTimeout> | undefined
+  function catchUp() {
+    clearTimeout(timer)
+    // What fails here is tried again on the next connection or return to the app.
+    timer = setTimeout(() => void Promise.allSettled([announceNews(), refreshInbox()]), BURST_MS)
+  }
+  const stops = [
+    onMemberEvent('notification', catchUp),
+    onSocketConnect(catchUp),
+    onForeground(catchUp),
+  ]
+  return () => {
+    clearTimeout(timer)
+    for (const stop of stops) stop()
+  }
+}
+
+async function registerDevice(token: string) {
+  const body = await pushChannel.register()
+  if (body && useSession.getState().token === token) await request(api.registerDevice, { body })
+}
+
 export function AlertEffects() {
-  return null
+  const memberId = useMember()?.id
+  const token = useSession(session => session.token)
+  const online = useOnline()
+
+  useEffect(() => followInbox(), [])
+  useEffect(() => pushChannel.onOpen(openAlert), [])
+  useEffect(() => onAccountDeleted(id => void forgetAnnounced(id)), [])
+  useEffect(() => onMemberChange(member => void (member ?? pushChannel.unregister())), [])
+  useEffect(() => {
+    if (token && online) registerDevice(token).catch(() => {})
+  }, [token, online])
+
+  return memberId ? <PushBanner key={memberId} /> : null
 }

@@ -1,1 +1,13 @@
-export const useUnreadCount = (): number => 0
+import { useInfiniteQuery } from '@tanstack/react-query'
+import { useMember } from '@/store/session'
+import { inboxQuery } from './use-inbox'
+
+export function useUnreadCount() {
+  const enabled = useMember() !== null
+  const { data = 0 } = useInfiniteQuery({
+    ...inboxQuery,
+    enabled,
+    select: ({ pages }) => pages[0]?.unread,
+  })
+  return enabled ? data : 0
+}

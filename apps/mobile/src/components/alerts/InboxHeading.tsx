@@ -1,0 +1,47 @@
+import { useMutation } from '@tanstack/react-query'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Text } from '@/components/ui/Text'
+import { TextButton } from '@/components/ui/TextButton'
+import { markAllRead } from '@/hooks/api/use-inbox'
+import { useUnreadCount } from '@/hooks/api/use-unread-count'
+import { useOnline } from '@/hooks/use-online'
+import { describeFailure } from '@/i18n'
+import { showToast } from '@/store/toast'
+import { spacing, TOUCH_TARGET } from '@/theme'
+
+export function InboxHeading() {
+  const { t } = useTranslation()
+  const online = useOnline()
+  const unread = useUnreadCount()
+  const clear = useMutation({
+    mutationFn: markAllRead,
+    onError: error => showToast(describeFailure(error)),
+  })
+
+  return (
+    <View style={styles.heading}>
+      <Text variant="heading" level={2}>
+        {t('alerts.inbox.title')}
+      </Text>
+      {unread > 0 && (
+        <TextButton
+          label={t('alerts.inbox.markAllRead')}
+          disabled={!online || clear.isPending}
+          onPress={() => clear.mutate()}
+        />
+      )}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.lg,
+    minHeight: TOUCH_TARGET,
+  },
+})

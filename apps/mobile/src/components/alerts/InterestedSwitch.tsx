@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next'
+import { Pressable, StyleSheet, Switch } from 'react-native'
+import { Card } from '@/components/ui/Card'
+import { Text } from '@/components/ui/Text'
+import { useSetAlertPrefs } from '@/hooks/api/use-alert-settings'
+import { useOnline } from '@/hooks/use-online'
+import { spacing, useColors } from '@/theme'
+
+export function InterestedSwitch({ saved }: { readonly saved: boolean }) {
+  const { t } = useTranslation()
+  const { brand, outline, onScrim } = useColors()
+  const online = useOnline()
+  const setPrefs = useSetAlertPrefs()
+  const on = setPrefs.isPending ? setPrefs.variables.interestedAlerts : saved
+  const flip = () => setPrefs.mutate({ interestedAlerts: !on })
+  // The second is the web's name for the colour while on.
+  const thumb = { thumbColor: onScrim, activeThumbColor: onScrim }
+
+  return (
+    <Card style={styles.row}>
+      {/* The words widen the target. Screen readers and keyboards use the switch itself. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={online ? flip : undefined}
+        style={styles.words}
+      >
+        <Text variant="bodyStrong">{t('alerts.interested.title')}</Text>
+        <Text variant="small" color="textSecondary">
+          {t('alerts.interested.text')}
+        </Text>
+      </Pressable>
+      <Switch
+        {...thumb}
+        aria-label={t('alerts.interested.title')}
+        value={on}
+        disabled={!online}
+        trackColor={{ true: brand, false: outline }}
+        onValueChange={flip}
+        style={!online && styles.disabled}
+      />
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  words: { flex: 1 },
+  disabled: { opacity: 0.45 },
+})

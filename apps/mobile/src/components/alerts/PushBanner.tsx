@@ -1,0 +1,81 @@
+import Bell from 'lucide-react-native/icons/bell'
+import X from 'lucide-react-native/icons/x'
+import { useEffect, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AccessibilityInfo, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { Icon } from '@/components/ui/Icon'
+import { IconButton } from '@/components/ui/IconButton'
+import { Tappable } from '@/components/ui/Tappable'
+import { Text } from '@/components/ui/Text'
+import { pushChannel } from '@/lib/push/channel'
+import { openLocalPush } from '@/lib/push/local-channel'
+import type { Push } from '@/lib/push/types'
+import { makeStyles, radius, readingColumn, spacing } from '@/theme'
+
+const SHOWN_MS = 8000
+
+/** A push that arrives while the app is open, above whichever screen is in front. */
+export function PushBanner() {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const { top } = useSafeAreaInsets()
+  const [push, setPush] = useState<Push | null>(null)
+
+  useEffect(() => pushChannel.onReceive(setPush), [])
+  useEffect(() => {
+    if (!push) return
+    AccessibilityInfo.announceForAccessibility(`${push.title}. ${push.body}`)
+    const timer = setTimeout(() => setPush(null), SHOWN_MS)
+    return () => clearTimeout(timer)
+  }, [push])
+
+  if (!push) return null
+  return (
+    <View role="alert" style={[styles.anchor, { top: top + spacing.sm }]}>
+      <View style={styles.banner}>
+        <Tappable
+          testID="push-banner"
+          shrink={0.02}
+          style={styles.content}
+          onPress={() => {
+            setPush(null)
+            openLocalPush(push.target)
+          }}
+        >
+          <Icon icon={Bell} color="page" />
+          <View style={styles.words}>
+            <Text variant="smallStrong" color="page" numberOfLines={2}>
+              {push.title}
+            </Text>
+            <Text variant="small" color="page" numberOfLines={3}>
+              {push.body}
+            </Text>
+          </View>
+        </Tappable>
+        <IconButton icon={X} color="page" label={t('common.close')} onPress={() => setPush(null)} />
+      </View>
+    </View>
+  )
+}
+
+const useStyles = makeStyles(colors => ({
+  anchor: { position: 'absolute', left: spacing.sm, right: spacing.sm, pointerEvents: 'box-none' },
+  banner: {
+    ...readingColumn,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: spacing.xs,
+    borderRadius: radius.card,
+    backgroundColor: colors.text,
+  },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.lg,
+  },
+  words: { flex: 1 },
+}))

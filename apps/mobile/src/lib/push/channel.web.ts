@@ -1,0 +1,1 @@
+export { localChannel as pushChannel } from './local-channel'
