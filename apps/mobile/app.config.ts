@@ -1,12 +1,66 @@
 import type { ExpoConfig } from 'expo/config'
+import english from './locales/en.json'
+
+const appId = process.env.APP_ID ?? 'org.example.animaladoption'
+const googleMapsKey = process.env.GOOGLE_MAPS_API_KEY
+
+// From src/theme/palettes.ts, which Expo's config loader cannot import.
+const brand = '#FF715B'
+const lightPage = '#FFF9F0'
+const darkPage = '#0D1117'
 
 export default {
-  name: 'Animal Adoption',
+  name: english.ios.CFBundleDisplayName,
   slug: 'animal-adoption-listing',
+  version: '0.1.0',
   scheme: 'adoption',
   userInterfaceStyle: 'automatic',
-  web: { output: 'single' },
+  icon: './assets/icon.png',
+  locales: { en: './locales/en.json', ko: './locales/ko.json' },
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: appId,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: brand,
+    },
+    // Expo's template and libraries ask for these. The system's photo picker needs no permission.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  web: { output: 'single', favicon: './assets/favicon.png', themeColor: brand },
+  plugins: [
+    'expo-background-task',
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: english.ios.NSCameraUsageDescription,
+        photosPermission: english.ios.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    ['expo-localization', { supportedLocales: ['en', 'ko'] }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: brand }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 120,
+        backgroundColor: lightPage,
+        dark: { image: './assets/splash-dark.png', backgroundColor: darkPage },
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
+  ],
   experiments: { baseUrl: '/app' },
   // The map asks this before it mounts, since Android's throws without a key.
-  extra: { hasGoogleMapsKey: Boolean(process.env.GOOGLE_MAPS_API_KEY) },
+  extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
 } satisfies ExpoConfig
