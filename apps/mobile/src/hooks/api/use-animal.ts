@@ -2,7 +2,7 @@ import { api } from '@adoption/shared'
 import { useQuery } from '@tanstack/react-query'
 import { useMemo } from 'react'
 import { request } from '@/lib/api'
-import { savedAnimal } from '@/store/wishlist'
+import { savedAnimal, useWishlistLoaded } from '@/store/wishlist'
 import { listedCopies } from './use-animals'
 
 /** The newest copy on the device at once, also offline, and then the server's. */
@@ -14,15 +14,16 @@ export function useAnimal(noticeNo: string) {
   })
   const { data, isFetchedAfterMount, isSuccess } = query
   const confirmed = isFetchedAfterMount && isSuccess
+  const wishlistLoaded = useWishlistLoaded()
 
   const animal = useMemo(() => {
     if (confirmed) return data
-    const saved = savedAnimal(noticeNo)
+    const saved = wishlistLoaded ? savedAnimal(noticeNo) : undefined
     const copies = [data, ...listedCopies(noticeNo), saved && { ...saved, syncedAt: null }]
     return copies
       .filter(copy => copy !== undefined)
       .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt))[0]
-  }, [confirmed, data, noticeNo])
+  }, [confirmed, data, noticeNo, wishlistLoaded])
 
   return { animal, query }
 }
