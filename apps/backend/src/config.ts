@@ -1,4 +1,5 @@
 import { resolve } from 'node:path'
+import envPaths from 'env-paths'
 import { z } from 'zod'
 
 const httpUrl = z.url({ protocol: /^https?$/ }).transform(url => url.replace(/\/+$/, ''))
@@ -14,12 +15,13 @@ const settingsSchema = z.object({
   PUBLIC_URL: httpUrl.optional(),
   DATA_DIR: z
     .string()
-    .default('data')
+    .default(envPaths('animal-adoption-listing', { suffix: '' }).data)
     .transform(folder => resolve(folder)),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
-  PROVIDER_KEY: z.string(),
+  PROVIDER_KEY: z.string('Set it to your key from data.go.kr, or run `adoption demo`'),
   PROVIDER_URL: httpUrl.default('https://apis.data.go.kr/1543061'),
   PROVIDER_PHOTO_ORIGINS: originList.default(['https://openapi.animal.go.kr']),
+  PROVIDER_TIMEOUT_MS: z.coerce.number().int().positive().default(30_000),
   PHOTO_CACHE_MB: z.coerce.number().positive().default(1024),
   RESPONSE_CACHE_MB: z.coerce.number().min(0).default(32),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
@@ -36,19 +38,37 @@ const settingsSchema = z.object({
   APPLE_CLIENT_SECRET: z.string().optional(),
   APPLE_ISSUER: httpUrl.default('https://appleid.apple.com'),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(3000),
-  MAP_TILE_URL: z.string().optional(),
+  TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
+  MAP_TILE_URL: z
+    .string()
+    .regex(/^https?:\/\/[^/\s;,]+\/.*\{z\}/, 'Expected an address with {z}, {x} and {y}')
+    .optional(),
   MAP_TILE_ATTRIBUTION: z.string().default(''),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 })
 
 export type Config = z.infer<typeof settingsSchema>
 
-export function readConfig(env: Record<string, string | undefined>): Config {
+type Env = Record<string, string | undefined>
+
+function read<Schema extends z.ZodType>(schema: Schema, env: Env) {
   const given = Object.entries(env).flatMap(([name, value]) =>
     value?.trim() ? [[name, value.trim()]] : []
   )
-  const result = settingsSchema.safeParse(Object.fromEntries(given))
+  const result = schema.safeParse(Object.fromEntries(given))
   if (result.success) return result.data
   const problems = result.error.issues.map(({ path, message }) => `${String(path[0])}: ${message}`)
   throw new Error(`Bad settings:\n  ${problems.join('\n  ')}`)
+}
+
+export const readConfig = (env: Env) => read(settingsSchema, env)
+
+/** For commands that never call the provider. */
+export const readConfigWithoutKey = (env: Env) =>
+  read(settingsSchema.omit({ PROVIDER_KEY: true }), env)
+
+/** Where this machine reaches a server that listens on the host. */
+export function localUrl(host: string, port: number) {
+  const name = ['0.0.0.0', '::'].includes(host) ? '127.0.0.1' : host
+  return `http://${name.includes(':') ? `[${name}]` : name}:${port}`
 }

@@ -2,39 +2,46 @@ import { drizzle } from 'drizzle-orm/node-postgres'
 import { migrate } from 'drizzle-orm/node-postgres/migrator'
 import pg from 'pg'
 import type { Logger } from 'pino'
+import { migrationsFolder } from '../paths'
 import type { Database } from './database'
-import { migrationsFolder } from './migrations-folder'
+import { openListener } from './listener'
+import { createTurns } from './turns'
 
 export async function openPostgres(connectionString: string, log: Logger): Promise<Database> {
-  const pool = new pg.Pool({ connectionString })
-  pool.on('error', err => log.warn({ err }, 'Lost a database connection'))
-  const listener = new pg.Client({ connectionString })
-  await listener.connect()
+  const options = { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true }
+  const listener = await openListener(options, log).catch((error: Error) => {
+    throw new Error(`DATABASE_URL: could not connect (${error.message})`)
+  })
+  // Unheard, the error of a dropped connection would end the process.
+  const onLost = (err: Error) => log.warn({ err }, 'Lost a database connection')
+  const pool = new pg.Pool(options)
+    .on('error', () => {})
+    .on('connect', client => client.on('error', onLost))
   const db = drizzle({ client: pool })
+  const turns = createTurns()
 
-  const exclusively: Database['exclusively'] = async (name, work) => {
-    const holder = await pool.connect()
-    try {
-      await holder.query('select pg_advisory_lock(hashtext($1))', [name])
-      return await work()
-    } finally {
-      // Ending the session releases its lock.
-      holder.release(true)
-    }
-  }
+  const exclusively: Database['exclusively'] = (name, work) =>
+    turns.take(name, async () => {
+      const holder = await pool.connect()
+      try {
+        await holder.query('select pg_advisory_lock(hashtext($1))', [name])
+        return await work()
+      } finally {
+        // Ending the session releases its lock.
+        holder.release(true)
+      }
+    })
   await exclusively('migrations', () => migrate(db, { migrationsFolder }))
 
   return {
     db,
     pool,
     executeSql: (text, values) => pool.query(text, values),
-    async listen(channel, handler) {
-      listener.on('notification', event => event.channel === channel && handler(event.payload))
-      await listener.query(`listen ${pg.escapeIdentifier(channel)}`)
-    },
+    listen: listener.listen,
     exclusively,
     async close() {
-      await listener.end()
+      await turns.finished()
+      await listener.close()
       await pool.end()
     },
   }

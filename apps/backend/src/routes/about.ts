@@ -2,7 +2,7 @@ import { api } from '@adoption/shared'
 import type { Context } from '../context'
 import { route } from './route'
 
-export const aboutRoutes = ({ config, demo, publicUrl }: Context) => [
+export const aboutRoutes = ({ config, database, demo, publicUrl }: Context) => [
   route(api.getAbout, () => ({
     sampleData: demo !== undefined,
     publicUrl,
@@ -10,4 +10,9 @@ export const aboutRoutes = ({ config, demo, publicUrl }: Context) => [
       ? { url: config.MAP_TILE_URL, attribution: config.MAP_TILE_ATTRIBUTION }
       : null,
   })),
+  route(api.checkAlive, () => ({ ok: true as const })),
+  route(api.checkReady, async () => {
+    await database.executeSql('select 1')
+    return { ok: true as const }
+  }),
 ]

@@ -54,6 +54,7 @@ export function createRouter(
   const router = Router()
   for (const { endpoint, handle } of routes) {
     router[endpoint.method](endpoint.path, async (req, res) => {
+      if (endpoint.access !== 'public') res.setHeader('Cache-Control', 'no-store')
       const member = endpoint.access === 'public' ? null : await authorize(endpoint, req)
       await handle({ ...parseInput(endpoint, req), member, req, res } as never)
     })

@@ -9,6 +9,8 @@ const aboutSchema = z.object({
 
 export type About = z.infer<typeof aboutSchema>
 
+const okSchema = z.object({ ok: z.literal(true) })
+
 export const aboutApi = {
   getAbout: {
     method: 'get',
@@ -16,5 +18,19 @@ export const aboutApi = {
     summary: 'How this server is set up',
     access: 'public',
     response: aboutSchema,
+  },
+  checkAlive: {
+    method: 'get',
+    path: '/healthz',
+    summary: 'Answers while the process runs',
+    access: 'public',
+    response: okSchema,
+  },
+  checkReady: {
+    method: 'get',
+    path: '/readyz',
+    summary: 'Answers 503 while the database does not',
+    access: 'public',
+    response: okSchema,
   },
 } satisfies Endpoints

@@ -1,53 +1,21 @@
-import { randomUUID } from 'node:crypto'
-import { mkdtemp, rm } from 'node:fs/promises'
-import { tmpdir } from 'node:os'
-import { join } from 'node:path'
+import { spawn } from 'node:child_process'
+import { once } from 'node:events'
+import { createInterface } from 'node:readline'
+import { fileURLToPath } from 'node:url'
 import { startStandIn } from '@adoption/stand-in'
-import pg from 'pg'
 import { readConfig } from '../../config'
 import { startServer } from '../../server'
+import { createStorage } from './storage'
 
 export const OPERATOR_TOKEN = 'operator-token-for-tests'
 
-async function createDatabase(adminUrl) {
-  const name = `test_${randomUUID().replaceAll('-', '')}`
-  const run = async statement => {
-    const admin = new pg.Client(adminUrl)
-    await admin.connect()
-    await admin.query(statement).finally(() => admin.end())
-  }
-  await run(`create database ${name}`)
-  const url = Object.assign(new URL(adminUrl), { pathname: name }).href
-  return { url, drop: () => run(`drop database ${name} with (force)`) }
-}
+const CLI = fileURLToPath(new URL('../../cli/adoption.ts', import.meta.url))
 
-/**
- * The real server beside its own stand-in, after a full sync. It runs on the embedded database, or
- * on a fresh one in the PostgreSQL that `TEST_DATABASE_URL` names.
- */
-export async function startTestServer({ standIn: standInOptions, env, now, ...options } = {}) {
-  const standIn = await startStandIn({ animals: 60, now, ...standInOptions })
-  const dataDir = await mkdtemp(join(tmpdir(), 'adoption-'))
-  const adminUrl = process.env.TEST_DATABASE_URL
-  const database = adminUrl ? await createDatabase(adminUrl) : undefined
-  const settings = {
-    ...standIn.settings,
-    PORT: '0',
-    DATA_DIR: dataDir,
-    DATABASE_URL: database?.url,
-    OPERATOR_TOKEN,
-    RATE_LIMIT_PER_MINUTE: '1000000',
-    LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
-    ...env,
-  }
-  const server = await startServer(readConfig(settings), { now, ...options })
-  const sync = (scope = 'full') => server.services.sync.run(scope)
-  await sync()
-
-  /** Answers `{ status, headers, body }`, with a JSON body parsed. */
-  async function call(method, path, { token, body, headers } = {}) {
+/** Its calls answer `{ status, headers, body }`, with a JSON body parsed. */
+function clientOf(url) {
+  return async function call(method, path, { token, body, headers } = {}) {
     const json = body !== undefined && !(body instanceof FormData)
-    const response = await fetch(server.url + path, {
+    const response = await fetch(url + path, {
       method,
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),
@@ -63,13 +31,95 @@ export async function startTestServer({ standIn: standInOptions, env, now, ...op
       body: isJson ? await response.json() : Buffer.from(await response.arrayBuffer()),
     }
   }
+}
 
-  async function close() {
-    await server.close()
-    await standIn.close()
-    await database?.drop()
-    await rm(dataDir, { recursive: true, force: true })
+/** The `adoption` command as a process of its own, with only these settings. */
+export const spawnCli = (args, env) =>
+  spawn(process.execPath, ['--import', import.meta.resolve('tsx'), CLI, ...args], {
+    env: { PATH: process.env.PATH, ...env },
+  })
+
+async function inProcess(settings, options) {
+  const server = await startServer(readConfig(settings), options)
+  return {
+    ...server,
+    call: clientOf(server.url),
+    sync: (scope = 'full') => server.services.sync.run(scope),
+  }
+}
+
+async function asProcess(settings) {
+  const child = spawnCli(['serve'], { ...settings, LOG_LEVEL: 'info' })
+  const exited = once(child, 'exit')
+  const output = []
+  child.stderr.on('data', text => output.push(String(text)))
+  const url = await new Promise((resolve, reject) => {
+    createInterface(child.stdout).on('line', line => {
+      output.push(line)
+      if (line.includes('"Listening"')) resolve(new URL(JSON.parse(line).url).origin)
+    })
+    void exited.then(() => reject(new Error(output.join('\n'))))
+  })
+  function kill(signal = 'SIGKILL') {
+    child.kill(signal)
+    return exited
+  }
+  return { url, output, call: clientOf(url), kill, close: kill }
+}
+
+/**
+ * The real server beside its own stand-in, after a full sync. It runs on the embedded database, or
+ * on a fresh one in the PostgreSQL that `postgresUrl` or `TEST_DATABASE_URL` names.
+ */
+export async function startTestServer({
+  standIn: standInOptions,
+  env,
+  postgresUrl = process.env.TEST_DATABASE_URL,
+  synced = true,
+  ...options
+} = {}) {
+  const standIn = await startStandIn({ animals: 60, now: options.now, ...standInOptions })
+  const storage = await createStorage(postgresUrl)
+  const settings = {
+    ...standIn.settings,
+    ...storage.settings,
+    PORT: '0',
+    OPERATOR_TOKEN,
+    RATE_LIMIT_PER_MINUTE: '1000000',
+    LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
+    ...env,
+  }
+  const running = []
+  async function track(starting) {
+    const started = await starting
+    running.push(started)
+    return { ...started, standIn, settings }
   }
 
-  return { ...server, standIn, settings, sync, call, close }
+  const first = await track(inProcess(settings, options))
+  const server = {
+    ...first,
+    /** Stops the servers and keeps their data. */
+    async stop() {
+      for (const each of running.splice(0)) await each.close()
+    },
+    async restart() {
+      await server.stop()
+      const { url, services, call, sync } = await server.startAnother({
+        PORT: new URL(server.url).port,
+      })
+      Object.assign(server, { url, services, call, sync })
+    },
+    /** A further server on the same data. The embedded database needs `stop()` first. */
+    startAnother: more => track(inProcess({ ...settings, ...more }, options)),
+    /** The same as a process of its own, on the real clock, with `kill(signal)` and `output`. */
+    spawnAnother: more => track(asProcess({ ...settings, ...more })),
+    async close() {
+      await server.stop()
+      await standIn.close()
+      await storage.remove()
+    },
+  }
+  if (synced) await server.sync()
+  return server
 }

@@ -1,0 +1,3 @@
+import { Command } from 'commander'
+
+export const reportsCommand = () => new Command('reports')

@@ -1,0 +1,21 @@
+import { randomUUID } from 'node:crypto'
+import type { RequestHandler } from 'express'
+import helmet from 'helmet'
+import type { Config } from '../config'
+
+export const requestId: RequestHandler = (_req, res, next) => {
+  res.setHeader('X-Request-Id', randomUUID())
+  next()
+}
+
+export function securityHeaders({ MAP_TILE_URL }: Config) {
+  const own = ["'self'", 'data:', 'blob:']
+  const tileOrigin = MAP_TILE_URL?.split('/', 3).join('/').replace('{s}', '*')
+  const directives = {
+    imgSrc: tileOrigin ? [...own, tileOrigin] : own,
+    connectSrc: own,
+    // It would break the web app on a local network, which has no https.
+    upgradeInsecureRequests: null,
+  }
+  return helmet({ contentSecurityPolicy: { directives } })
+}
