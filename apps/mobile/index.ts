@@ -1,4 +1,6 @@
 import { registerRootComponent } from 'expo'
 import { App } from './src/App'
+// The system may start the app only to run this task, so it is defined before any screen.
+import './src/store/push/background'
 
 registerRootComponent(App)

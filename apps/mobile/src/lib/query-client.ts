@@ -25,7 +25,7 @@ export const queryClient = new QueryClient({
       retry: (failures, error) =>
         failures < 1 && isTemporary(error) && connection.getState().deviceOnline,
     },
-    mutations: { networkMode: 'always' },
+    mutations: { networkMode: 'always', gcTime: 0 },
   },
 })
 

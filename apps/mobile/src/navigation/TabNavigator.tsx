@@ -1,10 +1,11 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import Bell from 'lucide-react-native/icons/bell'
 import Heart from 'lucide-react-native/icons/heart'
 import MessagesSquare from 'lucide-react-native/icons/messages-square'
 import PawPrint from 'lucide-react-native/icons/paw-print'
 import UserRound from 'lucide-react-native/icons/user-round'
 import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon } from '@/components/ui/Icon'
 import { useUnreadCount } from '@/hooks/api/use-unread-count'
@@ -36,6 +37,11 @@ export function TabNavigator() {
 
   return (
     <Tab.Navigator
+      tabBar={props => (
+        <View role="navigation">
+          <BottomTabBar {...props} />
+        </View>
+      )}
       screenOptions={({ route }) => ({
         headerShown: false,
         title: t(`common.tabs.${route.name}`),
