@@ -106,15 +106,68 @@ CREATE TABLE "subscriptions" (
 --> statement-breakpoint
 CREATE TABLE "animals" (
 	"notice_no" text PRIMARY KEY NOT NULL,
+	"provider_id" text NOT NULL,
+	"display_notice_no" text NOT NULL,
 	"kind" text NOT NULL,
 	"breed" text NOT NULL,
+	"breed_en" text,
+	"colour" text NOT NULL,
+	"colour_en" text,
+	"sex" text NOT NULL,
+	"neutered" text NOT NULL,
+	"age_text" text NOT NULL,
+	"birth_year" integer,
+	"under_60_days" boolean NOT NULL,
+	"weight_text" text NOT NULL,
+	"weight_kg" double precision,
 	"found_date" date NOT NULL,
+	"found_place" text NOT NULL,
 	"notice_start" date,
 	"notice_end" date,
 	"status" text NOT NULL,
 	"other_outcome" text,
+	"status_changes" jsonb NOT NULL,
+	"special_marks" text NOT NULL,
+	"vaccinations" text[] NOT NULL,
+	"health_checks" text[] NOT NULL,
+	"temperament" text NOT NULL,
+	"health_notes" text NOT NULL,
+	"photo_sources" text[] NOT NULL,
+	"shelter_id" text NOT NULL,
+	"shelter_name" text NOT NULL,
+	"shelter_address" text NOT NULL,
+	"shelter_phone" text,
 	"region_code" text,
-	"photo_sources" text[] NOT NULL
+	"fingerprint" text NOT NULL,
+	"first_revision" integer NOT NULL,
+	"revision" integer NOT NULL,
+	"former_sort_keys" jsonb NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "animals_provider_id_unique" UNIQUE("provider_id")
+);
+--> statement-breakpoint
+CREATE TABLE "regions" (
+	"code" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"parent_code" text,
+	"current" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "shelters" (
+	"id" text PRIMARY KEY NOT NULL,
+	"listing" jsonb NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sync_state" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"directory_revision" integer DEFAULT 0 NOT NULL,
+	"last_good" jsonb,
+	"failure" jsonb,
+	"last_full_day" date,
+	"calls_day" date,
+	"calls" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "wishlist_items" (
@@ -159,4 +212,6 @@ CREATE INDEX "social_links_by_user" ON "social_links" USING btree ("user_id");--
 CREATE INDEX "verifications_by_identifier" ON "verifications" USING btree ("identifier");--> statement-breakpoint
 CREATE INDEX "notifications_by_round" ON "notifications" USING btree ("round","user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_by_region" ON "subscriptions" USING btree ("region_code");--> statement-breakpoint
+CREATE INDEX "animals_by_revision" ON "animals" USING btree ("revision");--> statement-breakpoint
+CREATE INDEX "animals_by_shelter" ON "animals" USING btree ("shelter_id","found_date");--> statement-breakpoint
 CREATE INDEX "wishlist_items_by_animal" ON "wishlist_items" USING btree ("notice_no");

@@ -1,4 +1,27 @@
+import { api } from '@adoption/shared'
+import type { Request, Response } from 'express'
 import type { Services } from '../services'
-import type { Route } from './route'
+import type { Answer } from '../services/catalogue'
+import { rawRoute, route } from './route'
 
-export const animalRoutes = (_services: Services): Route[] => []
+function send(req: Request, res: Response, answer: Answer) {
+  res.setHeader('ETag', answer.etag)
+  res.setHeader('Cache-Control', 'no-cache')
+  res.vary('Accept-Encoding')
+  if (req.fresh) return res.status(304).end()
+  const compress = req.acceptsEncodings('gzip') !== false
+  const body = compress ? answer.gzipped() : answer.json
+  if (compress) res.setHeader('Content-Encoding', 'gzip')
+  res.setHeader('Content-Type', 'application/json; charset=utf-8')
+  res.setHeader('Content-Length', body.length)
+  return res.end(body)
+}
+
+export const animalRoutes = ({ catalogue }: Services) => [
+  rawRoute(api.listAnimals, async ({ query, req, res }) =>
+    send(req, res, await catalogue.page(query))
+  ),
+  rawRoute(api.listRegions, async ({ req, res }) => send(req, res, await catalogue.regionList())),
+  route(api.getAnimal, ({ params }) => catalogue.animal(params.noticeNo)),
+  route(api.getShelter, ({ params }) => catalogue.shelter(params.id)),
+]

@@ -1,16 +1,82 @@
-import { kinds, otherOutcomes, statuses } from '@adoption/shared'
-import { date, pgTable, text } from 'drizzle-orm/pg-core'
+import {
+  kinds,
+  neuterStates,
+  otherOutcomes,
+  sexes,
+  statuses,
+  type Animal,
+  type Day,
+} from '@adoption/shared'
+import {
+  boolean,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  timestamp,
+} from 'drizzle-orm/pg-core'
 
-export const animals = pgTable('animals', {
-  noticeNo: text('notice_no').primaryKey(),
-  kind: text('kind', { enum: kinds }).notNull(),
-  breed: text('breed').notNull(),
-  foundDate: date('found_date').notNull(),
-  noticeStart: date('notice_start'),
-  noticeEnd: date('notice_end'),
-  status: text('status', { enum: statuses }).notNull(),
-  otherOutcome: text('other_outcome', { enum: otherOutcomes }),
-  regionCode: text('region_code'),
-  /** The provider's addresses of the photos, in order. They never leave the server. */
-  photoSources: text('photo_sources').array().notNull(),
-})
+/** What an animal was sorted by until a revision changed it. */
+export interface FormerSortKey {
+  until: number
+  foundDate: Day
+  noticeEnd: Day
+  inCare: boolean
+}
+
+/** Rows are never deleted, and a row's key never changes. */
+export const animals = pgTable(
+  'animals',
+  {
+    noticeNo: text('notice_no').primaryKey(),
+    providerId: text('provider_id').notNull().unique(),
+    displayNoticeNo: text('display_notice_no').notNull(),
+    kind: text('kind', { enum: kinds }).notNull(),
+    breed: text('breed').notNull(),
+    breedEn: text('breed_en'),
+    colour: text('colour').notNull(),
+    colourEn: text('colour_en'),
+    sex: text('sex', { enum: sexes }).notNull(),
+    neutered: text('neutered', { enum: neuterStates }).notNull(),
+    ageText: text('age_text').notNull(),
+    birthYear: integer('birth_year'),
+    under60Days: boolean('under_60_days').notNull(),
+    weightText: text('weight_text').notNull(),
+    weightKg: doublePrecision('weight_kg'),
+    foundDate: date('found_date').notNull(),
+    foundPlace: text('found_place').notNull(),
+    noticeStart: date('notice_start'),
+    noticeEnd: date('notice_end'),
+    status: text('status', { enum: statuses }).notNull(),
+    otherOutcome: text('other_outcome', { enum: otherOutcomes }),
+    statusChanges: jsonb('status_changes').$type<Animal['statusChanges']>().notNull(),
+    specialMarks: text('special_marks').notNull(),
+    vaccinations: text('vaccinations').array().notNull(),
+    healthChecks: text('health_checks').array().notNull(),
+    temperament: text('temperament').notNull(),
+    healthNotes: text('health_notes').notNull(),
+    /** The provider's addresses of the photos, in order. They never leave the server. */
+    photoSources: text('photo_sources').array().notNull(),
+    shelterId: text('shelter_id').notNull(),
+    shelterName: text('shelter_name').notNull(),
+    shelterAddress: text('shelter_address').notNull(),
+    shelterPhone: text('shelter_phone'),
+    regionCode: text('region_code'),
+    /** A digest of the content, since the provider's own update time misses some changes. */
+    fingerprint: text('fingerprint').notNull(),
+    /** The catalogue's revisions that first and last wrote this row. */
+    firstRevision: integer('first_revision').notNull(),
+    revision: integer('revision').notNull(),
+    formerSortKeys: jsonb('former_sort_keys').$type<FormerSortKey[]>().notNull(),
+    updatedAt: timestamp('updated_at', { withTimezone: true }).notNull(),
+  },
+  table => [
+    index('animals_by_revision').on(table.revision),
+    index('animals_by_shelter').on(table.shelterId, table.foundDate),
+  ]
+)
+
+export type AnimalRow = typeof animals.$inferSelect

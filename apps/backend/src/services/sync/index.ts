@@ -1,32 +1,139 @@
-import type { Animal } from '@adoption/shared'
+import { koreaDay, type SyncCounts, type SyncRun, type SyncStatus } from '@adoption/shared'
+import pLimit from 'p-limit'
+import { ApiError } from '../../api-error'
 import type { Context } from '../../context'
-import type { Db } from '../../db/database'
-import type { Catalogue } from '../catalogue'
-import type { Regions } from '../regions'
+import { syncState } from '../../db/schema/sync'
+import { createProvider, type Provider } from '../../provider'
+import { ProviderError } from '../../provider/provider-error'
+import { syncAnimals, type ChangeHook, type SyncDeps } from './animals'
+import { syncRegions, syncShelters } from './directory'
+import { dueScope } from './schedule'
+import { announce, callsOn, countCall, readState, type SyncScope, type SyncState } from './state'
 
-export type ChangedAnimal = Pick<
-  Animal,
-  'noticeNo' | 'kind' | 'breed' | 'breedEn' | 'regionCode' | 'status' | 'otherOutcome'
->
-
-export interface AnimalChanges {
-  /** First seen after the first complete import. Empty during that import and any re-import. */
-  added: ChangedAnimal[]
-  statusChanged: ChangedAnimal[]
-}
-
-/** Runs in the transaction that stores the changes; what it returns runs after the commit. */
-export type ChangeHook = (tx: Db, changes: AnimalChanges) => Promise<(() => Promise<void>) | void>
+export type { AnimalChanges, ChangedAnimal, ChangeHook } from './animals'
 
 export interface Sync {
-  /** Resolves once the catalogue shows the result. `full` also reads what a day's first sync does. */
-  run: (scope: 'recent' | 'full') => Promise<unknown>
+  /**
+   * Resolves once the catalogue shows the result, and rejects with an `ApiError` that names the
+   * cause. `full` also reads the region and shelter lists and every listed day.
+   */
+  run: (scope: SyncScope) => Promise<SyncRun>
+  /** Runs what the schedule calls for, unless some server synced within so many milliseconds. */
+  runIfDue: (freshMs: number) => Promise<void>
+  status: () => Promise<SyncStatus>
   onChanges: (hook: ChangeHook) => void
+  /** The hook is awaited at the end of every run, good or failed, before another can start. */
+  afterRun: (hook: () => Promise<void>) => void
+  /** Runs the work while no server is syncing. */
+  between: <T>(work: () => Promise<T>) => Promise<T>
 }
 
-export function createSync(
-  _context: Context,
-  _deps: { regions: Regions; catalogue: Catalogue }
-): Sync {
-  return { async run() {}, onChanges() {} }
+export function createSync(context: Context, deps: SyncDeps): Sync {
+  const { config, database, db, log, now, stopping } = context
+  const { catalogue, regions } = deps
+  const hooks: ChangeHook[] = []
+  const afterRunHooks: (() => Promise<void>)[] = []
+  let progress: SyncCounts | null = null
+  // Queueing here first keeps this server's waiting runs from each holding a connection.
+  const queue = pLimit(1)
+  const between: Sync['between'] = work => queue(() => database.exclusively('sync', work))
+
+  /** Animals can do without a fresh copy of either list, so a failure is only a warning. */
+  async function syncDirectory(provider: Provider) {
+    const warnings: string[] = []
+    const warnOf = (list: string) => (error: unknown) => {
+      if (!(error instanceof ProviderError)) throw error
+      warnings.push(`${list}: ${error.message}`)
+    }
+    const hasRegions = regions.list().items.length > 0
+    await syncRegions(context, provider).catch(hasRegions ? warnOf('Region list') : undefined)
+    await syncShelters(context, provider).catch(warnOf('Shelter list'))
+    await catalogue.refresh()
+    return warnings
+  }
+
+  async function attempt(scope: SyncScope, state: SyncState) {
+    const today = koreaDay(now())
+    const counts = { read: 0, added: 0, updated: 0, statusChanged: 0, malformed: 0, calls: 0 }
+    progress = counts
+    const provider = createProvider({
+      url: config.PROVIDER_URL,
+      key: config.PROVIDER_KEY,
+      timeoutMs: config.PROVIDER_TIMEOUT_MS,
+      signal: stopping,
+      onCall() {
+        counts.calls++
+        return countCall(db, koreaDay(now()))
+      },
+    })
+
+    await catalogue.refresh()
+    const warnings = scope === 'full' ? await syncDirectory(provider) : []
+    await syncAnimals(context, deps, { scope, state, provider, counts, hooks })
+    const lastGood = { ...counts, scope, warnings, finishedAt: now().toISOString() }
+    const lastFullDay = scope === 'full' && counts.read > 0 ? today : state.lastFullDay
+    await db.transaction(async tx => {
+      await tx.update(syncState).set({ lastGood, lastFullDay, failure: null })
+      await announce(tx)
+    })
+    await catalogue.refresh()
+    log.info(lastGood, 'Synced with the provider')
+    return lastGood
+  }
+
+  async function recordFailure(error: unknown) {
+    if (stopping.aborted) return new ApiError('unavailable', 'The server is shutting down')
+    const failure =
+      error instanceof ProviderError
+        ? new ApiError('provider_failed', error.message)
+        : new ApiError('unavailable', `The sync could not store its data: ${rootCause(error)}`)
+    log.error({ cause: failure.message }, 'The sync failed')
+    await db
+      .update(syncState)
+      .set({ failure: { at: now().toISOString(), cause: failure.message } })
+      .catch(() => log.error('Could not record the failure of the sync'))
+    return failure
+  }
+
+  async function runLocked(scope: SyncScope, state: SyncState) {
+    try {
+      return await attempt(state.lastFullDay ? scope : 'full', state)
+    } catch (error) {
+      throw await recordFailure(error)
+    } finally {
+      progress = null
+      for (const hook of stopping.aborted ? [] : afterRunHooks) {
+        await hook().catch(err => log.error({ err }, 'A step after the sync failed'))
+      }
+    }
+  }
+
+  return {
+    run: scope => between(async () => runLocked(scope, await readState(db))),
+    runIfDue: freshMs =>
+      between(async () => {
+        const state = await readState(db)
+        const scope = dueScope(state, now(), freshMs)
+        if (scope) await runLocked(scope, state)
+      }),
+    async status() {
+      const state = await readState(db)
+      const { lastGood, failure } = state
+      return {
+        lastGood,
+        failure,
+        progress: progress && { ...progress },
+        callsToday: callsOn(state, koreaDay(now())),
+      }
+    },
+    onChanges: hook => void hooks.push(hook),
+    afterRun: hook => void afterRunHooks.push(hook),
+    between,
+  }
+}
+
+/** A failed query's own message quotes all its parameters; the driver's names the fault. */
+function rootCause(error: unknown): string {
+  if (!(error instanceof Error)) return String(error)
+  return error.cause ? rootCause(error.cause) : error.message
 }

@@ -1,0 +1,17 @@
+import type { SyncRun, SyncStatus } from '@adoption/shared'
+import { boolean, date, integer, jsonb, pgTable } from 'drizzle-orm/pg-core'
+
+/** One row, shared by every server. */
+export const syncState = pgTable('sync_state', {
+  id: boolean('id').primaryKey().default(true),
+  /** Grows with each transaction that writes animals. */
+  revision: integer('revision').notNull().default(0),
+  /** Grows with each change to the regions or the shelter list. */
+  directoryRevision: integer('directory_revision').notNull().default(0),
+  lastGood: jsonb('last_good').$type<SyncRun>(),
+  failure: jsonb('failure').$type<SyncStatus['failure']>(),
+  /** Null until a first import is complete. */
+  lastFullDay: date('last_full_day'),
+  callsDay: date('calls_day'),
+  calls: integer('calls').notNull().default(0),
+})

@@ -1,0 +1,42 @@
+import { closedDays, type Shelter } from '@adoption/shared'
+import { codeOf, fieldsOf, phoneOf, textOf } from './fields'
+
+const CLOSED_DAY_WORDS = {
+  mon: /월요일/,
+  tue: /화요일/,
+  wed: /수요일/,
+  thu: /목요일/,
+  fri: /금요일/,
+  sat: /토요일|주말/,
+  sun: /일요일|주말/,
+  holidays: /공휴일/,
+} satisfies Record<Shelter['closedOn'][number], RegExp>
+
+const TIME = /^(?:[01]\d|2[0-3]):[0-5]\d$|^24:00$/
+
+function hoursOf(from: unknown, to: unknown) {
+  const [opens, closes] = [codeOf(from).padStart(5, '0'), codeOf(to).padStart(5, '0')]
+  return TIME.test(opens) && TIME.test(closes) && opens < closes ? { opens, closes } : null
+}
+
+function degreesOf(value: unknown) {
+  const degrees = Number(codeOf(value))
+  return degrees && Number.isFinite(degrees) ? degrees : null
+}
+
+export function parseShelter(value: unknown) {
+  const row = fieldsOf(value)
+  const id = codeOf(row.careRegNo)
+  if (!/^[\w-]{1,80}$/.test(id)) return undefined
+  const listing = {
+    name: textOf(row.careNm),
+    address: textOf(row.careAddr),
+    phone: phoneOf(row.careTel),
+    lat: degreesOf(row.lat),
+    lng: degreesOf(row.lng),
+    weekdayHours: hoursOf(row.weekOprStime, row.weekOprEtime),
+    weekendHours: hoursOf(row.weekendOprStime, row.weekendOprEtime),
+    closedOn: closedDays.filter(day => CLOSED_DAY_WORDS[day].test(textOf(row.closeDay))),
+  }
+  return { id, listing }
+}

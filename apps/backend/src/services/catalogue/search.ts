@@ -1,0 +1,105 @@
+import {
+  endingSoonRank,
+  foldText,
+  isAtStage,
+  urgencyOf,
+  type AnimalFilter,
+  type Day,
+} from '@adoption/shared'
+import type { Regions } from '../regions'
+import { dayNumber, searchText, type Entry } from './entry'
+import type { Listing } from './listing'
+
+export interface Place {
+  rank: number
+  noticeNo: string
+}
+
+export interface Search {
+  filter: AnimalFilter
+  today: Day
+  listedFrom: Day
+  /** Animals are placed as they stood at this revision, so none crosses a cursor by changing. */
+  revision: number
+  after?: Place
+  limit: number
+}
+
+/** Within one day, the animals that this server learned of last come first. */
+const RANKS_PER_DAY = 2 ** 26
+
+const precedes = (rank: number, noticeNo: string, other: Place) =>
+  rank < other.rank || (rank === other.rank && noticeNo < other.noticeNo)
+
+/** Keeps the first so many of the places offered, in order. */
+function shortlist(size: number) {
+  const places: Place[] = []
+  function offer(rank: number, noticeNo: string) {
+    let at = places.length
+    while (at > 0 && precedes(rank, noticeNo, places[at - 1]!)) at--
+    if (at >= size) return
+    places.splice(at, 0, { rank, noticeNo })
+    if (places.length > size) places.pop()
+  }
+  return { places, offer }
+}
+
+const ageGroupOf = (years: number) => (years <= 1 ? 'young' : years <= 7 ? 'adult' : 'senior')
+
+function hasTraits(entry: Entry, { kind, sex, neutered, size, age }: AnimalFilter, year: number) {
+  return (
+    (kind === 'all' || entry.kind === kind) &&
+    (!sex || entry.sex === sex) &&
+    (!neutered || entry.neutered === neutered) &&
+    (!size || entry.size === size) &&
+    (!age || (entry.birthYear !== null && ageGroupOf(year - entry.birthYear) === age))
+  )
+}
+
+const hasWords = ({ looksText, shelterText, ownText }: Entry, words: string[]) =>
+  words.every(
+    word => looksText.includes(word) || shelterText.includes(word) || ownText.includes(word)
+  )
+
+function wordsBeyondRegion(words: string[], regions: Regions, code: string | null) {
+  if (words.length === 0) return words
+  const names = searchText(...regions.lineage(code).flatMap(({ name, nameEn }) => [name, nameEn]))
+  return words.filter(word => !names.includes(word))
+}
+
+/** One pass gives the totals and the page. It has one more place than `limit` if more follow. */
+export function search(listing: Listing, regions: Regions, request: Search) {
+  const { filter, revision, after } = request
+  const today = dayNumber(request.today)
+  const listedFrom = dayNumber(request.listedFrom)
+  const year = Number(request.today.slice(0, 4))
+  const allWords = [...new Set(foldText(filter.q ?? '').match(/[^\s,|]+/g))]
+  const { places, offer } = shortlist(request.limit + 1)
+  const urgent = { endsSoon: 0, noticeEnded: 0 }
+  let total = 0
+
+  function rankOf(entry: Entry) {
+    const key = entry.formerSortKeys?.find(({ until }) => until > revision) ?? entry
+    const byDay =
+      filter.sort === 'newest' ? -key.foundDay : endingSoonRank(key.endDay - today, key.inCare)
+    return byDay * RANKS_PER_DAY - entry.firstRevision
+  }
+
+  for (const code of filter.region ? regions.coveredBy(filter.region) : listing.shelves.keys()) {
+    const words = wordsBeyondRegion(allWords, regions, code)
+    for (const entry of listing.shelves.get(code) ?? []) {
+      if (entry.foundDay < listedFrom || !hasTraits(entry, filter, year)) continue
+      if (words.length > 0 && !hasWords(entry, words)) continue
+      const urgency = entry.inCare ? urgencyOf(entry.endDay - today) : null
+      if (isAtStage('endsSoon', urgency)) urgent.endsSoon++
+      if (isAtStage('noticeEnded', urgency)) urgent.noticeEnded++
+      if (!isAtStage(filter.stage, urgency)) continue
+      total++
+      const rank = rankOf(entry)
+      const isUnseen =
+        !after || rank > after.rank || (rank === after.rank && entry.noticeNo > after.noticeNo)
+      if (isUnseen) offer(rank, entry.noticeNo)
+    }
+  }
+  return { places, total, urgent }
+}

@@ -1,0 +1,33 @@
+import { addDays, koreaDay, type Day } from '@adoption/shared'
+import { eq, max, min, sql } from 'drizzle-orm'
+import type { Db } from '../../db/database'
+import { animals } from '../../db/schema/animals'
+import type { AnimalSearch } from '../../provider'
+import { LISTED_DAYS } from '../catalogue'
+import type { SyncScope, SyncState } from './state'
+
+/** Records appear days after intake, and gain photos without their update time moving. */
+export const RECENT_DAYS = 31
+
+export async function planSearches(db: Db, scope: SyncScope, state: SyncState, today: Day) {
+  const [stored] = await db
+    .select({
+      oldestInCare: sql<Day | null>`
+        (${min(animals.foundDate)} filter (where ${eq(animals.status, 'protecting')}))::text`,
+      newest: max(animals.foundDate),
+    })
+    .from(animals)
+  const listedFrom = addDays(today, -LISTED_DAYS)
+  const oldest = stored?.oldestInCare
+  const from = oldest && oldest < listedFrom ? oldest : listedFrom
+  const recentFrom = addDays(today, -RECENT_DAYS)
+
+  const searches: AnimalSearch[] = [{ from: scope === 'full' ? from : recentFrom, to: today }]
+  if (scope === 'recent' && state.lastGood) {
+    const updated = { from: addDays(koreaDay(new Date(state.lastGood.finishedAt)), -1), to: today }
+    searches.push({ from, to: addDays(recentFrom, -1), updated })
+  }
+  /** The searches cover stored animals, so no rows at all means that the provider is unwell. */
+  const expectsRows = (stored?.newest ?? '') >= (scope === 'full' ? from : recentFrom)
+  return { searches, expectsRows }
+}
