@@ -32,6 +32,9 @@ export function startMemberSync(
   const fetches = { wanted: 1, done: 0 }
   let mergeRefused = false
 
+  const isRefusal = (error: unknown): error is Refusal =>
+    error instanceof Refusal && !ending.signal.aborted
+
   function apply(change: (lists: Lists) => Lists) {
     if (!ending.signal.aborted) store.update(({ lists }) => ({ lists: change(lists) }))
   }
@@ -50,7 +53,7 @@ export function startMemberSync(
     try {
       await takeSnapshot(() => transport.merge(caller, device, guest), guest)
     } catch (error) {
-      if (!(error instanceof Refusal)) throw error
+      if (!isRefusal(error)) throw error
       // The guest's list stays on the device, to be offered again at the next launch.
       mergeRefused = true
       report('notMerged')
@@ -64,9 +67,9 @@ export function startMemberSync(
         withConfirmed(withoutSettled(lists, [change]), known => withUpdate(known, update))
       )
     } catch (error) {
-      if (!(error instanceof Refusal)) throw error
+      if (!isRefusal(error)) throw error
       apply(lists => withoutRefused(lists, change))
-      if (change.addedAt) report(problemOf(error))
+      report(problemOf(error))
     }
   }
 

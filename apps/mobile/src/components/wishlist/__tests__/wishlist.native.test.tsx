@@ -1,0 +1,71 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native'
+import { impactAsync } from 'expo-haptics'
+import { Profiler } from 'react'
+import { anAnimal } from '@/__tests__/support/animal'
+import { renderInApp } from '@/__tests__/support/render'
+import { ToastHost } from '@/components/ui/ToastHost'
+import { WishlistScreen } from '@/screens/WishlistScreen'
+import { wishlist } from '@/store/wishlist'
+import { HeartButton } from '../HeartButton'
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => {}),
+}))
+jest.mock('@/lib/api', () => ({
+  ...jest.requireActual('@/lib/api'),
+  request: async () => ({ items: [], former: [] }),
+}))
+
+const Tab = createBottomTabNavigator()
+const dog = anAnimal({ noticeNo: 'dog', breedEn: 'Jindo' })
+const cat = anAnimal({ noticeNo: 'cat', breedEn: 'Persian' })
+const hearts = () => wishlist.store.getState().hearts
+const button = name => screen.getByRole('button', { name })
+
+beforeEach(async () => {
+  wishlist.setSession(null)
+  await waitFor(() => expect(wishlist.store.getState().loaded).toBe(true))
+  wishlist.remove([...hearts().keys()])
+})
+
+test("a tap gives a haptic, and renders that animal's hearts and no others", async () => {
+  const rendered = []
+  await renderInApp(
+    [dog, dog, cat].map((animal, index) => (
+      <Profiler key={index} id={animal.noticeNo} onRender={id => rendered.push(id)}>
+        <HeartButton animal={animal} />
+      </Profiler>
+    ))
+  )
+  rendered.length = 0
+  await fireEvent.press(screen.getAllByRole('button', { name: 'Add to wishlist' })[0])
+  expect(screen.getAllByRole('button', { name: 'Remove from wishlist' })).toHaveLength(2)
+  expect(rendered).toEqual(['dog', 'dog'])
+  expect(impactAsync).toHaveBeenCalledTimes(1)
+})
+
+test("a screen reader's action removes a card, and Undo puts it back with its date", async () => {
+  const addedAt = '2026-05-01T00:00:00.000Z'
+  wishlist.add([{ animal: dog, addedAt }])
+  await renderInApp(
+    <>
+      <Tab.Navigator>
+        <Tab.Screen name="Wishlist" component={WishlistScreen} />
+      </Tab.Navigator>
+      <ToastHost />
+    </>
+  )
+  await fireEvent(button(/^Jindo/), 'accessibilityAction', {
+    nativeEvent: { actionName: 'remove' },
+  })
+  expect(button('Browse animals')).toBeOnTheScreen()
+  await userEvent.press(button('Undo'))
+  expect(hearts().get('dog')).toBe(addedAt)
+
+  const adopted = { ...dog, status: 'adopted', updatedAt: '2027-02-01T00:00:00.000Z' }
+  await act(() => wishlist.receiveAnimals([adopted]))
+  expect(button(/^Jindo, Adopted/)).toBeOnTheScreen()
+  expect(screen.getByText('Changed since your last visit')).toBeOnTheScreen()
+})

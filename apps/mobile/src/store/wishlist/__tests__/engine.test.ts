@@ -1,0 +1,213 @@
+import { MAX_WISHLIST_ITEMS } from '@adoption/shared'
+import { describe, expect, test } from 'vitest'
+import { anAnimal } from '@/__tests__/support/animal'
+import { endingSoonest, hasChanged } from '../core/copies'
+import { Refusal } from '../engine/ports'
+import { createDevice, settle } from './support/device'
+
+const ara = { id: 'ara', token: 'token-of-ara' }
+const [dog, cat] = ['dog', 'cat'].map(noticeNo => anAnimal({ noticeNo }))
+const item = ({ noticeNo }) => ({ noticeNo, addedAt: '2019-05-01T00:00:00.000Z' })
+const herd = size => Array.from({ length: size }, (_, at) => anAnimal({ noticeNo: `no-${at}` }))
+const hearted = device => Object.keys(device.hearts())
+const sending = device => device.waiting('send')?.args[2]
+const copyOf = (device, { noticeNo }) => device.wishlist.store.getState().copies.get(noticeNo)
+
+async function guestDevice() {
+  const device = createDevice()
+  await device.launch()
+  return device
+}
+
+async function memberDevice(animals = [], revision = 0) {
+  const device = await guestDevice()
+  await device.signIn(ara)
+  await device.waiting('list').answer({ revision, items: animals.map(item) })
+  while (device.waiting('lookUp')) await device.waiting('lookUp').answer(animals)
+  return device
+}
+
+describe('sending', () => {
+  test('repeated taps collapse to the last', async () => {
+    const device = await memberDevice()
+    for (let taps = 0; taps < 6; taps++) await device.tap(dog)
+    await device.waiting('send').answer({ revision: 1, present: [item(dog)], absent: [] })
+    expect(hearted(device)).toEqual([])
+    expect(sending(device)).toMatchObject({ noticeNo: 'dog', addedAt: null })
+    await device.waiting('send').answer({ revision: 2, present: [], absent: ['dog'] })
+    expect(device.calls).toEqual([])
+  })
+
+  test('retries wait twice as long each time, up to a minute, and a reconnect ends the wait', async () => {
+    const device = await memberDevice()
+    await device.tap(dog)
+    for (const longest of [1, 2, 4, 8, 16, 32, 60, 60]) {
+      await device.fireTimers()
+      await device.waiting('send').fail()
+      const [{ ms }] = device.timers
+      expect(ms).toBeGreaterThanOrEqual(longest * 500)
+      expect(ms).toBeLessThanOrEqual(longest * 1000)
+    }
+    expect(device.calls).toEqual([])
+    device.wishlist.reconnected()
+    await settle()
+    expect(sending(device).noticeNo).toBe('dog')
+  })
+
+  test('a connection that keeps coming back does not retry without pause', async () => {
+    const device = await memberDevice()
+    await device.tap(dog)
+    device.wishlist.reconnected()
+    await settle()
+    await device.waiting('send').fail()
+    device.wishlist.reconnected()
+    await settle()
+    expect(sending(device)).toBeUndefined()
+  })
+
+  test.each([
+    ['wishlist_full', 'full'],
+    ['not_found', 'unlisted'],
+    ['invalid_request', 'refused'],
+  ])('a change refused as %s is rolled back with a message', async (code, problem) => {
+    const device = await memberDevice()
+    await device.tap(dog)
+    await device.tap(cat)
+    await device.waiting('send').fail(new Refusal(code))
+    expect(hearted(device)).toEqual(['cat'])
+    expect(device.problems).toEqual([problem])
+    expect(sending(device).noticeNo).toBe('cat')
+  })
+
+  test('a list restored from a backup is taken, though its revision is lower', async () => {
+    const device = await memberDevice([dog], 40)
+    void device.wishlist.refresh()
+    await settle()
+    await device.waiting('list').answer({ revision: 12, items: [item(cat)] })
+    expect(hearted(device)).toEqual(['cat'])
+  })
+
+  test('an event that skips a revision shows at once, and fetches the rest', async () => {
+    const device = await memberDevice([], 1)
+    device.wishlist.receiveUpdate({ revision: 3, present: [item(cat)], absent: [] })
+    await settle()
+    expect(hearted(device)).toEqual(['cat'])
+    await device.waiting('list').answer({ revision: 3, items: [dog, cat].map(item) })
+    expect(hearted(device)).toEqual(['dog', 'cat'])
+    expect(device.waiting('list')).toBeUndefined()
+  })
+})
+
+describe('the limit', () => {
+  test('an addition past it is turned down on the device', async () => {
+    const device = await guestDevice()
+    device.wishlist.add(herd(MAX_WISHLIST_ITEMS).map(animal => ({ animal })))
+    await device.tap(dog)
+    expect(hearted(device)).toHaveLength(MAX_WISHLIST_ITEMS)
+    expect(device.problems).toEqual(['full'])
+  })
+
+  test('the removal that makes room is sent before the addition', async () => {
+    const device = await memberDevice([dog])
+    await device.tap(cat)
+    await device.tap(dog)
+    await device.waiting('send').fail()
+    await device.fireTimers()
+    expect(sending(device)).toMatchObject({ noticeNo: 'dog', addedAt: null })
+  })
+
+  test('a list merged past it still gets every animal', async () => {
+    const device = await guestDevice()
+    await device.signIn(ara)
+    await device.waiting('list').answer({ revision: 1, items: herd(1200).map(item) })
+    expect(device.waiting('lookUp').args[0]).toHaveLength(1000)
+    await device.waiting('lookUp').answer([])
+    expect(device.waiting('lookUp').args[0]).toHaveLength(200)
+  })
+})
+
+describe('accounts', () => {
+  test('a refused merge keeps the guest list, and holds nothing up', async () => {
+    const device = await guestDevice()
+    await device.tap(dog)
+    await device.signIn(ara)
+    await device.waiting('merge').fail(new Refusal('wishlist_full'))
+    expect(device.problems).toEqual(['notMerged'])
+    expect(device.calls.map(call => call.kind)).toEqual(['list'])
+    await device.signOut()
+    expect(hearted(device)).toEqual(['dog'])
+  })
+
+  test('signing out leaves only the unsent changes on the device, and deleting not those', async () => {
+    const device = await memberDevice([dog])
+    await device.tap(cat)
+    await device.signOut()
+    const stored = () => [...device.disk.values()].join()
+    expect(stored()).not.toContain('dog')
+    expect(stored()).toContain('"noticeNo":"cat"')
+    device.wishlist.forget(ara.id)
+    await settle()
+    expect(stored()).not.toMatch(/cat|"ara"/)
+  })
+
+  test('an answer or a refusal that comes after sign-out says nothing to the guest', async () => {
+    const device = await memberDevice()
+    await device.tap(dog)
+    await device.signOut()
+    await device.waiting('send').fail(new Refusal('wishlist_full'))
+    expect(device.problems).toEqual([])
+  })
+})
+
+describe('animals', () => {
+  const later = (animal, status, day) => ({
+    ...animal,
+    status,
+    updatedAt: `2027-02-0${day}T00:00:00.000Z`,
+  })
+
+  test('a refresh is one request, which names the copies held', async () => {
+    const device = await guestDevice()
+    await device.tap(dog)
+    await device.tap(cat)
+    void device.wishlist.refresh()
+    await settle()
+    expect(device.calls.map(call => call.args[0])).toEqual([
+      [dog, cat].map(({ noticeNo, updatedAt }) => ({ noticeNo, updatedAt })),
+    ])
+  })
+
+  test('a late look-up does not undo a newer status', async () => {
+    const device = await memberDevice([dog])
+    device.wishlist.receiveAnimals([later(dog, 'adopted', 2)])
+    device.wishlist.receiveAnimals([later(dog, 'protecting', 1)])
+    expect(copyOf(device, dog).animal.status).toBe('adopted')
+  })
+
+  test('a change stays marked over a restart until it is seen, and so does a return to care', async () => {
+    const device = await memberDevice([dog])
+    device.wishlist.receiveAnimals([later(dog, 'adopted', 1)])
+    await settle()
+    await device.launch()
+    expect(hasChanged(copyOf(device, dog))).toBe(true)
+    device.wishlist.markSeen()
+    expect(hasChanged(copyOf(device, dog))).toBe(false)
+    device.wishlist.receiveAnimals([later(dog, 'protecting', 2)])
+    expect(hasChanged(copyOf(device, dog))).toBe(true)
+  })
+
+  test('ending soonest puts running notices first, then ended ones, then closed animals', () => {
+    const animals = [
+      { noticeNo: 'closed', noticeEnd: '2027-01-11', status: 'adopted' },
+      { noticeNo: 'ended', noticeEnd: '2027-01-09' },
+      { noticeNo: 'estimated', noticeEnd: null },
+      { noticeNo: 'last day', noticeEnd: '2027-01-10' },
+    ].map(anAnimal)
+    expect(endingSoonest(animals, '2027-01-10').map(animal => animal.noticeNo)).toEqual([
+      'last day',
+      'estimated',
+      'ended',
+      'closed',
+    ])
+  })
+})
