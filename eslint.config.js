@@ -1,8 +1,10 @@
 import expo from 'eslint-config-expo/flat.js'
-import imports from 'eslint-plugin-import'
 import { defineConfig, globalIgnores } from 'eslint/config'
 import globals from 'globals'
 import typescript from 'typescript-eslint'
+
+// ESLint takes one copy of a plugin, and Expo's config brings its own.
+const imports = expo.find(config => config.plugins?.import).plugins.import
 
 const TESTS = ['**/__tests__/**', 'e2e/**']
 
