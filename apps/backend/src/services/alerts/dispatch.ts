@@ -1,0 +1,39 @@
+import type { DeviceToken, Notification } from '@adoption/shared'
+import { and, eq, gt, inArray } from 'drizzle-orm'
+import type { Logger } from 'pino'
+import type { Db } from '../../db/database'
+import { sessions } from '../../db/schema/accounts'
+import { deviceTokens } from '../../db/schema/alerts'
+
+/** What one sync has for one member. However many notifications, it is one push. */
+interface Push {
+  devices: DeviceToken[]
+  notifications: Notification[]
+}
+
+/**
+ * Where a push vendor plugs in. After a rejection or a crash it is handed the same pushes again,
+ * so it should give the vendor a notification's id as the key that collapses repeats.
+ */
+export type Dispatcher = (pushes: Push[]) => Promise<void>
+
+export const withoutVendor =
+  (log: Logger): Dispatcher =>
+  async pushes =>
+    log.debug({ pushes: pushes.length }, 'No push vendor: devices will fetch these themselves')
+
+/** The pushes for those of these members who have a signed-in device. */
+export async function addressPushes(db: Db, inboxes: Map<string, Notification[]>, now: Date) {
+  const rows = await db
+    .select({ userId: sessions.userId, token: deviceTokens.token, platform: deviceTokens.platform })
+    .from(deviceTokens)
+    .innerJoin(sessions, eq(sessions.id, deviceTokens.sessionId))
+    .where(and(inArray(sessions.userId, [...inboxes.keys()]), gt(sessions.expiresAt, now)))
+  const pushes = new Map<string, Push>()
+  for (const { userId, ...device } of rows) {
+    const push = pushes.get(userId) ?? { devices: [], notifications: inboxes.get(userId) ?? [] }
+    push.devices.push(device)
+    pushes.set(userId, push)
+  }
+  return [...pushes.values()]
+}
