@@ -4,6 +4,7 @@ import { createInstance } from 'i18next'
 import { initReactI18next, useTranslation } from 'react-i18next'
 import { failureCode } from '@/lib/api'
 import { catalogue } from './catalogue'
+import { markLanguage } from './mark-language'
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -16,6 +17,7 @@ const asLanguage = (code: string | null | undefined): Language => (code === 'ko'
 export const deviceLanguage = () => asLanguage(getLocales()[0].languageCode)
 
 export const i18n = createInstance()
+i18n.on('languageChanged', markLanguage)
 
 void i18n.use(initReactI18next).init({
   lng: deviceLanguage(),

@@ -56,7 +56,7 @@ export function TabNavigator() {
         tabBarActiveTintColor: colors.brandText,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarStyle: { height: BAR_HEIGHT + bottom },
-        tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+        tabBarLabelStyle: { fontFamily: 'System', fontSize: 12, lineHeight: 16, fontWeight: '600' },
         tabBarBadgeStyle: { backgroundColor: colors.brand, color: colors.onBrand },
       })}
     >

@@ -5,6 +5,7 @@ import { useAnimalWords } from '@/hooks/use-animal-words'
 import { useLanguage } from '@/i18n'
 import { formatDay } from '@/i18n/dates'
 import { healthTermsInEnglish } from '@/i18n/health-terms'
+import { useToday } from '@/store/today'
 import { Facts } from './Facts'
 
 export function AnimalFacts({ animal }: { readonly animal: Animal }) {
@@ -14,7 +15,16 @@ export function AnimalFacts({ animal }: { readonly animal: Animal }) {
   const region = usePlaceName(animal.regionCode)
   const unknown = t('detail.unknown')
 
-  const age = [words.born, animal.under60Days && t('animal.under60Days')].filter(Boolean).join('\n')
+  const today = useToday()
+
+  function age() {
+    if (animal.birthYear === null)
+      return animal.ageText ? t('detail.asWritten', { text: animal.ageText }) : unknown
+    // A birth year alone leaves two ages possible.
+    const to = Number(today.slice(0, 4)) - animal.birthYear
+    const years = to <= 1 ? t('animal.upToOneYear') : t('animal.years', { from: to - 1, to })
+    return `${animal.under60Days ? t('animal.under60Days') : years}\n${words.born}`
+  }
   const healthTerms = (terms: string[]) =>
     terms.map(term => (language === 'en' && healthTermsInEnglish.get(term)) || term).join(', ')
 
@@ -28,7 +38,7 @@ export function AnimalFacts({ animal }: { readonly animal: Animal }) {
           colour: words.colour || unknown,
           sex: animal.sex === 'U' ? unknown : words.sex,
           neutered: t(`detail.neutered.${animal.neutered}`),
-          age: age || animal.ageText || unknown,
+          age: age(),
           weight:
             words.weight ||
             (animal.weightText ? t('detail.asWritten', { text: animal.weightText }) : unknown),

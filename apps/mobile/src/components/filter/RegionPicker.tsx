@@ -26,10 +26,10 @@ export function RegionPicker({ regions, code, required, onChange }: Props) {
   const [province, district] = regionPath(regions, code)
 
   function choicesIn(parentCode: string | null) {
-    const choices = regions.items
+    return regions.items
       .filter(region => region.parentCode === parentCode)
       .map(region => ({ value: region.code, label: regionName(region, language) }))
-    return parentCode ? choices.sort((a, b) => (a.label < b.label ? -1 : 1)) : choices
+      .sort((a, b) => (a.label < b.label ? -1 : 1))
   }
 
   function step(level: Level, chosen: { value: Code; label: string }, choices: (typeof chosen)[]) {

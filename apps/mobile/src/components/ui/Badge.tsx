@@ -15,7 +15,13 @@ interface Props {
 export function Badge({ label, icon, fill = 'muted', ink = 'text', large }: Props) {
   const colors = useColors()
   return (
-    <View style={[styles.badge, large && styles.large, { backgroundColor: colors[fill] }]}>
+    <View
+      style={[
+        styles.badge,
+        large && styles.large,
+        { backgroundColor: colors[fill], borderColor: colors[fill === 'card' ? 'border' : fill] },
+      ]}
+    >
       {icon && <Icon icon={icon} size={large ? 16 : 14} color={ink} />}
       <Text variant={large ? 'smallStrong' : 'captionStrong'} color={ink} style={styles.label}>
         {label}
@@ -31,9 +37,10 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     maxWidth: '100%',
     paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
+    paddingVertical: 3,
     borderRadius: radius.chip,
+    borderWidth: 1,
   },
-  large: { paddingHorizontal: spacing.md, paddingVertical: 6 },
+  large: { paddingHorizontal: spacing.md, paddingVertical: 5 },
   label: { flexShrink: 1 },
 })

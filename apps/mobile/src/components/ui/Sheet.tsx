@@ -78,6 +78,8 @@ const useStyles = makeStyles(colors => ({
     flex: 1,
     borderTopLeftRadius: radius.chip,
     borderTopRightRadius: radius.chip,
+    borderTopWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.page,
   },
   handle: {

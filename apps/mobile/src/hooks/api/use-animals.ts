@@ -63,7 +63,7 @@ export function useTotals(filters: AnimalFilter[]) {
     queries: filters.map(filter => ({
       queryKey: ['animal-total', filter],
       async queryFn() {
-        const { pages } = await queryClient.fetchInfiniteQuery({ ...listQuery(filter), pages: 1 })
+        const { pages } = await queryClient.fetchInfiniteQuery(listQuery(filter))
         return pages[0]?.total ?? 0
       },
       meta: { keep: 'never' } as const,

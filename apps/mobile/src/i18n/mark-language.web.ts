@@ -1,0 +1,3 @@
+export function markLanguage(language: string) {
+  document.documentElement.lang = language
+}

@@ -1,0 +1,59 @@
+import { blockApi, cacheSaved, cards, expect, test } from '../support/fixtures'
+
+const banner = page =>
+  page.getByRole('alert').getByText('Offline', { exact: true }).filter({ visible: true })
+
+test('Check 12: the cached list shows under the Offline banner', async ({ page, context }) => {
+  await page.goto('/')
+  await expect(cards(page).first()).toBeVisible()
+  await context.setOffline(true)
+  await expect(banner(page)).toBeVisible()
+  await cards(page).first().click()
+  await expect(page.getByText('Notice number', { exact: true })).toBeVisible()
+  await context.setOffline(false)
+  await expect(banner(page)).toBeHidden()
+})
+
+test('the list and its details survive one offline launch after another', async ({
+  page,
+  server,
+}) => {
+  const [first] = (await server.call('GET', '/animals')).body.items
+  await page.goto('/')
+  await cacheSaved(page, first.noticeNo)
+  await blockApi(page)
+
+  for (const days of [2, 40]) {
+    const launch = Date.now() + days * 86_400_000
+    await page.clock.setSystemTime(launch)
+    await page.goto('/app/')
+    await expect(banner(page)).toBeVisible()
+    await expect(page.getByText(/Last updated .* ago/)).toBeVisible()
+    await cards(page).first().click()
+    await expect(page.getByText(first.displayNoticeNo)).toBeVisible()
+    // The cache must be written again after the failed calls, as that is what used to empty it.
+    await page.waitForFunction(since => {
+      const { timestamp, clientState } = JSON.parse(localStorage.getItem('query-cache'))
+      const list = clientState.queries.find(({ queryKey }) => queryKey[0] === 'animals')
+      return timestamp > since && list.state.errorUpdatedAt > since
+    }, launch)
+  }
+})
+
+test('with no cache, an unreachable server gives Retry', async ({ page }) => {
+  await blockApi(page)
+  await page.goto('/app/')
+  await expect(page.getByText(/The server cannot be reached/)).toBeVisible()
+  await page.unrouteAll()
+  await page.route('**/about', route => route.abort())
+  await page.getByRole('button', { name: 'Retry' }).click()
+  await expect(cards(page).first()).toBeVisible()
+})
+
+test("a Wi-Fi sign-in page is not taken for the server's answer", async ({ page }) => {
+  await page.route('**/animals?*', route =>
+    route.fulfill({ contentType: 'text/html', body: '<h1>Log in</h1>' })
+  )
+  await page.goto('/app/')
+  await expect(page.getByText(/The server cannot be reached/)).toBeVisible()
+})
