@@ -1,4 +1,4 @@
-import { runProgram } from './lib/run-command'
+import { runCommand, runProgram } from './lib/run-command'
 
 const PROJECTS = ['.', 'packages/shared', 'apps/backend', 'apps/stand-in', 'apps/mobile', 'bench']
 
@@ -6,3 +6,4 @@ await runProgram('prettier/bin/prettier.cjs', ['--check', '.'])
 for (const project of PROJECTS) await runProgram('typescript/bin/tsc', ['--project', project])
 await runProgram('eslint/bin/eslint.js', ['--max-warnings', '0'])
 await runProgram('knip/bin/knip.js', [])
+await runCommand(process.execPath, ['--import', 'tsx', 'scripts/openapi.ts', '--check'])

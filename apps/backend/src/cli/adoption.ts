@@ -3,7 +3,9 @@ import { resolve } from 'node:path'
 import { standInCommand } from '@adoption/stand-in'
 import { InvalidArgumentError, program } from 'commander'
 import { version } from '../../../../package.json'
+import { backupCommand, restoreCommand } from './backup'
 import { reportsCommand } from './reports'
+import { statusCommand, syncCommand } from './sync'
 
 function wholeNumber(text: string) {
   if (!/^\d+$/.test(text)) throw new InvalidArgumentError('Expected a whole number.')
@@ -32,7 +34,7 @@ program
   .option('--photos <folder>', 'serve these photos instead of drawings', folder)
   .action(async (options: object) => (await import('./demo')).demo(options))
 
-program.addCommand(reportsCommand()).addCommand(standInCommand())
+program.addCommand(statusCommand()).addCommand(syncCommand()).addCommand(backupCommand()).addCommand(restoreCommand()).addCommand(reportsCommand()).addCommand(standInCommand())
 
 await program.parseAsync().catch((error: Error) => {
   console.error(error.message)

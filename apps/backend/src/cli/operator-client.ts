@@ -1,4 +1,6 @@
 import { readFile } from 'node:fs/promises'
+import type { Readable } from 'node:stream'
+import { json } from 'node:stream/consumers'
 import {
   api,
   pathOf,
@@ -8,6 +10,7 @@ import {
   type ErrorAnswer,
   type RequestOf,
 } from '@adoption/shared'
+import axios from 'axios'
 import { localUrl, readConfigWithoutKey } from '../config'
 import { secretFile } from '../secrets'
 import { demoRoot } from './demo-folder'
@@ -35,31 +38,25 @@ async function locate() {
 }
 
 /** Calls the running server as its operator. A refusal becomes an error with the server's words. */
-export async function fetchAsOperator<E extends Endpoint>(
-  endpoint: E,
-  input: RequestOf<E>,
-  headers = {}
-) {
+export async function streamAsOperator<E extends Endpoint>(endpoint: E, input: RequestOf<E>) {
   const { url, token } = await locate()
-  const { params, query, body } = input as Partial<
-    Record<string, Record<string, string | undefined>>
-  >
-  const given = Object.entries(query ?? {}).filter(
-    (entry): entry is [string, string] => entry[1] !== undefined
-  )
-  const response = await fetch(
-    `${url}${pathOf(endpoint, params)}?${new URLSearchParams(given).toString()}`,
-    {
-      method: endpoint.method.toUpperCase(),
-      headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json', ...headers },
-      body: body && JSON.stringify(body),
-    }
-  )
-  if (!response.ok) throw new Error(((await response.json()) as ErrorAnswer).error.message)
-  return response
+  const { params, query, body } = input as Partial<Record<string, Record<string, unknown>>>
+  // Not `fetch`, which gives up after five minutes: a sync on a slow day takes longer.
+  const { status, data } = await axios<Readable>(url + pathOf(endpoint, params), {
+    method: endpoint.method,
+    headers: { authorization: `Bearer ${token}` },
+    params: query,
+    data: body,
+    responseType: 'stream',
+    proxy: false,
+    validateStatus: null,
+  })
+  if (status === 401) throw new Error('The server refused the token. Check OPERATOR_TOKEN and DATA_DIR.')
+  if (status >= 400) throw new Error(((await json(data)) as ErrorAnswer).error.message)
+  return data
 }
 
 export async function callAsOperator<E extends Endpoint>(endpoint: E, input: RequestOf<E>) {
-  const response = await fetchAsOperator(endpoint, input)
-  return (endpoint.response && (await response.json())) as AnswerOf<E>
+  const answer = await streamAsOperator(endpoint, input)
+  return (endpoint.response ? await json(answer) : void answer.resume()) as AnswerOf<E>
 }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import { drizzle } from 'drizzle-orm/node-postgres'
 import { migrate } from 'drizzle-orm/node-postgres/migrator'
 import pg from 'pg'
@@ -8,7 +9,9 @@ import { openListener } from './listener'
 import { createTurns } from './turns'
 
 export async function openPostgres(connectionString: string, log: Logger): Promise<Database> {
-  const options = { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true }
+  const options = { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true,
+// A restore looks for this name to tell whether a server is running.
+application_name: `adoption ${randomUUID()}` }
   const listener = await openListener(options, log).catch((error: Error) => {
     throw new Error(`DATABASE_URL: could not connect (${error.message})`)
   })

@@ -17,6 +17,7 @@ function clientOf(url) {
     const json = body !== undefined && !(body instanceof FormData)
     const response = await fetch(url + path, {
       method,
+      redirect: 'manual',
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),
         ...(json && { 'content-type': 'application/json' }),
