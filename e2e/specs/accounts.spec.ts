@@ -143,3 +143,15 @@ test('Sign-in offers a retry when the server is out of reach', async ({ page }) 
   await page.unrouteAll()
   await expect(button(page, 'Send code')).toBeVisible()
 })
+
+test.describe('in the demo', () => {
+  test.use({ serverOptions: { demo: { mailboxUrl: '/about' } } })
+
+  test('Sign-in shows where the code went', async ({ page, context }) => {
+    await page.goto('/app/sign-in')
+    await askForCode(page, EMAIL)
+    const opened = context.waitForEvent('page')
+    await button(page, 'Open the demo mailbox').click()
+    await expect(await opened).toHaveURL('/about')
+  })
+})

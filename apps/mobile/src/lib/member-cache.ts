@@ -20,3 +20,5 @@ export const refillMemberCache = () =>
     { ...memberQueries, type: 'active', stale: true },
     { cancelRefetch: false }
   )
+
+export const refreshMemberCache = () => queryClient.invalidateQueries(memberQueries)

@@ -6,6 +6,7 @@ import { FormBody } from '@/components/account/FormBody'
 import { Screen } from '@/components/ui/Screen'
 import { Text } from '@/components/ui/Text'
 import { useSignInExit } from '@/hooks/use-sign-in-exit'
+import { refreshMemberCache } from '@/lib/member-cache'
 import type { ScreenProps } from '@/navigation/types'
 import { updateProfile, useMember } from '@/store/session'
 
@@ -21,6 +22,13 @@ export function NicknameScreen({ navigation }: ScreenProps<'Nickname'>) {
     if (!member) navigation.replace('SignIn')
   }, [member, navigation])
 
+  async function save(nickname: string) {
+    await updateProfile({ nickname })
+    // Posts and comments already on screen carry the old one.
+    if (original) void refreshMemberCache()
+    exit()
+  }
+
   return (
     <Screen title={t(original ? 'account.nickname.edit' : 'account.nickname.choose')}>
       <FormBody>
@@ -34,7 +42,7 @@ export function NicknameScreen({ navigation }: ScreenProps<'Nickname'>) {
           schema={nicknameSchema}
           rule={t('account.nickname.rule', limits)}
           submitLabel={t('common.save')}
-          onSubmit={nickname => updateProfile({ nickname }).then(exit)}
+          onSubmit={save}
         />
       </FormBody>
     </Screen>

@@ -6,8 +6,7 @@ import { Linking, View } from 'react-native'
 import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
 import { Text } from '@/components/ui/Text'
-import { sendCode, signInWithCode } from '@/hooks/api/use-sign-in'
-import { describeFailure } from '@/i18n'
+import { describeSendFailure, sendCode, signInWithCode } from '@/hooks/api/use-sign-in'
 import { showToast } from '@/store/toast'
 import { FieldForm } from './FieldForm'
 
@@ -22,7 +21,7 @@ export function CodeStep({ email, mailboxUrl, onChangeEmail }: Props) {
   const resend = useMutation({
     mutationFn: () => sendCode(email),
     onSuccess: () => showToast(t('account.code.resent')),
-    onError: error => showToast(describeFailure(error)),
+    onError: error => showToast(describeSendFailure(error)),
   })
 
   return (

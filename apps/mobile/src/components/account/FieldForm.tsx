@@ -10,13 +10,22 @@ interface Props extends ComponentProps<typeof TextField> {
   readonly schema: z.ZodType<string, string>
   /** Shown when the text breaks the schema. */
   readonly rule: string
+  readonly describe?: typeof describeFailure
   readonly submitLabel: string
   /** Its failure shows beside the field, and the text stays. */
   readonly onSubmit: (value: string) => Promise<unknown>
 }
 
 /** A form of one field and its button. */
-export function FieldForm({ schema, rule, submitLabel, onSubmit, defaultValue, ...input }: Props) {
+export function FieldForm({
+  schema,
+  rule,
+  describe = describeFailure,
+  submitLabel,
+  onSubmit,
+  defaultValue,
+  ...input
+}: Props) {
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(z.object({ text: schema })),
     defaultValues: { text: defaultValue ?? '' },
@@ -27,7 +36,7 @@ export function FieldForm({ schema, rule, submitLabel, onSubmit, defaultValue, .
 
   const send = handleSubmit(({ text }) =>
     onSubmit(text).catch((failure: unknown) =>
-      setError('text', { type: 'server', message: describeFailure(failure) })
+      setError('text', { type: 'server', message: describe(failure) })
     )
   )
   const { isSubmitting } = formState

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Card } from '@/components/ui/Card'
 import { Text } from '@/components/ui/Text'
-import { sendCode } from '@/hooks/api/use-sign-in'
+import { describeSendFailure, sendCode } from '@/hooks/api/use-sign-in'
 import { makeStyles, spacing } from '@/theme'
 import { CodeStep } from './CodeStep'
 import { FieldForm } from './FieldForm'
@@ -33,6 +33,7 @@ export function SignInForm({ methods }: { readonly methods: SignInMethods }) {
           defaultValue={email}
           schema={emailSchema}
           rule={t('account.email.rule')}
+          describe={describeSendFailure}
           submitLabel={t('account.email.submit')}
           onSubmit={to => sendCode(to).then(() => setStep({ email: to, sent: true }))}
         />

@@ -7,8 +7,8 @@ import {
 } from '@react-navigation/native'
 import { useMutation, useQuery } from '@tanstack/react-query'
 import { useEffect } from 'react'
-import { currentLanguage } from '@/i18n'
-import { request } from '@/lib/api'
+import { currentLanguage, describeFailure, i18n } from '@/i18n'
+import { failureCode, request } from '@/lib/api'
 import { returnTo, takeVisitAfterReload, visitIssuer, type FinishedVisit } from '@/lib/auth-browser'
 import { startSession } from '@/store/session'
 
@@ -21,6 +21,10 @@ export const useSignInMethods = () =>
 
 export const sendCode = (email: string) =>
   request(api.sendCode, { body: { email, type: 'sign-in', language: currentLanguage() } })
+
+/** The usual wording of a limit says to wait a moment, and this one lasts an hour. */
+export const describeSendFailure = (error: unknown) =>
+  failureCode(error) === 'rate_limited' ? i18n.t('account.code.tooMany') : describeFailure(error)
 
 export const signInWithCode = (email: string, otp: string) =>
   request(api.signInWithCode, { body: { email, otp } }).then(startSession)
