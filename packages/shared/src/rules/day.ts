@@ -12,8 +12,14 @@ export const addDays = (day: Day, days: number): Day => utcDay(Date.parse(day) +
 /** Negative when `to` comes first. */
 export const daysBetween = (from: Day, to: Day) => (Date.parse(to) - Date.parse(from)) / DAY_MS
 
-/** The date on this device's calendar. */
-export const localDay = (at: Date): Day => utcDay(at.getTime() - at.getTimezoneOffset() * 60_000)
+/**
+ * The date on this device's calendar. It asks `Intl`, because on Hermes the getters of `Date` keep
+ * the time zone that the app was launched in.
+ */
+export const localDay = (at: Date): Day =>
+  at
+    .toLocaleDateString('en-US', { year: 'numeric', month: '2-digit', day: '2-digit' })
+    .replace(/(\d+)\/(\d+)\/(\d+)/, '$3-$1-$2')
 
 /** The date in Korea, which keeps no daylight-saving time. */
 export const koreaDay = (at: Date): Day => utcDay(at.getTime() + KOREA_OFFSET_MS)

@@ -63,6 +63,14 @@ describe.each(['Asia/Seoul', 'UTC', 'America/Los_Angeles', 'Pacific/Kiritimati']
   })
 })
 
+test('a changed time zone is followed, even where `Date` has kept the old one', () => {
+  vi.stubEnv('TZ', 'America/Los_Angeles')
+  const at = new Date('2027-01-06T01:00:00Z')
+  vi.spyOn(at, 'getTimezoneOffset').mockReturnValue(-540)
+  vi.spyOn(at, 'getDate').mockReturnValue(6)
+  expect(localDay(at)).toBe('2027-01-05')
+})
+
 test("Korea's hour is nine ahead of UTC", () => {
   expect(koreaHour(new Date('2027-07-01T15:00:00Z'))).toBe(0)
   expect(koreaHour(new Date('2027-01-01T14:59:59Z'))).toBe(23)
