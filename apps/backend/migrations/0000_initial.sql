@@ -159,6 +159,14 @@ CREATE TABLE "shelters" (
 	"updated_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "photo_checks" (
+	"notice_no" text NOT NULL,
+	"photo_id" text NOT NULL,
+	"info" jsonb,
+	"checked_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "photo_checks_notice_no_photo_id_pk" PRIMARY KEY("notice_no","photo_id")
+);
+--> statement-breakpoint
 CREATE TABLE "sync_state" (
 	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"revision" integer DEFAULT 0 NOT NULL,
@@ -199,6 +207,7 @@ ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_session_id_sessions_id
 ALTER TABLE "notice_reminders" ADD CONSTRAINT "notice_reminders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photo_checks" ADD CONSTRAINT "photo_checks_notice_no_animals_notice_no_fk" FOREIGN KEY ("notice_no") REFERENCES "public"."animals"("notice_no") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wishlist_items" ADD CONSTRAINT "wishlist_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wishlist_items" ADD CONSTRAINT "wishlist_items_notice_no_animals_notice_no_fk" FOREIGN KEY ("notice_no") REFERENCES "public"."animals"("notice_no") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wishlist_receipts" ADD CONSTRAINT "wishlist_receipts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -1,4 +1,10 @@
+import { api } from '@adoption/shared'
 import type { Services } from '../services'
-import type { Route } from './route'
+import { rawRoute } from './route'
+import { sendImage } from './send-image'
 
-export const photoRoutes = (_services: Services): Route[] => []
+export const photoRoutes = ({ photos }: Services) => [
+  rawRoute(api.getAnimalPhoto, async ({ params, query, res }) => {
+    sendImage(res, await photos.read(params, query.w))
+  }),
+]

@@ -1,16 +1,44 @@
-import type { PhotoSet } from '@adoption/shared'
+import type { PhotoWidth } from '@adoption/shared'
+import { join } from 'node:path'
 import type { Context } from '../../context'
+import { encodeImage } from '../images'
+import { cacheKeyOf, type PhotoAddress } from './address'
+import { createChecks } from './checks'
+import { openDiskCache } from './disk-cache'
+import { CACHE_LIFETIME_MS } from './limits'
+import { createOriginals } from './originals'
 
-export interface Photos {
-  /** One set for each animal, in order. */
-  describe: (animals: { noticeNo: string; photoSources: string[] }[]) => Promise<PhotoSet[]>
-  /** Tells when `describe` would now answer differently for an animal, on any server. */
-  onChange: (listener: (noticeNo?: string) => void) => void
-}
+export async function createPhotos(context: Context) {
+  const { config, log, now } = context
+  const checks = await createChecks(context)
+  const fetchOriginal = createOriginals(context, checks)
+  const cache = await openDiskCache({
+    folder: join(config.DATA_DIR, 'photo-cache'),
+    maxBytes: Math.ceil(config.PHOTO_CACHE_MB * 2 ** 20),
+    lifetimeMs: CACHE_LIFETIME_MS,
+    log,
+    now,
+  })
 
-export async function createPhotos(_context: Context): Promise<Photos> {
-  return {
-    describe: async animals => animals.map(() => ({ imageUrls: [], imageInfo: [] })),
-    onChange() {},
+  /** Each width is made when it is first asked for, from one cached original, and expires with it. */
+  async function read(address: PhotoAddress, width: PhotoWidth) {
+    const key = cacheKeyOf(address)
+    const file = await cache.get(`${key}-${width}.webp`, async () => {
+      const { bytes, fetchedAt } = await cache.get(key, async () => ({
+        bytes: await fetchOriginal(address),
+        fetchedAt: now(),
+      }))
+      return { bytes: await encodeImage(bytes, width), fetchedAt }
+    })
+    return file.bytes
   }
+
+  async function sweep() {
+    await cache.sweep()
+    await checks.forgetUpTo(new Date(+now() - CACHE_LIFETIME_MS))
+  }
+
+  return { describe: checks.describe, onChange: checks.onChange, read, sweep }
 }
+
+export type Photos = Awaited<ReturnType<typeof createPhotos>>

@@ -1,0 +1,10 @@
+import type { Response } from 'express'
+
+/** For an image whose address never shows anything else. */
+export function sendImage(res: Response, webp: Buffer) {
+  res
+    .set('Cache-Control', 'public, max-age=31536000, immutable')
+    .set('Cross-Origin-Resource-Policy', 'cross-origin')
+    .type('image/webp')
+    .send(webp)
+}

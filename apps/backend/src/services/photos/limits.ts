@@ -1,0 +1,6 @@
+/** One in ten of the provider's photos takes 6 seconds to start. */
+export const FETCH_TIMEOUT_MS = 15_000
+export const MAX_FETCHES = 24
+export const MAX_WAITING_FETCHES = 200
+export const DEAD_FOR_MS = 10 * 60_000
+export const CACHE_LIFETIME_MS = 30 * 24 * 60 * 60_000
