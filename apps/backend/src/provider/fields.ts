@@ -33,7 +33,7 @@ export function dayOf(value: unknown): Day | null {
   return daySchema.safeParse(day).success ? day : null
 }
 
-const PHONE = /(?<![\d*])(?:(02|050\d|0\d\d)[-.) ]*(\d{3,4})|(1[5-8]\d\d))[-. ]*(\d{4})(?![\d*])/
+const PHONE = /(?<![\d*-])(?:(02|050\d|0\d\d)[-.) ]*(\d{3,4})|(1[5-8]\d\d))[-. ]*(\d{4})(?![\d*])/
 
 /** The first number that can be dialled. The provider masks some with asterisks. */
 export function phoneOf(value: unknown) {

@@ -10,8 +10,9 @@ export function parseAge(text: string, foundDate: Day) {
   const age = codeOf(text)
   const year = Number(/^(\d{4})(?:\(|년|$)/.exec(age)?.[1])
   const yearsAtIntake = Number(foundDate.slice(0, 4)) - year
-  const birthYear = yearsAtIntake >= 0 && yearsAtIntake <= OLDEST_YEARS ? year : null
-  return { birthYear, under60Days: age.includes('60일미만') && !(yearsAtIntake > 1) }
+  const isInfant = age.includes('60일미만')
+  const isCredible = yearsAtIntake >= 0 && yearsAtIntake <= (isInfant ? 1 : OLDEST_YEARS)
+  return { birthYear: isCredible ? year : null, under60Days: isCredible && isInfant }
 }
 
 /** Reads `4.3(Kg)`, `1,5(Kg)` and `330g(Kg)`. A range or a slip such as `0..1` is unknown. */

@@ -1,22 +1,27 @@
 import type { Day } from '@adoption/shared'
-import { and, gt, gte, lte, sql } from 'drizzle-orm'
+import { and, gt, gte, lte, sql, type SQL } from 'drizzle-orm'
 import { setImmediate as yieldToRequests } from 'node:timers/promises'
 import type { Db } from '../../db/database'
 import { animals } from '../../db/schema/animals'
-import { syncState } from '../../db/schema/sync'
+import { readSyncState } from '../../db/sync-state'
 import { entryColumns, entryOf, type Entry, type EntrySource } from './entry'
 
-/** A revision writes at most a few hundred animals. */
-const REVISIONS_PER_READ = 5
+const ROWS_PER_READ = 1000
 
 const fields = entryColumns.map(([field, column]) => sql`${sql.raw(`'${field}'`)}, ${column}`)
 /** As one JSON value, since both drivers decode that much faster than rows of columns. */
 const sources = sql<EntrySource[] | null>`json_agg(json_build_object(${sql.join(fields, sql`,`)}))`
 
-async function readHead(db: Db) {
-  const { revision, directoryRevision, lastGood } = syncState
-  const [head] = await db.select({ revision, directoryRevision, lastGood }).from(syncState)
-  return head!
+/** The revision at which these rows have filled one read, if they do. */
+async function endOfRead(db: Db, unread?: SQL) {
+  const [row] = await db
+    .select({ revision: animals.revision })
+    .from(animals)
+    .where(unread)
+    .orderBy(animals.revision)
+    .offset(ROWS_PER_READ)
+    .limit(1)
+  return row?.revision
 }
 
 /**
@@ -25,23 +30,20 @@ async function readHead(db: Db) {
  */
 export async function readChanges(db: Db, after: number, foundFrom?: Day) {
   const entries: Entry[] = []
-  let head = await readHead(db)
-  for (let read = after; read < head.revision;) {
-    const upTo = Math.min(read + REVISIONS_PER_READ, head.revision)
+  const isWanted = foundFrom ? gte(animals.foundDate, foundFrom) : undefined
+  let head = await readSyncState(db)
+  let read = after
+  while (read < head.revision) {
+    const isUnread = gt(animals.revision, read)
+    const end = read + 1 < head.revision ? await endOfRead(db, isUnread) : undefined
+    read = end ?? head.revision
     const [batch] = await db
       .select({ sources })
       .from(animals)
-      .where(
-        and(
-          gt(animals.revision, read),
-          lte(animals.revision, upTo),
-          foundFrom ? gte(animals.foundDate, foundFrom) : undefined
-        )
-      )
+      .where(and(isUnread, lte(animals.revision, read), isWanted))
     entries.push(...(batch?.sources ?? []).map(entryOf))
-    read = upTo
     await yieldToRequests()
-    if (read === head.revision) head = await readHead(db)
+    if (read >= head.revision) head = await readSyncState(db)
   }
   const { revision, directoryRevision, lastGood } = head
   return { entries, revision, directoryRevision, syncedAt: lastGood?.finishedAt ?? null }

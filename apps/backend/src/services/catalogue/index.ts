@@ -11,7 +11,7 @@ import { search } from './search'
 import { createShelters } from './shelters'
 
 export type { Answer } from './answers'
-export { CATALOGUE_CHANNEL, LISTED_DAYS } from './mirror'
+export { LISTED_DAYS } from './mirror'
 
 type ListQuery = InputOf<typeof api.listAnimals>['query']
 

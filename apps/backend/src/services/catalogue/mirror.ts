@@ -1,13 +1,11 @@
 import { addDays, koreaDay } from '@adoption/shared'
 import pLimit from 'p-limit'
 import type { Context } from '../../context'
-import { syncState } from '../../db/schema/sync'
+import { CATALOGUE_CHANNEL, createSyncState } from '../../db/sync-state'
 import { readChanges } from './changes'
 import { dayNumber } from './entry'
 import { createListing } from './listing'
 
-/** A sync notifies this channel whenever it commits something. */
-export const CATALOGUE_CHANNEL = 'catalogue'
 /** Older records that still say "in care" are mostly ones that nobody closed. */
 export const LISTED_DAYS = 180
 const RETRY_MS = 2000
@@ -56,7 +54,7 @@ export async function createMirror(context: Context, { reloadDirectory, onChange
     })
   }
 
-  await db.insert(syncState).values({}).onConflictDoNothing()
+  await createSyncState(db)
   await database.listen(CATALOGUE_CHANNEL, follow)
   await refresh()
   return { listing, state: state as Readonly<typeof state>, listedFrom, refresh }

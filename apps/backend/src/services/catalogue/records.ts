@@ -11,6 +11,8 @@ import type { Shelters } from './shelters'
 const CACHE_BYTES = 16 * 2 ** 20
 const BATCH_SIZE = 250
 
+const NO_PHOTOS = { imageUrls: [], imageInfo: [] }
+
 const encoder = new TextEncoder()
 
 /** Whole animals as the API gives them, read from the database and kept as JSON while in demand. */
@@ -63,7 +65,7 @@ export function createRecords({ db }: Context, photos: Photos, shelters: Shelter
     const rows = await db.select().from(animals).where(isAnyOf(animals.noticeNo, noticeNos))
     const photoSets = await photos.describe(rows)
     return rows.map((row, index) => {
-      const json = encoder.encode(JSON.stringify(animalOf(row, photoSets[index]!)))
+      const json = encoder.encode(JSON.stringify(animalOf(row, photoSets[index] ?? NO_PHOTOS)))
       // What was read while something changed may already be stale.
       if (drops === dropsBefore) cache.set(row.noticeNo, json)
       return [row.noticeNo, json] as const

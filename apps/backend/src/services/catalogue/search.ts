@@ -35,9 +35,9 @@ const precedes = (rank: number, noticeNo: string, other: Place) =>
 function shortlist(size: number) {
   const places: Place[] = []
   function offer(rank: number, noticeNo: string) {
-    let at = places.length
-    while (at > 0 && precedes(rank, noticeNo, places[at - 1]!)) at--
-    if (at >= size) return
+    const last = places[size - 1]
+    if (last && !precedes(rank, noticeNo, last)) return
+    const at = places.findLastIndex(place => !precedes(rank, noticeNo, place)) + 1
     places.splice(at, 0, { rank, noticeNo })
     if (places.length > size) places.pop()
   }

@@ -9,7 +9,8 @@ import type { Catalogue } from '../catalogue'
 import type { Regions } from '../regions'
 import { contentOf, type AnimalContent } from './content'
 import { planSearches, RECENT_DAYS } from './searches'
-import type { SyncScope, SyncState } from './state'
+import type { SyncState } from '../../db/sync-state'
+import type { SyncScope } from './schedule'
 import { readFingerprints, storeAnimals } from './store'
 
 /** The embedded database holds up every request while it writes a batch. */

@@ -20,7 +20,8 @@ const colourEnOf = remembered(colourInEnglish)
  */
 export function contentOf({ authority, ...record }: AnimalRecord, regions: Regions) {
   // A notice number starts with the short name of its province.
-  const region = regions.locate(authority) ?? regions.locate(record.displayNoticeNo.split('-')[0]!)
+  const region =
+    regions.locate(authority) ?? regions.locate(record.displayNoticeNo.replace(/-.*/, ''))
   const content = Object.assign(record, {
     breedEn: breedEnOf(record.breed),
     colourEn: colourEnOf(record.colour),

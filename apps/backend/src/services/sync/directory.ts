@@ -5,7 +5,7 @@ import { regions, shelters, type RegionRow } from '../../db/schema/directory'
 import type { Provider } from '../../provider'
 import { ProviderError } from '../../provider/provider-error'
 import { realDistricts } from '../regions/districts'
-import { advance } from './state'
+import { advance } from '../../db/sync-state'
 
 async function fetchRegions(provider: Provider, stored: RegionRow[]) {
   const provinces = await provider.provinces()

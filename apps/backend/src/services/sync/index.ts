@@ -1,5 +1,4 @@
 import { koreaDay, type SyncCounts, type SyncRun, type SyncStatus } from '@adoption/shared'
-import pLimit from 'p-limit'
 import { ApiError } from '../../api-error'
 import type { Context } from '../../context'
 import { syncState } from '../../db/schema/sync'
@@ -7,8 +6,8 @@ import { createProvider, type Provider } from '../../provider'
 import { ProviderError } from '../../provider/provider-error'
 import { syncAnimals, type ChangeHook, type SyncDeps } from './animals'
 import { syncRegions, syncShelters } from './directory'
-import { dueScope } from './schedule'
-import { announce, callsOn, countCall, readState, type SyncScope, type SyncState } from './state'
+import { dueScope, type SyncScope } from './schedule'
+import { announce, callsOn, countCall, readSyncState, type SyncState } from '../../db/sync-state'
 
 export type { AnimalChanges, ChangedAnimal, ChangeHook } from './animals'
 
@@ -34,9 +33,7 @@ export function createSync(context: Context, deps: SyncDeps): Sync {
   const hooks: ChangeHook[] = []
   const afterRunHooks: (() => Promise<void>)[] = []
   let progress: SyncCounts | null = null
-  // Queueing here first keeps this server's waiting runs from each holding a connection.
-  const queue = pLimit(1)
-  const between: Sync['between'] = work => queue(() => database.exclusively('sync', work))
+  const between: Sync['between'] = work => database.exclusively('sync', work)
 
   /** Animals can do without a fresh copy of either list, so a failure is only a warning. */
   async function syncDirectory(provider: Provider) {
@@ -109,15 +106,15 @@ export function createSync(context: Context, deps: SyncDeps): Sync {
   }
 
   return {
-    run: scope => between(async () => runLocked(scope, await readState(db))),
+    run: scope => between(async () => runLocked(scope, await readSyncState(db))),
     runIfDue: freshMs =>
       between(async () => {
-        const state = await readState(db)
+        const state = await readSyncState(db)
         const scope = dueScope(state, now(), freshMs)
         if (scope) await runLocked(scope, state)
       }),
     async status() {
-      const state = await readState(db)
+      const state = await readSyncState(db)
       const { lastGood, failure } = state
       return {
         lastGood,

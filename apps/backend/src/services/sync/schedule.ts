@@ -1,5 +1,7 @@
-import { koreaDay } from '@adoption/shared'
-import { callsOn, type SyncScope, type SyncState } from './state'
+import { koreaDay, type SyncRun } from '@adoption/shared'
+import { callsOn, type SyncState } from '../../db/sync-state'
+
+export type SyncScope = SyncRun['scope']
 
 /** A full sync that keeps failing must leave the recent ones enough calls for the rest of the day. */
 const FULL_SYNC_CALL_LIMIT = 1200

@@ -4,7 +4,8 @@ import type { Db } from '../../db/database'
 import { animals } from '../../db/schema/animals'
 import type { AnimalSearch } from '../../provider'
 import { LISTED_DAYS } from '../catalogue'
-import type { SyncScope, SyncState } from './state'
+import type { SyncState } from '../../db/sync-state'
+import type { SyncScope } from './schedule'
 
 /** Records appear days after intake, and gain photos without their update time moving. */
 export const RECENT_DAYS = 31

@@ -5,7 +5,7 @@ import { isAnyOf } from '../../db/any-of'
 import type { Db } from '../../db/database'
 import { animals, type AnimalRow } from '../../db/schema/animals'
 import type { AnimalContent } from './content'
-import { advance } from './state'
+import { advance } from '../../db/sync-state'
 
 /** Far more than can happen while someone pages through a list. */
 const SORT_KEYS_KEPT = 8

@@ -1,19 +1,23 @@
-import type { Day, SyncRun } from '@adoption/shared'
+import type { Day } from '@adoption/shared'
 import { sql } from 'drizzle-orm'
-import type { Db } from '../../db/database'
-import { syncState } from '../../db/schema/sync'
-import { CATALOGUE_CHANNEL } from '../catalogue'
+import assert from 'node:assert'
+import type { Db } from './database'
+import { syncState } from './schema/sync'
 
-export type SyncScope = SyncRun['scope']
+/** Notified whenever a sync commits something that the catalogue shows. */
+export const CATALOGUE_CHANNEL = 'catalogue'
 
-export async function readState(db: Db) {
+export type SyncState = typeof syncState.$inferSelect
+
+export const createSyncState = (db: Db) => db.insert(syncState).values({}).onConflictDoNothing()
+
+export async function readSyncState(db: Db) {
   const [state] = await db.select().from(syncState)
-  return state!
+  assert(state)
+  return state
 }
 
-export type SyncState = Awaited<ReturnType<typeof readState>>
-
-/** Tells every server's catalogue, once the transaction commits. */
+/** Every server hears it once the transaction commits. */
 export const announce = (tx: Db) => tx.execute(sql`select pg_notify(${CATALOGUE_CHANNEL}, '')`)
 
 /** Holds the row's lock until the commit, so revisions become visible in order. */
@@ -22,8 +26,9 @@ export async function advance(tx: Db, counter: 'revision' | 'directoryRevision')
     .update(syncState)
     .set({ [counter]: sql`${syncState[counter]} + 1` })
     .returning({ value: syncState[counter] })
+  assert(state)
   await announce(tx)
-  return state!.value
+  return state.value
 }
 
 export async function countCall(db: Db, today: Day) {
