@@ -58,10 +58,10 @@ export const inspectImage = (bytes: Buffer): Promise<PhotoInfo> =>
   })
 
 /** WebP in sRGB: upright, never enlarged, and without metadata. Fails as `inspectImage` does. */
-export const encodeImage = (bytes: Buffer, width: PhotoWidth): Promise<Buffer> =>
+export const encodeImage = (bytes: Buffer, width: PhotoWidth, maxHeight = MAX_HEIGHT) =>
   withImage(bytes, image =>
     image
-      .resize(width, MAX_HEIGHT, { fit: 'inside', withoutEnlargement: true })
+      .resize(width, maxHeight, { fit: 'inside', withoutEnlargement: true })
       .webp({ quality: QUALITY[width] })
       .toBuffer()
   )

@@ -44,7 +44,7 @@ export type PhotoSet = z.infer<typeof photoSetSchema>
 export const photoApi = {
   getAnimalPhoto: {
     method: 'get',
-    path: '/animals/:noticeNo/photos/:photoId',
+    path: '/photos/:noticeNo/:photoId',
     summary: "One of an animal's photos, upright and never enlarged",
     access: 'public',
     params: z.object({ noticeNo: keySchema, photoId: keySchema }),

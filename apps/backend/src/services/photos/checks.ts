@@ -1,6 +1,7 @@
 import { api, pathOf, type PhotoInfo, type PhotoSet } from '@adoption/shared'
-import { and, eq, inArray, lte, sql } from 'drizzle-orm'
+import { and, eq, lte, sql } from 'drizzle-orm'
 import type { Context } from '../../context'
+import { isAnyOf } from '../../db/any-of'
 import { animals } from '../../db/schema/animals'
 import { photoChecks } from '../../db/schema/photos'
 import { photoIdOf, type PhotoAddress } from './address'
@@ -39,7 +40,7 @@ export async function createChecks({ db, database, now }: Context) {
       const rows = await db
         .select()
         .from(photoChecks)
-        .where(inArray(photoChecks.noticeNo, noticeNos))
+        .where(isAnyOf(photoChecks.noticeNo, noticeNos))
       const findings = new Map<string, Findings>()
       for (const { noticeNo, photoId, info } of rows) {
         findings.set(
