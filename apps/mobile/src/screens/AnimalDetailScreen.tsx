@@ -22,7 +22,7 @@ import { useAnimalWords } from '@/hooks/use-animal-words'
 import { useLanguage } from '@/i18n'
 import { formatAgo } from '@/i18n/dates'
 import type { ScreenProps } from '@/navigation/types'
-import { spacing } from '@/theme'
+import { spacing, useLargeText } from '@/theme'
 
 const PHOTO_HEIGHT = 320
 
@@ -44,7 +44,9 @@ function Detail({ animal, onOpenMap }: Props) {
   const { t } = useTranslation()
   const language = useLanguage()
   const { breed } = useAnimalWords(animal)
+  const largeText = useLargeText()
   const { syncedAt } = animal
+  const advice = <Advice animal={animal} />
 
   return (
     <Screen
@@ -57,7 +59,7 @@ function Detail({ animal, onOpenMap }: Props) {
       }
       footer={
         <>
-          <Advice animal={animal} />
+          {!largeText && advice}
           <ContactButtons
             shelter={animal.shelter}
             beside={{ icon: MapIcon, label: t('detail.map'), onPress: onOpenMap }}
@@ -76,6 +78,7 @@ function Detail({ animal, onOpenMap }: Props) {
           <StaleNotice syncedAt={syncedAt} />
           <AnimalFacts animal={animal} />
           <NoticeCard animal={animal} />
+          {largeText && advice}
           <ShelterFacts animal={animal} />
           <OpenInApp noticeNo={animal.noticeNo} />
           <Text variant="caption" color="textSecondary">

@@ -6,6 +6,7 @@ import {
   type ViewStyle,
 } from 'react-native'
 import { palettes, type Palette } from './palettes'
+import { useTextScale } from './text-size'
 
 export type { ColorName } from './palettes'
 export * from './scales'
@@ -13,6 +14,9 @@ export * from './scales'
 export const useScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light')
 
 export const useColors = () => palettes[useScheme()]
+
+/** Whether text is so large that fixed bars should hold only what they must. */
+export const useLargeText = () => useTextScale() >= 1.4
 
 /** Builds a style sheet for each scheme once, and returns the hook that picks between them. */
 export function makeStyles<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(

@@ -16,7 +16,7 @@ import { Disclosure } from '@/components/ui/Disclosure'
 import { Sheet } from '@/components/ui/Sheet'
 import { useTotals } from '@/hooks/api/use-animals'
 import { activeFields, NO_FILTER } from '@/lib/filter'
-import { spacing } from '@/theme'
+import { spacing, useLargeText } from '@/theme'
 import { RegionKindPicker } from './RegionKindPicker'
 
 const MORE_FIELDS = ['sex', 'age', 'size', 'neutered', 'stage'] as const
@@ -29,6 +29,7 @@ interface Props {
 
 export function FilterSheet({ filter, onApply, onClose }: Props) {
   const { t } = useTranslation()
+  const largeText = useLargeText()
   const [draft, setDraft] = useState(filter)
   const [total] = useTotals([draft])
   const active = activeFields(draft)
@@ -59,7 +60,7 @@ export function FilterSheet({ filter, onApply, onClose }: Props) {
   const applyLabel =
     total === undefined
       ? t('browse.apply')
-      : t('browse.applyTotal', { total: t('browse.total', { count: total }) })
+      : t('browse.applyTotal', { total: largeText ? total : t('browse.total', { count: total }) })
 
   return (
     <Sheet

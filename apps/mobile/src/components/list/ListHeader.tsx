@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   // Both rows are as tall as a thumb, which would otherwise read as a gap.
-  urgent: { marginTop: -spacing.md, marginBottom: -spacing.sm },
+  urgent: { marginTop: -spacing.sm, marginBottom: -spacing.sm },
 })

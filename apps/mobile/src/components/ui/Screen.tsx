@@ -41,7 +41,7 @@ export function Screen({ title, tab, wide, actions, footer, children }: Props) {
         <Text
           variant={tab ? 'display' : 'heading'}
           level={1}
-          numberOfLines={2}
+          numberOfLines={1}
           style={styles.title}
         >
           {title}
@@ -69,7 +69,7 @@ const useStyles = makeStyles(colors => ({
     paddingVertical: spacing.sm,
   },
   headerWithBack: { paddingHorizontal: spacing.sm },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { flex: 1 },
   footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
   footerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
