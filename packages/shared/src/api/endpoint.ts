@@ -18,7 +18,7 @@ export interface Endpoint {
   response?: z.ZodType
   /** The media type of an answer that is not JSON. */
   produces?: string
-  status?: 201
+  status?: 201 | 303
 }
 
 export type Endpoints = Record<string, Endpoint>
