@@ -1,8 +1,10 @@
+import { setTimeout as sleep } from 'node:timers/promises'
 import { sql } from 'drizzle-orm'
 import type PgBoss from 'pg-boss'
 import type { Context } from '../../context'
 import type { Db } from '../../db/database'
 
+const POLL_MS = 2000
 /** A job that a crash left running is tried again once it has expired. */
 const RETRIES = { expireInSeconds: 60, retryLimit: 10, retryDelay: 1, retryBackoff: true }
 
@@ -20,12 +22,33 @@ const inTransaction = (tx: Db): PgBoss.Db => ({
 
 /** A pg-boss queue whose jobs are added within a transaction, and start without waiting for a poll. */
 export function createQueue<Data extends object>(
-  { jobs, log }: Context,
+  { jobs, log, stopping }: Context,
   name: string,
   work: (data: Data) => Promise<void>
 ) {
-  let worker: string | undefined
-  const wake = () => void (worker && jobs.notifyWorker(worker))
+  let alarm = new AbortController()
+  const wake = () => alarm.abort()
+  const report = (err: unknown) => log.error({ err, queue: name }, 'A job failed')
+
+  async function settle({ id, data }: PgBoss.Job<Data>) {
+    try {
+      await work(data)
+      await jobs.complete(name, id)
+    } catch (error) {
+      report(error)
+      await jobs.fail(name, id).catch(report)
+    }
+  }
+
+  // `jobs.work` does not await a job's settling, so a database lost at that moment ends the process.
+  async function keepWorking() {
+    while (!stopping.aborted) {
+      alarm = new AbortController()
+      const [job] = await jobs.fetch<Data>(name)
+      if (job) await settle(job)
+      else await sleep(POLL_MS, undefined, { signal: alarm.signal }).catch(() => {})
+    }
+  }
 
   return {
     wake,
@@ -36,16 +59,8 @@ export function createQueue<Data extends object>(
 
     async start() {
       await jobs.createQueue(name)
-      worker = await jobs.work<Data>(name, async batch => {
-        try {
-          for (const job of batch) await work(job.data)
-        } catch (err) {
-          log.error({ err, queue: name }, 'A job failed')
-          throw err
-        } finally {
-          wake()
-        }
-      })
+      stopping.addEventListener('abort', wake)
+      void keepWorking()
     },
   }
 }
