@@ -1,0 +1,82 @@
+import { connect, signIn } from '@adoption/backend/__tests__/support/members'
+import { startTestServer } from '@adoption/backend/__tests__/support/server'
+import { emptyWishlists } from '@adoption/backend/__tests__/support/wishlist'
+import * as fc from 'fast-check'
+import { afterAll, beforeAll, expect, test, vi } from 'vitest'
+import { createWorld } from './support/world'
+
+const address = vi.hoisted(() => ({ serverUrl: '' }))
+vi.mock('@/lib/server-url', () => address)
+
+const SEQUENCES = Number(process.env.WISHLIST_SEQUENCES ?? 100)
+const SEED = Number(process.env.WISHLIST_SEED ?? 1)
+
+const weights = {
+  tap: 12,
+  answerArrives: 12,
+  requestArrives: 5,
+  giveUp: 5,
+  eventArrives: 4,
+  wait: 3,
+  signIn: 3,
+  goOnline: 2,
+  signOut: 1,
+  restart: 1,
+  tapWhileStarting: 1,
+  goOffline: 1,
+  loseEvent: 1,
+  setClockBack: 1,
+}
+
+const step = fc.record({
+  action: fc.oneof(
+    ...Object.entries(weights).map(([name, weight]) => ({ arbitrary: fc.constant(name), weight }))
+  ),
+  device: fc.nat(1),
+  index: fc.nat(59),
+})
+
+const sequence = fc
+  .tuple(fc.subarray([0, 1]), fc.array(step, { maxLength: 60, size: 'max' }))
+  .map(([signedIn, steps]) => [
+    ...signedIn.map(device => ({ action: 'signIn', device, index: 0 })),
+    ...steps,
+  ])
+
+let server, members, animals, knownAnimals
+
+beforeAll(async () => {
+  server = await startTestServer()
+  address.serverUrl = server.url
+  members = []
+  for (const email of ['ara@example.com', 'bom@example.com']) {
+    const member = await signIn(server, email)
+    members.push({ ...member, socket: await connect(server, member.token) })
+  }
+  // So few that the devices keep colliding, and one that the server refuses.
+  const { items } = (await server.call('GET', '/animals?limit=3')).body
+  knownAnimals = items.map(animal => animal.noticeNo)
+  animals = [...items, ...items, { ...items[0], noticeNo: 'unlisted' }]
+})
+
+afterAll(async () => {
+  for (const { socket } of members) socket.close()
+  await server.close()
+})
+
+test(
+  `two devices and the server follow the model through ${SEQUENCES} sequences`,
+  { timeout: 60_000 + SEQUENCES * 2000 },
+  async () => {
+    expect(knownAnimals).toHaveLength(3)
+    await fc.assert(
+      fc.asyncProperty(sequence, async steps => {
+        await emptyWishlists(server)
+        const world = await createWorld({ members, animals, knownAnimals })
+        for (const step of steps) await world.play(step)
+        await world.converge()
+      }),
+      { numRuns: SEQUENCES, seed: SEED, includeErrorInReport: true }
+    )
+  }
+)

@@ -1,0 +1,205 @@
+import { expect } from 'vitest'
+import { Refusal } from '../../engine/ports'
+import { transport } from '../../transport'
+import { createDevice, settle } from './device'
+import { createModel } from './model'
+
+const pick = (items, index) => items[index % items.length]
+const take = (items, item) => items.splice(items.indexOf(item), 1)
+const entryOf = ({ noticeNo, addedAt }) => ({ noticeNo, addedAt })
+
+/**
+ * Two devices with the real store, the real server, and between them a network that does only what
+ * it is told. Every action is played on the model too.
+ */
+export async function createWorld({ members, animals, knownAnimals }) {
+  const model = createModel(knownAnimals)
+  /** Requests that have left a device and not reached the server, awaited or not. */
+  const underWay = []
+  const sent = []
+
+  function tapsIn({ kind, args: [, , payload] }, { real, twin }) {
+    if (kind !== 'send' && kind !== 'merge') return []
+    const taps =
+      kind === 'merge'
+        ? twin.openFor(null)
+        : twin.openFor(twin.member).filter(tap => tap.noticeNo === payload.noticeNo)
+    sent.push({ changes: [payload].flat(), taps, stored: real.disk.get('wishlist.local') })
+    return taps
+  }
+
+  const devices = [0, 1].map(() => {
+    const device = { twin: model.addDevice(), events: [], offline: false, session: 0 }
+    device.real = createDevice({
+      onCall(call) {
+        if (device.offline) return call.fail()
+        const { member } = device.twin
+        const taps = tapsIn(call, device)
+        underWay.push(Object.assign(call, { device, member, taps, session: device.session }))
+      },
+    })
+    return device
+  })
+  await Promise.all(devices.map(({ real }) => real.launch()))
+
+  async function arrive(call) {
+    take(underWay, call)
+    const { kind, args, member, taps } = call
+    const writes = taps.length > 0
+    const event = writes && new Promise(resolve => member.socket.once('wishlistChanged', resolve))
+    // Hanging up does not call back a request that has left.
+    const [first, ...rest] = args
+    const outcome = transport[kind](kind === 'lookUp' ? first : { token: first.token }, ...rest)
+    call.outcome = await outcome.catch(error => {
+      if (error instanceof Refusal) return error
+      throw error
+    })
+    if (kind === 'lookUp') return
+
+    model.receive(member, taps)
+    const touched = model.news(
+      member,
+      taps.map(tap => tap.noticeNo)
+    )
+    call.news = kind === 'send' ? touched : model.news(member)
+    if (!writes) return
+    const update = await event
+    for (const device of devices) {
+      if (device.twin.member === member && !device.offline) device.events.push({ update, touched })
+    }
+  }
+
+  async function answer(call) {
+    if (underWay.includes(call)) await arrive(call)
+    const { device, outcome, taps, news = [], session } = call
+    const isHeard = session === device.session
+    if (outcome instanceof Refusal) {
+      if (isHeard) device.twin.rollBack(taps)
+      return call.fail(outcome)
+    }
+    if (isHeard) {
+      device.twin.confirm(taps)
+      device.twin.hear(news)
+    }
+    return call.answer(outcome)
+  }
+
+  function deliver(device, event) {
+    take(device.events, event)
+    device.twin.hear(event.touched)
+    device.real.wishlist.receiveUpdate(event.update)
+    return settle()
+  }
+
+  function tap({ real, twin }, animal) {
+    const addedAt = new Date(real.time + 1000).toISOString()
+    twin.tap(animal.noticeNo, animal.noticeNo in real.hearts() ? null : addedAt)
+    return real.tap(animal)
+  }
+
+  function signIn(device, member) {
+    if (member !== device.twin.member) {
+      device.session++
+      device.events = []
+    }
+    device.twin.signIn(member)
+    return device.real.signIn(member)
+  }
+
+  function restart(device) {
+    device.session++
+    device.events = []
+    return device.real.launch()
+  }
+
+  function goOnline(device) {
+    device.offline = false
+    device.real.wishlist.reconnected()
+    return settle()
+  }
+
+  const ifAny = (items, index, act) => items.length > 0 && act(pick(items, index))
+
+  const actions = {
+    tap: (device, index) => tap(device, pick(animals, index)),
+    // The first member is the likelier, so that the devices often share an account.
+    signIn: (device, index) => signIn(device, pick([members[0], ...members], index)),
+    signOut: device => signIn(device, null),
+    restart,
+    tapWhileStarting(device, index) {
+      const animal = pick(animals, index)
+      const wasHearted = animal.noticeNo in device.real.hearts()
+      void restart(device)
+      return wasHearted ? device.real.tap(animal) : tap(device, animal)
+    },
+    async goOffline(device) {
+      device.offline = true
+      device.events = []
+      for (const call of [...device.real.calls]) await call.fail()
+    },
+    goOnline,
+    wait: ({ real }) => real.fireTimers(),
+    setClockBack: ({ real }) => void (real.time -= 3_600_000),
+    requestArrives: (_device, index) => ifAny(underWay, index, arrive),
+    answerArrives: ({ real }, index) => ifAny(real.calls, index, answer),
+    giveUp: ({ real }, index) => ifAny(real.calls, index, call => call.fail()),
+    eventArrives: (device, index) => ifAny(device.events, index, event => deliver(device, event)),
+    loseEvent: ({ events }, index) => ifAny(events, index, event => take(events, event)),
+  }
+
+  function check() {
+    for (const { real, twin } of devices) expect(real.hearts()).toEqual(twin.hearts())
+    for (const { changes, taps, stored } of sent.splice(0)) {
+      expect(changes.map(entryOf)).toEqual(taps.map(entryOf))
+      for (const { sequence } of changes) expect(stored).toContain(`"sequence":${sequence}`)
+    }
+  }
+
+  /** The network mends. Requests that were given up on arrive last, where they do most harm. */
+  async function mend() {
+    for (const device of devices) await goOnline(device)
+    for (;;) {
+      const call = devices.flatMap(({ real }) => real.calls)[0]
+      const hearer = devices.find(({ events }) => events.length > 0)
+      const sleeper = devices.find(({ real }) => real.timers.size > 0)
+      const straggler = underWay.findLast(({ taps }) => taps.length > 0)
+      if (call) await answer(call)
+      else if (hearer) await deliver(hearer, hearer.events[0])
+      else if (sleeper) await sleeper.real.fireTimers()
+      else if (straggler) await arrive(straggler)
+      else return
+      check()
+    }
+  }
+
+  return {
+    async play({ action, device, index }) {
+      await actions[action](devices[device], index)
+      check()
+    },
+
+    /** Each member with unsent taps returns to send them; then every list must be the model's. */
+    async converge() {
+      for (const device of devices) {
+        for (const { owner } of device.twin.open) {
+          if (owner && owner !== device.twin.member) {
+            await mend()
+            await signIn(device, owner)
+          }
+        }
+      }
+      await mend()
+      for (const { real, twin } of devices) {
+        const { hearts, copies } = real.wishlist.store.getState()
+        expect([...copies.keys()].sort()).toEqual([...hearts.keys()].sort())
+        expect(twin.open.filter(({ owner }) => owner || twin.member)).toEqual([])
+        if (twin.member) expect(real.hearts()).toEqual(model.listOf(twin.member))
+      }
+      for (const member of members) {
+        const { items } = await transport.list(member)
+        const dates = Object.fromEntries(items.map(item => [item.noticeNo, item.addedAt]))
+        expect(dates).toEqual(model.listOf(member))
+      }
+    },
+  }
+}
