@@ -12,9 +12,10 @@ const SEQUENCES = Number(process.env.WISHLIST_SEQUENCES ?? 100)
 const SEED = Number(process.env.WISHLIST_SEED ?? 1)
 
 const weights = {
-  tap: 12,
-  answerArrives: 12,
-  requestArrives: 5,
+  tap: 10,
+  answerArrives: 10,
+  requestArrives: 7,
+  tapOnGoodNetwork: 3,
   giveUp: 5,
   eventArrives: 4,
   wait: 3,

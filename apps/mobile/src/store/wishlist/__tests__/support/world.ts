@@ -122,6 +122,13 @@ export async function createWorld({ members, animals, knownAnimals }) {
 
   const actions = {
     tap: (device, index) => tap(device, pick(animals, index)),
+    /** A tap whose calls all succeed, and which the other device hears of at once. */
+    async tapOnGoodNetwork(device, index) {
+      await tap(device, pick(animals, index))
+      while (device.real.calls.length > 0) await answer(device.real.calls[0])
+      const other = devices.find(each => each !== device)
+      if (other.events.length > 0) await deliver(other, other.events.at(-1))
+    },
     // The first member is the likelier, so that the devices often share an account.
     signIn: (device, index) => signIn(device, pick([members[0], ...members], index)),
     signOut: device => signIn(device, null),
