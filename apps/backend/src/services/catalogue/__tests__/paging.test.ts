@@ -51,11 +51,10 @@ test.each(sorts)('%s repeats and skips no animal while syncs move them about', a
     length: fc.nat(18),
     status: fc.constantFrom('protecting', 'adopted'),
   })
-  const samples = fc.sample(fc.array(edit, { minLength: 20, maxLength: 20 }), {
+  const rounds = await fc.sample(fc.array(edit, { minLength: 20, maxLength: 20 }), {
     seed: 1,
     numRuns: 9,
   })
-  const rounds = [...samples]
   const query = { sort, stage: 'any', limit: 25 }
   const before = keysOf(await walkAnimals(server, query))
 
