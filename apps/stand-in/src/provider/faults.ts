@@ -15,6 +15,7 @@ export const FAULT_KINDS = [
   'notFound',
   'htmlPage',
   'truncatedFile',
+  'redirect',
 ] as const
 
 export const FAULT_TARGETS = ['animals', 'regions', 'shelters', 'photos'] as const
@@ -25,6 +26,8 @@ export const faultSchema = z.strictObject({
   target: z.enum(FAULT_TARGETS).optional(),
   /** How long `slow` waits. */
   delayMs: z.int().min(0).max(3_600_000).default(8000),
+  /** Where `redirect` leads. By default it leads back to the same address. */
+  location: z.url().optional(),
   /** How many of the target's calls succeed first. */
   after: z.int().min(0).default(0),
   /** How many calls fail before the fault clears itself. */

@@ -32,6 +32,7 @@ export function createGateway(faults: Faults, calls: Call[]) {
 
       const fault = faults.strike(target)
       if (fault?.kind === 'hang') return
+      if (fault?.kind === 'redirect') return response.redirect(fault.location ?? request.url)
       if (fault?.kind === 'slow') await sleep(fault.delayMs, undefined, { ref: false })
       const faulty =
         fault?.kind === 'noRows' ? page([], query) : fault && FAULTY_ANSWERS[fault.kind]
