@@ -3,6 +3,7 @@ import {
   INCHEON_2026,
   MERGED_PROVINCE,
   PROVINCES,
+  UNREPEATED_PROVINCES,
   UNUSED_ROWS,
   UNUSED_ROWS_2026,
   type Province,
@@ -54,13 +55,14 @@ export function regionLists(year: RegionYear): RegionLists {
   const provinces = withoutRepeats(
     districts.map(({ province }) => ({ orgCd: province.code, orgdownNm: province.name }))
   )
+  const repeated = provinces.filter(({ orgCd }) => !UNREPEATED_PROVINCES.includes(orgCd))
   const rows = [
     ...districts.map(({ name, code, province }) => {
       return { uprCd: province.code, orgCd: code, orgdownNm: name }
     }),
     ...unusedRows(UNUSED_ROWS),
     ...(year === '2026' ? unusedRows(UNUSED_ROWS_2026) : []),
-    ...(year === '2026' ? provinces.map(row => ({ uprCd: row.orgCd, ...row })) : []),
+    ...(year === '2026' ? repeated.map(row => ({ uprCd: row.orgCd, ...row })) : []),
   ]
   const listed = rows.filter(({ uprCd }) => provinces.some(({ orgCd }) => orgCd === uprCd))
   return { provinces, districts: withoutRepeats(listed) }

@@ -95,8 +95,10 @@ function dogHead(look: Look, mood: Mood) {
 }
 
 function catEar(colour: string, ears: Ears) {
-  if (ears === 'folded')
-    return shape('M52 -122 C84 -176 150 -178 176 -140 C190 -112 180 -76 166 -52Z', shade(colour))
+  if (ears === 'folded') {
+    const stub = shape('M50 -122 L112 -164 Q150 -168 170 -130 L164 -44Z', colour)
+    return stub + shape('M112 -164 Q150 -168 170 -130 L188 -84 Q140 -104 112 -164Z', shade(colour))
+  }
   return (
     shape('M40 -122 C76 -170 128 -212 148 -204 C168 -194 176 -110 162 -40Z', colour) +
     shape('M84 -116 C102 -144 126 -166 138 -164 C148 -156 150 -112 144 -76Z', PINK)

@@ -17,7 +17,7 @@ interface Shot {
 const SHOTS: Shot[] = [
   { pose: 'sitting', ground: 785, scale: 1.04 },
   { pose: 'lying', ground: 775, scale: 1.16 },
-  { pose: 'portrait', ground: 1150, scale: 1.65 },
+  { pose: 'portrait', ground: 1130, scale: 1.56 },
   { pose: 'inBox', ground: 790, scale: 1.08 },
   { pose: 'lying', ground: 775, scale: 1.12, mood: 'asleep' },
 ]

@@ -131,7 +131,7 @@ export type PoseName = keyof typeof POSES
 
 function bird(look: Look, mood: Mood, tilt: number) {
   const { coat, light } = look
-  const face = mix(coat, '#fff3b0', 0.75)
+  const face = '#fde07a'
   const head = layers(
     line('M0 -110 q-4 -50 -36 -66 M8 -110 q10 -50 40 -76', face, 22),
     ellipse(0, 0, 136, 128, face),
@@ -152,7 +152,7 @@ function bird(look: Look, mood: Mood, tilt: number) {
 }
 
 export function drawAnimal(look: Look, pose: PoseName, mood: Mood, tilt: number) {
-  if (look.species === 'bird') return bird(look, mood, tilt)
+  if (look.species === 'bird') return moved('scale(0.94)', bird(look, mood, tilt))
   const head = HEADS[look.species](look, mood)
   return POSES[pose](look, moved(`rotate(${tilt}) scale(${look.isInfant ? 1.1 : 1})`, head))
 }
