@@ -1,3 +1,5 @@
+/** The params of the screen that opened the viewer, which is where a reload on the web leads. */
 export interface PhotoViewerParams {
-  index: number
+  noticeNo?: string
+  postId?: string
 }

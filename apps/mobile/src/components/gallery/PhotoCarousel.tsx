@@ -1,13 +1,97 @@
 import type { Kind, PhotoSet } from '@adoption/shared'
-import { View } from 'react-native'
+import { NavigationRouteContext, useNavigation } from '@react-navigation/native'
+import { use, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, StyleSheet, View } from 'react-native'
+import { usePhotoFailures } from '@/hooks/use-photo-failures'
+import { isNear, photosOf } from '@/lib/photos'
+import { useViewing } from '@/store/photo-viewer'
+import { spacing, useColors } from '@/theme'
+import { PageDots } from './PageDots'
+import { Pager } from './Pager'
+import { PhotoCounter } from './PhotoCounter'
+import { PhotoFailure } from './PhotoFailure'
+import { FADE_MS, PhotoImage } from './PhotoImage'
+import { PhotoPlaceholder } from './PhotoPlaceholder'
 
 interface Props {
   readonly photos: PhotoSet
   /** Chooses the placeholder. */
   readonly kind?: Kind
   readonly height: number
+  /** Replaces opening the viewer. */
+  readonly onPress?: () => void
 }
 
-export function PhotoCarousel({ height }: Props) {
-  return <View style={{ height }} />
+export function PhotoCarousel({ height, ...props }: Props) {
+  const { t } = useTranslation()
+  const backgroundColor = useColors().muted
+  const [first] = props.photos.imageUrls
+  return (
+    <View testID="photo-carousel" style={{ height, backgroundColor }}>
+      {first ? (
+        // A recycled row starts afresh, while a set that gains a photo keeps its page.
+        <Pages key={first} {...props} />
+      ) : (
+        <PhotoPlaceholder kind={props.kind} caption={t('gallery.none')} />
+      )}
+    </View>
+  )
 }
+
+function Pages({ photos: photoSet, kind, onPress }: Omit<Props, 'height'>) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const route = use(NavigationRouteContext)
+  const failures = usePhotoFailures()
+  const [chosen, setChosen] = useState<number>()
+  const photos = photosOf(photoSet)
+  const count = photos.length
+  const index = Math.min(chosen ?? photoSet.coverIndex ?? 0, count - 1)
+  const paging = { index, count, onIndexChange: setChosen }
+
+  function openViewer(initialIndex: number) {
+    useViewing.setState({ photos, initialIndex, onIndexChange: setChosen })
+    navigation.navigate('PhotoViewer', { ...route?.params })
+  }
+
+  function renderPage(page: number) {
+    const photo = photos[page]!
+    if (failures.has(photo)) {
+      return <PhotoFailure ink="textSecondary" onRetry={() => failures.retry(photo)} />
+    }
+    return (
+      <Pressable
+        role="button"
+        aria-label={t('gallery.position', { number: page + 1, total: count })}
+        accessibilityHint={onPress ? undefined : t('gallery.openHint')}
+        onPress={() => (onPress ? onPress() : openViewer(page))}
+        style={styles.page}
+      >
+        {!photo.info && <PhotoPlaceholder kind={kind} />}
+        {isNear(page, index) && (
+          <PhotoImage
+            photo={photo}
+            size="card"
+            transition={FADE_MS}
+            priority={page === index ? 'high' : 'low'}
+            onError={() => failures.add(photo)}
+          />
+        )}
+      </Pressable>
+    )
+  }
+
+  return (
+    <>
+      <Pager {...paging} renderPage={renderPage} />
+      {count > 1 && <PageDots index={index} count={count} />}
+      {count > 1 && <PhotoCounter {...paging} style={styles.counter} />}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  counter: { position: 'absolute', right: spacing.md, bottom: spacing.md },
+})

@@ -1,0 +1,75 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left'
+import ChevronRight from 'lucide-react-native/icons/chevron-right'
+import { useLayoutEffect, useRef, type CSSProperties } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { IconButton } from '@/components/ui/IconButton'
+import { spacing, TOUCH_TARGET } from '@/theme'
+import { turnPage, type PagerProps } from './paging'
+
+const pageIn = ({ scrollLeft, clientWidth }: Element) => Math.round(scrollLeft / clientWidth)
+
+/** A mouse cannot drag a scroller, so it gets arrows. */
+const hasMouse = window.matchMedia('(hover: hover)').matches
+
+export function Pager({ renderPage, ...paging }: PagerProps) {
+  const { t } = useTranslation()
+  const { index, count, onIndexChange } = paging
+  const scroller = useRef<HTMLDivElement>(null)
+
+  useLayoutEffect(() => {
+    const element = scroller.current
+    if (element && pageIn(element) !== index) element.scrollLeft = index * element.clientWidth
+  }, [index])
+
+  function onScroll(element: Element) {
+    if (element.clientWidth > 0 && pageIn(element) !== index) onIndexChange(pageIn(element))
+  }
+
+  const arrow = (by: number) => (
+    <IconButton
+      icon={by < 0 ? ChevronLeft : ChevronRight}
+      label={t(by < 0 ? 'gallery.previous' : 'gallery.next')}
+      color="onScrim"
+      fill="scrim"
+      onPress={() => turnPage(paging, by)}
+      style={[styles.arrow, by < 0 ? styles.previous : styles.next]}
+    />
+  )
+
+  return (
+    <>
+      <div ref={scroller} style={track} onScroll={event => onScroll(event.currentTarget)}>
+        {Array.from({ length: count }, (_, page) => (
+          <div key={page} style={slide}>
+            {renderPage(page)}
+          </div>
+        ))}
+      </div>
+      {hasMouse && index > 0 && arrow(-1)}
+      {hasMouse && index < count - 1 && arrow(1)}
+    </>
+  )
+}
+
+const track: CSSProperties = {
+  display: 'flex',
+  height: '100%',
+  overflowX: 'auto',
+  overscrollBehaviorX: 'contain',
+  scrollSnapType: 'x mandatory',
+  scrollbarWidth: 'none',
+}
+
+const slide: CSSProperties = {
+  display: 'flex',
+  flex: '0 0 100%',
+  scrollSnapAlign: 'start',
+  scrollSnapStop: 'always',
+}
+
+const styles = StyleSheet.create({
+  arrow: { position: 'absolute', top: '50%', marginTop: -TOUCH_TARGET / 2 },
+  previous: { left: spacing.sm },
+  next: { right: spacing.sm },
+})

@@ -1,0 +1,38 @@
+import ImageOff from 'lucide-react-native/icons/image-off'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Button } from '@/components/ui/Button'
+import { Icon } from '@/components/ui/Icon'
+import { Text } from '@/components/ui/Text'
+import { useOnline } from '@/hooks/use-online'
+import { spacing } from '@/theme'
+
+interface Props {
+  readonly ink: 'textSecondary' | 'onScrim'
+  readonly onRetry: () => void
+}
+
+export function PhotoFailure({ ink, onRetry }: Props) {
+  const { t } = useTranslation()
+  const online = useOnline()
+  return (
+    <View style={styles.failure}>
+      <Icon icon={ImageOff} size={40} color={ink} />
+      <Text variant="small" color={ink} style={styles.message}>
+        {t(online ? 'gallery.failed' : 'gallery.notSaved')}
+      </Text>
+      <Button variant="secondary" label={t('common.retry')} onPress={onRetry} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  failure: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    padding: spacing.lg,
+  },
+  message: { textAlign: 'center' },
+})

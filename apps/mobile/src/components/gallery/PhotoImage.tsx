@@ -1,0 +1,37 @@
+import { Image, type ImageProps } from 'expo-image'
+import { StyleSheet } from 'react-native'
+import { photoUrl, type Photo, type PhotoSize } from '@/lib/photos'
+
+export const FADE_MS = 150
+
+interface Props extends Pick<ImageProps, 'onLoad' | 'onError' | 'transition' | 'priority'> {
+  readonly photo: Photo
+  readonly size: PhotoSize
+  readonly fit?: 'cover' | 'contain'
+}
+
+/** Fills its parent, which has the size and the label. */
+export function PhotoImage({ photo, size, fit = 'cover', ...props }: Props) {
+  const uri = photoUrl(photo, size)
+  // The full size is laid over a smaller one, which a preview would hide.
+  const preview = size === 'full' ? undefined : photo.info?.preview
+  return (
+    <Image
+      // A view that is given another source shows the old one until the new one has loaded.
+      key={uri}
+      source={{ uri }}
+      placeholder={preview && { uri: preview }}
+      contentFit={fit}
+      placeholderContentFit={fit}
+      // Scaled down to its view, the full size would blur under zoom.
+      allowDownscaling={size !== 'full'}
+      cachePolicy="memory-disk"
+      loading="eager"
+      draggable={false}
+      accessibilityLabel=""
+      accessibilityIgnoresInvertColors
+      style={StyleSheet.absoluteFill}
+      {...props}
+    />
+  )
+}
