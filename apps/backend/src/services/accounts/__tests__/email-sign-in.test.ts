@@ -13,7 +13,11 @@ const logLines = []
 const log = pino({ level: 'debug' }, { write: line => logLines.push(line) })
 
 beforeAll(async () => {
-  server = await startTestServer({ log, now: () => new Date(Date.now() + clockAhead) })
+  server = await startTestServer({
+    synced: false,
+    log,
+    now: () => new Date(Date.now() + clockAhead),
+  })
 })
 afterEach(() => vi.useRealTimers())
 afterAll(() => server.close())

@@ -1,6 +1,5 @@
-import { once } from 'node:events'
 import { afterAll, beforeAll, describe, expect, it } from 'vitest'
-import { connect, signIn } from '../../../__tests__/support/members'
+import { signIn } from '../../../__tests__/support/members'
 import { startTestServer } from '../../../__tests__/support/server'
 
 let server
@@ -46,17 +45,58 @@ describe('nicknames', () => {
   })
 })
 
+describe('PATCH /me', () => {
+  it('sets the language and leaves the nickname, still taken', async () => {
+    const { token, id } = await signIn(server, 'reader@example.com', { nickname: 'Reader' })
+    const { body } = await server.call('PATCH', '/me', { token, body: { language: 'en' } })
+    expect(body).toEqual({ id, nickname: 'Reader', language: 'en' })
+    expect((await rename(await signIn(server, 'late@example.com'), 'reader')).status).toBe(409)
+  })
+
+  it.each([{}, { nickname: 'a' }, { nickname: 'a'.repeat(13) }, { language: 'fr' }, { id: 'x' }])(
+    'refuses %j',
+    async body => {
+      const { token } = await signIn(server, 'strict@example.com')
+      expect((await server.call('PATCH', '/me', { token, body })).status).toBe(400)
+    }
+  )
+})
+
 describe('deletion', () => {
-  it('ends every session and socket, and frees the address and the nickname', async () => {
+  async function tablesHolding(pattern) {
+    const { executeSql } = server.services.context.database
+    const { rows } = await executeSql("select tablename from pg_tables where schemaname = 'public'")
+    const holding = []
+    for (const { tablename } of rows) {
+      const found = await executeSql(`select from ${tablename} t where t::text ~* $1`, [pattern])
+      if (found.rows.length > 0) holding.push(tablename)
+    }
+    return holding
+  }
+
+  it('leaves nothing of the member in any table, and frees the nickname', async () => {
     const phone = await signIn(server, 'leaver@example.com', { nickname: 'Leaver' })
     const tablet = await signIn(server, 'leaver@example.com')
-    const dropped = once(await connect(server, tablet.token), 'disconnect')
+    const { noticeNo } = server.standIn.insertAnimal()
+    await server.sync()
+    await server.call('PUT', `/wishlist/${encodeURIComponent(noticeNo)}`, phone)
+    const traces = `${phone.id}|leaver`
+    expect(await tablesHolding(traces)).toEqual(expect.arrayContaining(['users', 'wishlist_items']))
 
     expect((await server.call('DELETE', '/me', phone)).status).toBe(204)
 
-    expect((await dropped)[0]).toBe('io server disconnect')
+    expect(await tablesHolding(traces)).toEqual([])
     expect((await server.call('GET', '/me', tablet)).status).toBe(401)
     const again = await signIn(server, 'leaver@example.com', { nickname: 'Leaver' })
     expect(again.id).not.toBe(phone.id)
+  })
+
+  it('keeps the whole account when a part of it cannot be deleted', async () => {
+    const member = await signIn(server, 'stayer@example.com')
+    server.services.accounts.onDelete(async (_tx, id) => {
+      if (id === member.id) throw new Error('Cannot delete')
+    })
+    expect((await server.call('DELETE', '/me', member)).status).toBe(500)
+    expect((await server.call('GET', '/me', member)).status).toBe(200)
   })
 })
