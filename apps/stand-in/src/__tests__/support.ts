@@ -1,7 +1,7 @@
 import { onTestFinished } from 'vitest'
 import { startStandIn } from '../index'
 
-export const NOW = new Date('2026-10-20T06:00:00Z')
+const NOW = new Date('2026-10-20T06:00:00Z')
 
 const PATHS = {
   animals: 'abandonmentPublicService_v2/abandonmentPublic_v2',

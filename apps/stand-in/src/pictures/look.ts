@@ -2,7 +2,7 @@ import { createRandom } from '../country/random'
 import { KINDS, type AnimalRow } from '../provider/rows'
 import { mix, shade, WHITE } from './shapes'
 
-export type Species = 'dog' | 'cat' | 'rabbit' | 'bird'
+type Species = 'dog' | 'cat' | 'rabbit' | 'bird'
 export type Ears = 'upright' | 'folded' | 'hanging' | 'woolly'
 
 /** What stays the same in all of one animal's pictures. */
