@@ -1,4 +1,55 @@
+import { api } from '@adoption/shared'
+import { readUpload } from '../middleware/upload'
 import type { Services } from '../services'
-import type { Route } from './route'
+import { rawRoute, route, type Route } from './route'
+import { sendImage } from './send-image'
 
-export const feedRoutes = (_services: Services): Route[] => []
+export const feedRoutes = ({
+  feed: { admit, media, posts, comments, moderation },
+}: Services): Route[] => [
+  route(api.uploadMedia, async ({ member, req, res }) => {
+    admit(member, 'uploads')
+    return { urls: [await media.store(member.id, await readUpload(req, res))] }
+  }),
+  rawRoute(api.getMedia, async ({ params, query, res }) =>
+    // A proxy would go on serving it after its post is hidden or deleted.
+    sendImage(res, await media.read(params.id, query.w), 'private')
+  ),
+
+  route(api.listPosts, ({ member, query }) => posts.page(query, member?.id)),
+  route(api.listOwnPosts, ({ member, query }) => posts.ownPage(query, member.id)),
+  route(api.getPost, ({ member, params }) => posts.one(params.id, member?.id)),
+  route(api.createPost, async ({ member, body }) => {
+    admit(member, 'posts')
+    return posts.one(await posts.create(member.id, body), member.id)
+  }),
+  route(api.editPost, async ({ member, params, body }) => {
+    admit(member, 'posts')
+    await posts.edit(member.id, params.id, body)
+    return posts.one(params.id, member.id)
+  }),
+  route(api.deletePost, ({ member, params }) => posts.remove(params.id, member.id)),
+  route(api.likePost, ({ member, params, body }) => {
+    admit(member, 'likes')
+    return posts.setLiked(member.id, params.id, body.liked)
+  }),
+
+  route(api.listComments, ({ member, params, query }) =>
+    comments.page(params.id, query, member?.id)
+  ),
+  route(api.addComment, ({ member, params, body }) => {
+    admit(member, 'comments')
+    return comments.add(member.id, params.id, body.text, body.id)
+  }),
+  route(api.deleteComment, ({ member, params }) =>
+    comments.remove(member.id, params.id, params.commentId)
+  ),
+
+  route(api.reportPost, ({ member, params, body }) => {
+    admit(member, 'reports')
+    return moderation.report(member.id, params.id, body.reason)
+  }),
+  route(api.listReports, ({ query }) => moderation.page(query)),
+  route(api.restorePost, ({ params }) => moderation.restore(params.id)),
+  route(api.removePost, ({ params }) => posts.remove(params.id)),
+]

@@ -1,7 +1,32 @@
 import type { Context } from '../../context'
 import type { Accounts } from '../accounts'
 import type { Catalogue } from '../catalogue'
+import { createMedia } from '../media'
+import { createAllowance } from './allowance'
+import { createComments } from './comments'
+import { uncountMember } from './departure'
+import { createModeration } from './moderation'
+import { createReading } from './reading'
+import { createWriting } from './writing'
 
-export function createFeed(_context: Context, _deps: { accounts: Accounts; catalogue: Catalogue }) {
-  return {}
+export function createFeed(
+  context: Context,
+  { accounts, catalogue }: { accounts: Accounts; catalogue: Catalogue }
+) {
+  const media = createMedia(context)
+  const reading = createReading(context, catalogue)
+
+  accounts.onDelete(async (tx, memberId) => {
+    await uncountMember(tx, memberId)
+    // Deleting the account leaves its uploads without an owner, which is to say discarded.
+    return media.removeDiscarded
+  })
+
+  return {
+    media,
+    admit: createAllowance(context),
+    posts: { ...reading, ...createWriting(context, media) },
+    comments: createComments(context),
+    moderation: createModeration(context, reading),
+  }
 }

@@ -1,0 +1,106 @@
+import { sql } from 'drizzle-orm'
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core'
+import { users } from './accounts'
+import { animals } from './animals'
+
+// Milliseconds, as in a cursor.
+const instant = (name: string) => timestamp(name, { withTimezone: true, precision: 3 })
+
+const member = (name: string) =>
+  text(name)
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' })
+
+/** Whatever changes a post's likes, comments or reports first locks its row. */
+export const posts = pgTable(
+  'posts',
+  {
+    id: uuid('id').primaryKey(),
+    authorId: member('author_id'),
+    text: text('text').notNull(),
+    linkedNoticeNo: text('linked_notice_no').references(() => animals.noticeNo),
+    likeCount: integer('like_count').notNull().default(0),
+    commentCount: integer('comment_count').notNull().default(0),
+    hidden: boolean('hidden').notNull().default(false),
+    createdAt: instant('created_at').notNull(),
+    editedAt: instant('edited_at'),
+  },
+  table => [
+    index('posts_by_time').on(table.createdAt, table.id),
+    index('posts_by_author').on(table.authorId, table.createdAt, table.id),
+    index('posts_hidden')
+      .on(table.id)
+      .where(sql`${table.hidden}`),
+    check('posts_counts', sql`${table.likeCount} >= 0 and ${table.commentCount} >= 0`),
+  ]
+)
+
+const post = () =>
+  uuid('post_id')
+    .notNull()
+    .references(() => posts.id, { onDelete: 'cascade' })
+
+/** A row is made before its files and deleted after them, so a crash leaves no unknown file. */
+export const uploads = pgTable(
+  'uploads',
+  {
+    id: uuid('id').primaryKey(),
+    /** Its address while its post is hidden, which only the author and the operator are given. */
+    reviewId: uuid('review_id').notNull().unique().defaultRandom(),
+    /** Null once it is discarded, until its files are gone. */
+    ownerId: text('owner_id').references(() => users.id, { onDelete: 'set null' }),
+    postId: uuid('post_id').references(() => posts.id, { onDelete: 'set null' }),
+    position: integer('position').notNull().default(0),
+    width: integer('width').notNull(),
+    height: integer('height').notNull(),
+    preview: text('preview').notNull(),
+    createdAt: instant('created_at').notNull(),
+  },
+  table => [index('uploads_by_post').on(table.postId), index('uploads_by_owner').on(table.ownerId)]
+)
+
+export const likes = pgTable('likes', { postId: post(), userId: member('user_id') }, table => [
+  primaryKey({ columns: [table.postId, table.userId] }),
+  index('likes_by_user').on(table.userId),
+])
+
+export const comments = pgTable(
+  'comments',
+  {
+    id: uuid('id').primaryKey(),
+    postId: post(),
+    authorId: member('author_id'),
+    text: text('text').notNull(),
+    createdAt: instant('created_at').notNull(),
+  },
+  table => [
+    index('comments_by_post').on(table.postId, table.createdAt, table.id),
+    index('comments_by_author').on(table.authorId),
+  ]
+)
+
+export const reports = pgTable(
+  'reports',
+  {
+    postId: post(),
+    reporterId: member('reporter_id'),
+    reason: text('reason').notNull(),
+    /** Kept after a review, so that the same members cannot hide the same post again. */
+    dismissed: boolean('dismissed').notNull().default(false),
+    createdAt: instant('created_at').notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.postId, table.reporterId] }),
+    index('reports_by_reporter').on(table.reporterId),
+  ]
+)

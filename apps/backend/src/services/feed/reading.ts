@@ -1,0 +1,78 @@
+import type { Post } from '@adoption/shared'
+import { and, eq, getTableColumns, not, sql, type SQL } from 'drizzle-orm'
+import type { Context } from '../../context'
+import { users } from '../../db/schema/accounts'
+import { likes, posts, uploads } from '../../db/schema/feed'
+import type { Catalogue } from '../catalogue'
+import { mediaUrl } from '../media'
+import { isVisible, noSuchPost } from './access'
+import { byTime, toPage, type PageQuery } from './paging'
+
+type Photo = Pick<typeof uploads.$inferSelect, 'id' | 'width' | 'height' | 'preview'>
+
+/** Nobody writes without a nickname, and it cannot be taken back. */
+export const nickname = sql<string>`${users.nickname}`
+
+const photos = sql<Photo[]>`(
+  select json_agg(json_build_object(
+    'id', case when ${posts.hidden} then ${uploads.reviewId} else ${uploads.id} end,
+    'width', ${uploads.width}, 'height', ${uploads.height}, 'preview', ${uploads.preview}
+  ) order by ${uploads.position})
+  from ${uploads} where ${uploads.postId} = ${posts.id}
+)`
+
+// A scalar subquery: for `exists`, the planner may choose to read all of the viewer's likes.
+const likedBy = (viewerId: string) => sql<boolean>`coalesce((
+  select true from ${likes} where ${likes.postId} = ${posts.id} and ${likes.userId} = ${viewerId}
+), false)`
+
+const newestFirst = byTime(posts, 'newest')
+
+export function createReading({ db }: Context, catalogue: Catalogue) {
+  const select = (viewerId?: string) =>
+    db
+      .select({
+        ...getTableColumns(posts),
+        authorNickname: nickname,
+        photos,
+        liked: viewerId ? likedBy(viewerId) : sql<boolean>`false`,
+      })
+      .from(posts)
+      .innerJoin(users, eq(users.id, posts.authorId))
+
+  async function describe(rows: Awaited<ReturnType<typeof select>>): Promise<Post[]> {
+    const animals = await catalogue.findMany(rows.flatMap(row => row.linkedNoticeNo ?? []))
+    return rows.map(({ photos, createdAt, editedAt, ...row }) => ({
+      ...row,
+      imageUrls: photos.map(({ id }) => mediaUrl(id)),
+      imageInfo: photos.map(({ id, ...info }) => info),
+      linkedAnimal: animals.get(row.linkedNoticeNo ?? '') ?? null,
+      createdAt: createdAt.toISOString(),
+      editedAt: editedAt?.toISOString() ?? null,
+    }))
+  }
+
+  async function pageWhere(filter: SQL, { cursor, limit }: PageQuery, viewerId?: string) {
+    const rows = await select(viewerId)
+      .where(and(filter, newestFirst.after(cursor)))
+      .orderBy(...newestFirst.order)
+      .limit(limit + 1)
+    const { items, nextCursor } = toPage(rows, limit)
+    return { items: await describe(items), nextCursor }
+  }
+
+  return {
+    pageWhere,
+    page: (query: PageQuery, viewerId?: string) => pageWhere(not(posts.hidden), query, viewerId),
+    ownPage: (query: PageQuery, memberId: string) =>
+      pageWhere(eq(posts.authorId, memberId), query, memberId),
+
+    async one(postId: string, viewerId?: string) {
+      const [post] = await describe(await select(viewerId).where(eq(posts.id, postId)))
+      if (!post || !isVisible(post, viewerId)) throw noSuchPost()
+      return post
+    },
+  }
+}
+
+export type Reading = ReturnType<typeof createReading>

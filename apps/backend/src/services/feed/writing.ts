@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto'
+import type { LikeState, NewPost, PostChanges } from '@adoption/shared'
+import { and, eq } from 'drizzle-orm'
+import { ApiError } from '../../api-error'
+import type { Context } from '../../context'
+import type { Db } from '../../db/database'
+import { animals } from '../../db/schema/animals'
+import { likes, posts, reports } from '../../db/schema/feed'
+import type { Media } from '../media'
+import { writeAs } from '../write-as'
+import { lockOwnPost, lockPost, lockShownPost } from './access'
+
+async function checkAnimal(tx: Db, noticeNo?: string | null) {
+  if (noticeNo && !(await tx.$count(animals, eq(animals.noticeNo, noticeNo)))) {
+    throw new ApiError('invalid_request', 'linkedNoticeNo: No such animal')
+  }
+}
+
+export function createWriting({ db, now }: Context, media: Media) {
+  /** Answers the post's id. */
+  const create = (authorId: string, { id = randomUUID(), imageUrls, ...fields }: NewPost) =>
+    writeAs(db, authorId, async tx => {
+      await checkAnimal(tx, fields.linkedNoticeNo)
+      const [made] = await tx
+        .insert(posts)
+        .values({ ...fields, id, authorId, createdAt: now() })
+        .onConflictDoNothing()
+        .returning({ id: posts.id })
+      if (made) await media.attach(tx, made.id, authorId, imageUrls)
+      else await lockOwnPost(tx, id, authorId)
+      return id
+    })
+
+  async function edit(authorId: string, postId: string, { imageUrls, ...fields }: PostChanges) {
+    await writeAs(db, authorId, async tx => {
+      const { hidden } = await lockOwnPost(tx, postId, authorId)
+      if (hidden) throw new ApiError('forbidden', 'A post under review cannot be edited')
+      await checkAnimal(tx, fields.linkedNoticeNo)
+      if (imageUrls) await media.attach(tx, postId, authorId, imageUrls)
+      await tx
+        .update(posts)
+        .set({ ...fields, editedAt: now() })
+        .where(eq(posts.id, postId))
+      // The review was of the earlier content, so its reporters may report the new.
+      await tx.delete(reports).where(and(eq(reports.postId, postId), reports.dismissed))
+    })
+    await media.removeDiscarded()
+  }
+
+  /** Without an author, it is the operator who deletes. */
+  async function remove(postId: string, authorId?: string) {
+    await db.transaction(async tx => {
+      await (authorId ? lockOwnPost(tx, postId, authorId) : lockPost(tx, postId))
+      await media.discardOf(tx, postId)
+      await tx.delete(posts).where(eq(posts.id, postId))
+    })
+    await media.removeDiscarded()
+  }
+
+  const setLiked = (userId: string, postId: string, liked: boolean) =>
+    writeAs(db, userId, async (tx): Promise<LikeState> => {
+      const post = await lockShownPost(tx, postId)
+      const changed = await (liked
+        ? tx.insert(likes).values({ postId, userId }).onConflictDoNothing().returning()
+        : tx
+            .delete(likes)
+            .where(and(eq(likes.postId, postId), eq(likes.userId, userId)))
+            .returning())
+      const likeCount = post.likeCount + (liked ? changed.length : -changed.length)
+      if (changed.length > 0) await tx.update(posts).set({ likeCount }).where(eq(posts.id, postId))
+      return { liked, likeCount }
+    })
+
+  return { create, edit, remove, setLiked }
+}
