@@ -9,6 +9,10 @@ export interface Realtime {
   attach: (http: HttpServer) => void
   /** Reaches every connected device of the member. From another server, events may overtake. */
   send: <E extends keyof MemberEvents>(memberId: string, event: E, payload: MemberEvents[E]) => void
+  /** The members with a device connected to this server. */
+  membersHere: () => string[]
+  /** Reaches only this server's devices, for an event that every server sends. */
+  sendHere: Realtime['send']
   close: () => Promise<void>
 }
 
@@ -86,6 +90,10 @@ export function createRealtime(context: Context, { accounts }: { accounts: Accou
       deliver(delivery)
       if (cluster && outbox.push(delivery) === 1) setImmediate(relay)
     },
+    membersHere: () => [
+      ...new Set([...io.sockets.sockets.values()].map(({ data }) => data.member.id)),
+    ],
+    sendHere: (...delivery) => deliver(delivery),
     async close() {
       relay()
       await io.close()

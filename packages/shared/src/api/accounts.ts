@@ -79,6 +79,7 @@ const issuerReturn = {
   access: 'public',
   params: z.object({ provider: providerSchema }),
   produces: 'text/html',
+  status: 303,
 } as const
 
 export const accountApi = {
@@ -126,7 +127,7 @@ export const accountApi = {
   returnFromIssuer: {
     ...issuerReturn,
     method: 'get',
-    summary: "Redirect the browser (303) from the issuer to the app, with the issuer's code",
+    summary: "Redirect the browser from the issuer to the app, with the issuer's code",
     query: issuerReturnSchema,
   },
   returnFromIssuerByForm: {
