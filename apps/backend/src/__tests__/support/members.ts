@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto'
-import { io } from 'socket.io-client'
+import { io, type Socket } from 'socket.io-client'
 
 function bodyOf({ status, body }) {
   if (status !== 200) throw new Error(`Signing in failed with ${status}: ${JSON.stringify(body)}`)
@@ -39,7 +39,7 @@ export function connect(server, token) {
     reconnection: false,
     forceNew: true,
   })
-  return new Promise((resolve, reject) => {
+  return new Promise<Socket>((resolve, reject) => {
     socket.once('connect', () => resolve(socket)).once('connect_error', reject)
   })
 }
