@@ -10,7 +10,6 @@ import { ErrorMessage } from '@/components/ui/ErrorMessage'
 import { Message } from '@/components/ui/Message'
 import { Screen } from '@/components/ui/Screen'
 import { Unheart } from '@/components/wishlist/HeartButton'
-import { WaitingSign } from '@/components/wishlist/WaitingSign'
 import { WishlistCard } from '@/components/wishlist/WishlistCard'
 import { WishlistHeader } from '@/components/wishlist/WishlistHeader'
 import { useWishlistTab } from '@/hooks/use-wishlist-tab'
@@ -53,12 +52,7 @@ export function WishlistScreen() {
   }
 
   return (
-    <Screen
-      tab
-      wide
-      title={t('common.tabs.Wishlist')}
-      actions={waitingCount > 0 && <WaitingSign count={waitingCount} />}
-    >
+    <Screen tab wide title={t('common.tabs.Wishlist')}>
       <Unheart value={removeCard}>
         <AnimalGrid
           ref={list}
@@ -67,14 +61,13 @@ export function WishlistScreen() {
           refreshing={refreshing}
           onRefresh={() => void refresh()}
           ListHeaderComponent={
-            animals.length > 0 ? (
-              <WishlistHeader
-                animals={animals}
-                changedCount={changedCount}
-                sort={sort}
-                onSort={setSort}
-              />
-            ) : null
+            <WishlistHeader
+              animals={animals}
+              changedCount={changedCount}
+              waitingCount={waitingCount}
+              sort={sort}
+              onSort={setSort}
+            />
           }
           ListFooterComponent={footer()}
         />

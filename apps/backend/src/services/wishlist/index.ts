@@ -80,6 +80,7 @@ export function createWishlist(
   }
 
   sync.onChanges(async (_tx, { statusChanged }) => async () => {
+    if (statusChanged.length === 0) return
     const watchers = await readWatchers(db, keysOf(statusChanged))
     const changed = await catalogue.findMany([...new Set(watchers.flatMap(row => row.noticeNos))])
     for (const { userId, noticeNos } of watchers) {

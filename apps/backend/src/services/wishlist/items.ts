@@ -1,3 +1,4 @@
+import assert from 'node:assert'
 import type { WishlistSnapshot } from '@adoption/shared'
 import { and, desc, eq, inArray, sql } from 'drizzle-orm'
 import type { Db } from '../../db/database'
@@ -14,7 +15,8 @@ export async function nextRevision(tx: Db, userId: string) {
       set: { revision: sql`${wishlists.revision} + 1` },
     })
     .returning({ revision: wishlists.revision })
-  return row!.revision
+  assert(row)
+  return row.revision
 }
 
 /** One statement, so that the items are those of the revision. */

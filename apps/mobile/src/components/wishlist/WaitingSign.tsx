@@ -29,6 +29,6 @@ export function WaitingSign({ count }: { readonly count: number }) {
 }
 
 const styles = StyleSheet.create({
-  sign: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, maxWidth: '50%' },
+  sign: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   text: { flexShrink: 1 },
 })

@@ -6,17 +6,21 @@ import { Text } from '@/components/ui/Text'
 import { TextButton } from '@/components/ui/TextButton'
 import { removeWithUndo } from '@/store/wishlist'
 import { spacing, TOUCH_TARGET } from '@/theme'
+import { WaitingSign } from './WaitingSign'
 
 interface Props {
   readonly animals: Animal[]
   readonly changedCount: number
+  readonly waitingCount: number
   readonly sort: AnimalFilter['sort']
   readonly onSort: (sort: AnimalFilter['sort']) => void
 }
 
-export function WishlistHeader({ animals, changedCount, sort, onSort }: Props) {
+export function WishlistHeader({ animals, changedCount, waitingCount, sort, onSort }: Props) {
   const { t } = useTranslation()
   const closed = animals.filter(animal => !isInCare(animal))
+  const sign = waitingCount > 0 && <WaitingSign count={waitingCount} />
+  if (animals.length === 0) return <View style={styles.header}>{sign}</View>
 
   return (
     <View style={styles.header}>
@@ -28,10 +32,13 @@ export function WishlistHeader({ animals, changedCount, sort, onSort }: Props) {
         onChange={onSort}
       />
       <View style={styles.summary}>
-        <Text variant="small" color="textSecondary">
-          {t('wishlist.count', { count: animals.length })}
-          {changedCount > 0 && ` · ${t('wishlist.changedCount', { count: changedCount })}`}
-        </Text>
+        <View style={styles.counts}>
+          <Text variant="small" color="textSecondary">
+            {t('wishlist.count', { count: animals.length })}
+            {changedCount > 0 && ` · ${t('wishlist.changedCount', { count: changedCount })}`}
+          </Text>
+          {sign}
+        </View>
         {closed.length > 0 && (
           <TextButton
             label={t('wishlist.clearClosed', { count: closed.length })}
@@ -45,6 +52,7 @@ export function WishlistHeader({ animals, changedCount, sort, onSort }: Props) {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.sm },
+  counts: { flexShrink: 1 },
   summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',

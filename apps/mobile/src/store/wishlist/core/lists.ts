@@ -54,8 +54,8 @@ export function heartsOf(lists: Lists): Hearts {
 export const nextToSend = (queue: Change[]) => queue.find(change => !change.addedAt) ?? queue[0]
 
 export function withQueue(lists: Lists, memberId: string, queue: Change[]): Lists {
-  const queues = { ...lists.local.queues, [memberId]: queue }
-  if (queue.length === 0) delete queues[memberId]
+  const all = Object.entries({ ...lists.local.queues, [memberId]: queue })
+  const queues = Object.fromEntries(all.filter(([, changes]) => changes.length > 0))
   return { ...lists, local: { ...lists.local, queues } }
 }
 

@@ -50,13 +50,12 @@ export const accountSlot = slot<Account | null>(
     .nullable()
 )
 
-export const copySlots = Array.from({ length: SHARDS }, (_, shard) =>
-  slot<Copy[]>(`animals.${shard}`, copies)
-)
+export const shardSlot = (shard: number) => slot<Copy[]>(`animals.${shard}`, copies)
 
-export function copySlotOf(noticeNo: string) {
+export const shardSlots = Array.from({ length: SHARDS }, (_, shard) => shardSlot(shard))
+
+export function shardOf(noticeNo: string) {
   let hash = 0
-  for (let at = 0; at < noticeNo.length; at++)
-    hash = (hash * 131 + noticeNo.charCodeAt(at)) % 65_521
-  return copySlots[hash % SHARDS]!
+  for (const character of noticeNo) hash = (hash * 131 + character.charCodeAt(0)) % 65_521
+  return hash % SHARDS
 }

@@ -1,6 +1,6 @@
 import type { Copies } from '../core/copies'
 import { newLocal, type Lists } from '../core/lists'
-import { accountSlot, copySlotOf, copySlots, localSlot, type Slot } from './format'
+import { accountSlot, localSlot, shardOf, shardSlot, shardSlots, type Slot } from './format'
 import type { Ports } from './ports'
 import type { WishlistStore } from './store'
 import { createWorker, type Job } from './worker'
@@ -56,12 +56,10 @@ export function createPersistence(
       const changed = [...before.keys(), ...copies.keys()].filter(
         noticeNo => before.get(noticeNo) !== copies.get(noticeNo)
       )
-      const all = [...copies].map(([noticeNo, copy]) => ({ slot: copySlotOf(noticeNo), copy }))
-      for (const slot of new Set(changed.map(copySlotOf))) {
-        await write(
-          slot,
-          all.filter(each => each.slot === slot).map(each => each.copy)
-        )
+      const all = [...copies].map(([noticeNo, copy]) => ({ shard: shardOf(noticeNo), copy }))
+      for (const shard of new Set(changed.map(shardOf))) {
+        const contents = all.filter(each => each.shard === shard).map(each => each.copy)
+        await write(shardSlot(shard), contents)
       }
       saved &&= { ...saved, copies }
     }
@@ -84,7 +82,7 @@ export function createPersistence(
         readOrSetAside(localSlot),
         readOrSetAside(accountSlot),
         // The server has the animals, so unreadable ones are only fetched again.
-        Promise.all(copySlots.map(slot => read(slot, async () => {}))),
+        Promise.all(shardSlots.map(slot => read(slot, async () => {}))),
       ])
       const { device } = store.getState().lists.local
       const copies = shards.flatMap(shard => shard ?? [])
