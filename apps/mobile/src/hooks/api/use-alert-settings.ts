@@ -15,6 +15,8 @@ const showFailure = (error: unknown) => showToast(describeFailure(error))
 export const useAlertSettings = () =>
   useQuery({
     queryKey,
+    // Another device may have changed them, and nothing says so.
+    staleTime: 0,
     async queryFn() {
       const [{ items }, prefs] = await Promise.all([
         request(api.listSubscriptions, {}),
