@@ -72,10 +72,7 @@ export const notifications = pgTable(
     read: boolean('read').notNull().default(false),
   },
   // Each index slows a fan-out, and an inbox is small enough to sort when it is read.
-  table => [
-    primaryKey({ columns: [table.userId, table.id] }),
-    index('notifications_by_round').on(table.round, table.userId),
-  ]
+  table => [primaryKey({ columns: [table.userId, table.round, table.id] })]
 )
 
 /** Who has been told that a notice is ending. The inbox cannot say, since it is trimmed. */

@@ -1,43 +1,60 @@
 import type { Notification } from '@adoption/shared'
-import { and, between, eq, sql } from 'drizzle-orm'
+import { and, eq, exists, sql } from 'drizzle-orm'
 import type { Context } from '../../context'
 import type { Db } from '../../db/database'
-import { notifications, openRound } from '../../db/schema/alerts'
+import { sessions } from '../../db/schema/accounts'
+import { deviceTokens, notifications, openRound } from '../../db/schema/alerts'
 import type { Realtime } from '../realtime'
 import type { Sync } from '../sync'
 import { addressPushes, withoutVendor, type Dispatcher } from './dispatch'
 import { toNotification } from './inbox'
 import { createQueue } from './queue'
 
+const ROUND_CLOSED = 'alert_round_closed'
 const MEMBERS_PER_JOB = 1000
 
-interface Share {
+interface Round {
   round: number
-  /** The first and the last member, in the database's order. */
-  members: [string, string]
+}
+
+interface Share extends Round {
+  memberIds: string[]
 }
 
 /**
  * A sync commits in batches, but its alerts must arrive as one. So notifications join the open
- * round; a job closes that round once the sync is over, and further jobs deliver it in shares.
+ * round, and a job closes that round once the sync is over. Each server then tells the devices
+ * connected to it, while further jobs hand the round to the dispatcher in shares.
  */
 export function createDelivery(context: Context, realtime: Realtime, sync: Sync) {
-  const { db, log, now } = context
+  const { database, db, log, now } = context
   let dispatch = withoutVendor(log)
 
-  async function deliver({ round, members }: Share) {
+  async function read({ round, memberIds }: Share) {
     const rows = await db
       .select()
       .from(notifications)
-      .where(and(eq(notifications.round, round), between(notifications.userId, ...members)))
+      .where(
+        and(
+          sql`${notifications.userId} = any(${sql.param(memberIds)}::text[])`,
+          eq(notifications.round, round)
+        )
+      )
     const inboxes = new Map<string, Notification[]>()
     for (const row of rows) {
-      const notification = toNotification(row)
-      realtime.send(row.userId, 'notification', notification)
-      inboxes.set(row.userId, [...(inboxes.get(row.userId) ?? []), notification])
+      const inbox = inboxes.get(row.userId) ?? []
+      inbox.push(toNotification(row))
+      inboxes.set(row.userId, inbox)
     }
-    const pushes = await addressPushes(db, inboxes, now())
-    if (pushes.length > 0) await dispatch(pushes)
+    return inboxes
+  }
+
+  async function tellConnected(round: number) {
+    const memberIds = realtime.membersHere()
+    if (memberIds.length === 0) return
+    for (const [memberId, inbox] of await read({ round, memberIds })) {
+      for (const notification of inbox) realtime.sendHere(memberId, 'notification', notification)
+    }
   }
 
   /** Does nothing for a round that is already closed. */
@@ -48,22 +65,36 @@ export function createDelivery(context: Context, realtime: Realtime, sync: Sync)
       .where(eq(openRound.number, round))
       .returning()
     if (closed.length === 0) return
+    await closedRounds.add(tx, { round })
+    await tx.execute(sql`select pg_notify(${ROUND_CLOSED}, ${String(round)})`)
+  }
+
+  async function shareOut(tx: Db, round: number) {
+    const theirs = and(eq(notifications.userId, sessions.userId), eq(notifications.round, round))
     const members = await tx
-      .selectDistinct({ id: notifications.userId })
-      .from(notifications)
-      .where(eq(notifications.round, round))
-      .orderBy(notifications.userId)
-    for (let start = 0; start < members.length; start += MEMBERS_PER_JOB) {
-      const share = members.slice(start, start + MEMBERS_PER_JOB)
-      const [first, last] = [share[0], share.at(-1)]
-      if (first && last) await shares.add(tx, { round, members: [first.id, last.id] })
+      .selectDistinct({ id: sessions.userId })
+      .from(deviceTokens)
+      .innerJoin(sessions, eq(sessions.id, deviceTokens.sessionId))
+      .where(exists(tx.select().from(notifications).where(theirs)))
+    while (members.length > 0) {
+      const memberIds = members.splice(0, MEMBERS_PER_JOB).map(({ id }) => id)
+      await shares.add(tx, { round, memberIds })
     }
   }
 
-  const shares = createQueue(context, 'deliver-alerts', deliver)
-  const rounds = createQueue(context, 'close-alert-round', async ({ round }: { round: number }) => {
-    await sync.between(() => db.transaction(tx => close(tx, round)))
+  const shares = createQueue(context, 'dispatch-alerts', async (share: Share) => {
+    const pushes = await addressPushes(db, await read(share), now())
+    if (pushes.length > 0) await dispatch(pushes)
+  })
+
+  const closedRounds = createQueue(context, 'share-out-alerts', async ({ round }: Round) => {
+    await db.transaction(tx => shareOut(tx, round))
     shares.wake()
+  })
+
+  const openRounds = createQueue(context, 'close-alert-round', async ({ round }: Round) => {
+    await sync.between(() => db.transaction(tx => close(tx, round)))
+    closedRounds.wake()
   })
 
   /** The round for notifications written in this transaction, whose delivery commits with them. */
@@ -74,7 +105,7 @@ export function createDelivery(context: Context, realtime: Realtime, sync: Sync)
       .onConflictDoUpdate({ target: openRound.only, set: { number: sql`${openRound.number}` } })
       .returning()
     if (!open) throw new Error('There is no open round of alerts')
-    await rounds.add(tx, { round: open.number })
+    await openRounds.add(tx, { round: open.number })
     return open.number
   }
 
@@ -82,11 +113,17 @@ export function createDelivery(context: Context, realtime: Realtime, sync: Sync)
     joinRound,
 
     /** Spares the worker its wait for the next poll. */
-    wake: rounds.wake,
+    wake: openRounds.wake,
 
     async start() {
-      await shares.start()
-      await rounds.start()
+      await database.listen(ROUND_CLOSED, round => {
+        // No round means a lost connection, after which the devices reconnect and catch up.
+        if (!round) return
+        tellConnected(Number(round)).catch((err: unknown) =>
+          log.error({ err }, 'Could not tell connected devices of their alerts')
+        )
+      })
+      for (const queue of [shares, closedRounds, openRounds]) await queue.start()
       // A crash may have taken the job that was to close the round, which would wait to expire.
       await db.transaction(joinRound)
     },

@@ -46,6 +46,7 @@ export function createTriggers({ db, now }: Context, regions: Regions, delivery:
       Object.entries(wording).map(([language, text]) => ({ notice_no, language, ...text }))
     )
     const round = await delivery.joinRound(tx)
+    // In the index's order, the rows go in faster.
     // The lock passes over an account that is being deleted, which would otherwise fail the sync.
     await tx.execute(sql`
       with audience as (${audience})
@@ -57,6 +58,7 @@ export function createTriggers({ db, now }: Context, regions: Regions, delivery:
       join json_to_recordset(${JSON.stringify(texts)}::text::json)
         as wording(notice_no text, language text, title text, body text)
         on wording.notice_no = audience.notice_no and wording.language = ${users.language}
+      order by audience.user_id
       for key share of ${users}`)
   }
 

@@ -97,7 +97,7 @@ test('a delivery that kill -9 cut short is taken up again when its job expires',
   const pushesTo = recordPushes(server)
   const { database, jobs } = server.services.context
   await database.executeSql(
-    "update pgboss.job set started_on = started_on - expire_in where name = 'deliver-alerts'"
+    "update pgboss.job set started_on = started_on - expire_in where state = 'active'"
   )
   await jobs.maintain()
   await expect.poll(() => numbersOf(pushed(pushesTo(member.id))), PATIENTLY).toEqual(animals)
