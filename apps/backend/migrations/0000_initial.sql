@@ -86,7 +86,7 @@ CREATE TABLE "notifications" (
 	"body" text NOT NULL,
 	"sent_at" timestamp with time zone NOT NULL,
 	"read" boolean DEFAULT false NOT NULL,
-	CONSTRAINT "notifications_user_id_id_pk" PRIMARY KEY("user_id","id")
+	CONSTRAINT "notifications_user_id_round_id_pk" PRIMARY KEY("user_id","round","id")
 );
 --> statement-breakpoint
 CREATE TABLE "open_alert_round" (
@@ -278,7 +278,6 @@ CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statem
 CREATE INDEX "sessions_by_expiry" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "social_links_by_user" ON "social_links" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "verifications_by_identifier" ON "verifications" USING btree ("identifier");--> statement-breakpoint
-CREATE INDEX "notifications_by_round" ON "notifications" USING btree ("round","user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_by_region" ON "subscriptions" USING btree ("region_code");--> statement-breakpoint
 CREATE INDEX "animals_by_revision" ON "animals" USING btree ("revision");--> statement-breakpoint
 CREATE INDEX "animals_by_shelter" ON "animals" USING btree ("shelter_id","found_date");--> statement-breakpoint
