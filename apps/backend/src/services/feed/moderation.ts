@@ -1,5 +1,5 @@
 import { REPORTS_TO_HIDE, type ReportedPost } from '@adoption/shared'
-import { and, eq, inArray, not } from 'drizzle-orm'
+import { and, eq, inArray, not, sql } from 'drizzle-orm'
 import { union } from 'drizzle-orm/pg-core'
 import type { Context } from '../../context'
 import { users } from '../../db/schema/accounts'
@@ -30,7 +30,9 @@ export function createModeration({ db, now, publicUrl }: Context, reading: Readi
       db.select({ id: posts.id }).from(posts).where(eq(posts.hidden, true)),
       db.select({ id: reports.postId }).from(reports).where(open)
     )
-    const { items, nextCursor } = await reading.pageWhere(inArray(posts.id, waiting), query)
+    // As an array, so that the few are looked up, where `in` may walk the whole feed for them.
+    const filter = sql`${posts.id} = any(array${waiting})`
+    const { items, nextCursor } = await reading.pageWhere(filter, query)
     const ids = items.map(({ id }) => id)
     const rows = await db
       .select({ report: reports, reporterNickname: nickname })
