@@ -1,5 +1,83 @@
+import type { Comment } from '@adoption/shared'
+import type { FlashListRef } from '@shopify/flash-list'
+import { useRef, useState, type ComponentRef } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View, type TextInput } from 'react-native'
+import { CommentForm } from '@/components/feed/CommentForm'
+import { CommentRow } from '@/components/feed/CommentRow'
+import { PagedList } from '@/components/feed/PagedList'
+import { PostActions } from '@/components/feed/PostActions'
+import { PostCard } from '@/components/feed/PostCard'
+import { PostUnavailable } from '@/components/feed/PostUnavailable'
 import { Screen } from '@/components/ui/Screen'
+import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton'
+import { Text } from '@/components/ui/Text'
+import { useComments } from '@/hooks/api/feed/comments'
+import { usePost } from '@/hooks/api/feed/posts'
+import { useDiscardGuard } from '@/hooks/use-discard-guard'
+import type { ScreenProps } from '@/navigation/types'
+import { spacing } from '@/theme'
 
-export function PostDetailScreen() {
-  return <Screen title="PostDetail">{null}</Screen>
+const renderItem = ({ item }: { item: Comment }) => <CommentRow comment={item} />
+
+export function PostDetailScreen({ route, navigation }: ScreenProps<'PostDetail'>) {
+  const { postId } = route.params
+  const { t } = useTranslation()
+  const found = usePost(postId)
+  const comments = useComments(postId)
+  const list = useRef<FlashListRef<Comment>>(null)
+  const input = useRef<ComponentRef<typeof TextInput>>(null)
+  const [unsent, setUnsent] = useState(false)
+  const { post, gone, query } = found
+  const leaveUnasked = useDiscardGuard(unsent && !gone)
+  const showLastComment = () => void list.current?.scrollToEnd()
+
+  // The form stays while the post reloads after a sign-in, and its text with it.
+  const form = !gone && !post?.hidden && (
+    <CommentForm ref={input} postId={postId} onTyping={setUnsent} onSent={showLastComment} />
+  )
+
+  return (
+    <Screen
+      title={t('feed.post')}
+      actions={
+        post && <PostActions post={post} onDeleted={() => leaveUnasked(navigation.goBack)} />
+      }
+      footer={form}
+    >
+      {post ? (
+        <PagedList
+          ref={list}
+          query={comments}
+          renderItem={renderItem}
+          onRefresh={() => void query.refetch()}
+          ListHeaderComponent={
+            <View style={styles.header}>
+              <PostCard post={post} onComments={() => input.current?.focus()} />
+              <Text variant="heading" level={2}>
+                {t('feed.comments.title')}
+              </Text>
+            </View>
+          }
+          loading={
+            <Skeleton style={styles.note}>
+              <SkeletonBlock height={48} />
+            </Skeleton>
+          }
+          empty={
+            <Text color="textSecondary" style={styles.note}>
+              {t('feed.comments.empty')}
+            </Text>
+          }
+        />
+      ) : (
+        <PostUnavailable {...found} />
+      )}
+    </Screen>
+  )
 }
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.lg, paddingHorizontal: spacing.lg },
+  note: { padding: spacing.lg, paddingTop: spacing.sm },
+})

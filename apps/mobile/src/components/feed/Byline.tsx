@@ -1,0 +1,31 @@
+import type { Comment } from '@adoption/shared'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Text } from '@/components/ui/Text'
+import { useLanguage } from '@/i18n'
+import { formatAgo } from '@/i18n/dates'
+import { spacing } from '@/theme'
+
+interface Props {
+  readonly of: Pick<Comment, 'authorNickname' | 'createdAt'> & { editedAt?: string | null }
+}
+
+export function Byline({ of: { authorNickname, createdAt, editedAt } }: Props) {
+  const { t } = useTranslation()
+  const time = formatAgo(createdAt, useLanguage())
+  return (
+    <View style={styles.byline}>
+      <Text variant="bodyStrong" style={styles.part}>
+        {authorNickname}
+      </Text>
+      <Text variant="small" color="textSecondary" style={styles.part}>
+        {editedAt ? `${time} · ${t('feed.edited')}` : time}
+      </Text>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  byline: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  part: { flexShrink: 1 },
+})

@@ -1,0 +1,101 @@
+import { commentTextSchema, countCharacters, MAX_COMMENT_LENGTH } from '@adoption/shared'
+import { zodResolver } from '@hookform/resolvers/zod'
+import { randomUUID } from 'expo-crypto'
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal'
+import { useEffect, useRef, type ComponentRef, type Ref } from 'react'
+import { useController, useForm } from 'react-hook-form'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View, type TextInput } from 'react-native'
+import { z } from 'zod'
+import { Button } from '@/components/ui/Button'
+import { IconButton } from '@/components/ui/IconButton'
+import { TextField } from '@/components/ui/TextField'
+import { addComment } from '@/hooks/api/feed/comments'
+import { useOnline } from '@/hooks/use-online'
+import { useRequireMember } from '@/hooks/use-require-member'
+import { describeFailure } from '@/i18n'
+import { useMember } from '@/store/session'
+import { spacing } from '@/theme'
+
+const resolver = zodResolver(z.object({ text: commentTextSchema }))
+
+interface Props {
+  readonly ref: Ref<ComponentRef<typeof TextInput>>
+  readonly postId: string
+  readonly onTyping: (unsent: boolean) => void
+  readonly onSent: () => void
+}
+
+export function CommentForm({ ref, postId, onTyping, onSent }: Props) {
+  const { t } = useTranslation()
+  const member = useMember()
+  const online = useOnline()
+  const requireMember = useRequireMember()
+  const form = useForm({ resolver, mode: 'onChange', defaultValues: { text: '' } })
+  const { value, onChange } = useController({ control: form.control, name: 'text' }).field
+  const { isSubmitting, errors } = form.formState
+  // Sent again, the same text keeps its id, so the server stores it once.
+  const lastTry = useRef<{ id: string; text: string }>(null)
+  const unsent = value.trim() !== ''
+
+  useEffect(() => onTyping(unsent), [onTyping, unsent])
+
+  async function send({ text }: { text: string }) {
+    if (lastTry.current?.text !== text) lastTry.current = { id: randomUUID(), text }
+    try {
+      await addComment(postId, lastTry.current)
+      lastTry.current = null
+      // What was typed while it was on its way stays.
+      const typed = form.getValues('text')
+      form.reset()
+      if (typed !== value) form.setValue('text', typed.replace(value, ''), { shouldValidate: true })
+      onSent()
+    } catch (error) {
+      form.setError('root', { message: describeFailure(error) })
+    }
+  }
+
+  if (!member?.nickname) {
+    return (
+      <Button
+        variant="secondary"
+        label={t('feed.comments.signIn')}
+        disabled={!online}
+        onPress={() => requireMember()}
+      />
+    )
+  }
+
+  const tooLong = errors.text && countCharacters(value) > MAX_COMMENT_LENGTH
+  return (
+    <View style={styles.row}>
+      <View style={styles.field}>
+        <TextField
+          ref={ref}
+          hideLabel
+          multiline
+          label={t('feed.comments.field')}
+          placeholder={t('feed.comments.field')}
+          value={value}
+          onChangeText={onChange}
+          error={tooLong ? t('feed.tooLong', { max: MAX_COMMENT_LENGTH }) : errors.root?.message}
+          style={styles.input}
+        />
+      </View>
+      <IconButton
+        icon={SendHorizontal}
+        fill="brand"
+        color="onBrand"
+        label={t('feed.comments.send')}
+        disabled={!online || !unsent || tooLong || isSubmitting}
+        onPress={() => void form.handleSubmit(send)()}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  field: { flex: 1 },
+  input: { maxHeight: 120 },
+})

@@ -1,0 +1,55 @@
+import type { Post } from '@adoption/shared'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { FormBody } from '@/components/account/FormBody'
+import { Button } from '@/components/ui/Button'
+import { Screen } from '@/components/ui/Screen'
+import { useDiscardGuard } from '@/hooks/use-discard-guard'
+import { useOnline } from '@/hooks/use-online'
+import { usePostForm } from '@/hooks/use-post-form'
+import { useRequireMember } from '@/hooks/use-require-member'
+import { AnimalField } from './AnimalField'
+import { PhotoField } from './PhotoField'
+import { Problem } from './Problem'
+import { StoryField } from './StoryField'
+import { UploadProgress } from './UploadProgress'
+
+interface Props {
+  readonly edited?: Post
+  readonly onSaved: () => void
+}
+
+export function PostForm({ edited, onSaved }: Props) {
+  const { t } = useTranslation()
+  const online = useOnline()
+  const requireMember = useRequireMember()
+  const { form, progress, submit } = usePostForm(edited)
+  const { isDirty, isSubmitting, errors } = form.formState
+  const [preparing, setPreparing] = useState(0)
+  const leaveUnasked = useDiscardGuard(isDirty)
+  const failure = errors.root?.message
+  const field = { control: form.control, disabled: isSubmitting }
+
+  const footer = (
+    <>
+      {isSubmitting && <UploadProgress share={progress} />}
+      {!isSubmitting && failure && <Problem text={`${failure} ${t('feed.compose.kept')}`} />}
+      <Button
+        label={t(edited ? 'common.save' : 'feed.compose.publish')}
+        busy={isSubmitting}
+        disabled={!online || preparing > 0 || (edited && !isDirty)}
+        onPress={() => requireMember(() => void submit(() => leaveUnasked(onSaved)))}
+      />
+    </>
+  )
+
+  return (
+    <Screen title={t(edited ? 'feed.editPost' : 'feed.newPost')} footer={footer}>
+      <FormBody>
+        <PhotoField {...field} preparing={preparing} onPreparing={setPreparing} />
+        <StoryField {...field} />
+        <AnimalField {...field} initial={edited?.linkedAnimal} />
+      </FormBody>
+    </Screen>
+  )
+}

@@ -1,0 +1,48 @@
+import { useMutation } from '@tanstack/react-query'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Button } from '@/components/ui/Button'
+import { ChoiceGroup } from '@/components/ui/ChoiceGroup'
+import { Dialog } from '@/components/ui/Dialog'
+import { reportPost } from '@/hooks/api/feed/posts'
+import { describeFailure } from '@/i18n'
+import { showToast } from '@/store/toast'
+import { Problem } from './Problem'
+
+const reasons = ['spam', 'sale', 'cruelty', 'abuse', 'other'] as const
+
+interface Props {
+  readonly postId: string
+  readonly onClose: () => void
+}
+
+export function ReportDialog({ postId, onClose }: Props) {
+  const { t } = useTranslation()
+  const [reason, setReason] = useState('')
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: () => reportPost(postId, reason),
+    onSuccess() {
+      showToast(t('feed.report.done'))
+      onClose()
+    },
+  })
+
+  return (
+    <Dialog title={t('feed.report.label')} onClose={onClose}>
+      <ChoiceGroup<string>
+        label={t('feed.report.reason')}
+        choices={reasons.map(value => ({ value, label: t(`feed.report.reasons.${value}`) }))}
+        value={reason}
+        onChange={setReason}
+      />
+      {error && <Problem text={describeFailure(error)} />}
+      <Button
+        label={t('feed.report.send')}
+        disabled={!reason}
+        busy={isPending}
+        onPress={() => mutate()}
+      />
+      <Button variant="quiet" label={t('common.cancel')} onPress={onClose} />
+    </Dialog>
+  )
+}

@@ -1,0 +1,27 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native'
+import { useRef } from 'react'
+import { useTranslation } from 'react-i18next'
+import { confirm } from '@/store/confirmation'
+
+/** Asks before the screen closes on unsent work. Returns how to leave without the question. */
+export function useDiscardGuard(unsent: boolean) {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const waived = useRef(false)
+
+  usePreventRemove(unsent, async ({ data }) => {
+    const leave =
+      waived.current ||
+      (await confirm({
+        title: t('feed.discard.title'),
+        message: t('feed.discard.message'),
+        confirmLabel: t('feed.discard.confirm'),
+      }))
+    if (leave) navigation.dispatch(data.action)
+  })
+
+  return (leave: () => void) => {
+    waived.current = true
+    leave()
+  }
+}

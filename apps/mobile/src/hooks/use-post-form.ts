@@ -1,0 +1,73 @@
+import { postPhotosOf, postTextSchema, type Post } from '@adoption/shared'
+import { zodResolver } from '@hookform/resolvers/zod'
+import { randomUUID } from 'expo-crypto'
+import { useEffect, useRef, useState } from 'react'
+import { useForm } from 'react-hook-form'
+import { z } from 'zod'
+import { describeFailure } from '@/i18n'
+import { failureCode } from '@/lib/api'
+import { uploadPhoto } from '@/lib/uploads/upload'
+import { editPost, publishPost } from './api/feed/posts'
+
+/** A photo on the device has its `uri`. One that the edited post already has is on the server. */
+const photoSchema = z.object({ uri: z.string(), onServer: z.boolean() })
+
+const draftSchema = z.object({
+  photos: postPhotosOf(photoSchema),
+  text: postTextSchema,
+  linkedNoticeNo: z.string().nullable(),
+})
+
+export type Draft = z.infer<typeof draftSchema>
+
+/** The form of a new post, or of the given one. A failure leaves all of it for another try. */
+export function usePostForm(edited?: Post) {
+  const form = useForm({
+    resolver: zodResolver(draftSchema),
+    mode: 'onChange',
+    defaultValues: {
+      photos: edited?.imageUrls.map(uri => ({ uri, onServer: true })) ?? [],
+      text: edited?.text ?? '',
+      linkedNoticeNo: edited?.linkedNoticeNo ?? null,
+    },
+  })
+  // The same on every try, so the server makes one post however many of them reach it.
+  const [id] = useState(randomUUID)
+  const [uploaded] = useState(() => new Map<string, string[]>())
+  const [progress, setProgress] = useState(0)
+  const underWay = useRef<AbortController>(null)
+
+  useEffect(() => () => underWay.current?.abort(), [])
+
+  async function save({ photos, ...fields }: Draft, signal: AbortSignal) {
+    const imageUrls: string[] = []
+    for (const [index, { uri, onServer }] of photos.entries()) {
+      const show = (share: number) => setProgress((index + share) / photos.length)
+      show(0)
+      const urls = onServer ? [uri] : (uploaded.get(uri) ?? (await uploadPhoto(uri, signal, show)))
+      uploaded.set(uri, urls)
+      imageUrls.push(...urls)
+    }
+    setProgress(1)
+    const content = { ...fields, imageUrls }
+    await (edited ? editPost(edited.id, content) : publishPost(id, content))
+  }
+
+  async function submit(onSaved: () => void) {
+    // Two taps can arrive before the button has been drawn as busy.
+    if (underWay.current) return
+    const { signal } = (underWay.current = new AbortController())
+    await form.handleSubmit(async draft => {
+      try {
+        await save(draft, signal)
+        if (!signal.aborted) onSaved()
+      } catch (error) {
+        if (failureCode(error) === 'unknown_upload') uploaded.clear()
+        form.setError('root', { message: describeFailure(error) })
+      }
+    })()
+    underWay.current = null
+  }
+
+  return { form, progress, submit }
+}

@@ -1,0 +1,1 @@
+export const filePart = async (uri: string) => (await fetch(uri)).blob()

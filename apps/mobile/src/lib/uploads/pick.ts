@@ -1,0 +1,36 @@
+import { UPLOAD_LONG_EDGE } from '@adoption/shared'
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker'
+
+export type PhotoSource = 'gallery' | 'camera'
+
+/** The addresses of the chosen photos on the device, or null when the camera is not allowed. */
+export async function pickPhotos(source: PhotoSource, room: number) {
+  if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return null
+  // The system's own picker needs no permission.
+  const { assets } = await (source === 'camera'
+    ? launchCameraAsync()
+    : launchImageLibraryAsync({
+        allowsMultipleSelection: true,
+        orderedSelection: true,
+        selectionLimit: room,
+      }))
+  return assets?.map(({ uri }) => uri) ?? []
+}
+
+/** Saves an upright JPEG within the long edge's limit, which is far below the limit in bytes. */
+export async function compressPhoto(uri: string) {
+  const context = ImageManipulator.manipulate(uri, {
+    maxWidth: UPLOAD_LONG_EDGE,
+    maxHeight: UPLOAD_LONG_EDGE,
+  })
+  const image = await context.renderAsync().finally(() => context.release())
+  const saved = await image
+    .saveAsync({ format: SaveFormat.JPEG, compress: 0.85 })
+    .finally(() => image.release())
+  return saved.uri
+}
