@@ -54,8 +54,10 @@ export function inFeed(server, member) {
 
 let joined = 0
 
-export const joinFeed = async (server, options) =>
-  inFeed(server, await signIn(server, `feed${++joined}@example.com`, options))
+export const joinFeed = async (
+  server,
+  { email = `feed${++joined}@example.com`, ...options } = {}
+) => inFeed(server, await signIn(server, email, options))
 
 export async function joinMany(server, count) {
   const members = []
