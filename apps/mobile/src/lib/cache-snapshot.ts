@@ -28,15 +28,16 @@ const priority = ({ meta, state }: SavedQuery) =>
 /** The cache as text: the essential queries, then the latest ones that fit. */
 export function snapshotCache({ clientState, ...envelope }: PersistedClient) {
   const encoder = new TextEncoder()
-  const queries: SavedQuery[] = []
+  const queries = clientState.queries.map(asLastGood).sort((a, b) => priority(b) - priority(a))
+  const kept: string[] = []
   let room = SNAPSHOT_BYTES
-  for (const query of clientState.queries
-    .map(asLastGood)
-    .sort((a, b) => priority(b) - priority(a))) {
-    const bytes = encoder.encode(JSON.stringify(query)).length
+  for (const text of queries.map(query => JSON.stringify(query))) {
+    const bytes = encoder.encode(text).length
     if (bytes > room) continue
     room -= bytes
-    queries.push(query)
+    kept.push(text)
   }
-  return JSON.stringify({ ...envelope, clientState: { mutations: [], queries } })
+  // Spliced in as text, since this runs while the list scrolls and they are serialised already.
+  const shell = JSON.stringify({ ...envelope, clientState: { mutations: [], queries: [] } })
+  return shell.replace('"queries":[]', () => `"queries":[${kept.join()}]`)
 }

@@ -1,17 +1,22 @@
 import {
+  Appearance,
   StyleSheet,
-  useColorScheme,
   type ImageStyle,
   type TextStyle,
   type ViewStyle,
 } from 'react-native'
+import { create } from 'zustand'
 import { palettes, type Palette } from './palettes'
 import { useTextScale } from './text-size'
 
 export type { ColorName } from './palettes'
 export * from './scales'
 
-export const useScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light')
+const systemScheme = () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light')
+
+/** One listener serves every component, where `useColorScheme` would add one for each. */
+export const useScheme = create<keyof typeof palettes>(systemScheme)
+Appearance.addChangeListener(() => useScheme.setState(systemScheme()))
 
 export const useColors = () => palettes[useScheme()]
 
