@@ -23,10 +23,10 @@ function historyOf(toggles) {
 const itemsOf = (list, noticeNos) =>
   noticeNos.filter(key => list[key]).map(noticeNo => ({ noticeNo, addedAt: list[noticeNo] }))
 
-test('each animal shows the newest word on it, however messages are lost, repeated or shuffled', async () => {
+test('each animal shows the newest word on it, however messages are lost, repeated or shuffled', () => {
   const toggles = fc.array(fc.constantFrom(...ANIMALS), { minLength: 1, maxLength: 8 })
   const messages = fc.array(fc.record({ at: fc.nat(), isSnapshot: fc.boolean() }))
-  await fc.assert(
+  fc.assert(
     fc.property(toggles, messages, (toggles, messages) => {
       const lists = historyOf(toggles)
       const newest = { a: 0, b: 0, c: 0 }

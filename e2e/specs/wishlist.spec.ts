@@ -1,0 +1,210 @@
+import { signIn } from '@adoption/backend/__tests__/support/members'
+import { listAnimals, wishlistOf } from '@adoption/backend/__tests__/support/wishlist'
+import { phone } from '../support/browser'
+import { blockApi, cards, expect, expectAccessible, openTab, test } from '../support/fixtures'
+import { signInThroughApp, signOutThroughApp } from '../support/sign-in'
+
+const EMAIL = 'ara@example.com'
+const ADD = 'Add to wishlist'
+const REMOVE = 'Remove from wishlist'
+
+const button = (scope, name) =>
+  scope.getByRole('button', { name, exact: true }).filter({ visible: true })
+
+const listed = (server, count) => listAnimals(server, count, 'inCare')
+
+async function heartFirst(page, count) {
+  await page.goto('/app/')
+  for (let index = 0; index < count; index++) await button(cards(page).nth(index), ADD).click()
+}
+
+async function swipe(page, card, distance) {
+  const { x, y, width } = await card.boundingBox()
+  const touch = await page.context().newCDPSession(page)
+  const send = (type, share) =>
+    touch.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints:
+        type === 'touchEnd' ? [] : [{ x: x + width * 0.8 + distance * share, y: y + 150 }],
+    })
+  await send('touchStart', 0)
+  for (let step = 1; step <= 10; step++) await send('touchMove', step / 10)
+  await send('touchEnd')
+}
+
+test('Check 6: a heart shows on the list, the detail and the Wishlist tab', async ({ page }) => {
+  await heartFirst(page, 1)
+  await cards(page).first().click()
+  await expect(page).toHaveURL(/\/animals\/./)
+  await expect(button(page, REMOVE)).toHaveCount(1)
+  await button(page, 'Back').click()
+
+  await openTab(page, 'Wishlist')
+  await expect(cards(page)).toHaveCount(1)
+  await expect(button(cards(page), REMOVE)).toBeVisible()
+  await expectAccessible(page)
+  await swipe(page, cards(page), -220)
+  await expect(cards(page)).toHaveCount(0)
+  await expectAccessible(page)
+
+  await button(page, 'Browse animals').click()
+  await expect(button(cards(page).first(), ADD)).toBeVisible()
+})
+
+test("Check 7: a guest's 2 animals join the account's 1", async ({ page, server }) => {
+  const animals = await listed(server, 3)
+  const account = wishlistOf(server, await signIn(server, EMAIL))
+  await account.add(animals[2])
+  await heartFirst(page, 2)
+
+  await signInThroughApp(page, server, EMAIL)
+  await openTab(page, 'Wishlist')
+  await expect(page.getByText('3 animals', { exact: true })).toBeVisible()
+  await expect(cards(page)).toHaveCount(3)
+  expect(await account.keys()).toEqual([1, 0, 2].map(index => animals[index].noticeNo))
+
+  await signOutThroughApp(page)
+  await openTab(page, 'Wishlist')
+  await expect(button(page, 'Browse animals')).toBeVisible()
+})
+
+test('two browsers on one account follow each other, also after an offline spell', async ({
+  page,
+  browser,
+  server,
+}) => {
+  const otherContext = await browser.newContext(phone)
+  const other = await otherContext.newPage()
+  const account = wishlistOf(server, await signInThroughApp(page, server, EMAIL))
+  await signInThroughApp(other, server, EMAIL)
+  await openTab(other, 'Wishlist')
+
+  await heartFirst(page, 1)
+  await expect(cards(other)).toHaveCount(1)
+
+  await otherContext.setOffline(true)
+  await button(cards(other), REMOVE).click()
+  await expect(other.getByRole('status')).toHaveText('1 change to send')
+  await button(cards(page).nth(1), ADD).click()
+  await expect.poll(account.keys).toHaveLength(2)
+
+  await otherContext.setOffline(false)
+  await expect(button(cards(page).first(), ADD)).toBeVisible()
+  await expect(cards(other)).toHaveCount(1)
+  await expect(other.getByRole('status')).toBeHidden()
+  expect(await account.keys()).toEqual([(await listed(server, 2))[1].noticeNo])
+  await otherContext.close()
+})
+
+test('a heart made offline outlives a relaunch, opens, and is sent later', async ({
+  page,
+  server,
+}) => {
+  const [animal] = await listed(server, 1)
+  const account = wishlistOf(server, await signInThroughApp(page, server, EMAIL))
+  await openTab(page, 'Animals')
+  await expect(cards(page).first()).toBeVisible()
+  await blockApi(page)
+  await button(cards(page).first(), ADD).click()
+
+  await page.addInitScript(() => localStorage.removeItem('query-cache'))
+  await page.goto('/app/wishlist')
+  await expect(page.getByRole('status')).toHaveText('1 change to send')
+  await cards(page).click()
+  await expect(page.getByText(animal.displayNoticeNo)).toBeVisible()
+
+  await page.unrouteAll()
+  await expect.poll(account.keys, { timeout: 20_000 }).toEqual([animal.noticeNo])
+})
+
+test('a closed animal is marked live, cleared in one step, and restored when back in care', async ({
+  page,
+  server,
+}) => {
+  const animals = await listed(server, 2)
+  const account = wishlistOf(server, await signInThroughApp(page, server, EMAIL))
+  await openTab(page, 'Wishlist')
+  await account.merge(animals)
+  await expect(cards(page)).toHaveCount(2)
+
+  server.standIn.setStatus(animals[0].noticeNo, 'adopted')
+  await server.sync()
+  const adopted = cards(page).filter({ hasText: 'Adopted' })
+  await expect(adopted).toContainText('Changed since your last visit')
+  await expectAccessible(page)
+  await openTab(page, 'Animals')
+  await openTab(page, 'Wishlist')
+  await expect(adopted).not.toContainText('Changed')
+
+  await button(page, 'Clear 1 closed').click()
+  await expect(cards(page)).toHaveCount(1)
+  await button(page, 'Undo').click()
+  await expect(adopted).toBeVisible()
+
+  server.standIn.setStatus(animals[0].noticeNo, 'protecting')
+  await server.sync()
+  await expect(cards(page).filter({ hasText: 'Back in care' })).toBeVisible()
+  await expect(adopted).toBeHidden()
+})
+
+test("a guest's cards come up to date with one request, and sort", async ({ page, server }) => {
+  const [, latest] = await listed(server, 2)
+  await heartFirst(page, 2)
+  server.standIn.setStatus(latest.noticeNo, 'deceased')
+  await server.sync()
+  const requests = []
+  page.on('request', request => /\/animals\/./.test(request.url()) && requests.push(request.url()))
+
+  await openTab(page, 'Wishlist')
+  const top = async text => (await cards(page).filter({ hasText: text }).boundingBox()).y
+  expect(await top('Passed away')).toBeLessThan(await top('In care'))
+  expect(requests).toEqual([`${server.url}/animals/lookup`])
+
+  await page.getByRole('radio', { name: 'Ending soonest' }).click()
+  await expect.poll(async () => (await top('Passed away')) > (await top('In care'))).toBe(true)
+})
+
+test('a short swipe springs back, and a full one leaves the next card in place', async ({
+  page,
+}) => {
+  await heartFirst(page, 2)
+  await openTab(page, 'Wishlist')
+  const left = async () => (await cards(page).first().boundingBox()).x
+  const atRest = await left()
+
+  await swipe(page, cards(page).first(), -30)
+  await expect.poll(left).toBe(atRest)
+  await expect(cards(page)).toHaveCount(2)
+
+  await swipe(page, cards(page).first(), -220)
+  await expect(cards(page)).toHaveCount(1)
+  await expect.poll(left).toBe(atRest)
+  await button(page, 'Undo').click()
+  await expect(cards(page)).toHaveCount(2)
+})
+
+test("an account's list that cannot load offers Retry, and is not called empty", async ({
+  page,
+  server,
+}) => {
+  await page.route(`${server.url}/wishlist`, route =>
+    route.fulfill({ status: 500, json: { error: { code: 'internal' } } })
+  )
+  await signInThroughApp(page, server, EMAIL)
+  await openTab(page, 'Wishlist')
+  await expect(button(page, 'Retry')).toBeVisible()
+  await expect(button(page, 'Browse animals')).toBeHidden()
+  await page.unrouteAll()
+  await expect(button(page, 'Browse animals')).toBeVisible({ timeout: 20_000 })
+})
+
+test("two windows of one browser keep each other's hearts", async ({ page, context }) => {
+  const other = await context.newPage()
+  await other.goto('/app/')
+  await expect(cards(other).first()).toBeVisible()
+  await heartFirst(page, 1)
+  await expect(button(cards(other).first(), REMOVE)).toBeVisible()
+  await button(cards(other).nth(1), ADD).click()
+  await openTab(page, 'Wishlist')
+  await expect(cards(page)).toHaveCount(2)
+})
