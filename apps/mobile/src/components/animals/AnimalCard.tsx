@@ -10,7 +10,6 @@ import { Text } from '@/components/ui/Text'
 import { HeartButton } from '@/components/wishlist/HeartButton'
 import { usePlaceName } from '@/hooks/api/use-regions'
 import { useAnimalWords } from '@/hooks/use-animal-words'
-import { useCountdown } from '@/hooks/use-countdown'
 import { useLanguage } from '@/i18n'
 import { formatDay } from '@/i18n/dates'
 import { useToday } from '@/store/today'
@@ -30,20 +29,17 @@ export const AnimalCard = memo(function AnimalCard({ animal, footer, ...actions 
   const styles = useStyles()
   const navigation = useNavigation()
   const words = useAnimalWords(animal)
-  const notice = useCountdown(animal)
   const closed = !isInCare(animal)
 
   const date = formatDay(animal.foundDate, useLanguage(), useToday())
   const traits = line(words.kind, words.sex, words.born, words.weight)
   const origin = line(t('animal.found', { date }), usePlaceName(animal.regionCode))
-  const spoken = [words.breed, words.status, notice?.spoken, traits, origin, animal.shelter.name]
 
   return (
     <View testID="animal-card" style={styles.card}>
       <Tappable
         {...actions}
         shrink={0}
-        aria-label={spoken.filter(Boolean).join(', ')}
         onPress={() => navigation.navigate('AnimalDetail', { noticeNo: animal.noticeNo })}
       >
         <View style={[styles.photo, closed && styles.greyed]}>
