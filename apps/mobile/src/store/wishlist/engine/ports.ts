@@ -1,7 +1,7 @@
 import type { Animal, ErrorCode, WishlistSnapshot, WishlistUpdate } from '@adoption/shared'
 import type { Change } from '../core/lists'
 
-export interface KeyValueStorage {
+interface KeyValueStorage {
   getItem: (key: string) => Promise<string | null>
   setItem: (key: string, value: string) => Promise<void>
   removeItem: (key: string) => Promise<void>
@@ -14,7 +14,7 @@ export interface Clock {
 }
 
 /** Whose call it is. The signal aborts when that session ends. */
-export interface Caller {
+interface Caller {
   token: string
   signal: AbortSignal
 }
