@@ -1,7 +1,7 @@
-import { api, pathOf } from '@adoption/shared'
+import { api } from '@adoption/shared'
 import { afterAll, beforeAll, expect, test } from 'vitest'
 import { allRoutes } from '../routes'
-import { accessTable } from './support/access-table'
+import { accessTable, sendAs } from './support/access-table'
 import { getAnimal } from './support/animals'
 import { joinMany } from './support/feed'
 import { OPERATOR_TOKEN, startTestServer } from './support/server'
@@ -18,20 +18,6 @@ afterAll(() => server.close())
 
 const nameOf = ({ method, path }) => `${method.toUpperCase()} ${path}`
 
-async function send(route, token, { path, params, body, form }) {
-  const [method, pattern] = route.split(' ')
-  const response = await fetch(server.url + (path ?? pathOf({ path: pattern }, params)), {
-    method,
-    redirect: 'manual',
-    headers: {
-      ...(token && { authorization: `Bearer ${token}` }),
-      ...(body && { 'content-type': 'application/json' }),
-    },
-    body: form ?? JSON.stringify(body),
-  })
-  return { status: response.status, text: await response.text() }
-}
-
 test('the table holds every route that is declared, and every route that is served', () => {
   const listed = Object.keys(accessTable).sort()
   const served = allRoutes(server.services).map(({ endpoint }) => endpoint)
@@ -45,7 +31,7 @@ test.each(Object.entries(accessTable))('%s', async (route, [expected, prepare]) 
   const statuses = {}
   for (const [round, [caller, token]] of Object.entries(tokens).entries()) {
     const { secret, ...call } = (await prepare?.({ server, animal, owner, other, round })) ?? {}
-    const { status, text } = await send(route, token, call)
+    const { status, text } = await sendAs(server, route, token, call)
     statuses[caller] = status
     if (secret) expect(text.includes(secret), `${caller} sees it`).toBe(caller === 'owner')
   }

@@ -1,4 +1,4 @@
-import { APP_RETURN_URL } from '@adoption/shared'
+import { APP_RETURN_URL, pathOf } from '@adoption/shared'
 import { notifications } from '../../db/schema/alerts'
 import { created, formOf, plainPhoto } from './feed'
 import { requestCode } from './members'
@@ -154,4 +154,18 @@ export const accessTable = {
   'GET /operator/status': [operatorOnly(200)],
   'POST /operator/sync': [operatorOnly(200)],
   'GET /operator/backup': [operatorOnly(200)],
+}
+
+export async function sendAs(server, route, token, { path, params, body, form }) {
+  const [method, pattern] = route.split(' ')
+  const response = await fetch(server.url + (path ?? pathOf({ path: pattern }, params)), {
+    method,
+    redirect: 'manual',
+    headers: {
+      ...(token && { authorization: `Bearer ${token}` }),
+      ...(body && { 'content-type': 'application/json' }),
+    },
+    body: form ?? JSON.stringify(body),
+  })
+  return { status: response.status, text: await response.text() }
 }
