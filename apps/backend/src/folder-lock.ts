@@ -1,5 +1,6 @@
 import { mkdir, open } from 'node:fs/promises'
 import { join } from 'node:path'
+// Pinned to 1.5.1, since loading 1.6.0 crashes Node 20.
 import { tryLock } from 'fs-native-extensions'
 
 /**

@@ -7,7 +7,7 @@ export async function serve() {
   const { services, close } = await startServer(config)
   const { log, publicUrl } = services.context
   log.info({ url: `${publicUrl}/app/`, dataDir: config.DATA_DIR }, 'Listening')
-  await untilStopped()
+  await untilStopped(log)
   await close()
   log.info('Stopped')
 }

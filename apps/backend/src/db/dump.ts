@@ -111,7 +111,8 @@ async function insert(tx: Db, { table, json }: Batch) {
  */
 export async function loadTables(db: Db, info: DumpInfo, batches: AsyncIterable<Batch>) {
   const migrations = readMigrationFiles({ migrationsFolder })
-  const applied = migrations.findIndex(({ folderMillis }) => folderMillis === info.schemaVersion) + 1
+  const applied =
+    migrations.findIndex(({ folderMillis }) => folderMillis === info.schemaVersion) + 1
   if (applied === 0) throw new Error('A newer release made this backup. Upgrade, then restore.')
 
   await db.transaction(async tx => {

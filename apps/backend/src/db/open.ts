@@ -6,5 +6,5 @@ import type { Config } from '../config'
 export async function openDatabase(config: Pick<Config, 'DATABASE_URL' | 'DATA_DIR'>, log: Logger) {
   return config.DATABASE_URL
     ? (await import('./postgres')).openPostgres(config.DATABASE_URL, log)
-    : (await import('./embedded')).openEmbedded(join(config.DATA_DIR, 'database'))
+    : (await import('./embedded')).openEmbedded(join(config.DATA_DIR, 'database'), log)
 }

@@ -9,9 +9,13 @@ import { openListener } from './listener'
 import { createTurns } from './turns'
 
 export async function openPostgres(connectionString: string, log: Logger): Promise<Database> {
-  const options = { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true,
-// A restore looks for this name to tell whether a server is running.
-application_name: `adoption ${randomUUID()}` }
+  const options = {
+    connectionString,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    // A restore looks for this name to tell whether a server is running.
+    application_name: `adoption ${randomUUID()}`,
+  }
   const listener = await openListener(options, log).catch((error: Error) => {
     throw new Error(`DATABASE_URL: could not connect (${error.message})`)
   })

@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import pg from 'pg'
 import { openEmbedded } from '../../db/embedded'
+import { createLog } from '../../log'
 import { migrationsFolder } from '../../paths'
 
 export const temporaryFolder = () => mkdtemp(join(tmpdir(), 'adoption-'))
@@ -19,7 +20,7 @@ async function embeddedTemplate() {
   )
   if (!existsSync(join(template, 'PG_VERSION'))) {
     const draft = await temporaryFolder()
-    await (await openEmbedded(draft)).close()
+    await (await openEmbedded(draft, createLog('error'))).close()
     // Another worker may have been quicker.
     await rename(draft, template).catch(() => removeFolder(draft))
   }

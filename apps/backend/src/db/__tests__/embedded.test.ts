@@ -1,18 +1,48 @@
-import { fsyncSync } from 'node:fs'
+import fs from 'node:fs'
+import { syncBuiltinESMExports } from 'node:module'
 import { join } from 'node:path'
-import { expect, onTestFinished, test, vi } from 'vitest'
+import { afterEach, beforeEach, expect, test, vi } from 'vitest'
 import { createStorage } from '../../__tests__/support/storage'
+import { createLog } from '../../log'
 import { openEmbedded } from '../embedded'
 
-vi.mock('node:fs', { spy: true })
+let storage, folder, database
 
-test('a commit reaches the disk before it is acknowledged', async () => {
-  const storage = await createStorage()
-  const database = await openEmbedded(join(storage.settings.DATA_DIR, 'database'))
-  onTestFinished(() => database.close().then(storage.remove))
-  await database.executeSql('create table notes (text text)')
+const rowsOf = async text => (await database.executeSql(text)).rows
 
-  fsyncSync.mockClear()
-  await database.executeSql("insert into notes values ('kept')")
-  expect(fsyncSync).toHaveBeenCalled()
+beforeEach(async () => {
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] })
+  storage = await createStorage()
+  folder = join(storage.settings.DATA_DIR, 'database')
+  database = await openEmbedded(folder, createLog('silent'))
+  await rowsOf('create table notes (text text)')
+})
+afterEach(async () => {
+  vi.useRealTimers()
+  vi.restoreAllMocks()
+  await database.close()
+  await storage.remove()
+})
+
+test('a commit is flushed to the disk before it returns', async () => {
+  const flushed = []
+  vi.spyOn(fs, 'fsyncSync').mockImplementation(fd => flushed.push(fs.fstatSync(fd).ino))
+  syncBuiltinESMExports()
+  await rowsOf("insert into notes values ('kept')")
+  const [{ name }] = await rowsOf('select pg_walfile_name(pg_current_wal_lsn()) as name')
+  expect(flushed).toContain(fs.statSync(join(folder, 'pg_wal', name)).ino)
+})
+
+test('dead rows and old log files do not pile up', async () => {
+  const sizes = []
+  for (let minute = 0; minute < 8; minute++) {
+    await rowsOf("insert into notes select 'note' from generate_series(1, 5000)")
+    await rowsOf('delete from notes')
+    await rowsOf('select pg_switch_wal(), pg_stat_force_next_flush()')
+    vi.advanceTimersByTime(60_000)
+    await database.exclusively('upkeep', async () => {})
+    sizes.push(...(await rowsOf("select pg_relation_size('notes')::int as bytes")))
+  }
+  expect(sizes.at(-1)).toEqual({ bytes: 0 })
+  expect((await rowsOf('select from pg_ls_waldir()')).length).toBeLessThan(4)
 })
