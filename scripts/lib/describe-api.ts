@@ -57,7 +57,9 @@ function requestBodyOf({ body, upload }: Endpoint) {
   return { required: true, content: { 'multipart/form-data': { schema } } }
 }
 
-function successOf(name: string, { response, produces, status = 200 }: Endpoint) {
+function successOf(name: string, endpoint: Endpoint) {
+  const { response, produces } = endpoint
+  const status = endpoint.status ?? 200
   const description = 'Success'
   if (produces) return { [status]: { description, content: { [produces]: {} } } }
   if (!response) return { 204: { description } }
@@ -99,7 +101,10 @@ export function describeApi() {
     components: {
       schemas: Object.fromEntries(Object.entries(schemas).map(([id, it]) => [id, embedded(it)])),
       responses: {
-        Error: { description: 'A refusal or a failure', content: asJson({ $ref: addressOf('Error') }) },
+        Error: {
+          description: 'A refusal or a failure',
+          content: asJson({ $ref: addressOf('Error') }),
+        },
       },
       securitySchemes: {
         member: { ...bearer, description: 'The token of a sign-in' },

@@ -1,0 +1,8 @@
+import { runCommand } from './lib/run-command'
+
+// The recorder lives with the tests, whose server and members it uses.
+await runCommand(process.execPath, [
+  '--import',
+  'tsx',
+  'apps/backend/src/__tests__/support/record-storage.ts',
+])
