@@ -34,7 +34,13 @@ program
   .option('--photos <folder>', 'serve these photos instead of drawings', folder)
   .action(async (options: object) => (await import('./demo')).demo(options))
 
-program.addCommand(statusCommand()).addCommand(syncCommand()).addCommand(backupCommand()).addCommand(restoreCommand()).addCommand(reportsCommand()).addCommand(standInCommand())
+program
+  .addCommand(statusCommand())
+  .addCommand(syncCommand())
+  .addCommand(backupCommand())
+  .addCommand(restoreCommand())
+  .addCommand(reportsCommand())
+  .addCommand(standInCommand())
 
 await program.parseAsync().catch((error: Error) => {
   console.error(error.message)

@@ -51,7 +51,8 @@ export async function streamAsOperator<E extends Endpoint>(endpoint: E, input: R
     proxy: false,
     validateStatus: null,
   })
-  if (status === 401) throw new Error('The server refused the token. Check OPERATOR_TOKEN and DATA_DIR.')
+  if (status === 401)
+    throw new Error('The server refused the token. Check OPERATOR_TOKEN and DATA_DIR.')
   if (status >= 400) throw new Error(((await json(data)) as ErrorAnswer).error.message)
   return data
 }

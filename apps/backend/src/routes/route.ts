@@ -31,14 +31,16 @@ export function route<E extends Endpoint>(
   })
 }
 
+const MAX_CAUSES = 5
+
 function parseInput(endpoint: Endpoint, req: Request) {
   const input: Record<string, unknown> = {}
   for (const part of ['params', 'query', 'body'] as const) {
     const result = endpoint[part]?.safeParse(req[part])
     if (result?.error) {
-      const causes = result.error.issues.map(
-        ({ path, message }) => `${path.join('.') || part}: ${message}`
-      )
+      const causes = result.error.issues
+        .slice(0, MAX_CAUSES)
+        .map(({ path, message }) => `${path.join('.') || part}: ${message}`)
       throw new ApiError('invalid_request', causes.join('; '))
     }
     input[part] = result?.data
@@ -53,8 +55,9 @@ export function createRouter(
 ) {
   const router = Router()
   for (const { endpoint, handle } of routes) {
+    const isPrivate = endpoint.access !== 'public' || endpoint.path.startsWith('/auth/')
     router[endpoint.method](endpoint.path, async (req, res) => {
-      if (endpoint.access !== 'public') res.setHeader('Cache-Control', 'no-store')
+      if (isPrivate) res.setHeader('Cache-Control', 'no-store')
       const member = endpoint.access === 'public' ? null : await authorize(endpoint, req)
       await handle({ ...parseInput(endpoint, req), member, req, res } as never)
     })

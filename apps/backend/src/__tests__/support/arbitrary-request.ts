@@ -57,7 +57,10 @@ function fitting(schema, known, name) {
 
 /** Mostly what the schema asks for, so that requests get past validation and reach the database. */
 const valueOf = (schema, known, name) =>
-  fc.oneof({ arbitrary: fitting(schema, known, name), weight: 9 }, { arbitrary: anything, weight: 1 })
+  fc.oneof(
+    { arbitrary: fitting(schema, known, name), weight: 9 },
+    { arbitrary: anything, weight: 1 }
+  )
 
 const jsonSchemaOf = schema => z.toJSONSchema(schema, { io: 'input' })
 const inUrl = value => (typeof value === 'string' ? value : JSON.stringify(value)).toWellFormed()
@@ -76,7 +79,9 @@ export function arbitraryRequest({ path, params, query, body, upload }, known) {
     const pairs = Object.entries(query).flatMap(([key, value]) =>
       [value].flat().map(each => [key, inUrl(each)])
     )
-    const filled = path.replace(/:(\w+)/g, (_, key) => encodeURIComponent(inUrl(params[key]) || '-'))
+    const filled = path.replace(/:(\w+)/g, (_, key) =>
+      encodeURIComponent(inUrl(params[key]) || '-')
+    )
     return { path: `${filled}?${new URLSearchParams(pairs)}`, body, file }
   })
 }
@@ -84,4 +89,6 @@ export function arbitraryRequest({ path, params, query, body, upload }, known) {
 const damaged = bytes =>
   fc
     .tuple(fc.nat(bytes.length - 1), fc.nat(255), fc.boolean())
-    .map(([at, value, cut]) => (cut ? bytes.subarray(0, at) : Uint8Array.from(bytes).with(at, value)))
+    .map(([at, value, cut]) =>
+      cut ? bytes.subarray(0, at) : Uint8Array.from(bytes).with(at, value)
+    )

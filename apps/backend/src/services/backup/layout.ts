@@ -30,5 +30,5 @@ export async function listUploads(dataDir: string) {
   return entries
     .filter(entry => entry.isFile())
     .map(({ parentPath, name }) => relative(dataDir, join(parentPath, name)).replaceAll(sep, '/'))
-    .filter(path => UPLOAD_ENTRY.test(path))
+    .filter(path => UPLOAD_ENTRY.test(path) && !path.includes('.draft/'))
 }

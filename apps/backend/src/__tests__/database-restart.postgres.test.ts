@@ -1,0 +1,75 @@
+import { once } from 'node:events'
+import { connect as connectTo, createServer } from 'node:net'
+import { pipeline } from 'node:stream'
+import { expect, onTestFinished, test } from 'vitest'
+import { failureOf, joinFeed } from './support/feed'
+import { connect } from './support/members'
+import { OPERATOR_TOKEN, startTestServer } from './support/server'
+
+const patiently = { timeout: 40_000 }
+const operator = { token: OPERATOR_TOKEN }
+
+/** A way to the database that can be shut, since other tests are using PostgreSQL itself. */
+async function openRelay(databaseUrl) {
+  const url = new URL(databaseUrl)
+  const target = { host: url.hostname, port: Number(url.port || 5432) }
+  const relay = createServer(socket => pipeline(socket, connectTo(target), socket, () => {}))
+  const open = port => once(relay.listen(port, '127.0.0.1'), 'listening')
+  await open(0)
+  const { port } = relay.address()
+  url.host = `127.0.0.1:${port}`
+  return { url: url.href, shut: () => relay.close(), reopen: () => open(port) }
+}
+
+test('a server outlives a restart of its database in mid-sync, and catches up unaided', async () => {
+  const other = await startTestServer()
+  onTestFinished(() => other.close())
+  const { standIn } = other
+  const member = await joinFeed(other)
+  const relay = await openRelay(other.settings.DATABASE_URL)
+  onTestFinished(relay.shut)
+  const server = await other.spawnAnother({ DATABASE_URL: `${relay.url}?application_name=relayed` })
+  const total = async () => (await server.call('GET', '/animals?stage=any')).body.total
+  const heard = []
+  const socket = await connect(server, member.token)
+  socket.on('wishlistChanged', update => heard.push(update))
+  const [first, second] = (await server.call('GET', '/animals')).body.items.map(
+    ({ noticeNo }) => `/wishlist/${encodeURIComponent(noticeNo)}`
+  )
+  expect((await server.call('PUT', first, member)).status).toBe(200)
+
+  await other.sync()
+  standIn.setFault({ kind: 'slow', target: 'animals', delayMs: 2000, times: 1 })
+  standIn.calls.length = 0
+  const syncing = server.call('POST', '/operator/sync', operator)
+  await expect.poll(() => standIn.calls.at(-1)?.target, patiently).toBe('animals')
+
+  expect(await total()).toBe(60)
+
+  // What a shutdown of PostgreSQL does: it refuses new sessions and ends the open ones.
+  relay.shut()
+  await other.services.context.database.executeSql(`
+    select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = current_database() and application_name = 'relayed'`)
+
+  expect(failureOf(await syncing)).toEqual([503, 'unavailable'])
+  expect(failureOf(await server.call('GET', '/readyz'))).toEqual([503, 'unavailable'])
+  // A 401 would sign the member out.
+  expect(failureOf(await server.call('PUT', second, member))).toEqual([503, 'unavailable'])
+  expect((await server.call('GET', '/healthz')).status).toBe(200)
+  expect(await total()).toBe(60)
+  standIn.insertAnimal()
+  await other.sync()
+
+  await relay.reopen()
+  await expect.poll(total, patiently).toBe(61)
+  expect((await server.call('GET', '/wishlist', member)).body.items).toHaveLength(1)
+  expect((await server.call('POST', '/operator/sync', operator)).status).toBe(200)
+
+  heard.length = 0
+  const heardFromOther = async () => {
+    await member.call('PUT', second)
+    return heard.length
+  }
+  await expect.poll(heardFromOther, { ...patiently, interval: 300 }).toBeGreaterThan(0)
+})

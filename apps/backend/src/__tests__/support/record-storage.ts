@@ -1,0 +1,44 @@
+import { createWriteStream } from 'node:fs'
+import { mkdir, readdir, readFile, stat, writeFile } from 'node:fs/promises'
+import { join } from 'node:path'
+import { pipeline } from 'node:stream/promises'
+import { constants, createBrotliCompress } from 'node:zlib'
+import { pack } from 'tar-stream'
+import { version } from '../../../../../package.json'
+import { populate } from './community'
+import { OPERATOR_TOKEN, startTestServer } from './server'
+
+const MEMBER_PATHS = ['/me', '/wishlist', '/subscriptions', '/notifications', '/posts']
+
+async function saveFolder(folder, file) {
+  const archive = pack()
+  for (const name of await readdir(folder, { recursive: true })) {
+    const path = join(folder, name)
+    // PostgreSQL needs its empty folders too.
+    if ((await stat(path)).isDirectory()) archive.entry({ name, type: 'directory' }, '')
+    else archive.entry({ name }, await readFile(path))
+  }
+  archive.finalize()
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 9, [constants.BROTLI_PARAM_LGWIN]: 24 }
+  await pipeline(archive, createBrotliCompress({ params }), createWriteStream(file))
+}
+
+const release = join(import.meta.dirname, '../releases', version)
+await mkdir(release, { recursive: true })
+const server = await startTestServer({ standIn: { animals: 20 }, postgresUrl: null })
+const { author, animals, post } = await populate(server)
+
+const answers = {}
+const animalPath = `/animals/${encodeURIComponent(animals[1].noticeNo)}`
+for (const path of [...MEMBER_PATHS, `/posts/${post.id}/comments`, animalPath]) {
+  answers[path] = (await author.call('GET', path)).body
+}
+const expected = { now: new Date(), token: author.token, photo: post.imageUrls[0], answers }
+await writeFile(join(release, 'expected.json'), JSON.stringify(expected))
+
+const backup = await server.call('GET', '/operator/backup', { token: OPERATOR_TOKEN })
+await writeFile(join(release, 'backup.tar.gz'), backup.body)
+await server.stop()
+await saveFolder(server.settings.DATA_DIR, join(release, 'data.tar.br'))
+await server.close()
+console.log(`Recorded ${release}`)

@@ -1,0 +1,117 @@
+import { readFile, stat, writeFile } from 'node:fs/promises'
+import { join } from 'node:path'
+import { buffer } from 'node:stream/consumers'
+import { gzipSync } from 'node:zlib'
+import { pack } from 'tar-stream'
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest'
+import { operate, runCli } from '../../__tests__/support/cli'
+import { populate } from '../../__tests__/support/community'
+import { inFeed } from '../../__tests__/support/feed'
+import { startTestServer } from '../../__tests__/support/server'
+import { createStorage, removeFolder, temporaryFolder } from '../../__tests__/support/storage'
+import { storedData } from '../../__tests__/support/stored-data'
+
+const postgresUrl = process.env.TEST_DATABASE_URL
+
+let folder, file, server, community, original
+
+beforeAll(async () => {
+  folder = await temporaryFolder()
+  file = join(folder, '백업 1.tar.gz')
+  // More animals than one batch holds.
+  server = await startTestServer({ standIn: { animals: 1100 }, postgresUrl: null })
+  community = await populate(server)
+  expect(await operate(server, ['backup', file])).toMatchObject({ code: 0, stderr: '' })
+  await server.stop()
+  original = await storedData(server.settings)
+})
+afterAll(async () => {
+  await server.close()
+  await removeFolder(folder)
+})
+
+async function emptyStorage() {
+  const storage = await createStorage(postgresUrl)
+  onTestFinished(storage.remove)
+  return storage.settings
+}
+
+async function start(settings) {
+  const started = await server.startAnother(settings)
+  onTestFinished(() => server.stop())
+  await started.sync()
+  return started
+}
+
+const refusal = words => ({ code: 1, stderr: expect.stringContaining(words) })
+
+test(`a backup of the embedded database gives back everything on ${postgresUrl ? 'PostgreSQL' : 'a new one'}`, async () => {
+  const target = await emptyStorage()
+  expect(await runCli(['restore', file], target)).toMatchObject({ code: 0, stderr: '' })
+  expect(await storedData(target)).toEqual(original)
+  expect(original.tables.animals).toHaveLength(1101)
+  expect(original.tables.notifications).not.toEqual([])
+
+  const restored = await start(target)
+  const author = inFeed(restored, community.author)
+  expect(await author.read(community.post)).toMatchObject({ likeCount: 1, commentCount: 1 })
+  expect((await restored.call('GET', community.post.imageUrls[0])).status).toBe(200)
+  const next = await author.post()
+  expect((await author.call('GET', '/posts')).body.items[0].id).toBe(next.id)
+})
+
+test('data in use is overwritten only when the server is stopped and --replace is given', async () => {
+  const target = await emptyStorage()
+  await runCli(['restore', file], target)
+  const running = await start(target)
+  await inFeed(running, community.author).post()
+
+  expect(await runCli(['restore', '--replace', file], target)).toMatchObject(refusal('is using'))
+  if (postgresUrl) {
+    const elsewhere = { ...target, DATA_DIR: join(folder, 'another-machine') }
+    expect(await runCli(['restore', '--replace', file], elsewhere)).toMatchObject(
+      refusal('is using')
+    )
+  }
+  const later = join(folder, 'later.tar.gz')
+  await operate(running, ['backup', later])
+  await server.stop()
+  const changed = await storedData(target)
+  expect(await runCli(['restore', file], target)).toMatchObject(refusal('--replace'))
+
+  await runCli(['restore', '--replace', file], target)
+  expect(await storedData(target)).toEqual(original)
+  await runCli(['restore', '--replace', later], target)
+  expect(await storedData(target)).toEqual(changed)
+})
+
+test('a backup is private, and never overwrites a file', async () => {
+  expect((await stat(file)).mode & 0o077).toBe(0)
+  expect(await operate(server, ['backup', file])).toMatchObject(refusal('exists already'))
+})
+
+describe('a bad file changes nothing', () => {
+  async function archiveOf(entries) {
+    const archive = pack()
+    for (const [name, content] of Object.entries(entries)) archive.entry({ name }, content)
+    archive.finalize()
+    return gzipSync(await buffer(archive))
+  }
+  const manifest = schemaVersion =>
+    JSON.stringify({ createdAt: new Date(), schemaVersion, sequences: {} })
+
+  test.each([
+    ['cut short', good => good.subarray(0, -100), 'unexpected end of file'],
+    ['with a changed byte', good => good.with(-2000, good.at(-2000) ^ 1), 'Could not read'],
+    ['of another kind', () => 'just text', 'Could not read'],
+    ['with a path out of the folder', () => archiveOf({ 'media/../x': '' }), 'media/../x'],
+    ['from a newer release', () => archiveOf({ 'manifest.json': manifest(9e12) }), 'newer release'],
+  ])('%s', async (_, spoil, words) => {
+    const bad = join(folder, 'bad.tar.gz')
+    await writeFile(bad, await spoil(await readFile(file)))
+    expect(await runCli(['restore', '--replace', bad], server.settings)).toMatchObject(
+      refusal(words)
+    )
+    expect(await storedData(server.settings)).toEqual(original)
+  })
+})
