@@ -13,6 +13,7 @@ async function filterToJongnoCats(page, server) {
   await addAnimal(server, { kind: 'cat', region })
   await page.goto('/')
   await openFilters(page)
+  await page.getByRole('button', { name: /^Province/ }).click()
   for (const name of ['Seoul', 'Jongno-gu', 'Cat']) await choose(page, name)
   await button(page, 'Apply · 2 animals').click()
 }

@@ -22,7 +22,7 @@ interface Props {
 export function RegionPicker({ regions, code, required, onChange }: Props) {
   const { t } = useTranslation()
   const language = useLanguage()
-  const [open, setOpen] = useState<Level | null>(code ? null : 'province')
+  const [open, setOpen] = useState<Level | null>(required && !code ? 'province' : null)
   const [province, district] = regionPath(regions, code)
 
   function choicesIn(parentCode: string | null) {
