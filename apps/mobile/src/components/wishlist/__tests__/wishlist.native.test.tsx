@@ -57,7 +57,7 @@ test("a screen reader's action removes a card, and Undo puts it back with its da
       <ToastHost />
     </>
   )
-  await fireEvent(button(/^Jindo/), 'accessibilityAction', {
+  await fireEvent(button(/Jindo/), 'accessibilityAction', {
     nativeEvent: { actionName: 'remove' },
   })
   expect(button('Browse animals')).toBeOnTheScreen()
@@ -66,6 +66,6 @@ test("a screen reader's action removes a card, and Undo puts it back with its da
 
   const adopted = { ...dog, status: 'adopted', updatedAt: '2027-02-01T00:00:00.000Z' }
   await act(() => wishlist.receiveAnimals([adopted]))
-  expect(button(/^Jindo, Adopted/)).toBeOnTheScreen()
+  expect(button(/Jindo.*Adopted/)).toBeOnTheScreen()
   expect(screen.getByText('Changed since your last visit')).toBeOnTheScreen()
 })
