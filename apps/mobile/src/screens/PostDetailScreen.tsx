@@ -40,9 +40,7 @@ export function PostDetailScreen({ route, navigation }: ScreenProps<'PostDetail'
   return (
     <Screen
       title={t('feed.post')}
-      actions={
-        post && <PostActions post={post} onDeleted={() => leaveUnasked(navigation.goBack)} />
-      }
+      actions={<PostActions post={post} onDeleted={() => leaveUnasked(navigation.goBack)} />}
       footer={form}
     >
       {post ? (

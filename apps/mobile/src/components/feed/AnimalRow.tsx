@@ -2,11 +2,13 @@ import type { Animal } from '@adoption/shared'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import PawPrint from 'lucide-react-native/icons/paw-print'
 import { View } from 'react-native'
+import { PhotoImage } from '@/components/gallery/PhotoImage'
 import { Icon } from '@/components/ui/Icon'
 import { Tappable, type TappableProps } from '@/components/ui/Tappable'
 import { Text } from '@/components/ui/Text'
 import { useAnimalWords } from '@/hooks/use-animal-words'
-import { makeStyles, radius, spacing } from '@/theme'
+import { photosOf } from '@/lib/photos'
+import { makeStyles, radius, spacing, TOUCH_TARGET } from '@/theme'
 
 interface Props extends TappableProps {
   readonly animal: Animal
@@ -15,9 +17,13 @@ interface Props extends TappableProps {
 export function AnimalRow({ animal, style, ...props }: Props) {
   const styles = useStyles()
   const { breed, status } = useAnimalWords(animal)
+  const photo = photosOf(animal)[animal.coverIndex ?? 0]
   return (
     <Tappable shrink={0.02} {...props} style={[styles.row, style]}>
-      <Icon icon={PawPrint} color="brandText" />
+      <View style={styles.thumbnail}>
+        <Icon icon={PawPrint} color="brandText" />
+        {photo && <PhotoImage photo={photo} size="thumbnail" />}
+      </View>
       <View style={styles.words}>
         <Text variant="smallStrong">{`${breed} · ${status}`}</Text>
         <Text variant="caption" color="textSecondary">
@@ -34,10 +40,18 @@ const useStyles = makeStyles(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    padding: spacing.sm,
     borderRadius: radius.control,
     backgroundColor: colors.muted,
+  },
+  thumbnail: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    overflow: 'hidden',
+    borderRadius: radius.control,
+    backgroundColor: colors.brandTint,
   },
   words: { flex: 1 },
 }))

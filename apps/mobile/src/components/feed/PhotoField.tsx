@@ -16,8 +16,6 @@ import { compressPhoto, pickPhotos, type PhotoSource } from '@/lib/uploads/pick'
 import { makeStyles, radius, spacing, useColors } from '@/theme'
 import { Problem } from './Problem'
 
-const TILE = 112
-
 interface Props {
   readonly control: Control<Draft>
   readonly disabled: boolean
@@ -81,7 +79,7 @@ export function PhotoField({ control, disabled, preparing, onPreparing }: Props)
         </Text>
       </View>
       {photos.length + preparing > 0 && (
-        <View style={styles.wrapping}>
+        <View style={styles.grid}>
           {photos.map(({ uri, onServer }, index) => (
             <View key={uri} style={styles.tile}>
               <Image
@@ -107,7 +105,7 @@ export function PhotoField({ control, disabled, preparing, onPreparing }: Props)
           ))}
         </View>
       )}
-      <View style={styles.wrapping}>
+      <View style={styles.sources}>
         {sourceButton('gallery', Images)}
         {sourceButton('camera', Camera)}
       </View>
@@ -119,16 +117,16 @@ export function PhotoField({ control, disabled, preparing, onPreparing }: Props)
 const useStyles = makeStyles(colors => ({
   field: { gap: spacing.sm },
   heading: { flexDirection: 'row', justifyContent: 'space-between' },
-  wrapping: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  sources: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     justifyContent: 'center',
-    width: TILE,
-    height: TILE,
-    overflow: 'hidden',
-    borderRadius: radius.control,
-    backgroundColor: colors.muted,
+    width: '33.3%',
+    maxWidth: 144,
+    aspectRatio: 1,
+    padding: spacing.xs,
   },
-  photo: { flex: 1 },
-  remove: { position: 'absolute', top: spacing.xs, right: spacing.xs },
-  source: { flexGrow: 1, flexBasis: 'auto' },
+  photo: { flex: 1, borderRadius: radius.control, backgroundColor: colors.muted },
+  remove: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  source: { flexGrow: 1 },
 }))

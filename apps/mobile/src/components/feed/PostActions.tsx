@@ -16,7 +16,8 @@ import { showToast } from '@/store/toast'
 import { ReportDialog } from './ReportDialog'
 
 interface Props {
-  readonly post: Post
+  /** Missing while it reloads after a sign-in, which a report that led there has to outlast. */
+  readonly post?: Post
   readonly onDeleted: () => void
 }
 
@@ -29,7 +30,7 @@ export function PostActions({ post, onDeleted }: Props) {
   const requireMember = useRequireMember()
   const [reporting, setReporting] = useState(false)
 
-  async function remove() {
+  async function remove(id: string) {
     const confirmed = await confirm({
       title: t('feed.deletePost.title'),
       message: t('feed.deletePost.message'),
@@ -37,13 +38,15 @@ export function PostActions({ post, onDeleted }: Props) {
     })
     if (!confirmed) return
     try {
-      await deletePost(post.id)
+      await deletePost(id)
       showToast(t('feed.deletePost.done'))
       if (navigation.isFocused()) onDeleted()
     } catch (error) {
       showToast(describeFailure(error))
     }
   }
+
+  if (!post) return null
 
   if (member?.id !== post.authorId) {
     return (
@@ -71,7 +74,7 @@ export function PostActions({ post, onDeleted }: Props) {
         icon={Trash}
         label={t('feed.deletePost.label')}
         disabled={!online}
-        onPress={() => void remove()}
+        onPress={() => void remove(post.id)}
       />
     </>
   )

@@ -1,6 +1,7 @@
 import type { Post } from '@adoption/shared'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Keyboard } from 'react-native'
 import { FormBody } from '@/components/account/FormBody'
 import { Button } from '@/components/ui/Button'
 import { Screen } from '@/components/ui/Screen'
@@ -30,6 +31,12 @@ export function PostForm({ edited, onSaved }: Props) {
   const failure = errors.root?.message
   const field = { control: form.control, disabled: isSubmitting }
 
+  function save() {
+    // It could cover a field's error.
+    Keyboard.dismiss()
+    void submit(() => leaveUnasked(onSaved))
+  }
+
   const footer = (
     <>
       {isSubmitting && <UploadProgress share={progress} />}
@@ -38,7 +45,7 @@ export function PostForm({ edited, onSaved }: Props) {
         label={t(edited ? 'common.save' : 'feed.compose.publish')}
         busy={isSubmitting}
         disabled={!online || preparing > 0 || (edited && !isDirty)}
-        onPress={() => requireMember(() => void submit(() => leaveUnasked(onSaved)))}
+        onPress={() => requireMember(save)}
       />
     </>
   )

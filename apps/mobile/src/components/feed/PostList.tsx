@@ -1,16 +1,15 @@
 import type { Post } from '@adoption/shared'
-import { useFocusEffect } from '@react-navigation/native'
+import { useFocusEffect, useScrollToTop } from '@react-navigation/native'
 import type { FlashListRef } from '@shopify/flash-list'
-import { useCallback, type ReactElement, type Ref } from 'react'
+import { useCallback, useEffect, useRef, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { refreshIfStale, usePosts, type ListName } from '@/hooks/api/feed/posts'
+import { onPublished, refreshIfStale, usePosts, type ListName } from '@/hooks/api/feed/posts'
 import { spacing } from '@/theme'
 import { PagedList } from './PagedList'
 import { POST_PHOTO_HEIGHT, PostCard } from './PostCard'
 import { PostSkeleton } from './PostSkeleton'
 
 interface Props {
-  readonly ref?: Ref<FlashListRef<Post>>
   readonly list: ListName
   readonly header?: ReactElement
   readonly empty: ReactElement
@@ -22,14 +21,32 @@ const renderItem = ({ item }: { item: Post }) => (
   </View>
 )
 
-export function PostList({ list, header, ...props }: Props) {
+/** A tab stays mounted, so a return to it is the time to show what is new. */
+function useNewPostsOnReturn(name: ListName) {
+  const list = useRef<FlashListRef<Post>>(null)
+  const published = useRef(false)
+  useEffect(() => onPublished(() => (published.current = true)), [])
+  useFocusEffect(
+    useCallback(() => {
+      if (published.current) list.current?.scrollToOffset({ offset: 0, animated: false })
+      published.current = false
+      // Further down, new posts would push away the one being read.
+      const offset = list.current?.getAbsoluteLastScrollOffset() ?? 0
+      if (offset < POST_PHOTO_HEIGHT) void refreshIfStale(name)
+    }, [name])
+  )
+  return list
+}
+
+export function PostList({ list, header, empty }: Props) {
   const query = usePosts(list)
-  // A tab stays mounted, so nothing else would bring in newer posts.
-  useFocusEffect(useCallback(() => void refreshIfStale(list), [list]))
+  const ref = useNewPostsOnReturn(list)
+  useScrollToTop(ref)
 
   return (
     <PagedList
-      {...props}
+      ref={ref}
+      empty={empty}
       query={query}
       renderItem={renderItem}
       ListHeaderComponent={header}

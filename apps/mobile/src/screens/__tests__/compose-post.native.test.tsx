@@ -1,0 +1,102 @@
+import '@/__tests__/support/native-form-data'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import axios from 'axios'
+import { ImageManipulator } from 'expo-image-manipulator'
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker'
+import { MINA } from '@/__tests__/support/account-server'
+import { renderInApp } from '@/__tests__/support/render'
+import { navigationRef } from '@/navigation/ref'
+import { useSession } from '@/store/session'
+import { ComposePostScreen } from '../ComposePostScreen'
+
+jest.mock('expo-crypto', () => ({ randomUUID: () => 'chosen-id' }))
+jest.mock('expo-image-picker', () => ({
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+}))
+jest.mock('expo-image-manipulator', () => ({
+  SaveFormat: { JPEG: 'jpeg' },
+  ImageManipulator: {
+    manipulate: jest.fn(uri => ({
+      release() {},
+      renderAsync: async () => ({
+        release() {},
+        saveAsync: async ({ format }) => ({ uri: `${uri}.${format}` }),
+      }),
+    })),
+  },
+}))
+
+const Stack = createNativeStackNavigator()
+const Tabs = () => null
+const press = async name => fireEvent.press(await screen.findByRole('button', { name }))
+const picked = (...names) => ({ assets: names.map(name => ({ uri: `file:///${name}.heic` })) })
+
+beforeEach(async () => {
+  jest.clearAllMocks()
+  useSession.setState({ restored: true, member: MINA, token: 'secret' })
+  await renderInApp(
+    <Stack.Navigator initialRouteName="ComposePost" screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="ComposePost" component={ComposePostScreen} />
+    </Stack.Navigator>
+  )
+})
+
+test('the gallery is told how many photos still fit, and is not opened for a sixth', async () => {
+  launchImageLibraryAsync.mockResolvedValueOnce(picked('a', 'b'))
+  launchImageLibraryAsync.mockResolvedValueOnce({ canceled: true, assets: null })
+  launchImageLibraryAsync.mockResolvedValueOnce(picked('c', 'd', 'e'))
+
+  for (const count of [2, 2, 5]) {
+    await press('Gallery')
+    await screen.findByText(`${count} / 5`)
+  }
+  await press('Gallery')
+
+  expect(await screen.findByText('A post can have up to 5 photos.')).toBeVisible()
+  const limits = launchImageLibraryAsync.mock.calls.map(([options]) => options.selectionLimit)
+  expect(limits).toEqual([5, 3, 3])
+})
+
+test('a refused camera says where to allow it', async () => {
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: false })
+
+  await press('Camera')
+
+  expect(await screen.findByText(/Allow the camera in your phone's settings/)).toBeVisible()
+  expect(launchCameraAsync).not.toHaveBeenCalled()
+})
+
+test("a camera's photo is compressed, sent as a file and posted", async () => {
+  requestCameraPermissionsAsync.mockResolvedValue({ granted: true })
+  launchCameraAsync.mockResolvedValue(picked('bori'))
+  const sent = []
+  axios.defaults.adapter = async ({ url, data }) => {
+    const isUpload = url.endsWith('/media')
+    sent.push(isUpload ? data.getParts() : JSON.parse(data))
+    return { status: 201, data: isUpload ? { urls: ['/media/1'] } : JSON.parse(data) }
+  }
+
+  await press('Camera')
+  await screen.findByText('1 / 5')
+  await fireEvent.changeText(screen.getByLabelText('Your story'), ' Bori ')
+  await press('Post')
+
+  await waitFor(() =>
+    expect(navigationRef.getCurrentRoute()).toMatchObject({ params: { screen: 'Feed' } })
+  )
+  expect(ImageManipulator.manipulate.mock.calls).toEqual([
+    ['file:///bori.heic', { maxWidth: 1600, maxHeight: 1600 }],
+  ])
+  expect(sent).toMatchObject([
+    [{ fieldName: 'file', uri: 'file:///bori.heic.jpeg', type: 'image/jpeg' }],
+    { id: 'chosen-id', text: 'Bori', imageUrls: ['/media/1'], linkedNoticeNo: null },
+  ])
+})
