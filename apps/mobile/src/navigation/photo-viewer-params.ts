@@ -1,5 +1,2 @@
 /** The params of the screen that opened the viewer, which is where a reload on the web leads. */
-export interface PhotoViewerParams {
-  noticeNo?: string
-  postId?: string
-}
+export type PhotoViewerParams = { noticeNo?: string; postId?: string } | undefined

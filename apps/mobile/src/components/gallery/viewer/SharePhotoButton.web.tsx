@@ -1,0 +1,2 @@
+/** A browser's own menu saves and shares a photo. */
+export const SharePhotoButton = () => null

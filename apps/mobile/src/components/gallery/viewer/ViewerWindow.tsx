@@ -1,0 +1,13 @@
+import { StyleSheet, View } from 'react-native'
+import { ToastHost } from '@/components/ui/ToastHost'
+import type { ViewerWindowProps } from './window-props'
+
+export function ViewerWindow({ onClose, children }: ViewerWindowProps) {
+  return (
+    <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+      {children}
+      {/* iOS presents the viewer above the app's own host. */}
+      <ToastHost />
+    </View>
+  )
+}

@@ -1,0 +1,77 @@
+import { usePanGesture } from 'react-native-gesture-handler'
+import { useSharedValue, withDecay, withTiming } from 'react-native-reanimated'
+import { scheduleOnRN } from 'react-native-worklets'
+import { dismisses, pageAfterSwipe, withResistance } from '@/lib/swipe'
+import { isZoomed, panLimits, zoomWithin, type Point } from '@/lib/zoom'
+import { GLIDE, type Stage } from './use-stage'
+
+const ORIGIN = { x: 0, y: 0 }
+
+/** One finger pans a zoomed photo. On any other it pages sideways and dismisses up or down. */
+export function useDrag(stage: Stage, onDismiss: () => void) {
+  const { frame, count, page, position, x, y, pull, layout, zoom, setZoom, goTo } = stage
+  const job = useSharedValue<'pan' | 'page' | 'dismiss' | null>(null)
+  const touched = useSharedValue<Point>(ORIGIN)
+  const startPosition = useSharedValue(0)
+
+  /** Puts back whatever the finger has moved, and ignores it from here on. */
+  function abandon() {
+    'worklet'
+    if (job.get() === 'page') goTo(page.get())
+    if (job.get() === 'dismiss') pull.set(withTiming(ORIGIN, GLIDE))
+    job.set(null)
+  }
+
+  function coast(velocityX: number, velocityY: number) {
+    'worklet'
+    const limits = panLimits(layout(), zoom().scale)
+    x.set(withDecay({ velocity: velocityX, clamp: [-limits.x, limits.x] }))
+    y.set(withDecay({ velocity: velocityY, clamp: [-limits.y, limits.y] }))
+  }
+
+  function leave() {
+    'worklet'
+    const away = { x: pull.get().x, y: Math.sign(pull.get().y) * frame.height }
+    pull.set(withTiming(away, GLIDE, () => scheduleOnRN(onDismiss)))
+  }
+
+  const gesture = usePanGesture({
+    testID: 'viewer-drag',
+    maxPointers: 1,
+    onBegin: event => {
+      'worklet'
+      touched.set({ x: event.x, y: event.y })
+    },
+    onActivate: event => {
+      'worklet'
+      const from = touched.get()
+      const sideways = Math.abs(event.x - from.x) >= Math.abs(event.y - from.y)
+      job.set(isZoomed(zoom()) ? 'pan' : sideways ? 'page' : 'dismiss')
+      startPosition.set(position.get())
+    },
+    onUpdate: ({ changeX, changeY, translationX, translationY }) => {
+      'worklet'
+      if (job.get() === 'pan') {
+        const moved = { scale: zoom().scale, x: x.get() + changeX, y: y.get() + changeY }
+        setZoom(zoomWithin(layout(), moved, ORIGIN, moved.scale))
+      } else if (job.get() === 'page') {
+        position.set(withResistance(startPosition.get() - translationX / frame.width, count))
+      } else if (job.get() === 'dismiss') {
+        pull.set({ x: translationX, y: translationY })
+      }
+    },
+    onDeactivate: ({ canceled, translationX, translationY, velocityX, velocityY }) => {
+      'worklet'
+      const { width } = frame
+      if (canceled) return abandon()
+      if (job.get() === 'pan') coast(velocityX, velocityY)
+      else if (job.get() === 'page') {
+        goTo(pageAfterSwipe(page.get(), count, -translationX / width, -velocityX / width))
+      } else if (job.get() === 'dismiss' && dismisses(translationY, velocityY)) leave()
+      else abandon()
+      job.set(null)
+    },
+  })
+
+  return { gesture, abandon }
+}

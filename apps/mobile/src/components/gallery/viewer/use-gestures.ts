@@ -1,0 +1,82 @@
+import {
+  useCompetingGestures,
+  useExclusiveGestures,
+  usePinchGesture,
+  useSimultaneousGestures,
+  useTapGesture,
+} from 'react-native-gesture-handler'
+import { useSharedValue } from 'react-native-reanimated'
+import { scheduleOnRN } from 'react-native-worklets'
+import { afterDoubleTap, clamp, maxScale, zoomAbout, zoomWithin, type Point } from '@/lib/zoom'
+import { useDrag } from './use-drag'
+import type { Stage } from './use-stage'
+
+/** How far a pinch can pass either limit of scale before it springs back. */
+const OVERSHOOT = 1.4
+const TAP_SLOP = 10
+const DOUBLE_TAP_SLOP = 40
+const DOUBLE_TAP_MS = 250
+
+interface Options {
+  /** False for a photo that failed, whose page has a button to press. */
+  zoomable: boolean
+  onTap: () => void
+  onDismiss: () => void
+}
+
+export function useGestures(stage: Stage, { zoomable, onTap, onDismiss }: Options) {
+  const { layout, zoom, setZoom, glideZoom, fromMiddle } = stage
+  const { gesture: drag, abandon: abandonDrag } = useDrag(stage, onDismiss)
+  const focus = useSharedValue<Point>({ x: 0, y: 0 })
+
+  const pinch = usePinchGesture({
+    testID: 'viewer-pinch',
+    enabled: zoomable,
+    onActivate: ({ focalX, focalY }) => {
+      'worklet'
+      abandonDrag()
+      focus.set(fromMiddle(focalX, focalY))
+    },
+    onUpdate: ({ focalX, focalY, scaleChange, numberOfPointers }) => {
+      'worklet'
+      // When one finger lifts first, the focus jumps to the other.
+      if (numberOfPointers === 1) return
+      const [from, to] = [focus.get(), fromMiddle(focalX, focalY)]
+      const scale = clamp(zoom().scale * scaleChange, 1 / OVERSHOOT, maxScale(layout()) * OVERSHOOT)
+      const { x, y } = zoomAbout(zoom(), from, scale)
+      setZoom({ scale, x: x + to.x - from.x, y: y + to.y - from.y })
+      focus.set(to)
+    },
+    onDeactivate: () => {
+      'worklet'
+      glideZoom(zoomWithin(layout(), zoom(), focus.get(), zoom().scale))
+    },
+  })
+
+  const doubleTap = useTapGesture({
+    testID: 'viewer-double-tap',
+    enabled: zoomable,
+    numberOfTaps: 2,
+    maxDelay: DOUBLE_TAP_MS,
+    maxDistance: DOUBLE_TAP_SLOP,
+    onActivate: ({ x, y }) => {
+      'worklet'
+      glideZoom(afterDoubleTap(layout(), zoom(), fromMiddle(x, y)))
+    },
+  })
+
+  const tap = useTapGesture({
+    testID: 'viewer-tap',
+    enabled: zoomable,
+    maxDistance: TAP_SLOP,
+    onActivate: () => {
+      'worklet'
+      scheduleOnRN(onTap)
+    },
+  })
+
+  return useCompetingGestures(
+    useSimultaneousGestures(drag, pinch),
+    useExclusiveGestures(doubleTap, tap)
+  )
+}
