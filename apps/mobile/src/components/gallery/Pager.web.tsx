@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
-import { useLayoutEffect, useRef, type CSSProperties } from 'react'
+import { useLayoutEffect, useRef, type CSSProperties, type FocusEvent } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { IconButton } from '@/components/ui/IconButton'
@@ -26,6 +26,11 @@ export function Pager({ renderPage, ...paging }: PagerProps) {
     if (element.clientWidth > 0 && pageIn(element) !== index) onIndexChange(pageIn(element))
   }
 
+  /** A closing viewer gives the focus back to the page that opened it, which would scroll there. */
+  function onFocus({ currentTarget, relatedTarget }: FocusEvent) {
+    if (!relatedTarget) currentTarget.children[index]?.querySelector('button')?.focus()
+  }
+
   const arrow = (by: number) => (
     <IconButton
       icon={by < 0 ? ChevronLeft : ChevronRight}
@@ -39,7 +44,12 @@ export function Pager({ renderPage, ...paging }: PagerProps) {
 
   return (
     <>
-      <div ref={scroller} style={track} onScroll={event => onScroll(event.currentTarget)}>
+      <div
+        ref={scroller}
+        style={track}
+        onFocus={onFocus}
+        onScroll={event => onScroll(event.currentTarget)}
+      >
         {Array.from({ length: count }, (_, page) => (
           <div key={page} style={slide}>
             {renderPage(page)}

@@ -32,15 +32,12 @@ export function ViewerControls({ visible, photos, failures, paging, dismissal, o
   const faded = useAnimatedStyle(() => ({
     opacity: shown.get() * Math.max(0, 1 - dismissal.get() / GONE_AT),
   }))
-  const touches = visible ? styles.touchable : styles.untouchable
+  const bar = [styles.bar, { left, right }, !visible && styles.untouchable, faded]
   const photo = photos[paging.index]!
 
   return (
-    <Animated.View
-      testID="viewer-controls"
-      style={[styles.controls, { top, bottom, left, right }, touches, faded]}
-    >
-      <View style={[styles.bar, touches]}>
+    <>
+      <Animated.View testID="viewer-controls" style={[bar, styles.header, { top }]}>
         <IconButton
           icon={X}
           label={t('common.close')}
@@ -52,17 +49,20 @@ export function ViewerControls({ visible, photos, failures, paging, dismissal, o
         <View style={styles.action}>
           {!failures.has(photo) && <SharePhotoButton photo={photo} />}
         </View>
-      </View>
-      {photos.length > 1 && <ThumbnailStrip {...paging} photos={photos} failures={failures} />}
-    </Animated.View>
+      </Animated.View>
+      {photos.length > 1 && (
+        <Animated.View style={[bar, { bottom }]}>
+          <ThumbnailStrip {...paging} photos={photos} failures={failures} />
+        </Animated.View>
+      )}
+    </>
   )
 }
 
 const styles = StyleSheet.create({
-  controls: { position: 'absolute', justifyContent: 'space-between', paddingVertical: spacing.sm },
-  touchable: { pointerEvents: 'box-none' },
+  bar: { position: 'absolute', marginVertical: spacing.sm },
   untouchable: { pointerEvents: 'none' },
-  bar: {
+  header: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',

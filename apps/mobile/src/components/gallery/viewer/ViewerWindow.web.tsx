@@ -8,6 +8,12 @@ const WHEEL_PIXELS_TO_DOUBLE = 250
 /** A pinch on a trackpad comes as Ctrl and the wheel, in far smaller steps. */
 const PINCH_PIXELS_TO_DOUBLE = 70
 
+/** Otherwise Chrome runs an unseen fling after a swipe, and spends the next tap on stopping it. */
+function claimSwipe(event: TouchEvent) {
+  const onThumbnail = event.target instanceof Element && event.target.closest('button')
+  if (event.cancelable && !onThumbnail) event.preventDefault()
+}
+
 /** `Modal` keeps the focus inside, gives it back afterwards, and closes on Escape. */
 export function ViewerWindow({ onClose, onTurn, onZoom, children }: ViewerWindowProps) {
   const { t } = useTranslation()
@@ -29,6 +35,7 @@ export function ViewerWindow({ onClose, onTurn, onZoom, children }: ViewerWindow
     const { signal } = listening
     window.addEventListener('keydown', onKey, { signal, capture: true })
     window.addEventListener('wheel', onWheel, { signal, passive: false })
+    window.addEventListener('touchmove', claimSwipe, { signal, passive: false })
     return () => listening.abort()
   }, [])
 

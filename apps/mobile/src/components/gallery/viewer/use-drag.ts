@@ -6,6 +6,8 @@ import { isZoomed, panLimits, zoomWithin, type Point } from '@/lib/zoom'
 import { GLIDE, type Stage } from './use-stage'
 
 const ORIGIN = { x: 0, y: 0 }
+/** On the web, a finger that has stopped still reports its last speed. */
+const AT_REST_MS = 100
 
 /** One finger pans a zoomed photo. On any other it pages sideways and dismisses up or down. */
 export function useDrag(stage: Stage, onDismiss: () => void) {
@@ -13,6 +15,7 @@ export function useDrag(stage: Stage, onDismiss: () => void) {
   const job = useSharedValue<'pan' | 'page' | 'dismiss' | null>(null)
   const touched = useSharedValue<Point>(ORIGIN)
   const startPosition = useSharedValue(0)
+  const movedAt = useSharedValue(0)
 
   /** Puts back whatever the finger has moved, and ignores it from here on. */
   function abandon() {
@@ -51,6 +54,7 @@ export function useDrag(stage: Stage, onDismiss: () => void) {
     },
     onUpdate: ({ changeX, changeY, translationX, translationY }) => {
       'worklet'
+      movedAt.set(Date.now())
       if (job.get() === 'pan') {
         const moved = { scale: zoom().scale, x: x.get() + changeX, y: y.get() + changeY }
         setZoom(zoomWithin(layout(), moved, ORIGIN, moved.scale))
@@ -60,10 +64,12 @@ export function useDrag(stage: Stage, onDismiss: () => void) {
         pull.set({ x: translationX, y: translationY })
       }
     },
-    onDeactivate: ({ canceled, translationX, translationY, velocityX, velocityY }) => {
+    onDeactivate: ({ canceled, translationX, translationY, ...speed }) => {
       'worklet'
       const { width } = frame
       if (canceled) return abandon()
+      const moving = Date.now() - movedAt.get() < AT_REST_MS
+      const { velocityX, velocityY } = moving ? speed : { velocityX: 0, velocityY: 0 }
       if (job.get() === 'pan') coast(velocityX, velocityY)
       else if (job.get() === 'page') {
         goTo(pageAfterSwipe(page.get(), count, -translationX / width, -velocityX / width))

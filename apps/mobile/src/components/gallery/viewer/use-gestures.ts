@@ -18,7 +18,7 @@ const DOUBLE_TAP_SLOP = 40
 const DOUBLE_TAP_MS = 250
 
 interface Options {
-  /** False for a photo that failed, whose page has a button to press. */
+  /** False for a failed photo. On the web, disabling a gesture would hand swipes to the browser. */
   zoomable: boolean
   onTap: () => void
   onDismiss: () => void
@@ -31,7 +31,6 @@ export function useGestures(stage: Stage, { zoomable, onTap, onDismiss }: Option
 
   const pinch = usePinchGesture({
     testID: 'viewer-pinch',
-    enabled: zoomable,
     onActivate: ({ focalX, focalY }) => {
       'worklet'
       abandonDrag()
@@ -40,7 +39,7 @@ export function useGestures(stage: Stage, { zoomable, onTap, onDismiss }: Option
     onUpdate: ({ focalX, focalY, scaleChange, numberOfPointers }) => {
       'worklet'
       // When one finger lifts first, the focus jumps to the other.
-      if (numberOfPointers === 1) return
+      if (!zoomable || numberOfPointers === 1) return
       const [from, to] = [focus.get(), fromMiddle(focalX, focalY)]
       const scale = clamp(zoom().scale * scaleChange, 1 / OVERSHOOT, maxScale(layout()) * OVERSHOOT)
       const { x, y } = zoomAbout(zoom(), from, scale)
@@ -55,23 +54,21 @@ export function useGestures(stage: Stage, { zoomable, onTap, onDismiss }: Option
 
   const doubleTap = useTapGesture({
     testID: 'viewer-double-tap',
-    enabled: zoomable,
     numberOfTaps: 2,
     maxDelay: DOUBLE_TAP_MS,
     maxDistance: DOUBLE_TAP_SLOP,
     onActivate: ({ x, y }) => {
       'worklet'
-      glideZoom(afterDoubleTap(layout(), zoom(), fromMiddle(x, y)))
+      if (zoomable) glideZoom(afterDoubleTap(layout(), zoom(), fromMiddle(x, y)))
     },
   })
 
   const tap = useTapGesture({
     testID: 'viewer-tap',
-    enabled: zoomable,
     maxDistance: TAP_SLOP,
     onActivate: () => {
       'worklet'
-      scheduleOnRN(onTap)
+      if (zoomable) scheduleOnRN(onTap)
     },
   })
 
