@@ -1,0 +1,50 @@
+const SWIPE_STEPS = 8
+/** The browser reports one finger's move at a time, so coarse steps would shake the focus. */
+const PINCH_STEPS = 32
+
+const between = ([x1, y1], [x2, y2], share) => [x1 + (x2 - x1) * share, y1 + (y2 - y1) * share]
+
+/** Real touch events, through the DevTools protocol. A point is `[x, y]`. */
+export async function fingersOn(page) {
+  const session = await page.context().newCDPSession(page)
+  const send = (type, points = []) =>
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: points.map(([x, y], id) => ({ x, y, id })),
+    })
+  const lift = () => send('touchEnd')
+
+  /** Moves each finger along its `[from, to]`, and leaves them down. */
+  async function hold(...paths) {
+    const at = share => paths.map(([from, to]) => between(from, to, share))
+    const steps = paths.length > 1 ? PINCH_STEPS : SWIPE_STEPS
+    await send('touchStart', at(0))
+    // A gesture counts from where it is recognised, so it gets that far in small steps.
+    for (let step = 1; step <= steps; step++) await send('touchMove', at((step / steps) ** 2))
+  }
+
+  return {
+    hold,
+    lift,
+    async swipe(from, to) {
+      await hold([from, to])
+      await lift()
+    },
+    /** Lets go at rest, so that nothing coasts. */
+    async drag(from, to) {
+      await hold([from, to])
+      await page.waitForTimeout(300)
+      await lift()
+    },
+    /** Two fingers above and below the point, from one distance apart to another. */
+    async pinch([x, y], from, to) {
+      const finger = side => [from, to].map(apart => [x, y + (side * apart) / 2])
+      await hold(finger(-1), finger(1))
+      await lift()
+    },
+    // Sent without waiting in between, or a busy machine would part the taps.
+    tap: point => Promise.all([send('touchStart', [point]), lift()]),
+    doubleTap: point =>
+      Promise.all([send('touchStart', [point]), lift(), send('touchStart', [point]), lift()]),
+  }
+}
