@@ -61,3 +61,9 @@ const child = spawn(join(root, 'node_modules/node/bin/node'), ['--import', 'tsx'
 })
 for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => child.kill(signal))
 child.on('exit', code => process.exit(code ?? 1))
+
+// npm passes a stop signal only to the shell between it and this script, which dies of it.
+if (process.env.npm_lifecycle_event) {
+  const shell = process.ppid
+  setInterval(() => process.ppid !== shell && child.kill(), 500).unref()
+}
