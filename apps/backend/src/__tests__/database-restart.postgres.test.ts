@@ -30,9 +30,7 @@ test('a server outlives a restart of its database in mid-sync, and catches up un
   onTestFinished(relay.shut)
   const server = await other.spawnAnother({ DATABASE_URL: `${relay.url}?application_name=relayed` })
   const total = async () => (await server.call('GET', '/animals?stage=any')).body.total
-  const heard = []
   const socket = await connect(server, member.token)
-  socket.on('wishlistChanged', update => heard.push(update))
   const [first, second] = (await server.call('GET', '/animals')).body.items.map(
     ({ noticeNo }) => `/wishlist/${encodeURIComponent(noticeNo)}`
   )
@@ -66,10 +64,9 @@ test('a server outlives a restart of its database in mid-sync, and catches up un
   expect((await server.call('GET', '/wishlist', member)).body.items).toHaveLength(1)
   expect((await server.call('POST', '/operator/sync', operator)).status).toBe(200)
 
-  heard.length = 0
-  const heardFromOther = async () => {
-    await member.call('PUT', second)
-    return heard.length
-  }
-  await expect.poll(heardFromOther, { ...patiently, interval: 300 }).toBeGreaterThan(0)
+  // Having missed events, the server drops its sockets, so that the apps connect and read again.
+  await expect.poll(() => socket.connected, patiently).toBe(false)
+  const heard = once(await connect(server, member.token), 'wishlistChanged')
+  await member.call('PUT', second)
+  expect(await heard).toMatchObject([{ revision: 2 }])
 })
