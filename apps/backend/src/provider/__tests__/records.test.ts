@@ -195,8 +195,8 @@ describe('any row at all', () => {
     )
   })
 
-  test('gives a valid shelter or none', async () => {
-    await fc.assert(
+  test('gives a valid shelter or none', () => {
+    fc.assert(
       fc.property(spoiled(SHELTER), row => {
         const shelter = parseShelter(row) ?? parseShelter(SHELTER)
         const whole = { id: shelter.id, regionCode: null, ...shelter.listing }

@@ -2,7 +2,11 @@ import {
   daysBetween,
   foldText,
   isInCare,
+  kinds,
+  neuterStates,
   noticePeriod,
+  sexes,
+  sizes,
   type AnimalFilter,
   type Day,
 } from '@adoption/shared'
@@ -45,11 +49,11 @@ export interface SortKey {
 }
 
 /** As little of an animal as it takes to filter, search and sort. */
-export interface Entry extends SortKey, Pick<AnimalRow, 'kind' | 'sex' | 'neutered' | 'birthYear'> {
+export interface Entry extends SortKey, Pick<AnimalRow, 'birthYear'> {
   noticeNo: string
   regionCode: string | null
   firstRevision: number
-  size: AnimalFilter['size']
+  traits: number
   looksText: string
   shelterText: string
   ownText: string
@@ -58,11 +62,25 @@ export interface Entry extends SortKey, Pick<AnimalRow, 'kind' | 'sex' | 'neuter
 
 /** Korean is spaced freely (골든 리트리버, 골든리트리버), so spaces within it are dropped. */
 export const searchText = (...fields: (string | null)[]) =>
-  foldText(fields.join('|')).replace(/(?<=[가-힣]) (?=[가-힣])/g, '')
+  // Unlike `replace`, `join` gives a flat string, which takes a fraction of the memory.
+  foldText(fields.join('|'))
+    .split(/(?<=[가-힣]) (?=[가-힣])/)
+    .join('')
 
 function sizeOf(kg: number | null) {
   if (kg === null) return undefined
   return kg < 10 ? 'small' : kg < 25 ? 'medium' : 'large'
+}
+
+const TRAITS = [kinds, sexes, neuterStates, sizes] as readonly (readonly unknown[])[]
+const BITS_PER_TRAIT = 4
+
+/** One bit for each trait given. An animal fits a filter when it has all of the filter's bits. */
+export function traitBits(of: Pick<AnimalFilter, 'kind' | 'sex' | 'neutered' | 'size'>) {
+  return [of.kind, of.sex, of.neutered, of.size].reduce((bits, value, trait) => {
+    const choice = TRAITS[trait]?.indexOf(value) ?? -1
+    return choice < 0 ? bits : bits | (1 << (trait * BITS_PER_TRAIT + choice))
+  }, 0)
 }
 
 /** Thousands of animals have the same breed and colour, or shelter, and share one string for it. */
@@ -76,6 +94,7 @@ function sharedText(...fields: (string | null)[]) {
 }
 
 export function entryOf(row: EntrySource): Entry {
+  const { kind, sex, neutered } = row
   const formerSortKeys = row.formerSortKeys.map(({ until, foundDate, noticeEnd, inCare }) => ({
     until,
     foundDay: dayNumber(foundDate),
@@ -85,12 +104,9 @@ export function entryOf(row: EntrySource): Entry {
   return {
     noticeNo: row.noticeNo,
     regionCode: row.regionCode,
-    kind: row.kind,
-    sex: row.sex,
-    neutered: row.neutered,
     birthYear: row.birthYear,
     firstRevision: row.firstRevision,
-    size: sizeOf(row.weightKg),
+    traits: traitBits({ kind, sex, neutered, size: sizeOf(row.weightKg) }),
     foundDay: dayNumber(row.foundDate),
     endDay: dayNumber(noticePeriod(row).end),
     inCare: isInCare(row),

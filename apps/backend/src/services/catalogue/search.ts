@@ -5,9 +5,10 @@ import {
   urgencyOf,
   type AnimalFilter,
   type Day,
+  type Urgency,
 } from '@adoption/shared'
 import type { Regions } from '../regions'
-import { dayNumber, searchText, type Entry } from './entry'
+import { dayNumber, searchText, traitBits, type Entry } from './entry'
 import type { Listing } from './listing'
 
 export interface Place {
@@ -46,15 +47,15 @@ function shortlist(size: number) {
 
 const ageGroupOf = (years: number) => (years <= 1 ? 'young' : years <= 7 ? 'adult' : 'senior')
 
-function hasTraits(entry: Entry, { kind, sex, neutered, size, age }: AnimalFilter, year: number) {
-  return (
-    (kind === 'all' || entry.kind === kind) &&
-    (!sex || entry.sex === sex) &&
-    (!neutered || entry.neutered === neutered) &&
-    (!size || entry.size === size) &&
-    (!age || (entry.birthYear !== null && ageGroupOf(year - entry.birthYear) === age))
-  )
+/** Answers a question about a small whole number once, however many animals raise it. */
+function tabulate<Answer extends object>(answer: (value: number) => Answer) {
+  const [upwards, downwards]: [Answer[], Answer[]] = [[], []]
+  return (value: number) =>
+    value >= 0 ? (upwards[value] ??= answer(value)) : (downwards[-value] ??= answer(value))
 }
+
+const hasAge = ({ birthYear }: Entry, age: AnimalFilter['age'], year: number) =>
+  birthYear !== null && ageGroupOf(year - birthYear) === age
 
 const hasWords = ({ looksText, shelterText, ownText }: Entry, words: string[]) =>
   words.every(
@@ -76,24 +77,35 @@ export function search(listing: Listing, regions: Regions, request: Search) {
   const allWords = [...new Set(foldText(filter.q ?? '').match(/[^\s,|]+/g))]
   const { places, offer } = shortlist(request.limit + 1)
   const urgent = { endsSoon: 0, noticeEnded: 0 }
+  const isByIntake = filter.sort === 'newest'
   let total = 0
 
   function rankOf(entry: Entry) {
     const key = entry.formerSortKeys?.find(({ until }) => until > revision) ?? entry
-    const byDay =
-      filter.sort === 'newest' ? -key.foundDay : endingSoonRank(key.endDay - today, key.inCare)
+    const byDay = isByIntake ? -key.foundDay : endingSoonRank(key.endDay - today, key.inCare)
     return byDay * RANKS_PER_DAY - entry.firstRevision
   }
+
+  const standingOf = (urgency: Urgency | null) => ({
+    isWanted: isAtStage(filter.stage, urgency),
+    endsSoon: isAtStage('endsSoon', urgency),
+    noticeEnded: isAtStage('noticeEnded', urgency),
+  })
+  const closed = standingOf(null)
+  const inCare = tabulate(daysToEnd => standingOf(urgencyOf(daysToEnd)))
+  const traits = traitBits(filter)
 
   for (const code of filter.region ? regions.coveredBy(filter.region) : listing.shelves.keys()) {
     const words = wordsBeyondRegion(allWords, regions, code)
     for (const entry of listing.shelves.get(code) ?? []) {
-      if (entry.foundDay < listedFrom || !hasTraits(entry, filter, year)) continue
+      if ((entry.traits & traits) !== traits || entry.foundDay < listedFrom) continue
+      if (!entry.inCare && !closed.isWanted) continue
+      if (filter.age && !hasAge(entry, filter.age, year)) continue
       if (words.length > 0 && !hasWords(entry, words)) continue
-      const urgency = entry.inCare ? urgencyOf(entry.endDay - today) : null
-      if (isAtStage('endsSoon', urgency)) urgent.endsSoon++
-      if (isAtStage('noticeEnded', urgency)) urgent.noticeEnded++
-      if (!isAtStage(filter.stage, urgency)) continue
+      const standing = entry.inCare ? inCare(entry.endDay - today) : closed
+      if (standing.endsSoon) urgent.endsSoon++
+      if (standing.noticeEnded) urgent.noticeEnded++
+      if (!standing.isWanted) continue
       total++
       const rank = rankOf(entry)
       const isUnseen =

@@ -51,7 +51,7 @@ test.each(sorts)('%s repeats and skips no animal while syncs move them about', a
     length: fc.nat(18),
     status: fc.constantFrom('protecting', 'adopted'),
   })
-  const rounds = await fc.sample(fc.array(edit, { minLength: 20, maxLength: 20 }), {
+  const rounds = fc.sample(fc.array(edit, { minLength: 20, maxLength: 20 }), {
     seed: 1,
     numRuns: 9,
   })
