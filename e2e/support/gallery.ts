@@ -3,7 +3,6 @@ import { test as base, expect, openAnimal } from './fixtures'
 import { fingersOn } from './touch'
 
 export const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   host: async ({}, provide) => {
     const host = await startPhotoHost()
     await provide(host)

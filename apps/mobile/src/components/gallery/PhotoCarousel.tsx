@@ -56,7 +56,8 @@ function Pages({ photos: photoSet, kind, onPress }: Omit<Props, 'height'>) {
   }
 
   function renderPage(page: number) {
-    const photo = photos[page]!
+    const photo = photos[page]
+    if (!photo) return null
     if (failures.has(photo)) {
       return <PhotoFailure ink="textSecondary" onRetry={() => failures.retry(photo)} />
     }

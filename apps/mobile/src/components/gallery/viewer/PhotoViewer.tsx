@@ -25,7 +25,7 @@ export function PhotoViewer({ photos, initialIndex, onIndexChange, onClose }: Pr
   const [controlsHidden, setControlsHidden] = useState(false)
   const [measured, setMeasured] = useState<Record<string, Size>>({})
   const failures = usePhotoFailures()
-  const failed = failures.has(photos[index]!)
+  const failed = photos.some((photo, page) => page === index && failures.has(photo))
   const controlsVisible = failed || !controlsHidden
 
   const stage = useStage({

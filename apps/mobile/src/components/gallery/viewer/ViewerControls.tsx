@@ -33,7 +33,7 @@ export function ViewerControls({ visible, photos, failures, paging, dismissal, o
     opacity: shown.get() * Math.max(0, 1 - dismissal.get() / GONE_AT),
   }))
   const bar = [styles.bar, { left, right }, !visible && styles.untouchable, faded]
-  const photo = photos[paging.index]!
+  const photo = photos[paging.index]
 
   return (
     <>
@@ -47,7 +47,7 @@ export function ViewerControls({ visible, photos, failures, paging, dismissal, o
         />
         <PhotoCounter {...paging} large />
         <View style={styles.action}>
-          {!failures.has(photo) && <SharePhotoButton photo={photo} />}
+          {photo && !failures.has(photo) && <SharePhotoButton photo={photo} />}
         </View>
       </Animated.View>
       {photos.length > 1 && (

@@ -18,7 +18,7 @@ interface Options {
 
 /** Where the viewer's photos are. The values live on the UI thread, which alone decides the page. */
 export function useStage({ frame, sizes, initialIndex, onIndexChange }: Options) {
-  const layouts = sizes.map(size => layoutOf(size ?? frame, frame))
+  const layouts = sizes.map(size => size && layoutOf(size, frame))
   const page = useSharedValue(initialIndex)
   /** In pages, so that it stays right when the phone is turned. */
   const position = useSharedValue(initialIndex)
@@ -39,7 +39,7 @@ export function useStage({ frame, sizes, initialIndex, onIndexChange }: Options)
 
   function layout() {
     'worklet'
-    return layouts[page.get()]!
+    return layouts[page.get()] ?? { frame, fitted: frame }
   }
 
   function zoom(): Zoom {

@@ -1,0 +1,90 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { File } from 'expo-file-system'
+import { shareAsync } from 'expo-sharing'
+import { BackHandler } from 'react-native'
+import { State } from 'react-native-gesture-handler'
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
+import { renderInApp } from '@/__tests__/support/render'
+import { PhotoViewerScreen } from '@/screens/PhotoViewerScreen'
+import { PhotoCarousel } from '../PhotoCarousel'
+import { image, photoSet, requested, spokenPosition } from './support'
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
+
+const Stack = createNativeStackNavigator()
+const Detail = () => <PhotoCarousel photos={photoSet('bori', 3)} height={320} />
+
+const backHandlers = jest.spyOn(BackHandler, 'addEventListener')
+const press = name => fireEvent.press(screen.getByRole('button', { name }))
+const expectClosed = () =>
+  waitFor(() =>
+    expect(screen.queryByTestId('viewer-backdrop', { includeHiddenElements: true })).toBeNull()
+  )
+
+const drag = (x, y) =>
+  act(() =>
+    fireGestureHandler(getByGestureTestId('viewer-drag'), [
+      { state: State.BEGAN, x: 0, y: 0 },
+      { state: State.ACTIVE, x, y },
+      { x, y, translationX: x, translationY: y, velocityX: 0, velocityY: 0 },
+    ])
+  )
+
+beforeEach(async () => {
+  jest.clearAllMocks()
+  await renderInApp(
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Detail" component={Detail} />
+      <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+    </Stack.Navigator>
+  )
+  await press('Photo 2 of 3')
+})
+
+test('it opens at the tapped photo, and asks for the full size once the smaller one shows', async () => {
+  expect(spokenPosition()).toBe('Photo 2 of 3')
+  expect(requested().join()).not.toContain('w=1600')
+  const [shown] = screen.getByTestId('viewer-page-2').queryAll(({ props }) => props.source)
+  await fireEvent(shown, 'load', { nativeEvent: { source: { width: 720, height: 540 } } })
+  expect(image('bori/2?w=1600')).toHaveProp('allowDownscaling', false)
+})
+
+test("a swipe pages, and Android's Back leaves the carousel there", async () => {
+  await drag(-200, 10)
+  await waitFor(() => expect(spokenPosition()).toBe('Photo 3 of 3'))
+  const [, goBack] = backHandlers.mock.calls.findLast(([name]) => name === 'hardwareBackPress')
+  await act(() => goBack())
+  await expectClosed()
+  expect(spokenPosition()).toBe('Photo 3 of 3')
+})
+
+test('a swipe down closes it', async () => {
+  await drag(10, 300)
+  await expectClosed()
+})
+
+test('a thumbnail and a screen reader page too', async () => {
+  await press('Photo 1 of 3')
+  await waitFor(() => expect(spokenPosition()).toBe('Photo 1 of 3'))
+  expect(screen.getByRole('button', { selected: true })).toHaveAccessibleName('Photo 1 of 3')
+  const nativeEvent = { actionName: 'increment' }
+  await fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', { nativeEvent })
+  await waitFor(() => expect(spokenPosition()).toBe('Photo 2 of 3'))
+})
+
+test('Share hands the sheet a local copy, and says so when there is none', async () => {
+  const download = jest.spyOn(File, 'downloadFileAsync').mockRejectedValueOnce(new Error('Offline'))
+  await press('Share photo')
+  expect(await screen.findByText('Could not share this photo')).toBeOnTheScreen()
+  expect(shareAsync).not.toHaveBeenCalled()
+
+  download.mockResolvedValueOnce()
+  await press('Share photo')
+  const [address, copy] = download.mock.lastCall
+  expect(address).toBe('http://localhost:3000/photos/bori/2?w=1600')
+  expect(shareAsync).toHaveBeenCalledWith(
+    copy.uri,
+    expect.objectContaining({ mimeType: 'image/webp' })
+  )
+})
