@@ -73,6 +73,12 @@ test('a thumbnail and a screen reader page too', async () => {
   await waitFor(() => expect(spokenPosition()).toBe('Photo 2 of 3'))
 })
 
+test('a missing thumbnail leaves its photo showing', async () => {
+  await fireEvent(image('bori/2?w=180'), 'error', { nativeEvent: { error: 'Offline' } })
+  expect(requested()).not.toContain('bori/2?w=180')
+  expect(screen.queryByText('Retry')).toBeNull()
+})
+
 test('Share hands the sheet a local copy, and says so when there is none', async () => {
   const download = jest.spyOn(File, 'downloadFileAsync').mockRejectedValueOnce(new Error('Offline'))
   await press('Share photo')

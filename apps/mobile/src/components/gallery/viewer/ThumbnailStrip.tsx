@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView, useWindowDimensions, type ScrollViewInstance } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
 import { Tappable } from '@/components/ui/Tappable'
-import { useOnline } from '@/hooks/use-online'
-import type { PhotoFailures } from '@/hooks/use-photo-failures'
+import { usePhotoFailures, type PhotoFailures } from '@/hooks/use-photo-failures'
 import type { Photo } from '@/lib/photos'
 import { makeStyles, radius, spacing } from '@/theme'
 import type { Paging } from '../paging'
@@ -23,8 +22,8 @@ export function ThumbnailStrip({ photos, failures, index, count, onIndexChange }
   const styles = useStyles()
   const { width } = useWindowDimensions()
   const strip = useRef<ScrollViewInstance>(null)
-  // Offline, the size that the device is likeliest to have is the carousel's.
-  const size = useOnline() ? 'thumbnail' : 'card'
+  // A missing thumbnail does not fail its photo, whose larger size may be on the device.
+  const missing = usePhotoFailures()
 
   useEffect(() => {
     const middle = spacing.lg + index * (SIDE + spacing.sm) + SIDE / 2
@@ -51,7 +50,11 @@ export function ThumbnailStrip({ photos, failures, index, count, onIndexChange }
           {failures.has(photo) ? (
             <Icon icon={ImageOff} color="onScrim" />
           ) : (
-            <PhotoImage photo={photo} size={size} onError={() => failures.add(photo)} />
+            <PhotoImage
+              photo={photo}
+              size={missing.has(photo) ? 'card' : 'thumbnail'}
+              onError={() => (missing.has(photo) ? failures : missing).add(photo)}
+            />
           )}
         </Tappable>
       ))}
