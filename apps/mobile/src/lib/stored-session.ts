@@ -2,7 +2,7 @@ import { profileSchema } from '@adoption/shared'
 import { z } from 'zod'
 import { readSecret, writeSecret } from './secret-storage'
 
-const KEY = 'session'
+export const SESSION_KEY = 'session'
 
 const storedSchema = z.object({
   version: z.literal(1),
@@ -15,7 +15,7 @@ type StoredSession = Omit<z.infer<typeof storedSchema>, 'version'>
 
 /** Rejects when the storage is out of reach. A value that makes no sense is a guest's. */
 export async function readSession(): Promise<StoredSession> {
-  const text = await readSecret(KEY)
+  const text = await readSecret(SESSION_KEY)
   try {
     return storedSchema.parse(JSON.parse(text ?? ''))
   } catch {
@@ -28,7 +28,7 @@ let lastWrite: Promise<unknown> = Promise.resolve()
 /** Writes land in the order of the calls, so a sign-out is never undone by an earlier write. */
 export function writeSession(session: StoredSession) {
   const text = JSON.stringify({ version: 1, ...session })
-  const write = lastWrite.then(() => writeSecret(KEY, text))
+  const write = lastWrite.then(() => writeSecret(SESSION_KEY, text))
   lastWrite = write.catch(() => {})
   return write
 }

@@ -3,9 +3,12 @@ import { useOnline } from '@/hooks/use-online'
 import { i18n, useLanguage } from '@/i18n'
 import { claimMemberCache, refillMemberCache } from '@/lib/member-cache'
 import { onForeground } from '@/lib/on-foreground'
+import { onForeignWrite } from '@/lib/on-foreign-write'
 import { keepSocketOpen } from '@/lib/socket'
+import { SESSION_KEY } from '@/lib/stored-session'
 import { navigationRef } from '@/navigation/ref'
 import {
+  followOtherWindow,
   onMemberChange,
   refreshProfile,
   refuseToken,
@@ -57,14 +60,17 @@ export function AccountEffects() {
   useMemberDataKeptApart()
   useEffect(() => followSessionWithSocket(), [])
   useEffect(() => onForeground(catchUp), [])
+  useEffect(() => onForeignWrite(SESSION_KEY, () => void followOtherWindow()), [])
   useEffect(() => {
     if (online) catchUp()
   }, [online])
 
+  // Not whenever the member's language differs: two windows in two languages would never agree.
+  const memberId = member?.id
   useEffect(() => {
-    if (online && member && member.language !== language)
-      updateProfile({ language }).catch(() => {})
-  }, [online, member, language])
+    const saved = useSession.getState().member?.language
+    if (online && saved && saved !== language) updateProfile({ language }).catch(() => {})
+  }, [online, memberId, language])
 
   useEffect(() => {
     if (!refused) return

@@ -60,6 +60,14 @@ export function restoreSession() {
   return restoring
 }
 
+/** Takes on what another browser window has stored, so that this one never writes over it. */
+export async function followOtherWindow() {
+  const stored = await readSession()
+  abandoned.clear()
+  for (const token of stored.abandoned) abandoned.add(token)
+  useSession.setState({ ...GUEST, ...stored.current })
+}
+
 export function startSession({ token, user }: SignedIn) {
   const replaced = useSession.getState().token
   if (replaced) abandoned.add(replaced)

@@ -14,7 +14,9 @@ export type SocialProvider = (typeof socialProviders)[number]
 /** Where a social sign-in returns to the phone app. The web build gives its origin instead. */
 export const APP_RETURN_URL = 'adoption://sign-in'
 
-const withoutInvisibles = (text: string) => text.replace(/\p{Default_Ignorable_Code_Point}/gu, '')
+// The blank Braille pattern draws nothing either.
+const withoutInvisibles = (text: string) =>
+  text.replace(/[\p{Default_Ignorable_Code_Point}\u2800]/gu, '')
 
 /** Equal for nicknames that read the same. Going through upper case also folds "ß" and "ς". */
 export const nicknameKeyOf = (nickname: string) =>
@@ -70,7 +72,7 @@ export type SignInMethods = z.infer<typeof signInMethodsSchema>
 
 /** What an issuer sends back. There is no code when the user declined. */
 export const issuerReturnSchema = z.object({
-  state: z.string().max(100),
+  state: textSchema.max(100),
   code: issuerCodeSchema.optional(),
 })
 

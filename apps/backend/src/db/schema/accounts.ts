@@ -33,7 +33,7 @@ export const users = pgTable('users', {
   image: text('image'),
 })
 
-const owner = () =>
+export const owner = () =>
   text('user_id')
     .notNull()
     .references(() => users.id, { onDelete: 'cascade' })

@@ -10,12 +10,7 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core'
-import { sessions, users } from './accounts'
-
-const owner = () =>
-  text('user_id')
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' })
+import { sessions, owner } from './accounts'
 
 const instant = (name: string) => timestamp(name, { withTimezone: true }).notNull()
 

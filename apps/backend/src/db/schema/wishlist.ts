@@ -8,13 +8,8 @@ import {
   text,
   timestamp,
 } from 'drizzle-orm/pg-core'
-import { users } from './accounts'
+import { owner } from './accounts'
 import { animals } from './animals'
-
-const owner = () =>
-  text('user_id')
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' })
 
 /** One row for each member. Every write locks it, which puts a member's writes in one order. */
 export const wishlists = pgTable('wishlists', {

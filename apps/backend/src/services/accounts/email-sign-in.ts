@@ -22,9 +22,16 @@ export function createEmailSignIn(context: Context, auth: Auth, sessions: Sessio
 
   async function sendCode(email: string, language: Language, clientAddress: string) {
     if (!mail) throw new ApiError('email_not_configured', 'E-mail sign-in is not set up')
-    await allowance.take(email, clientAddress)
+    const giveBack = await allowance.take(email, clientAddress)
     const code = await auth.api.createVerificationOTP({ body: { email, type: 'sign-in' } })
-    await mail(email, code, language)
+    await mail(email, code, language).catch(async (error: unknown) => {
+      // A code that nobody received must neither work nor count, or it would allow endless guesses.
+      await (
+        await auth.$context
+      ).internalAdapter.deleteVerificationByIdentifier(`sign-in-otp-${email}`)
+      await giveBack()
+      throw error
+    })
   }
 
   async function signIn(email: string, otp: string) {

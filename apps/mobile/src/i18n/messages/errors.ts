@@ -6,7 +6,8 @@ export const en: Record<FailureCode, string> = {
   unknown_region: 'That region is no longer listed. Choose another.',
   invalid_cursor: 'The list has changed. Reload it to go on.',
   unknown_upload: 'A photo has expired. Try again to send it once more.',
-  wrong_code: 'That code is not right. Check the latest e-mail and try again.',
+  wrong_code:
+    'That code is not right, or no longer works. Check the latest e-mail, or ask for a new code.',
   code_expired: 'That code no longer works. Ask for a new one.',
   social_failed: 'Sign-in did not finish. Try again.',
   mail_failed: 'The e-mail could not be sent. Try again in a moment.',
@@ -36,7 +37,7 @@ export const ko: typeof en = {
   unknown_region: '더 이상 제공되지 않는 지역이에요. 다른 지역을 골라 주세요.',
   invalid_cursor: '목록이 바뀌었어요. 새로고침해 주세요.',
   unknown_upload: '사진이 만료되었어요. 다시 시도하면 새로 올려요.',
-  wrong_code: '인증 코드가 맞지 않아요. 가장 최근에 받은 메일을 확인해 주세요.',
+  wrong_code: '인증 코드가 맞지 않거나 만료되었어요. 최근 메일을 확인하거나 새 코드를 받아 주세요.',
   code_expired: '더 이상 쓸 수 없는 코드예요. 새 코드를 받아 주세요.',
   social_failed: '로그인을 마치지 못했어요. 다시 시도해 주세요.',
   mail_failed: '메일을 보내지 못했어요. 잠시 후 다시 시도해 주세요.',

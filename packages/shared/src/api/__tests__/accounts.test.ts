@@ -32,10 +32,16 @@ describe('nicknames', () => {
     expect(new Set(['보리', '보라', 'bori', 'böri', 'bo ri'].map(nicknameKeyOf)).size).toBe(5)
   })
 
-  it.each(['\u3164\u3164', '\u200b\u200b', 'a\u200b', 'a\u0007b', 'ab\u202e', 'a\0b', 'a\ud800'])(
-    'cannot be invisible or hold controls: %j',
-    text => expect(accepts(text)).toBe(false)
-  )
+  it.each([
+    '\u3164\u3164',
+    '\u2800\u2800',
+    '\u200b\u200b',
+    'a\u200b',
+    'a\u0007b',
+    'ab\u202e',
+    'a\0b',
+    'a\ud800',
+  ])('cannot be invisible or hold controls: %j', text => expect(accepts(text)).toBe(false))
 
   it.each(['👩‍👩‍👧‍👦', '👩‍👩‍👧'])('cannot be the one emoji %s', text => expect(accepts(text)).toBe(false))
 })

@@ -137,7 +137,11 @@ describe('asking for codes', () => {
     const cutOff = await startTestServer()
     onTestFinished(() => cutOff.close())
     await cutOff.standIn.close()
-    expect(outcome(await requestCode(cutOff, 'a@example.com'))).toBe('mail_failed')
+    // More often than an address may ask, since a code that was not sent neither counts nor stays.
+    for (let tries = 0; tries < 6; tries++) {
+      expect(outcome(await requestCode(cutOff, 'a@example.com'))).toBe('mail_failed')
+    }
+    expect(await cutOff.services.context.db.$count(verifications)).toBe(0)
     expect(outcome(await cutOff.call('GET', '/about'))).toBe(200)
   })
 
