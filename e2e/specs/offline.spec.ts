@@ -57,3 +57,36 @@ test("a Wi-Fi sign-in page is not taken for the server's answer", async ({ page 
   await page.goto('/app/')
   await expect(page.getByText(/The server cannot be reached/)).toBeVisible()
 })
+
+test('a filter chosen offline leads back to the saved list', async ({ page, context }) => {
+  await page.goto('/')
+  await expect(cards(page).first()).toBeVisible()
+  await context.setOffline(true)
+  await page.getByRole('button', { name: 'Sort: Newest' }).click()
+  await page.getByRole('button', { name: 'Show the saved list' }).click()
+  await expect(cards(page).first()).toBeVisible()
+})
+
+test('scrolling a cached list does not cancel its refresh, which asks for one page', async ({
+  page,
+  server,
+}) => {
+  const { total, items } = (await server.call('GET', '/animals')).body
+  await page.goto('/')
+  await cacheSaved(page, items[0].noticeNo)
+  server.standIn.setStatus(items[0].displayNoticeNo, 'adopted')
+  await server.sync()
+
+  const held = []
+  await page.route('**/animals?*', route => held.push(route))
+  await page.clock.setSystemTime(Date.now() + 5 * 60_000)
+  await page.reload()
+  await cards(page).first().hover()
+  await page.mouse.wheel(0, 20_000)
+  await expect(page.getByRole('progressbar')).toBeInViewport()
+  expect(held.map(route => route.request().url())).toEqual([expect.not.stringContaining('cursor')])
+
+  await held[0].continue()
+  await expect(page.getByText(`${total - 1} animals`)).toBeAttached()
+  await expect.poll(() => held[1]?.request().url()).toContain('cursor')
+})

@@ -38,11 +38,13 @@ export const openAnimal = (page, { noticeNo }) =>
   page.goto(`/app/animals/${encodeURIComponent(noticeNo)}`)
 
 /** The server is unreachable, but the app itself still loads, as it does on a phone. */
-export const blockApi = page =>
-  page.route(
+export async function blockApi(page) {
+  await page.route(
     url => !url.pathname.startsWith('/app'),
     route => route.abort()
   )
+  await page.routeWebSocket(/socket\.io/, socket => socket.close())
+}
 
 /** Waits until the saved query cache holds this text. */
 export const cacheSaved = (page, text) =>

@@ -21,6 +21,11 @@
       #root {
         display: flex;
       }
+      /* A covered screen keeps its layout, or its list measures every row as 0 and loses its place. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

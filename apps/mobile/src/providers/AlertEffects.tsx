@@ -9,7 +9,9 @@ import { pushChannel } from '@/lib/push/channel'
 import { onMemberEvent, onSocketConnect } from '@/lib/socket'
 import { openAlert } from '@/navigation/open-alert'
 import { announceNews, forgetAnnounced } from '@/store/push/news'
+import { ensurePermission } from '@/store/push/permission'
 import { onAccountDeleted, onMemberChange, useMember, useSession } from '@/store/session'
+import { useHasHearts } from '@/store/wishlist'
 
 /** A sync's events come in a burst, which deserves one look at the inbox. */
 const BURST_MS = 50
@@ -41,6 +43,7 @@ export function AlertEffects() {
   const memberId = useMember()?.id
   const token = useSession(session => session.token)
   const online = useOnline()
+  const hasHearts = useHasHearts()
 
   useEffect(() => followInbox(), [])
   useEffect(() => pushChannel.onOpen(openAlert), [])
@@ -49,6 +52,10 @@ export function AlertEffects() {
   useEffect(() => {
     if (token && online) registerDevice(token).catch(() => {})
   }, [token, online])
+  // Alerts of the wishlist are on from the start, so a member's first heart is the first need.
+  useEffect(() => {
+    if (memberId && hasHearts) void ensurePermission()
+  }, [memberId, hasHearts])
 
   return memberId ? <PushBanner key={memberId} /> : null
 }

@@ -1,4 +1,5 @@
 import { useEffect } from 'react'
+import { showEverywhere } from '@/hooks/api/use-animal'
 import { onOnlineChange } from '@/lib/connection'
 import { onForeground } from '@/lib/on-foreground'
 import { onForeignWrite } from '@/lib/on-foreign-write'
@@ -20,7 +21,10 @@ export function WishlistEffects() {
       useSession.subscribe(followSession),
       onAccountDeleted(wishlist.forget),
       onMemberEvent('wishlistChanged', wishlist.receiveUpdate),
-      onMemberEvent('wishlistStatusChanged', ({ animals }) => wishlist.receiveAnimals(animals)),
+      onMemberEvent('wishlistStatusChanged', ({ animals }) => {
+        wishlist.receiveAnimals(animals)
+        showEverywhere(animals)
+      }),
       onSocketConnect(wishlist.reconnected),
       onForeground(wishlist.reconnected),
       onOnlineChange(online => online && wishlist.reconnected()),

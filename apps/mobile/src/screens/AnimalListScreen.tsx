@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next'
 import { AnimalGrid, AnimalGridSkeleton } from '@/components/animals/AnimalGrid'
 import { SampleDataBadge } from '@/components/animals/SampleDataBadge'
 import { FilterSheet } from '@/components/filter/FilterSheet'
+import { ListError } from '@/components/list/ListError'
 import { ListHeader } from '@/components/list/ListHeader'
 import { NoResults } from '@/components/list/NoResults'
 import { SearchField } from '@/components/list/SearchField'
@@ -24,7 +25,7 @@ const search = (q: string | undefined) => saveSearch({ q })
 export function AnimalListScreen() {
   const { t } = useTranslation()
   const filter = useSavedSearch(saved => saved.filter)
-  const { animals, firstPage, urgent, query, reload } = useAnimals(filter)
+  const { animals, total, urgent, syncedAt, query, loadMore, reload } = useAnimals(filter)
   const [filtering, setFiltering] = useState(false)
   const [refreshing, setRefreshing] = useState(false)
   const openFilters = () => setFiltering(true)
@@ -40,14 +41,10 @@ export function AnimalListScreen() {
   }
 
   function empty() {
-    if (!firstPage) {
-      return query.isError ? (
-        <ErrorMessage error={query.error} onRetry={query.refetch} />
-      ) : (
-        <AnimalGridSkeleton />
-      )
-    }
-    if (firstPage.syncedAt === null) {
+    if (query.isError && total !== 0)
+      return <ListError error={query.error} onRetry={query.refetch} />
+    if (total === undefined) return <AnimalGridSkeleton />
+    if (syncedAt === null) {
       return (
         <Message
           icon={Hourglass}
@@ -60,8 +57,14 @@ export function AnimalListScreen() {
   }
 
   function footer() {
-    if (!query.hasNextPage) return null
-    if (query.isError) return <ErrorMessage error={query.error} onRetry={query.fetchNextPage} />
+    if (!query.hasNextPage || animals?.length === 0) return null
+    if (query.isError)
+      return (
+        <ErrorMessage
+          error={query.error}
+          onRetry={query.isFetchNextPageError ? loadMore : query.refetch}
+        />
+      )
     return <AnimalGridSkeleton rows={1} />
   }
 
@@ -79,13 +82,12 @@ export function AnimalListScreen() {
         refreshing={refreshing}
         onRefresh={() => void refresh()}
         onEndReachedThreshold={3}
-        onEndReached={() => {
-          if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage()
-        }}
+        onEndReached={() => void loadMore()}
         ListHeaderComponent={
           <ListHeader
             filter={filter}
-            page={firstPage}
+            total={total}
+            syncedAt={syncedAt ?? null}
             urgent={urgent}
             onChange={saveSearch}
             onOpenFilters={openFilters}

@@ -11,22 +11,23 @@ import { ActiveFilters } from './ActiveFilters'
 
 interface Props {
   readonly filter: AnimalFilter
-  readonly page: AnimalPage | undefined
+  readonly total: number | undefined
+  readonly syncedAt: string | null
   readonly urgent: AnimalPage['urgent'] | undefined
   readonly onChange: (change: Partial<AnimalFilter>) => void
   readonly onOpenFilters: () => void
 }
 
-export function ListHeader({ filter, page, urgent, onChange, onOpenFilters }: Props) {
+export function ListHeader({ filter, total, syncedAt, urgent, onChange, onOpenFilters }: Props) {
   const { t } = useTranslation()
   const sort = t(`browse.sort.${filter.sort}`)
   return (
     <View style={styles.header}>
-      <StaleNotice syncedAt={page?.syncedAt ?? null} />
+      <StaleNotice syncedAt={syncedAt} />
       <ActiveFilters filter={filter} onChange={onChange} onOpen={onOpenFilters} />
       <View style={styles.summary}>
         <Text variant="bodyStrong" aria-live="polite">
-          {page && t('browse.total', { count: page.total })}
+          {total !== undefined && t('browse.total', { count: total })}
         </Text>
         <TextButton
           icon={ArrowDownUp}

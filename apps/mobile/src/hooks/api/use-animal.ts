@@ -1,9 +1,10 @@
-import { api } from '@adoption/shared'
+import { api, type Animal } from '@adoption/shared'
 import { useQuery } from '@tanstack/react-query'
 import { useMemo } from 'react'
 import { request } from '@/lib/api'
+import { queryClient } from '@/lib/query-client'
 import { savedAnimal, useWishlistLoaded } from '@/store/wishlist'
-import { listedCopies } from './use-animals'
+import { listedCopies, replaceInLists } from './use-animals'
 
 /** The newest copy on the device at once, also offline, and then the server's. */
 export function useAnimal(noticeNo: string) {
@@ -26,4 +27,15 @@ export function useAnimal(noticeNo: string) {
   }, [confirmed, data, noticeNo, wishlistLoaded])
 
   return { animal, query }
+}
+
+/** Puts newer copies of animals on their cards and their open details. */
+export function showEverywhere(animals: Animal[]) {
+  replaceInLists(new Map(animals.map(animal => [animal.noticeNo, animal])))
+  for (const animal of animals) {
+    queryClient.setQueryData<Animal>(
+      ['animal', animal.noticeNo],
+      old => old && { ...old, ...animal }
+    )
+  }
 }

@@ -1,11 +1,11 @@
-import { api, type AnimalFilter } from '@adoption/shared'
+import { api, type Animal, type AnimalFilter } from '@adoption/shared'
 import {
   infiniteQueryOptions,
   useInfiniteQuery,
   useQueries,
   type InfiniteData,
 } from '@tanstack/react-query'
-import { useEffect, useMemo } from 'react'
+import { useEffect, useLayoutEffect, useMemo } from 'react'
 import { animalsOn, type DatedPage } from '@/lib/animal-list'
 import { request } from '@/lib/api'
 import { queryClient } from '@/lib/query-client'
@@ -13,25 +13,35 @@ import { useToday } from '@/store/today'
 
 const FIRST_SYNC_POLL_MS = 2000
 const REFRESH_MS = 10 * 60_000
+const STAGES_BY_DATE: AnimalFilter['stage'][] = ['onNotice', 'endsSoon', 'noticeEnded']
+
+async function fetchPage(
+  filter: AnimalFilter,
+  signal: AbortSignal,
+  cursor?: string
+): Promise<DatedPage> {
+  const today = useToday.getState()
+  const page = await request(api.listAnimals, { query: { ...filter, today, cursor } }, { signal })
+  return { ...page, day: today }
+}
 
 // The date is not in the key, or a list cached yesterday would not be found offline today.
 const listQuery = (filter: AnimalFilter) =>
   infiniteQueryOptions({
     queryKey: ['animals', filter],
-    async queryFn({ pageParam: cursor, signal }): Promise<DatedPage> {
-      const today = useToday.getState()
-      const page = await request(
-        api.listAnimals,
-        { query: { ...filter, today, cursor } },
-        { signal }
-      )
-      return { ...page, day: today }
-    },
+    queryFn: ({ pageParam, signal }) => fetchPage(filter, signal, pageParam),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: page => page.nextCursor,
   })
 
 export function useAnimals(filter: AnimalFilter) {
+  // A list opens at its top, so a stale one needs only its first page, not every one ever scrolled.
+  // As a layout effect this starts before the query's own refetch, which then joins it.
+  useLayoutEffect(
+    () => void queryClient.prefetchInfiniteQuery({ ...listQuery(filter), pages: 1 }),
+    [filter]
+  )
+
   const today = useToday()
   const query = useInfiniteQuery({
     ...listQuery(filter),
@@ -46,25 +56,39 @@ export function useAnimals(filter: AnimalFilter) {
     if (outdated) void refetch({ cancelRefetch: false })
   }, [outdated, refetch])
 
+  async function loadMore() {
+    // Fetching the next page would cancel a refresh, so it waits for that.
+    const state = queryClient.getQueryState(listQuery(filter).queryKey)
+    const refreshing = state?.fetchStatus === 'fetching' && !state.fetchMeta?.fetchMore
+    if (refreshing) await refetch({ cancelRefetch: false })
+    if (query.hasNextPage) await query.fetchNextPage({ cancelRefetch: false })
+  }
+
   return {
     query,
-    firstPage,
+    loadMore,
+    syncedAt: firstPage?.syncedAt,
     animals: useMemo(() => data && animalsOn(today, data.pages, filter), [data, today, filter]),
-    /** The counts by stage, unless they are another day's. */
+    // Counts that depend on the date are not shown on another day.
+    total: outdated && STAGES_BY_DATE.includes(filter.stage) ? undefined : firstPage?.total,
     urgent: outdated ? undefined : firstPage?.urgent,
-    /** Asks for the first page alone. Should that fail, every loaded page stays. */
+    /** Should it fail, every loaded page stays. */
     reload: () => queryClient.fetchInfiniteQuery({ ...listQuery(filter), pages: 1, staleTime: 0 }),
   }
 }
 
-/** The total of each filter. It loads their first pages, so applying one shows it at once. */
+/** The total of each filter. It keeps their first pages, so applying one shows it at once. */
 export function useTotals(filters: AnimalFilter[]) {
   return useQueries({
     queries: filters.map(filter => ({
       queryKey: ['animal-total', filter],
-      async queryFn() {
-        const { pages } = await queryClient.fetchInfiniteQuery(listQuery(filter))
-        return pages[0]?.total ?? 0
+      async queryFn({ signal }: { signal: AbortSignal }) {
+        const page = await fetchPage(filter, signal)
+        const { queryKey } = listQuery(filter)
+        if (!queryClient.getQueryData(queryKey)) {
+          queryClient.setQueryData(queryKey, { pages: [page], pageParams: [undefined] })
+        }
+        return page.total
       },
       meta: { keep: 'never' } as const,
     })),
@@ -72,11 +96,41 @@ export function useTotals(filters: AnimalFilter[]) {
   })
 }
 
+const cachedLists = () =>
+  queryClient
+    .getQueryCache()
+    .findAll({ queryKey: ['animals'] })
+    .map(({ queryKey, state }) => ({
+      filter: queryKey[1] as AnimalFilter,
+      pages: (state.data as InfiniteData<DatedPage> | undefined)?.pages ?? [],
+      updatedAt: state.dataUpdatedAt,
+    }))
+
+/** The filter of the latest list with animals in it that is on the device. */
+export const lastSavedFilter = () =>
+  cachedLists()
+    .filter(({ pages }) => pages[0]?.total)
+    .sort((a, b) => b.updatedAt - a.updatedAt)[0]?.filter
+
 /** Every copy of an animal in the cached lists, with the time that it was known to be right. */
 export const listedCopies = (noticeNo: string) =>
-  queryClient
-    .getQueriesData<InfiniteData<DatedPage>>({ queryKey: ['animals'] })
-    .flatMap(([, data]) => data?.pages ?? [])
+  cachedLists()
+    .flatMap(({ pages }) => pages)
     .flatMap(({ items, syncedAt }) =>
       items.filter(animal => animal.noticeNo === noticeNo).map(animal => ({ ...animal, syncedAt }))
     )
+
+export function replaceInLists(newer: Map<string, Animal>) {
+  for (const { filter, pages, updatedAt } of cachedLists()) {
+    const replaced = pages.map(page => ({
+      ...page,
+      items: page.items.map(animal => newer.get(animal.noticeNo) ?? animal),
+    }))
+    // The rest of the list is no fresher for it.
+    queryClient.setQueryData(
+      listQuery(filter).queryKey,
+      data => data && { ...data, pages: replaced },
+      { updatedAt }
+    )
+  }
+}

@@ -9,6 +9,7 @@ export const en = {
   total_other: '{{count, number}} animals',
   sortBy: 'Sort: {{sort}}',
   stale: 'Last updated {{ago}}. Call the shelter to be sure.',
+  showSaved: 'Show the saved list',
   notSynced: {
     title: 'Fetching the animals',
     text: 'The server is still reading the national service. They will appear here shortly.',
@@ -64,6 +65,7 @@ export const ko: typeof en = {
   total_other: '{{count, number}}마리',
   sortBy: '정렬: {{sort}}',
   stale: '{{ago}}에 갱신된 정보예요. 보호소에 전화로 확인해 주세요.',
+  showSaved: '저장된 목록 보기',
   notSynced: {
     title: '동물 정보를 가져오고 있어요',
     text: '서버가 국가동물보호정보시스템에서 정보를 읽는 중이에요. 곧 여기에 나타나요.',

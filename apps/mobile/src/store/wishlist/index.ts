@@ -1,4 +1,4 @@
-import type { Animal } from '@adoption/shared'
+import { MAX_WISHLIST_ITEMS, type Animal } from '@adoption/shared'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { useMemo } from 'react'
 import { useStore } from 'zustand'
@@ -27,6 +27,8 @@ const useWishlist = <Slice>(select: (state: WishlistState) => Slice) =>
 
 export const useIsHearted = (noticeNo: string) => useWishlist(({ hearts }) => hearts.has(noticeNo))
 
+export const useHasHearts = () => useWishlist(({ hearts }) => hearts.size > 0)
+
 export const useHasChanged = (noticeNo: string) =>
   useWishlist(({ copies }) => hasChanged(copies.get(noticeNo)))
 
@@ -49,6 +51,8 @@ export function removeWithUndo(animals: Animal[], message: string) {
   const { hearts, lists } = wishlist.store.getState()
   const removed = animals.map(animal => ({ animal, addedAt: hearts.get(animal.noticeNo) }))
   wishlist.remove(animals.map(animal => animal.noticeNo))
+  // A merge can take the list past its limit, and then nothing can be added back.
+  if (hearts.size > MAX_WISHLIST_ITEMS) return showToast(message)
   showToast(message, {
     label: i18n.t('wishlist.undo'),
     onPress() {

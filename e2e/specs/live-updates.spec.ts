@@ -1,0 +1,39 @@
+import { addAnimal, cards, expect, openTab, test } from '../support/fixtures'
+import { signInThroughApp, signOutThroughApp } from '../support/sign-in'
+
+test("a hearted animal's change shows on its open detail and its card", async ({
+  page,
+  server,
+}) => {
+  const animal = await addAnimal(server)
+  await signInThroughApp(page, server, 'mina@example.com')
+  await openTab(page, 'Animals')
+  const saved = page.waitForResponse(response => response.request().method() === 'PUT')
+  await cards(page).first().getByRole('button').last().click()
+  await saved
+  await cards(page).first().click()
+
+  server.standIn.setStatus(animal.noticeNo, 'adopted')
+  await server.sync()
+  await expect(page.getByText('This animal is no longer listed for adoption.')).toBeVisible()
+  await page.getByRole('button', { name: 'Back' }).click()
+  await expect(cards(page).first()).toContainText('Adopted')
+})
+
+test('a second window follows a sign-in, and a sign-out made offline', async ({
+  page,
+  server,
+  context,
+}) => {
+  const other = await context.newPage()
+  await other.goto('/app/profile')
+  const { token, nickname } = await signInThroughApp(page, server, 'mina@example.com')
+  await expect(other.getByText(nickname)).toBeVisible()
+
+  await context.setOffline(true)
+  await signOutThroughApp(page)
+  await page.close()
+  await expect(other.getByTestId('profile-sign-in')).toBeVisible()
+  await context.setOffline(false)
+  await expect.poll(async () => (await server.call('GET', '/me', { token })).status).toBe(401)
+})
