@@ -28,6 +28,8 @@ export function parseShelter(value: unknown) {
   const row = fieldsOf(value)
   const id = codeOf(row.careRegNo)
   if (!/^[\w-]{1,80}$/.test(id)) return undefined
+  const closedOn = closedDays.filter(day => CLOSED_DAY_WORDS[day].test(textOf(row.closeDay)))
+  const opensAtWeekends = !closedOn.includes('sat') || !closedOn.includes('sun')
   const listing = {
     name: textOf(row.careNm),
     address: textOf(row.careAddr),
@@ -35,8 +37,8 @@ export function parseShelter(value: unknown) {
     lat: degreesOf(row.lat),
     lng: degreesOf(row.lng),
     weekdayHours: hoursOf(row.weekOprStime, row.weekOprEtime),
-    weekendHours: hoursOf(row.weekendOprStime, row.weekendOprEtime),
-    closedOn: closedDays.filter(day => CLOSED_DAY_WORDS[day].test(textOf(row.closeDay))),
+    weekendHours: opensAtWeekends ? hoursOf(row.weekendOprStime, row.weekendOprEtime) : null,
+    closedOn,
   }
   return { id, listing }
 }

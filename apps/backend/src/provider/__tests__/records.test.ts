@@ -161,6 +161,14 @@ test('a shelter keeps only hours and days that mean something', () => {
   })
 })
 
+test.each([
+  ['일요일', { opens: '10:00', closes: '14:00' }],
+  ['토요일+일요일', null],
+])('a shelter closed on %s has the weekend hours %j', (closeDay, hours) => {
+  const row = { ...SHELTER, closeDay, weekendOprStime: '10:00', weekendOprEtime: '14:00' }
+  expect(parseShelter(row).listing.weekendHours).toEqual(hours)
+})
+
 describe('any row at all', () => {
   const junk = fc.oneof(
     fc.anything(),

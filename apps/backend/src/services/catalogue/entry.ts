@@ -83,12 +83,20 @@ export function traitBits(of: Pick<AnimalFilter, 'kind' | 'sex' | 'neutered' | '
   }, 0)
 }
 
+const KIND_WORDS = { dog: 'dogs|강아지|개', cat: 'cats|고양이', other: '' }
+const OTHER_SPELLINGS = Object.entries({ 진도견: '진돗개', 말티즈: '몰티즈', grey: 'gray' })
+
+function withOtherSpellings(text: string) {
+  const others = OTHER_SPELLINGS.flatMap(([usual, other]) => (text.includes(usual) ? other : []))
+  return [text, ...others].join('|')
+}
+
 /** Thousands of animals have the same breed and colour, or shelter, and share one string for it. */
 const sharedTexts = new Map<string, string>()
 
 function sharedText(...fields: (string | null)[]) {
   const key = fields.join('|')
-  const text = sharedTexts.get(key) ?? searchText(key)
+  const text = sharedTexts.get(key) ?? withOtherSpellings(searchText(key))
   sharedTexts.set(key, text)
   return text
 }
@@ -110,7 +118,7 @@ export function entryOf(row: EntrySource): Entry {
     foundDay: dayNumber(row.foundDate),
     endDay: dayNumber(noticePeriod(row).end),
     inCare: isInCare(row),
-    looksText: sharedText(row.breed, row.breedEn, row.colour, row.colourEn),
+    looksText: sharedText(KIND_WORDS[kind], row.breed, row.breedEn, row.colour, row.colourEn),
     shelterText: sharedText(row.shelterName),
     ownText: searchText(row.specialMarks, row.foundPlace, row.displayNoticeNo),
     formerSortKeys: formerSortKeys.length > 0 ? formerSortKeys : undefined,

@@ -13,5 +13,8 @@ export function englishName(name: string) {
   if (province) return province.nameEn
   const suffix = SUFFIXES.get(name.slice(-1))
   const stem = romanize(suffix ? name.slice(0, -1) : name)
+    // The library sounds an n before 양, as in compound words. Place names have none.
+    .replace(/(?<=n|m|ng)nyang/, 'yang')
+    .replace('llyang', 'ryang')
   return stem.charAt(0).toUpperCase() + stem.slice(1) + (suffix ?? '')
 }

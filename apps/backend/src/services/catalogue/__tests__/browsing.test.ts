@@ -76,6 +76,19 @@ describe('search', () => {
     expect(keysOf(await walkAnimals(server, { q }))).toEqual([beagle.noticeNo])
   })
 
+  test.each([
+    ['black cat', a => a.kind === 'cat' && /black/i.test(a.colourEn)],
+    ['dog', a => a.kind === 'dog'],
+    ['강아지', a => a.kind === 'dog'],
+    ['진돗개', a => a.breed === '진도견'],
+    ['몰티즈', a => a.breed === '말티즈'],
+    ['gray', a => /grey/i.test(a.colourEn)],
+  ])('understands %s', async (q, fits) => {
+    const expected = keysOf((await walkAnimals(server)).filter(fits))
+    expect(expected.length).toBeGreaterThan(0)
+    expect(keysOf(await walkAnimals(server, { q }))).toEqual(expected)
+  })
+
   test('finds by shelter, needs every word, and takes no patterns', async () => {
     const q = beagle.shelter.name
     expect(keysOf(await walkAnimals(server, { q }))).toContain(beagle.noticeNo)
