@@ -1,10 +1,11 @@
 import type { AnimalFilter } from '@adoption/shared'
 import { useNavigationState } from '@react-navigation/native'
 import { useEffect, useMemo, useSyncExternalStore } from 'react'
+import { byEndingSoon } from '@/lib/animal-list'
 import { AppState } from 'react-native'
 import { useToday } from '@/store/today'
 import { wishlist } from '@/store/wishlist'
-import { endingSoonest, hasChanged, latestFirst } from '@/store/wishlist/core/copies'
+import { hasChanged, latestFirst } from '@/store/wishlist/core/copies'
 import { queueOf } from '@/store/wishlist/core/lists'
 
 const ignoreChanges = () => () => {}
@@ -35,7 +36,7 @@ export function useWishlistTab(sort: AnimalFilter['sort']) {
   return {
     animals: useMemo(() => {
       const animals = latestFirst(hearts, copies)
-      return sort === 'endingSoon' ? endingSoonest(animals, today) : animals
+      return sort === 'endingSoon' ? byEndingSoon(animals, today) : animals
     }, [hearts, copies, sort, today]),
     changedCount: [...copies.values()].filter(hasChanged).length,
     waitingCount: lists.account ? queueOf(lists).length + lists.local.guest.length : 0,

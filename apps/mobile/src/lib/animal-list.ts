@@ -14,6 +14,7 @@ import {
 /** A page with the date that the server filtered and sorted it for. */
 export type DatedPage = AnimalPage & { day: Day }
 
+/** Animals whose notices end on one day keep their order. */
 export function byEndingSoon(animals: Animal[], today: Day) {
   const rank = (animal: Animal) =>
     endingSoonRank(daysBetween(today, noticePeriod(animal).end), isInCare(animal))

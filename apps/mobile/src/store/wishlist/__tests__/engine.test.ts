@@ -1,7 +1,8 @@
 import { MAX_WISHLIST_ITEMS } from '@adoption/shared'
 import { describe, expect, test } from 'vitest'
 import { anAnimal } from '@/__tests__/support/animal'
-import { endingSoonest, hasChanged } from '../core/copies'
+import { byEndingSoon } from '@/lib/animal-list'
+import { hasChanged } from '../core/copies'
 import { Refusal } from '../engine/ports'
 import { createDevice, settle } from './support/device'
 
@@ -203,7 +204,7 @@ describe('animals', () => {
       { noticeNo: 'estimated', noticeEnd: null },
       { noticeNo: 'last day', noticeEnd: '2027-01-10' },
     ].map(anAnimal)
-    expect(endingSoonest(animals, '2027-01-10').map(animal => animal.noticeNo)).toEqual([
+    expect(byEndingSoon(animals, '2027-01-10').map(animal => animal.noticeNo)).toEqual([
       'last day',
       'estimated',
       'ended',

@@ -1,12 +1,4 @@
-import {
-  daysBetween,
-  endingSoonRank,
-  isInCare,
-  noticePeriod,
-  type Animal,
-  type Day,
-  type Status,
-} from '@adoption/shared'
+import { type Animal, type Status } from '@adoption/shared'
 import type { Hearts } from './lists'
 
 /** A hearted animal as this device last heard of it, which is what shows offline. */
@@ -48,13 +40,3 @@ export const latestFirst = (hearts: Hearts, copies: Copies) =>
   [...hearts]
     .sort(([keyA, addedA], [keyB, addedB]) => ascending(addedB, addedA) || ascending(keyA, keyB))
     .flatMap(([noticeNo]) => copies.get(noticeNo)?.animal ?? [])
-
-/** Animals whose notices end on one day keep their order. */
-export const endingSoonest = (animals: Animal[], today: Day) =>
-  animals
-    .map(animal => {
-      const daysToEnd = daysBetween(today, noticePeriod(animal).end)
-      return { animal, rank: endingSoonRank(daysToEnd, isInCare(animal)) }
-    })
-    .sort((a, b) => a.rank - b.rank)
-    .map(({ animal }) => animal)
