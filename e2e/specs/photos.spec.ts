@@ -164,6 +164,8 @@ test('a failed photo offers Retry, and the others work', async ({
   host.replace(animal.sources[1], photo)
   await viewer(page).getByRole('button', { name: 'Retry' }).tap()
   await expectShown(viewerPage(page, 2), `${animal.imageUrls[1]}?w=720`)
+  await photoBox(page, 2)
+  await expect(page.getByTestId('viewer-controls')).toHaveCSS('opacity', '1')
 
   await viewer(page).getByRole('button', { name: 'Close' }).tap()
   await slide(page, 'Retry').tap()

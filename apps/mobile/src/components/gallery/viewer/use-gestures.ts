@@ -63,12 +63,18 @@ export function useGestures(stage: Stage, { zoomable, onTap, onDismiss }: Option
     },
   })
 
+  // A press on Retry has already made the page zoomable by the time its tap is recognised.
+  const tapCounts = useSharedValue(false)
   const tap = useTapGesture({
     testID: 'viewer-tap',
     maxDistance: TAP_SLOP,
+    onBegin: () => {
+      'worklet'
+      tapCounts.set(zoomable)
+    },
     onActivate: () => {
       'worklet'
-      if (zoomable) scheduleOnRN(onTap)
+      if (tapCounts.get()) scheduleOnRN(onTap)
     },
   })
 
