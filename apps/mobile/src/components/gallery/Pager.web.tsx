@@ -16,14 +16,19 @@ export function Pager({ renderPage, ...paging }: PagerProps) {
   const { t } = useTranslation()
   const { index, count, onIndexChange } = paging
   const scroller = useRef<HTMLDivElement>(null)
+  // Remembered, since reading it from the element at mount would force a layout.
+  const shown = useRef(0)
 
   useLayoutEffect(() => {
     const element = scroller.current
-    if (element && pageIn(element) !== index) element.scrollLeft = index * element.clientWidth
+    if (element && shown.current !== index) element.scrollLeft = index * element.clientWidth
+    shown.current = index
   }, [index])
 
   function onScroll(element: Element) {
-    if (element.clientWidth > 0 && pageIn(element) !== index) onIndexChange(pageIn(element))
+    if (element.clientWidth === 0 || pageIn(element) === shown.current) return
+    shown.current = pageIn(element)
+    onIndexChange(shown.current)
   }
 
   /** A closing viewer gives the focus back to the page that opened it, which would scroll there. */
