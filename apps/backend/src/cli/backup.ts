@@ -28,7 +28,9 @@ async function restore(file: string, { replace }: { replace?: boolean }) {
   const { createdAt, uploads } = await restoreBackup(file, config, options).catch(error => {
     throw rootCause(error)
   })
-  console.log(`Restored the backup of ${createdAt}, with ${uploads} uploaded files`)
+  console.log(
+    `Restored the backup of ${createdAt}, with ${uploads} uploaded files, into ${config.DATA_DIR}`
+  )
 }
 
 export const backupCommand = () =>

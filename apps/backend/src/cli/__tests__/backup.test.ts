@@ -115,3 +115,20 @@ describe('a bad file changes nothing', () => {
     expect(await storedData(server.settings)).toEqual(original)
   })
 })
+
+test('an abandoned backup leaves the server running', async () => {
+  const running = await server.spawnAnother()
+  onTestFinished(() => server.stop())
+  expect(
+    await operate(running, ['backup', join(folder, 'missing', 'backup.tar.gz')])
+  ).toMatchObject(refusal('ENOENT'))
+  expect(await operate(running, ['backup', join(folder, 'next.tar.gz')])).toMatchObject({ code: 0 })
+})
+
+test("a demo's backup is not restored", async () => {
+  const demo = await startTestServer({ demo: { mailboxUrl: '/' } })
+  onTestFinished(demo.close)
+  await operate(demo, ['backup', join(folder, 'demo.tar.gz')])
+  const outcome = await runCli(['restore', join(folder, 'demo.tar.gz')], await emptyStorage())
+  expect(outcome).toMatchObject(refusal('invented animals'))
+})

@@ -12,6 +12,7 @@ export const batchEntry = (table: string, index: number) => `tables/${table}/${i
 
 export const manifestSchema = z.object({
   createdAt: z.iso.datetime(),
+  sampleData: z.boolean().optional(),
   schemaVersion: z.int(),
   sequences: z.record(z.string(), z.string()),
 })

@@ -71,6 +71,10 @@ export async function restoreBackup(
   const unlock = await lockFolder(config.DATA_DIR, { shared: false })
   try {
     const { manifest, uploads } = await inspect(file)
+    if (manifest.sampleData)
+      throw new Error(
+        "This backup holds a demo's invented animals, which must not reach a real server."
+      )
     const { db, close } = await openDatabase(config, log)
     await refuseIfInUse(db, replace)
       .then(() => loadTables(db, manifest, unpack(file, config.DATA_DIR)))

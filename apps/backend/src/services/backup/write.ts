@@ -11,18 +11,21 @@ import { batchEntry, ignoreMissing, listUploads, MANIFEST, type Manifest } from 
 
 const compress = promisify(gzip)
 
-export async function writeBackup({ db, config, now }: Context, destination: Writable) {
+export async function writeBackup({ db, config, now, demo }: Context, destination: Writable) {
   // Held in memory, compressed, so that a slow download does not keep the database busy.
   const batches = new Map<string, Buffer>()
   const info = await dumpTables(db, async ({ table, json }) => {
     batches.set(batchEntry(table, batches.size), await compress(json, { level: 3 }))
   })
-  const manifest: Manifest = { createdAt: now().toISOString(), ...info }
+  const manifest: Manifest = { createdAt: now().toISOString(), sampleData: Boolean(demo), ...info }
 
   const archive = pack()
   const add = (name: string, content: Buffer | string) =>
     new Promise<void>((resolve, reject) => {
-      archive.entry({ name, mode: 0o600 }, content, error => (error ? reject(error) : resolve()))
+      archive
+        .entry({ name, mode: 0o600 }, content, error => (error ? reject(error) : resolve()))
+        // Unheard, the error of an abandoned download would end the process.
+        .on('error', reject)
     })
 
   async function fill() {
