@@ -18,10 +18,14 @@ const UNITS_PER_CHARACTER = 16
 
 function textUpTo(characters: number) {
   const error = `Must be at most ${characters} characters`
-  return z
-    .string()
-    .max(characters * UNITS_PER_CHARACTER, { error, abort: true })
-    .pipe(textSchema.refine(text => countCharacters(text) <= characters, error))
+  return (
+    z
+      .string()
+      .max(characters * UNITS_PER_CHARACTER, { error, abort: true })
+      // A run of empty lines would push everything else off the screen.
+      .overwrite(text => text.replace(/\n\s*\n/g, '\n\n'))
+      .pipe(textSchema.refine(text => countCharacters(text) <= characters, error))
+  )
 }
 
 export const postTextSchema = textUpTo(MAX_POST_LENGTH)

@@ -7,7 +7,7 @@ import type { Db } from '../../db/database'
 import { users } from '../../db/schema/accounts'
 import { comments, posts } from '../../db/schema/feed'
 import { writeAs } from '../write-as'
-import { isVisible, lockShownPost, noSuchPost } from './access'
+import { isVisible, lockPost, lockShownPost, noSuchPost } from './access'
 import { byTime, toPage, type PageQuery } from './paging'
 import { nickname } from './reading'
 
@@ -60,7 +60,8 @@ export function createComments({ db, now }: Context) {
 
   const remove = (authorId: string, postId: string, id: string) =>
     writeAs(db, authorId, async tx => {
-      const post = await lockShownPost(tx, postId)
+      // Also from a post under review, or the comment would come back with it.
+      const post = await lockPost(tx, postId)
       await ownComment(tx, authorId, postId, id)
       await tx.delete(comments).where(eq(comments.id, id))
       await setCount(tx, postId, post.commentCount - 1)
