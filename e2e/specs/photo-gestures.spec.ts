@@ -188,3 +188,34 @@ test('turning the phone keeps the photo and fits it again', async ({
     ratio: 0.99,
   })
 })
+
+test('the finger that is left after a pinch pans', async ({ page, fingers, animalWith }) => {
+  await openViewer(page, await animalWith(squares(1)))
+  await fingers.hold(
+    [
+      [195, 400],
+      [195, 250],
+    ],
+    [
+      [195, 444],
+      [195, 594],
+    ]
+  )
+  await fingers.send('touchEnd', [[195, 250]])
+  const before = await photoBox(page)
+  for (let x = 205; x <= 315; x += 10) await fingers.send('touchMove', [[x, 594]], 1)
+  expect((await photoBox(page)).left - before.left).toBeGreaterThan(60)
+})
+
+test('a swipe just after a double tap out turns the page', async ({
+  page,
+  fingers,
+  animalWith,
+}) => {
+  await openViewer(page, await animalWith(squares(2)))
+  await fingers.doubleTap(MIDDLE)
+  expect((await photoBox(page)).width).toBeGreaterThan(390)
+  await fingers.doubleTap(MIDDLE)
+  await fingers.swipe(...LEFTWARDS)
+  await expect(counter(viewer(page))).toHaveText('2/2')
+})

@@ -7,10 +7,10 @@ const between = ([x1, y1], [x2, y2], share) => [x1 + (x2 - x1) * share, y1 + (y2
 /** Real touch events, through the DevTools protocol. A point is `[x, y]`. */
 export async function fingersOn(page) {
   const session = await page.context().newCDPSession(page)
-  const send = (type, points = []) =>
+  const send = (type, points = [], firstFinger = 0) =>
     session.send('Input.dispatchTouchEvent', {
       type,
-      touchPoints: points.map(([x, y], id) => ({ x, y, id })),
+      touchPoints: points.map(([x, y], id) => ({ x, y, id: firstFinger + id })),
     })
   const lift = () => send('touchEnd')
 
@@ -26,6 +26,7 @@ export async function fingersOn(page) {
   return {
     hold,
     lift,
+    send,
     async swipe(from, to) {
       await hold([from, to])
       await lift()

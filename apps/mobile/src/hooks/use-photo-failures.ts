@@ -1,18 +1,23 @@
-import { useEffect, useState } from 'react'
+import { NavigationContext } from '@react-navigation/native'
+import { use, useEffect, useState } from 'react'
 import { onOnlineChange } from '@/lib/connection'
 import type { Photo } from '@/lib/photos'
 
-/** The photos that did not load. They all get another try when the connection returns. */
+/** The photos that did not load. They all get another try when the connection or the screen returns. */
 export function usePhotoFailures() {
   const [paths, setPaths] = useState<string[]>([])
+  const navigation = use(NavigationContext)
   const anyFailed = paths.length > 0
 
   useEffect(() => {
     if (!anyFailed) return
-    return onOnlineChange(online => {
-      if (online) setPaths([])
-    })
-  }, [anyFailed])
+    const retryAll = () => setPaths([])
+    const stops = [
+      onOnlineChange(online => online && retryAll()),
+      navigation?.addListener('focus', retryAll),
+    ]
+    return () => stops.forEach(stop => stop?.())
+  }, [anyFailed, navigation])
 
   return {
     has: ({ path }: Photo) => paths.includes(path),

@@ -51,7 +51,12 @@ function Pages({ photos: photoSet, kind, onPress }: Omit<Props, 'height'>) {
   const paging = { index, count, onIndexChange: setChosen }
 
   function openViewer(initialIndex: number) {
-    useViewing.setState({ photos, initialIndex, onIndexChange: setChosen })
+    function onIndexChange(next: number) {
+      setChosen(next)
+      // A browser's Forward reopens the viewer, which then starts where it was left.
+      useViewing.setState({ initialIndex: next })
+    }
+    useViewing.setState({ photos, initialIndex, onIndexChange })
     navigation.navigate('PhotoViewer', { ...route?.params })
   }
 

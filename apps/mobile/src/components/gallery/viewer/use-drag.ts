@@ -11,11 +11,17 @@ const AT_REST_MS = 100
 
 /** One finger pans a zoomed photo. On any other it pages sideways and dismisses up or down. */
 export function useDrag(stage: Stage, onDismiss: () => void) {
-  const { frame, count, page, position, x, y, pull, layout, zoom, setZoom, goTo } = stage
+  const { frame, count, page, position, finalScale, x, y, pull, layout, zoom, setZoom, goTo } =
+    stage
   const job = useSharedValue<'pan' | 'page' | 'dismiss' | null>(null)
   const touched = useSharedValue<Point>(ORIGIN)
   const startPosition = useSharedValue(0)
   const movedAt = useSharedValue(0)
+
+  function staysZoomed() {
+    'worklet'
+    return isZoomed({ ...zoom(), scale: finalScale.get() })
+  }
 
   /** Puts back whatever the finger has moved, and ignores it from here on. */
   function abandon() {
@@ -40,23 +46,26 @@ export function useDrag(stage: Stage, onDismiss: () => void) {
 
   const gesture = usePanGesture({
     testID: 'viewer-drag',
-    maxPointers: 1,
     onBegin: event => {
       'worklet'
       touched.set({ x: event.x, y: event.y })
     },
     onActivate: event => {
       'worklet'
+      if (event.numberOfPointers > 1) return
       const from = touched.get()
       const sideways = Math.abs(event.x - from.x) >= Math.abs(event.y - from.y)
-      job.set(isZoomed(zoom()) ? 'pan' : sideways ? 'page' : 'dismiss')
+      job.set(staysZoomed() ? 'pan' : sideways ? 'page' : 'dismiss')
       startPosition.set(position.get())
     },
-    onUpdate: ({ changeX, changeY, translationX, translationY }) => {
+    onUpdate: ({ changeX, changeY, translationX, translationY, numberOfPointers }) => {
       'worklet'
+      if (numberOfPointers > 1) return
+      // The finger that is left after a pinch goes on to pan.
+      if (job.get() === null && staysZoomed()) job.set('pan')
       movedAt.set(Date.now())
       if (job.get() === 'pan') {
-        const moved = { scale: zoom().scale, x: x.get() + changeX, y: y.get() + changeY }
+        const moved = { scale: finalScale.get(), x: x.get() + changeX, y: y.get() + changeY }
         setZoom(zoomWithin(layout(), moved, ORIGIN, moved.scale))
       } else if (job.get() === 'page') {
         position.set(withResistance(startPosition.get() - translationX / frame.width, count))

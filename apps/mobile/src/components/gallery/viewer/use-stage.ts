@@ -23,6 +23,8 @@ export function useStage({ frame, sizes, initialIndex, onIndexChange }: Options)
   /** In pages, so that it stays right when the phone is turned. */
   const position = useSharedValue(initialIndex)
   const scale = useSharedValue(1)
+  /** Where `scale` ends up, while it is gliding. */
+  const finalScale = useSharedValue(1)
   const x = useSharedValue(0)
   const y = useSharedValue(0)
   const pull = useSharedValue<Point>({ x: 0, y: 0 })
@@ -33,9 +35,10 @@ export function useStage({ frame, sizes, initialIndex, onIndexChange }: Options)
 
   useEffect(() => {
     scale.set(1)
+    finalScale.set(1)
     x.set(0)
     y.set(0)
-  }, [frame.width, frame.height, scale, x, y])
+  }, [frame.width, frame.height, scale, finalScale, x, y])
 
   function layout() {
     'worklet'
@@ -49,6 +52,7 @@ export function useStage({ frame, sizes, initialIndex, onIndexChange }: Options)
 
   function setZoom(to: Zoom) {
     'worklet'
+    finalScale.set(to.scale)
     scale.set(to.scale)
     x.set(to.x)
     y.set(to.y)
@@ -56,6 +60,7 @@ export function useStage({ frame, sizes, initialIndex, onIndexChange }: Options)
 
   function glideZoom(to: Zoom) {
     'worklet'
+    finalScale.set(to.scale)
     scale.set(withTiming(to.scale, GLIDE))
     x.set(withTiming(to.x, GLIDE))
     y.set(withTiming(to.y, GLIDE))
@@ -77,7 +82,18 @@ export function useStage({ frame, sizes, initialIndex, onIndexChange }: Options)
     scheduleOnRN(onIndexChange, index)
   }
 
-  const values = { frame, count: sizes.length, page, position, scale, x, y, pull, dismissal }
+  const values = {
+    frame,
+    count: sizes.length,
+    page,
+    position,
+    scale,
+    finalScale,
+    x,
+    y,
+    pull,
+    dismissal,
+  }
   return { ...values, layout, zoom, setZoom, glideZoom, fromMiddle, goTo }
 }
 
