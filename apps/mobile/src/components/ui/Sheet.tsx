@@ -42,6 +42,8 @@ export function Sheet({ title, onClose, height = '88%', footer, children }: Prop
           enableDynamicSizing={false}
           enableOverDrag={false}
           enablePanDownToClose
+          // Attached, its frame clips, and a browser that scrolls a control into view shifts it for good.
+          detached
           animateOnMount={!reducedMotion}
           onClose={onClose}
           handleComponent={null}
