@@ -9,7 +9,8 @@ import { createLog } from '../../log'
 import { migrationsFolder } from '../../paths'
 
 export const temporaryFolder = () => mkdtemp(join(tmpdir(), 'adoption-'))
-export const removeFolder = folder => rm(folder, { recursive: true, force: true })
+// A photo that was being resized may still be written after its server has closed.
+export const removeFolder = folder => rm(folder, { recursive: true, force: true, maxRetries: 10 })
 
 /** Creating an embedded database takes seconds, so tests copy one that is made once. */
 async function embeddedTemplate() {
