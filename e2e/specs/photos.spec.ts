@@ -168,8 +168,20 @@ test('a failed photo offers Retry, and the others work', async ({
   await expect(page.getByTestId('viewer-controls')).toHaveCSS('opacity', '1')
 
   await viewer(page).getByRole('button', { name: 'Close' }).tap()
-  await slide(page, 'Retry').tap()
   await expectShown(carousel(page), animal.imageUrls[1])
+})
+
+test("the carousel's Retry loads a photo that has recovered", async ({
+  page,
+  host,
+  animalWith,
+}) => {
+  const animal = await animalWith([answering(503)])
+  await openAnimal(page, animal)
+  await expect(slide(page, 'Retry')).toBeVisible()
+  host.replace(animal.sources[0], photo)
+  await slide(page, 'Retry').tap()
+  await expectShown(carousel(page), animal.imageUrls[0])
 })
 
 test('offline, photos already seen work, and the rest come on reconnecting', async ({
