@@ -9,6 +9,7 @@ export default defineConfig({
     include: ['{apps,packages}/**/__tests__/**/*.test.ts'],
     exclude: [
       ...configDefaults.exclude,
+      '**/*.native.*',
       ...(CAPTURES_DIR ? [] : ['**/*.captures.*']),
       ...(TEST_DATABASE_URL ? [] : ['**/*.postgres.*']),
     ],
