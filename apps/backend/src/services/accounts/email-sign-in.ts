@@ -1,5 +1,6 @@
 import type { Language } from '@adoption/shared'
 import { APIError } from 'better-auth/api'
+import pRetry from 'p-retry'
 import { ApiError } from '../../api-error'
 import type { Context } from '../../context'
 import type { Auth } from './auth'
@@ -23,7 +24,11 @@ export function createEmailSignIn(context: Context, auth: Auth, sessions: Sessio
   async function sendCode(email: string, language: Language, clientAddress: string) {
     if (!mail) throw new ApiError('email_not_configured', 'E-mail sign-in is not set up')
     const giveBack = await allowance.take(email, clientAddress)
-    const code = await auth.api.createVerificationOTP({ body: { email, type: 'sign-in' } })
+    // better-auth fails a request whose code a simultaneous one has replaced.
+    const code = await pRetry(
+      () => auth.api.createVerificationOTP({ body: { email, type: 'sign-in' } }),
+      { retries: 5, minTimeout: 10, randomize: true }
+    )
     await mail(email, code, language).catch(async (error: unknown) => {
       // A code that nobody received must neither work nor count, or it would allow endless guesses.
       await (
