@@ -1,6 +1,8 @@
 import { daySchema, type Day } from '@adoption/shared'
 
 const LONGEST_TEXT = 2000
+/** Nearly every field is, and a sync reads over a million. */
+const ALREADY_CLEAN = /^[!-~가-힣]+(?: [!-~가-힣]+)*$/
 
 export const fieldsOf = (row: unknown) =>
   (typeof row === 'object' && row !== null ? row : {}) as Record<string, unknown>
@@ -9,6 +11,7 @@ export const fieldsOf = (row: unknown) =>
 export function textOf(value: unknown) {
   if (typeof value === 'number') return String(value)
   if (typeof value !== 'string') return ''
+  if (value.length <= LONGEST_TEXT && ALREADY_CLEAN.test(value)) return value
   return value
     .slice(0, LONGEST_TEXT)
     .replace(/[\p{Cs}\u200b\u202a-\u202e\u2066-\u2069]/gu, '')

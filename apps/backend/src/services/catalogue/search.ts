@@ -10,6 +10,7 @@ import {
 import type { Regions } from '../regions'
 import { dayNumber, searchText, traitBits, type Entry } from './entry'
 import type { Listing } from './listing'
+import type { Shelf } from './shelf'
 
 export interface Place {
   rank: number
@@ -54,8 +55,8 @@ function tabulate<Answer extends object>(answer: (value: number) => Answer) {
     value >= 0 ? (upwards[value] ??= answer(value)) : (downwards[-value] ??= answer(value))
 }
 
-const hasAge = ({ birthYear }: Entry, age: AnimalFilter['age'], year: number) =>
-  birthYear !== null && ageGroupOf(year - birthYear) === age
+const hasAge = (birthYear: number, age: AnimalFilter['age'], year: number) =>
+  birthYear !== 0 && ageGroupOf(year - birthYear) === age
 
 const hasWords = ({ looksText, shelterText, ownText }: Entry, words: string[]) =>
   words.every(
@@ -80,10 +81,12 @@ export function search(listing: Listing, regions: Regions, request: Search) {
   const isByIntake = filter.sort === 'newest'
   let total = 0
 
-  function rankOf(entry: Entry) {
+  const rankByDay = (foundDay: number, endDay: number, isInCare: boolean) =>
+    isByIntake ? -foundDay : endingSoonRank(endDay - today, isInCare)
+
+  function rankAtRevision(entry: Entry) {
     const key = entry.formerSortKeys?.find(({ until }) => until > revision) ?? entry
-    const byDay = isByIntake ? -key.foundDay : endingSoonRank(key.endDay - today, key.inCare)
-    return byDay * RANKS_PER_DAY - entry.firstRevision
+    return rankByDay(key.foundDay, key.endDay, key.inCare)
   }
 
   const standingOf = (urgency: Urgency | null) => ({
@@ -95,23 +98,34 @@ export function search(listing: Listing, regions: Regions, request: Search) {
   const inCare = tabulate(daysToEnd => standingOf(urgencyOf(daysToEnd)))
   const traits = traitBits(filter)
 
-  for (const code of filter.region ? regions.coveredBy(filter.region) : listing.shelves.keys()) {
-    const words = wordsBeyondRegion(allWords, regions, code)
-    for (const entry of listing.shelves.get(code) ?? []) {
-      if ((entry.traits & traits) !== traits || entry.foundDay < listedFrom) continue
-      if (!entry.inCare && !closed.isWanted) continue
-      if (filter.age && !hasAge(entry, filter.age, year)) continue
+  function scan({ entries, columns }: Shelf, words: string[]) {
+    for (let at = 0; at < entries.length; at++) {
+      const entry = entries[at] as Entry
+      const foundDay = columns.foundDay[at] ?? 0
+      const endDay = columns.endDay[at] ?? 0
+      const isInCare = columns.inCare[at] === 1
+      if (((columns.traits[at] ?? 0) & traits) !== traits || foundDay < listedFrom) continue
+      if (!isInCare && !closed.isWanted) continue
+      if (filter.age && !hasAge(columns.birthYear[at] ?? 0, filter.age, year)) continue
       if (words.length > 0 && !hasWords(entry, words)) continue
-      const standing = entry.inCare ? inCare(entry.endDay - today) : closed
+      const standing = isInCare ? inCare(endDay - today) : closed
       if (standing.endsSoon) urgent.endsSoon++
       if (standing.noticeEnded) urgent.noticeEnded++
       if (!standing.isWanted) continue
       total++
-      const rank = rankOf(entry)
+      const byDay = columns.hasMoved[at]
+        ? rankAtRevision(entry)
+        : rankByDay(foundDay, endDay, isInCare)
+      const rank = byDay * RANKS_PER_DAY - (columns.firstRevision[at] ?? 0)
       const isUnseen =
         !after || rank > after.rank || (rank === after.rank && entry.noticeNo > after.noticeNo)
-      if (isUnseen) offer(rank, entry.noticeNo)
+      if (isUnseen && rank <= (places[request.limit]?.rank ?? Infinity)) offer(rank, entry.noticeNo)
     }
+  }
+
+  for (const code of filter.region ? regions.coveredBy(filter.region) : listing.shelves.keys()) {
+    const shelf = listing.shelves.get(code)
+    if (shelf) scan(shelf, wordsBeyondRegion(allWords, regions, code))
   }
   return { places, total, urgent }
 }
