@@ -16,7 +16,7 @@ interface Dependants {
   onChange: (noticeNos: string[]) => void
 }
 
-/** This server's copy of the listed animals, which follows the database as any server syncs. */
+/** This server's copy of the listed animals, which follows the syncs of every server. */
 export async function createMirror(context: Context, { reloadDirectory, onChange }: Dependants) {
   const { database, db, log, now, stopping } = context
   const listing = createListing()
