@@ -1,5 +1,6 @@
 import { signIn } from '@adoption/backend/__tests__/support/members'
 import { blockApi, expect, expectAccessible, openTab, test } from '../support/fixtures'
+import { button, heading, radio } from '../support/locators'
 import {
   askForCode,
   completeSignIn,
@@ -10,8 +11,6 @@ import {
 } from '../support/sign-in'
 
 const EMAIL = 'mina@example.com'
-const button = (page, name) => page.getByRole('button', { name, exact: true })
-const heading = (page, name) => page.getByRole('heading', { name, exact: true })
 const me = (server, { token }) => server.call('GET', '/me', { token })
 
 test('a first sign-in explains each mistake and ends where it began', async ({ page, server }) => {
@@ -55,7 +54,7 @@ test('the nickname and the language reach the server', async ({ page, server }) 
     .poll(async () => (await me(server, member)).body)
     .toEqual({ id: member.id, nickname: 'Mina', language: 'en' })
 
-  await page.getByRole('radio', { name: '한국어' }).click()
+  await radio(page, '한국어').click()
   await expect(heading(page, '내 프로필')).toBeVisible()
   await expect.poll(async () => (await me(server, member)).body.language).toBe('ko')
 })

@@ -1,8 +1,8 @@
 import { alertsOf, regionCode } from '@adoption/backend/__tests__/support/alerts'
 import { addAnimal, cards, expect, expectAccessible, openTab, test } from '../support/fixtures'
+import { button, radio } from '../support/locators'
 import { completeSignIn, signInThroughApp, signOutThroughApp } from '../support/sign-in'
 
-const button = (page, name) => page.getByRole('button', { name, exact: true })
 const banner = page => page.getByTestId('push-banner')
 const inbox = page => page.getByTestId('notification')
 const alertsTab = page => page.getByRole('tab', { name: 'Alerts' })
@@ -12,7 +12,7 @@ async function addGangnamDogs(page) {
   await button(page, 'Add region').click()
   await expect(button(page, 'Add alert')).toBeDisabled()
   for (const name of ['Seoul', 'Gangnam-gu', 'Dog']) {
-    await page.getByRole('radio', { name, exact: true }).click()
+    await radio(page, name).click()
   }
   await button(page, 'Add alert').click()
 }

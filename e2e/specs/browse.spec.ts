@@ -1,7 +1,6 @@
 import { addAnimal, cards, expect, test } from '../support/fixtures'
+import { button, heading, radio } from '../support/locators'
 
-const button = (page, name) => page.getByRole('button', { name, exact: true })
-const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click()
 const apply = page => page.getByRole('button', { name: /^Apply/ }).click()
 const openFilters = page => page.getByRole('button', { name: /^Filters/ }).click()
 
@@ -14,7 +13,7 @@ async function filterToJongnoCats(page, server) {
   await page.goto('/')
   await openFilters(page)
   await page.getByRole('button', { name: /^Province/ }).click()
-  for (const name of ['Seoul', 'Jongno-gu', 'Cat']) await choose(page, name)
+  for (const name of ['Seoul', 'Jongno-gu', 'Cat']) await radio(page, name).click()
   await button(page, 'Apply · 2 animals').click()
 }
 
@@ -50,7 +49,7 @@ test('a chip can be removed, a new province clears the district, and Reset clear
 
   await button(page, 'Jongno-gu, Seoul').click()
   await page.getByRole('button', { name: /^Province/ }).click()
-  await choose(page, 'Busan')
+  await radio(page, 'Busan').click()
   await apply(page)
   await expect(button(page, 'Busan')).toBeVisible()
 
@@ -74,7 +73,7 @@ test('an empty result offers the nearest wider search', async ({ page, server })
   await filterToJongnoCats(page, server)
   await openFilters(page)
   await button(page, 'More filters').click()
-  await choose(page, '25 kg or more')
+  await radio(page, '25 kg or more').click()
   await button(page, 'Apply · 0 animals').click()
   await button(page, 'Search without “25 kg or more” (2)').click()
   await expect(cards(page)).toHaveText(twoJongnoCats)
@@ -100,7 +99,7 @@ test('scrolling loads further pages, and a new filter starts at the top', async 
   }).toPass({ intervals: [200] })
 
   await openFilters(page)
-  await choose(page, 'Notice ending soonest')
+  await radio(page, 'Notice ending soonest').click()
   await apply(page)
   await expect(button(page, 'All of Korea')).toBeInViewport()
 })
@@ -111,7 +110,7 @@ test('the Filter Sheet opens in full under Reduce Motion, and Escape closes it',
   await page.emulateMedia({ reducedMotion: 'reduce' })
   await page.goto('/')
   await openFilters(page)
-  await expect(page.getByRole('heading', { name: 'Filters' })).toBeInViewport()
+  await expect(heading(page, 'Filters')).toBeInViewport()
   await expect(button(page, 'Reset')).toBeInViewport({ ratio: 1 })
   await page.keyboard.press('Escape')
   await expect(page.getByRole('dialog')).toBeHidden()

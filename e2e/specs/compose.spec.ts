@@ -1,8 +1,6 @@
 import { plainPhoto } from '@adoption/backend/__tests__/support/feed'
 import {
-  button,
   failWith,
-  field,
   loseNextAnswer,
   openFeedAsMember,
   photoFile,
@@ -11,6 +9,7 @@ import {
   posts,
 } from '../support/feed'
 import { addAnimal, expect, expectAccessible, openTab, test } from '../support/fixtures'
+import { button, field, shown } from '../support/locators'
 
 const tiles = page => page.getByRole('button', { name: /^Remove photo/ })
 const story = page => field(page, 'Your story')
@@ -126,7 +125,7 @@ test('the form asks for a photo, counts as a reader does, and asks before it is 
   await openFeedAsMember(page, server)
   await button(page, 'New post').click()
   await story(page).fill('👨‍👩‍👧'.repeat(1000))
-  await expect(page.getByText('1,000 / 1,000', { exact: true })).toBeVisible()
+  await expect(shown(page, '1,000 / 1,000')).toBeVisible()
   await story(page).fill('가'.repeat(1001))
   await button(page, 'Post').click()
   await expect(page.getByText('Use at most 1,000 characters.')).toBeVisible()

@@ -7,15 +7,13 @@ import {
   openAnimal,
   test,
 } from '../support/fixtures'
+import { button, image } from '../support/locators'
 
 const EVE = new Date('2027-03-13T23:58:00+09:00')
 const dates = { foundDate: '2027-03-04', noticeStart: '2027-03-04', noticeEnd: '2027-03-14' }
 
 test.use({ serverOptions: { now: () => EVE, standIn: { animals: 0 } } })
 test.beforeEach(({ page }) => page.clock.install({ time: EVE }))
-
-const badge = (scope, name) =>
-  scope.getByRole('img', { name, exact: true }).filter({ visible: true })
 
 for (const offline of [false, true]) {
   test(`D-1 turns to D-day, then Notice ended, ${offline ? 'offline' : 'online'}`, async ({
@@ -25,10 +23,10 @@ for (const offline of [false, true]) {
   }) => {
     await addAnimal(server, dates)
     await page.goto('/')
-    await expect(badge(cards(page), 'Notice ends in 1 day')).toHaveText('D-1')
+    await expect(image(cards(page), 'Notice ends in 1 day')).toHaveText('D-1')
     await context.setOffline(offline)
     await page.clock.fastForward('02:00')
-    await expect(badge(cards(page), 'Notice ends today')).toHaveText('D-day')
+    await expect(image(cards(page), 'Notice ends today')).toHaveText('D-day')
     await page.clock.fastForward('24:00:00')
     await expect(cards(page).getByText('Notice ended')).toHaveCSS('color', 'rgb(198, 40, 40)')
   })
@@ -67,12 +65,12 @@ test.describe('on a phone that travels', () => {
     await travelTo('America/Los_Angeles')
     await page.goto('/')
     await expect(cards(page)).toContainText('D-day')
-    await expect(page.getByRole('button', { name: '1 notice ends within 3 days' })).toBeVisible()
+    await expect(button(page, '1 notice ends within 3 days')).toBeVisible()
 
     await travelTo('Pacific/Kiritimati')
     await page.clock.fastForward('01:00')
     await expect(cards(page)).toContainText('Notice ended')
-    await expect(page.getByRole('button', { name: '1 past its notice' })).toBeVisible()
+    await expect(button(page, '1 past its notice')).toBeVisible()
   })
 })
 
@@ -82,13 +80,13 @@ test('each part of the urgent line leads to its animals', async ({ page, server 
   }
   await server.sync()
   await page.goto('/')
-  await page.getByRole('button', { name: '2 notices end within 3 days' }).click()
+  await button(page, '2 notices end within 3 days').click()
   await expect(cards(page)).toHaveCount(2)
   const top = async text => (await cards(page).filter({ hasText: text }).boundingBox()).y
   expect(await top('D-day')).toBeLessThan(await top('D-3'))
 
-  await page.getByRole('button', { name: 'Remove Ends within 3 days' }).click()
-  await page.getByRole('button', { name: '1 past its notice' }).click()
+  await button(page, 'Remove Ends within 3 days').click()
+  await button(page, '1 past its notice').click()
   await expect(cards(page)).toHaveText([/Notice ended/])
 })
 
@@ -97,7 +95,7 @@ test('detail marks an estimate wherever it appears, and explains adoption', asyn
   server,
 }) => {
   await openAnimal(page, await addAnimal(server, { ...dates, noticeEnd: null }))
-  await expect(badge(page, 'Notice ends in 1 day (estimated)')).toHaveText('D-1 (estimated)')
+  await expect(image(page, 'Notice ends in 1 day (estimated)')).toHaveText('D-1 (estimated)')
   await expect(page.getByRole('listitem')).toHaveText([
     'Found4 Mar 2027',
     'Notice start4 Mar 2027',
@@ -107,7 +105,7 @@ test('detail marks an estimate wherever it appears, and explains adoption', asyn
   await expect(
     page.getByText('Adoption usually opens after 14 Mar (estimated), so call to ask ahead.')
   ).toBeVisible()
-  await page.getByRole('button', { name: 'How adoption works' }).click()
+  await button(page, 'How adoption works').click()
   await expect(page.getByRole('dialog')).toContainText('the shelter decides')
 })
 

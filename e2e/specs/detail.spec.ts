@@ -1,10 +1,9 @@
 import { addAnimal, cards, expect, openAnimal, test } from '../support/fixtures'
+import { button, shown } from '../support/locators'
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] })
 
-const press = (page, name) => page.getByRole('button', { name, exact: true }).click()
 const clipboard = page => page.evaluate(() => navigator.clipboard.readText())
-const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true })
 
 test('Check 4: call shelter', async ({ page, server }) => {
   const animal = await addAnimal(server)
@@ -12,7 +11,7 @@ test('Check 4: call shelter', async ({ page, server }) => {
   const session = await page.context().newCDPSession(page)
   await session.send('Page.enable')
   const dialled = new Promise(resolve => session.once('Page.frameRequestedNavigation', resolve))
-  await press(page, 'Call shelter')
+  await button(page, 'Call shelter').click()
   expect((await dialled).url).toBe(`tel:${animal.shelter.phone.replaceAll('-', '')}`)
 })
 
@@ -25,7 +24,7 @@ test('Check 5: shelter map', async ({ page, server }) => {
     request => request.url().startsWith(server.url) || elsewhere.push(request.url())
   )
   await openAnimal(page, animal)
-  await press(page, 'Map')
+  await button(page, 'Map').click()
   const map = page.getByRole('group', { name: `Map showing ${name}` })
   await expect(map.getByTitle(name)).toBeInViewport()
   await expect(map.getByText(name)).toBeVisible()
@@ -40,10 +39,10 @@ test('a shelter without a number or coordinates offers its address', async ({ pa
     careAddr: '서울특별시 중구 없는로 1',
   }
   await openAnimal(page, await addAnimal(server, { fields }))
-  await press(page, 'Map')
-  await press(page, 'Copy address')
+  await button(page, 'Map').click()
+  await button(page, 'Copy address').click()
   expect(await clipboard(page)).toBe(fields.careAddr)
-  await expect(page.getByRole('button', { name: 'Call shelter' })).toBeHidden()
+  await expect(button(page, 'Call shelter')).toBeHidden()
 })
 
 test("detail opens from the card's data, without waiting for the server", async ({
@@ -76,7 +75,7 @@ test("detail opens from the card's data, without waiting for the server", async 
     await expect(shown(page, text)).toBeVisible()
   }
   await expect(page.getByText(/Last checked .* 국가동물보호정보시스템/)).toBeVisible()
-  await press(page, 'Copy notice number')
+  await button(page, 'Copy notice number').click()
   expect(await clipboard(page)).toBe(animal.displayNoticeNo)
 })
 
@@ -86,10 +85,10 @@ test('a shared link opens that animal, with the list behind it', async ({ page, 
     () => (navigator.share = ({ url }) => navigator.clipboard.writeText(url))
   )
   await openAnimal(page, animal)
-  await press(page, 'Share')
+  await button(page, 'Share').click()
   await page.goto(await clipboard(page))
   await expect(shown(page, '서울/강남 50%?#-1')).toBeVisible()
-  await press(page, 'Back')
+  await button(page, 'Back').click()
   await expect(cards(page).first()).toBeVisible()
 })
 

@@ -1,13 +1,5 @@
 import { joinFeed, joinMany } from '@adoption/backend/__tests__/support/feed'
-import {
-  button,
-  comments,
-  failWith,
-  field,
-  loseNextAnswer,
-  openFeedAsMember,
-  posts,
-} from '../support/feed'
+import { comments, failWith, loseNextAnswer, openFeedAsMember, posts } from '../support/feed'
 import {
   blockApi,
   cacheSaved,
@@ -17,6 +9,7 @@ import {
   openTab,
   test,
 } from '../support/fixtures'
+import { button, field, offlineBanner, radio } from '../support/locators'
 import { completeSignIn, signInThroughApp, signOutThroughApp } from '../support/sign-in'
 
 const TEXT = 'Home at last'
@@ -81,11 +74,10 @@ test('Check 12: offline, the cached list shows with the banner and composing is 
 
   await context.setOffline(true)
 
-  const banner = page.getByRole('alert').filter({ hasText: 'Offline', visible: true })
-  await expect(banner).toBeVisible()
+  await expect(offlineBanner(page)).toBeVisible()
   await expect(cards(page).first()).toBeVisible()
   await openTab(page, 'Feed')
-  await expect(banner).toBeVisible()
+  await expect(offlineBanner(page)).toBeVisible()
   await expect(posts(page)).toContainText(TEXT)
   await expect(button(page, 'New post')).toBeDisabled()
   await expect(heart(page)).toBeDisabled()
@@ -232,7 +224,7 @@ test('the third report takes a post away, and its author sees it under review', 
 
   await button(page, 'Report post').click()
   await completeSignIn(page, server, 'mina@example.com')
-  await page.getByRole('radio', { name: 'Selling animals' }).click()
+  await radio(page, 'Selling animals').click()
   await expectAccessible(page)
   await button(page, 'Report').click()
 

@@ -1,4 +1,5 @@
 import { addAnimal, cards, expect, openTab, test } from '../support/fixtures'
+import { button } from '../support/locators'
 import { signInThroughApp, signOutThroughApp } from '../support/sign-in'
 
 test("a hearted animal's change shows on its open detail and its card", async ({
@@ -16,7 +17,7 @@ test("a hearted animal's change shows on its open detail and its card", async ({
   server.standIn.setStatus(animal.noticeNo, 'adopted')
   await server.sync()
   await expect(page.getByText('This animal is no longer listed for adoption.')).toBeVisible()
-  await page.getByRole('button', { name: 'Back' }).click()
+  await button(page, 'Back').click()
   await expect(cards(page).first()).toContainText('Adopted')
 })
 

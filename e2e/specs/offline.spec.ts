@@ -1,17 +1,15 @@
 import { blockApi, cacheSaved, cards, expect, test } from '../support/fixtures'
-
-const banner = page =>
-  page.getByRole('alert').getByText('Offline', { exact: true }).filter({ visible: true })
+import { button, offlineBanner, shown } from '../support/locators'
 
 test('Check 12: the cached list shows under the Offline banner', async ({ page, context }) => {
   await page.goto('/')
   await expect(cards(page).first()).toBeVisible()
   await context.setOffline(true)
-  await expect(banner(page)).toBeVisible()
+  await expect(offlineBanner(page)).toBeVisible()
   await cards(page).first().click()
-  await expect(page.getByText('Notice number', { exact: true })).toBeVisible()
+  await expect(shown(page, 'Notice number')).toBeVisible()
   await context.setOffline(false)
-  await expect(banner(page)).toBeHidden()
+  await expect(offlineBanner(page)).toBeHidden()
 })
 
 test('the list and its details survive one offline launch after another', async ({
@@ -27,7 +25,7 @@ test('the list and its details survive one offline launch after another', async 
     const launch = Date.now() + days * 86_400_000
     await page.clock.setSystemTime(launch)
     await page.goto('/app/')
-    await expect(banner(page)).toBeVisible()
+    await expect(offlineBanner(page)).toBeVisible()
     await expect(page.getByText(/Last updated .* ago/)).toBeVisible()
     await cards(page).first().click()
     await expect(page.getByText(first.displayNoticeNo)).toBeVisible()
@@ -46,7 +44,7 @@ test('with no cache, an unreachable server gives Retry', async ({ page }) => {
   await expect(page.getByText(/The server cannot be reached/)).toBeVisible()
   await page.unrouteAll()
   await page.route('**/about', route => route.abort())
-  await page.getByRole('button', { name: 'Retry' }).click()
+  await button(page, 'Retry').click()
   await expect(cards(page).first()).toBeVisible()
 })
 
@@ -62,8 +60,8 @@ test('a filter chosen offline leads back to the saved list', async ({ page, cont
   await page.goto('/')
   await expect(cards(page).first()).toBeVisible()
   await context.setOffline(true)
-  await page.getByRole('button', { name: 'Sort: Newest' }).click()
-  await page.getByRole('button', { name: 'Show the saved list' }).click()
+  await button(page, 'Sort: Newest').click()
+  await button(page, 'Show the saved list').click()
   await expect(cards(page).first()).toBeVisible()
 })
 

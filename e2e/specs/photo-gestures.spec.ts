@@ -1,6 +1,7 @@
 import { jpeg } from '@adoption/backend/__tests__/support/photo-host'
 import { expect } from '../support/fixtures'
 import { carousel, counter, openViewer, photoBox, test, viewer } from '../support/gallery'
+import { button } from '../support/locators'
 
 const LEFTWARDS = [
   [330, 420],
@@ -90,7 +91,7 @@ test('zoomed, a swipe pans up to the edges and neither pages nor dismisses', asy
   expect(await photoBox(page)).toMatchObject({ left: 0, top: 0 })
   await expect(counter(viewer(page))).toHaveText('1/2')
 
-  await viewer(page).getByRole('button', { name: 'Photo 2 of 2' }).tap()
+  await button(viewer(page), 'Photo 2 of 2').tap()
   expect(await photoBox(page, 2)).toMatchObject(FITTED)
   await fingers.swipe(...RIGHTWARDS)
   expect(await photoBox(page, 1)).toMatchObject(FITTED)
@@ -108,7 +109,7 @@ test('a vertical swipe fades the backdrop and dismisses', async ({ page, fingers
   await fingers.lift()
   await expect(viewer(page)).toBeHidden()
 
-  await carousel(page).getByRole('button', { name: 'Photo 1 of 2' }).tap()
+  await button(carousel(page), 'Photo 1 of 2').tap()
   await photoBox(page)
   await fingers.swipe(MIDDLE, [195, 100])
   await expect(viewer(page)).toBeHidden()
@@ -122,7 +123,7 @@ test('one tap hides the controls, and another brings them back', async ({
 }) => {
   await openViewer(page, await animalWith(squares(2)))
   const controls = page.getByTestId('viewer-controls')
-  const close = await viewer(page).getByRole('button', { name: 'Close' }).boundingBox()
+  const close = await button(viewer(page), 'Close').boundingBox()
   await fingers.tap(MIDDLE)
   await expect(controls).toHaveCSS('opacity', '0')
   await fingers.tap([close.x + 20, close.y + 20])
@@ -183,8 +184,8 @@ test('turning the phone keeps the photo and fits it again', async ({
   await expect(counter(viewer(page))).toHaveText('3/3')
 
   await page.setViewportSize({ width: 390, height: 844 })
-  await viewer(page).getByRole('button', { name: 'Close' }).tap()
-  await expect(carousel(page).getByRole('button', { name: 'Photo 3 of 3' })).toBeInViewport({
+  await button(viewer(page), 'Close').tap()
+  await expect(button(carousel(page), 'Photo 3 of 3')).toBeInViewport({
     ratio: 0.99,
   })
 })

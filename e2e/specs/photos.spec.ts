@@ -11,6 +11,7 @@ import {
   viewer,
   viewerPage,
 } from '../support/gallery'
+import { button, offlineBanner } from '../support/locators'
 
 const photo = await jpeg()
 const LEFTWARDS = [
@@ -18,7 +19,7 @@ const LEFTWARDS = [
   [40, 200],
 ]
 
-const slide = (page, name) => carousel(page).getByRole('button', { name })
+const slide = (page, name) => button(carousel(page), name)
 
 test('the carousel swipes, preloads one neighbour, and opens the viewer there', async ({
   page,
@@ -73,14 +74,14 @@ test('closing leaves the carousel on the last photo and the list where it was', 
 
   await page.touchscreen.tap(195, 520)
   await slide(page, 'Photo 1 of 3').tap()
-  await viewer(page).getByRole('button', { name: 'Photo 3 of 3' }).tap()
+  await button(viewer(page), 'Photo 3 of 3').tap()
   await expect(counter(viewer(page))).toHaveText('3/3')
   await page.goBack()
   await expect(viewer(page)).toBeHidden()
   await expect(counter(carousel(page))).toHaveText('3/3')
   await expect(slide(page, 'Photo 3 of 3')).toBeInViewport({ ratio: 0.99 })
 
-  await page.getByRole('button', { name: 'Back' }).tap()
+  await button(page, 'Back').tap()
   await expect.poll(places).toEqual(before)
 })
 
@@ -162,12 +163,12 @@ test('a failed photo offers Retry, and the others work', async ({
 
   await fingers.swipe(...LEFTWARDS.toReversed())
   host.replace(animal.sources[1], photo)
-  await viewer(page).getByRole('button', { name: 'Retry' }).tap()
+  await button(viewer(page), 'Retry').tap()
   await expectShown(viewerPage(page, 2), `${animal.imageUrls[1]}?w=720`)
   await photoBox(page, 2)
   await expect(page.getByTestId('viewer-controls')).toHaveCSS('opacity', '1')
 
-  await viewer(page).getByRole('button', { name: 'Close' }).tap()
+  await button(viewer(page), 'Close').tap()
   await expectShown(carousel(page), animal.imageUrls[1])
 })
 
@@ -196,7 +197,7 @@ test('offline, photos already seen work, and the rest come on reconnecting', asy
   await expectShown(carousel(page), animal.imageUrls[1])
   await (await viewerCode).finished()
   await context.setOffline(true)
-  await expect(page.getByRole('alert').getByText('Offline')).toBeVisible()
+  await expect(offlineBanner(page)).toBeVisible()
 
   await slide(page, 'Photo 1 of 3').tap()
   await expectShown(viewerPage(page, 1), `${animal.imageUrls[0]}?w=720`)

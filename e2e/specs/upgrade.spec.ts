@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs'
 import { blockApi, cards, expect, openTab, test } from '../support/fixtures'
+import { button } from '../support/locators'
 
 const folder = new URL('../fixtures/', import.meta.url)
 
@@ -11,7 +12,7 @@ for (const file of readdirSync(folder)) {
     await blockApi(page)
     await page.goto('/app/')
 
-    await expect(page.getByRole('button', { name: '서울특별시', exact: true })).toBeVisible()
+    await expect(button(page, '서울특별시')).toBeVisible()
     await expect(cards(page)).toHaveText([/샴/])
     await openTab(page, '관심 동물')
     await expect(cards(page)).toHaveText([/비글/])

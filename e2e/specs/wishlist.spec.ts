@@ -2,14 +2,13 @@ import { signIn } from '@adoption/backend/__tests__/support/members'
 import { listAnimals, wishlistOf } from '@adoption/backend/__tests__/support/wishlist'
 import { phone } from '../support/browser'
 import { blockApi, cards, expect, expectAccessible, openTab, test } from '../support/fixtures'
+import { button, radio, shown } from '../support/locators'
 import { signInThroughApp, signOutThroughApp } from '../support/sign-in'
+import { fingersOn } from '../support/touch'
 
 const EMAIL = 'ara@example.com'
 const ADD = 'Add to wishlist'
 const REMOVE = 'Remove from wishlist'
-
-const button = (scope, name) =>
-  scope.getByRole('button', { name, exact: true }).filter({ visible: true })
 
 const listed = (server, count) => listAnimals(server, count, 'inCare')
 
@@ -20,16 +19,8 @@ async function heartFirst(page, count) {
 
 async function swipe(page, card, distance) {
   const { x, y, width } = await card.boundingBox()
-  const touch = await page.context().newCDPSession(page)
-  const send = (type, share) =>
-    touch.send('Input.dispatchTouchEvent', {
-      type,
-      touchPoints:
-        type === 'touchEnd' ? [] : [{ x: x + width * 0.8 + distance * share, y: y + 150 }],
-    })
-  await send('touchStart', 0)
-  for (let step = 1; step <= 10; step++) await send('touchMove', step / 10)
-  await send('touchEnd')
+  const [left, top] = [x + width * 0.8, y + 150]
+  await (await fingersOn(page)).swipe([left, top], [left + distance, top])
 }
 
 test('Check 6: a heart shows on the list, the detail and the Wishlist tab', async ({ page }) => {
@@ -59,7 +50,7 @@ test("Check 7: a guest's 2 animals join the account's 1", async ({ page, server 
 
   await signInThroughApp(page, server, EMAIL)
   await openTab(page, 'Wishlist')
-  await expect(page.getByText('3 animals', { exact: true })).toBeVisible()
+  await expect(shown(page, '3 animals')).toBeVisible()
   await expect(cards(page)).toHaveCount(3)
   expect(await account.keys()).toEqual([1, 0, 2].map(index => animals[index].noticeNo))
 
@@ -160,7 +151,7 @@ test("a guest's cards come up to date with one request, and sort", async ({ page
   expect(await top('Passed away')).toBeLessThan(await top('In care'))
   expect(requests).toEqual([`${server.url}/animals/lookup`])
 
-  await page.getByRole('radio', { name: 'Ending soonest' }).click()
+  await radio(page, 'Ending soonest').click()
   await expect.poll(async () => (await top('Passed away')) > (await top('In care'))).toBe(true)
 })
 

@@ -1,11 +1,7 @@
 import { inFeed, plainPhoto } from '@adoption/backend/__tests__/support/feed'
 import { openTab } from './fixtures'
+import { button } from './locators'
 import { signInThroughApp } from './sign-in'
-
-export const button = (page, name) =>
-  page.getByRole('button', { name, exact: true }).filter({ visible: true })
-
-export const field = (page, name) => page.getByRole('textbox', { name, exact: true })
 
 /** The posts on the screen in front; other tabs stay mounted behind it. */
 export const posts = page => page.getByRole('main').getByTestId('post').filter({ visible: true })

@@ -1,8 +1,6 @@
 import { uniqueNickname } from '@adoption/backend/__tests__/support/members'
 import { expect, openTab } from './fixtures'
-
-const button = (page, name) => page.getByRole('button', { name, exact: true })
-const field = (page, name) => page.getByRole('textbox', { name, exact: true })
+import { button, field } from './locators'
 
 export async function askForCode(page, email) {
   await field(page, 'E-mail address').fill(email)
