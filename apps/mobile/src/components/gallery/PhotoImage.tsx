@@ -1,25 +1,36 @@
 import { Image, type ImageProps } from 'expo-image'
+import { useEffect, useEffectEvent } from 'react'
 import { StyleSheet } from 'react-native'
+import { usePhotoDownload } from '@/hooks/use-photo-download'
 import { photoUrl, type Photo, type PhotoSize } from '@/lib/photos'
 
 export const FADE_MS = 150
 
-interface Props extends Pick<ImageProps, 'onLoad' | 'onError' | 'transition' | 'priority'> {
+interface Props extends Pick<ImageProps, 'onLoad' | 'transition' | 'priority'> {
   readonly photo: Photo
   readonly size: PhotoSize
   readonly fit?: 'cover' | 'contain'
+  readonly onError?: () => void
 }
 
 /** Fills its parent, which has the size and the label. */
-export function PhotoImage({ photo, size, fit = 'cover', ...props }: Props) {
+export function PhotoImage({ photo, size, fit = 'cover', onLoad, onError, ...props }: Props) {
   const uri = photoUrl(photo, size)
   // The full size is laid over a smaller one, which a preview would hide.
   const preview = size === 'full' ? undefined : photo.info?.preview
+  const download = usePhotoDownload(uri, props.priority)
+
+  const fail = useEffectEvent(() => onError?.())
+  useEffect(() => {
+    if (download === 'error') fail()
+  }, [download])
+
   return (
     <Image
       // A view that is given another source shows the old one until the new one has loaded.
       key={uri}
-      source={{ uri }}
+      // Without a source, `onLoad` would tell of the preview.
+      {...(download === 'success' && { source: { uri }, onLoad, onError })}
       placeholder={preview && { uri: preview }}
       contentFit={fit}
       placeholderContentFit={fit}
