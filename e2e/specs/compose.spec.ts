@@ -15,6 +15,13 @@ const tiles = page => page.getByRole('button', { name: /^Remove photo/ })
 const story = page => field(page, 'Your story')
 const feedOf = async server => (await server.call('GET', '/posts')).body.items
 
+const firstPixel = (page, path) =>
+  page.evaluate(async address => {
+    const canvas = new OffscreenCanvas(1, 1).getContext('2d')
+    canvas.drawImage(await createImageBitmap(await (await fetch(address)).blob()), 0, 0)
+    return [...canvas.getImageData(0, 0, 1, 1).data]
+  }, path)
+
 async function startPost(page, server, files) {
   const member = await openFeedAsMember(page, server)
   await button(page, 'New post').click()
@@ -55,6 +62,24 @@ test('six picked at once are cut to five, and a broken file is named as such', a
 
   await expect(page.getByText('That file could not be opened as a photo.')).toBeVisible()
   await expect(tiles(page)).toHaveCount(4)
+})
+
+test('what is transparent in a PNG, WebP or GIF is published white, whatever its name', async ({
+  page,
+  server,
+}) => {
+  const clear = async format => ({
+    ...(await photoFile()),
+    buffer: await plainPhoto(40, 30, 'black').ensureAlpha(0).toFormat(format).toBuffer(),
+  })
+  await startPost(page, server, await Promise.all(['png', 'webp', 'gif'].map(clear)))
+  await expect(tiles(page)).toHaveCount(3)
+  await button(page, 'Post').click()
+  await expect(posts(page)).toHaveCount(1)
+
+  const [{ imageUrls }] = await feedOf(server)
+  const pixels = await Promise.all(imageUrls.map(path => firstPixel(page, path)))
+  expect(pixels).toEqual(Array(3).fill([255, 255, 255, 255]))
 })
 
 test('a large sideways photo is made upright and 1,600 px before it is sent', async ({

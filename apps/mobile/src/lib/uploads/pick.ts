@@ -1,10 +1,11 @@
 import { UPLOAD_LONG_EDGE } from '@adoption/shared'
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
+import { ImageManipulator } from 'expo-image-manipulator'
 import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker'
+import { renderUpload, uploadFormat } from './photo-file'
 
 export type PhotoSource = 'gallery' | 'camera'
 
@@ -22,15 +23,15 @@ export async function pickPhotos(source: PhotoSource, room: number) {
   return assets?.map(({ uri }) => uri) ?? []
 }
 
-/** Saves an upright JPEG within the long edge's limit, which is far below the limit in bytes. */
+/** Saves an upright copy within the long edge's limit, which is far below the limit in bytes. */
 export async function compressPhoto(uri: string) {
   const context = ImageManipulator.manipulate(uri, {
     maxWidth: UPLOAD_LONG_EDGE,
     maxHeight: UPLOAD_LONG_EDGE,
   })
-  const image = await context.renderAsync().finally(() => context.release())
+  const image = await renderUpload(context).finally(() => context.release())
   const saved = await image
-    .saveAsync({ format: SaveFormat.JPEG, compress: 0.85 })
+    .saveAsync({ format: uploadFormat, compress: 0.85 })
     .finally(() => image.release())
   return saved.uri
 }

@@ -1,6 +1,6 @@
 import { api } from '@adoption/shared'
 import { request } from '@/lib/api'
-import { filePart } from './file-part'
+import { filePart } from './photo-file'
 
 const TIMEOUT_MS = 120_000
 

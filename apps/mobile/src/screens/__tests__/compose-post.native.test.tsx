@@ -21,7 +21,7 @@ jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(),
 }))
 jest.mock('expo-image-manipulator', () => ({
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', WEBP: 'webp' },
   ImageManipulator: {
     manipulate: jest.fn(uri => ({
       release() {},
@@ -74,7 +74,7 @@ test('a refused camera says where to allow it', async () => {
   expect(launchCameraAsync).not.toHaveBeenCalled()
 })
 
-test("a camera's photo is compressed, sent as a file and posted", async () => {
+test("a camera's photo is compressed to a format with transparency, sent as a file and posted", async () => {
   requestCameraPermissionsAsync.mockResolvedValue({ granted: true })
   launchCameraAsync.mockResolvedValue(picked('bori'))
   const sent = []
@@ -96,7 +96,7 @@ test("a camera's photo is compressed, sent as a file and posted", async () => {
     ['file:///bori.heic', { maxWidth: 1600, maxHeight: 1600 }],
   ])
   expect(sent).toMatchObject([
-    [{ fieldName: 'file', uri: 'file:///bori.heic.jpeg', type: 'image/jpeg' }],
+    [{ fieldName: 'file', uri: 'file:///bori.heic.webp', type: 'image/webp' }],
     { id: 'chosen-id', text: 'Bori', imageUrls: ['/media/1'], linkedNoticeNo: null },
   ])
 })

@@ -1,1 +1,0 @@
-export const filePart = async (uri: string) => (await fetch(uri)).blob()
