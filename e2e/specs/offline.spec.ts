@@ -1,4 +1,4 @@
-import { blockApi, cacheSaved, cards, expect, test } from '../support/fixtures'
+import { addAnimal, blockApi, cacheSaved, cards, expect, test } from '../support/fixtures'
 import { button, offlineBanner, shown } from '../support/locators'
 
 test('Check 12: the cached list shows under the Offline banner', async ({ page, context }) => {
@@ -36,6 +36,24 @@ test('the list and its details survive one offline launch after another', async 
       return timestamp > since && list.state.errorUpdatedAt > since
     }, launch)
   }
+})
+
+test('a relaunch shows the saved list, and then what is new, however soon it comes', async ({
+  page,
+  server,
+}) => {
+  const { total, items } = (await server.call('GET', '/animals')).body
+  await page.goto('/')
+  await cacheSaved(page, items[0].noticeNo)
+  await addAnimal(server)
+
+  const held = []
+  await page.route('**/animals?*', route => held.push(route))
+  await page.reload()
+  await expect(page.getByText(`${total} animals`)).toBeVisible()
+  await expect.poll(() => held.length).toBe(1)
+  await held[0].continue()
+  await expect(page.getByText(`${total + 1} animals`)).toBeVisible()
 })
 
 test('with no cache, an unreachable server gives Retry', async ({ page }) => {
@@ -77,7 +95,6 @@ test('scrolling a cached list does not cancel its refresh, which asks for one pa
 
   const held = []
   await page.route('**/animals?*', route => held.push(route))
-  await page.clock.setSystemTime(Date.now() + 5 * 60_000)
   await page.reload()
   await cards(page).first().hover()
   await page.mouse.wheel(0, 20_000)

@@ -8,9 +8,16 @@ import { persistOptions, queryClient } from '@/lib/query-client'
 onlineManager.setEventListener(onOnlineChange)
 focusManager.setEventListener(onForeground)
 
+/** What was saved shows at once, and is fetched again as a screen needs it, however recent. */
+const markRestoredStale = () => queryClient.invalidateQueries({ refetchType: 'none' })
+
 export function QueryProvider({ children }: { readonly children: ReactNode }) {
   return (
-    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+    <PersistQueryClientProvider
+      client={queryClient}
+      persistOptions={persistOptions}
+      onSuccess={markRestoredStale}
+    >
       {children}
     </PersistQueryClientProvider>
   )
