@@ -18,6 +18,10 @@ export const usePreferences = create<Preferences>()(
   })
 )
 
-usePreferences.subscribe(({ language }) => void i18n.changeLanguage(language ?? deviceLanguage()))
+usePreferences.subscribe(({ language }) => {
+  const wanted = language ?? deviceLanguage()
+  // i18next draws every text again, also for the language that it already has.
+  if (wanted !== i18n.language) void i18n.changeLanguage(wanted)
+})
 
 export const chooseLanguage = (language: Language | null) => usePreferences.setState({ language })
