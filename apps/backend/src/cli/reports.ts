@@ -1,13 +1,9 @@
 import { api, type ReportedPost } from '@adoption/shared'
 import { Command } from 'commander'
 import { callAsOperator } from './operator-client'
+import { printable } from './printable'
 
-/** In quotes on one line, with whatever could steer a terminal or reorder text spelt out. */
-const quote = (text: string) =>
-  JSON.stringify(text).replace(
-    /[\p{Control}\p{Bidi_Control}\u2028\u2029]/gu,
-    character => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`
-  )
+const quote = (text: string) => printable(JSON.stringify(text))
 
 const describe = (post: ReportedPost) =>
   [
