@@ -64,7 +64,7 @@ export default defineConfig(
   {
     files: ['apps/backend/src/**'],
     ignores: [...TESTS, 'apps/backend/src/cli/{adoption,demo}.ts'],
-    rules: { 'no-restricted-imports': ['error', '@adoption/stand-in'] },
+    rules: { 'no-restricted-imports': ['error', { patterns: ['@adoption/stand-in'] }] },
   },
   { files: ['apps/mobile/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } }
 )

@@ -40,7 +40,7 @@ async function ifChanged(
 
 const buildServer = (outdir: string) =>
   build({
-    entryPoints: ['apps/backend/src/cli/adoption.ts'],
+    entryPoints: ['apps/backend/src/cli/adoption.ts', 'apps/backend/src/cli/server-thread.ts'],
     outdir,
     bundle: true,
     splitting: true,

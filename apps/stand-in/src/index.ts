@@ -1,4 +1,3 @@
-export { DEMO_STAND_IN_PORT, standInCommand } from './control/command'
 export type { NewAnimal } from './country/country'
 export type { Fault } from './provider/faults'
 export type { AnimalRow } from './provider/rows'

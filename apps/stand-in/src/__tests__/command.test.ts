@@ -1,5 +1,5 @@
 import { expect, it, onTestFinished, vi } from 'vitest'
-import { standInCommand } from '../index'
+import { standInCommand } from '../control/command'
 import { start } from './support'
 
 async function run(url, ...words) {

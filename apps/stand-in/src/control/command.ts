@@ -1,7 +1,7 @@
 import { Argument, Command, Option } from 'commander'
 import { FAULT_KINDS, FAULT_TARGETS } from '../provider/faults'
 import { KINDS, PROCESS_STATES } from '../provider/rows'
-import { CONTROL_PATH } from './routes'
+import { CONTROL_PATH } from './path'
 
 /** Where the demo's stand-in listens, and where the command looks for it. */
 export const DEMO_STAND_IN_PORT = 3900

@@ -4,8 +4,6 @@ import { faultSchema } from '../provider/faults'
 import type { ProviderControls } from '../provider/provider'
 import { KINDS, PHOTO_FIELDS, PROCESS_STATES } from '../provider/rows'
 
-export const CONTROL_PATH = '/control'
-
 const keyOf = <Key extends string>(table: Record<Key, unknown>) =>
   z.enum(Object.keys(table) as Key[])
 

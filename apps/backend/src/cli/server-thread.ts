@@ -1,0 +1,17 @@
+import assert from 'node:assert'
+import { once } from 'node:events'
+import { parentPort } from 'node:worker_threads'
+import { readConfig } from '../config'
+import { startServer } from '../server'
+import { outliveBackgroundFailures } from './lifetime'
+
+assert(parentPort)
+const config = readConfig(process.env)
+const { services, close } = await startServer(config)
+const { log, publicUrl } = services.context
+outliveBackgroundFailures(log)
+log.info({ url: `${publicUrl}/app/`, dataDir: config.DATA_DIR }, 'Listening')
+
+await once(parentPort, 'message')
+await close()
+log.info('Stopped')
