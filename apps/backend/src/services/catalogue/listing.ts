@@ -6,9 +6,14 @@ export function createListing() {
   const byKey = new Map<string, Entry>()
   const shelves = new Map<string | null, Shelf>()
 
+  function drop(entry: Entry) {
+    byKey.delete(entry.noticeNo)
+    shelves.get(entry.regionCode)?.remove(entry)
+  }
+
   function put(entry: Entry) {
     const old = byKey.get(entry.noticeNo)
-    if (old) shelves.get(old.regionCode)?.remove(each => each === old)
+    if (old) drop(old)
     byKey.set(entry.noticeNo, entry)
     const shelf = shelves.get(entry.regionCode) ?? new Shelf()
     shelves.set(entry.regionCode, shelf)
@@ -16,9 +21,7 @@ export function createListing() {
   }
 
   function dropFoundBefore(day: number) {
-    for (const shelf of shelves.values()) {
-      shelf.remove(entry => entry.foundDay < day && byKey.delete(entry.noticeNo))
-    }
+    for (const entry of byKey.values()) if (entry.foundDay < day) drop(entry)
   }
 
   return { shelves: shelves as ReadonlyMap<string | null, Shelf>, put, dropFoundBefore }
