@@ -1,5 +1,5 @@
 import type { Kind, Standing } from '@adoption/shared'
-import { codeOf, dayOf, fieldsOf, noteOf, phoneOf, textOf } from './fields'
+import { tokenOf, dayOf, fieldsOf, noteOf, phoneOf, textOf } from './fields'
 import { parseAge, parseWeight } from './measures'
 
 type Fields = Record<string, unknown>
@@ -19,7 +19,7 @@ const STANDINGS = new Map<string, Standing>([
 ])
 
 function standingOf(value: unknown): Standing | undefined {
-  const state = codeOf(value)
+  const state = tokenOf(value)
   const ended = state.startsWith('종료')
   return STANDINGS.get(state) ?? (ended ? { status: 'other', otherOutcome: null } : undefined)
 }
@@ -28,7 +28,7 @@ function kindAndBreedOf(row: Fields): { kind: Kind; breed: string } {
   const [, label, name] = /^(?:\[(.*?)\])? ?(.*)$/.exec(textOf(row.kindFullNm)) ?? []
   // For a rabbit or a parrot, `kindNm` says only "other species".
   const breed = name || textOf(row.kindNm)
-  const group = codeOf(row.upKindCd) || label
+  const group = tokenOf(row.upKindCd) || label
   if (group === '417000' || group === '개') return { kind: 'dog', breed }
   if (group === '422400' || group === '고양이') return { kind: 'cat', breed }
   return { kind: 'other', breed }
@@ -39,7 +39,7 @@ function idOf(text: string) {
 }
 
 function oneOf<Choice extends string>(value: unknown, choices: Choice[]) {
-  const code = codeOf(value).toUpperCase()
+  const code = tokenOf(value).toUpperCase()
   return choices.find(choice => choice === code) ?? ('U' as const)
 }
 
@@ -56,6 +56,7 @@ function photosOf(row: Fields) {
 function recordOf(row: Fields, providerId: string, foundDate: string, standing: Standing) {
   const { kind, breed } = kindAndBreedOf(row)
   const [ageText, weightText] = [textOf(row.age), textOf(row.weight)]
+  const { birthYear, under60Days } = parseAge(ageText, foundDate)
   return {
     providerId,
     displayNoticeNo: idOf(textOf(row.noticeNo)) || providerId,
@@ -65,21 +66,23 @@ function recordOf(row: Fields, providerId: string, foundDate: string, standing: 
     sex: oneOf(row.sexCd, ['M', 'F']),
     neutered: oneOf(row.neuterYn, ['Y', 'N']),
     ageText,
-    ...parseAge(ageText, foundDate),
+    birthYear,
+    under60Days,
     weightText,
     weightKg: parseWeight(weightText, kind),
     foundDate,
     foundPlace: noteOf(row.happenPlace),
     noticeStart: dayOf(row.noticeSdt),
     noticeEnd: dayOf(row.noticeEdt),
-    ...standing,
+    status: standing.status,
+    otherOutcome: standing.otherOutcome,
     specialMarks: noteOf(row.specialMark),
     vaccinations: listOf(row.vaccinationChk),
     healthChecks: listOf(row.healthChk),
     temperament: noteOf(row.sfeSoci),
     healthNotes: noteOf(row.sfeHealth),
     photoSources: photosOf(row),
-    shelterId: idOf(codeOf(row.careRegNo)),
+    shelterId: idOf(tokenOf(row.careRegNo)),
     shelterName: textOf(row.careNm),
     shelterAddress: textOf(row.careAddr),
     shelterPhone: phoneOf(row.careTel),
@@ -93,7 +96,7 @@ export type AnimalRecord = ReturnType<typeof recordOf>
 /** Never throws. It leaves behind the keeper's name, the microchip and the cause of death. */
 export function parseAnimal(value: unknown): AnimalRecord | { malformed: string } {
   const row = fieldsOf(value)
-  const providerId = idOf(codeOf(row.desertionNo))
+  const providerId = idOf(tokenOf(row.desertionNo))
   if (!providerId) return { malformed: 'A record has no usable id' }
   const foundDate = dayOf(row.happenDt) ?? dayOf(row.noticeSdt)
   if (!foundDate) return { malformed: `Record ${providerId} has no usable date` }

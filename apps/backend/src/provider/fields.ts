@@ -21,7 +21,7 @@ export function textOf(value: unknown) {
 }
 
 /** For a value whose form matters, so that full-width digits and signs read as plain ones. */
-export const codeOf = (value: unknown) => textOf(value).normalize('NFKC').replaceAll(' ', '')
+export const tokenOf = (value: unknown) => textOf(value).normalize('NFKC').replaceAll(' ', '')
 
 /** Shelters fill a required note with a dot or a dash when they have nothing to say. */
 export function noteOf(value: unknown) {
@@ -30,7 +30,7 @@ export function noteOf(value: unknown) {
 }
 
 export function dayOf(value: unknown): Day | null {
-  const parts = /^(20\d\d)[-./]?(\d\d)[-./]?(\d\d)$/.exec(codeOf(value))
+  const parts = /^(20\d\d)[-./]?(\d\d)[-./]?(\d\d)$/.exec(tokenOf(value))
   if (!parts) return null
   const day = `${parts[1]}-${parts[2]}-${parts[3]}`
   return daySchema.safeParse(day).success ? day : null

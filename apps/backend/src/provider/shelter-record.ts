@@ -1,5 +1,5 @@
 import { closedDays, type Shelter } from '@adoption/shared'
-import { codeOf, fieldsOf, phoneOf, textOf } from './fields'
+import { tokenOf, fieldsOf, phoneOf, textOf } from './fields'
 
 const CLOSED_DAY_WORDS = {
   mon: /월요일/,
@@ -15,18 +15,18 @@ const CLOSED_DAY_WORDS = {
 const TIME = /^(?:[01]\d|2[0-3]):[0-5]\d$|^24:00$/
 
 function hoursOf(from: unknown, to: unknown) {
-  const [opens, closes] = [codeOf(from).padStart(5, '0'), codeOf(to).padStart(5, '0')]
+  const [opens, closes] = [tokenOf(from).padStart(5, '0'), tokenOf(to).padStart(5, '0')]
   return TIME.test(opens) && TIME.test(closes) && opens < closes ? { opens, closes } : null
 }
 
 function degreesOf(value: unknown) {
-  const degrees = Number(codeOf(value))
+  const degrees = Number(tokenOf(value))
   return degrees && Number.isFinite(degrees) ? degrees : null
 }
 
 export function parseShelter(value: unknown) {
   const row = fieldsOf(value)
-  const id = codeOf(row.careRegNo)
+  const id = tokenOf(row.careRegNo)
   if (!/^[\w-]{1,80}$/.test(id)) return undefined
   const closedOn = closedDays.filter(day => CLOSED_DAY_WORDS[day].test(textOf(row.closeDay)))
   const opensAtWeekends = !closedOn.includes('sat') || !closedOn.includes('sun')

@@ -18,10 +18,11 @@ const colourEnOf = remembered(colourInEnglish)
  * What is stored of a record. The fingerprint covers the derived fields too, so that a new region
  * list or vocabulary reaches the stored animals with the next sync.
  */
-export function contentOf({ authority, ...record }: AnimalRecord, regions: Regions) {
+export function contentOf(record: AnimalRecord, regions: Regions) {
   // A notice number starts with the short name of its province.
   const region =
-    regions.locate(authority) ?? regions.locate(record.displayNoticeNo.replace(/-.*/, ''))
+    regions.locate(record.authority) ?? regions.locate(record.displayNoticeNo.replace(/-.*/, ''))
+  // In place, since copying every record is a tenth of a sync.
   const content = Object.assign(record, {
     breedEn: breedEnOf(record.breed),
     colourEn: colourEnOf(record.colour),
