@@ -57,7 +57,7 @@ async function keyIssuer(tx: Db, numbers: string[]) {
   }
 }
 
-const sortKeyOf = (animal: AnimalContent) => ({
+const sortKeyOf = (animal: AnimalContent | AnimalRow) => ({
   foundDate: animal.foundDate,
   noticeEnd: noticePeriod(animal).end,
   inCare: isInCare(animal),
