@@ -34,9 +34,12 @@ export function route<E extends Endpoint>(
 const MAX_CAUSES = 5
 
 function parseInput(endpoint: Endpoint, req: Request) {
+  // A blank parameter, as in `?region=&kind=dog`, counts as one left out.
+  const query = Object.fromEntries(Object.entries(req.query).filter(([, value]) => value !== ''))
+  const given = { params: req.params, query, body: req.body as unknown }
   const input: Record<string, unknown> = {}
   for (const part of ['params', 'query', 'body'] as const) {
-    const result = endpoint[part]?.safeParse(req[part])
+    const result = endpoint[part]?.safeParse(given[part])
     if (result?.error) {
       const causes = result.error.issues
         .slice(0, MAX_CAUSES)

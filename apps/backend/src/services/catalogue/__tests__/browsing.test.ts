@@ -149,3 +149,10 @@ describe('a shelter', () => {
     expect((await shelterOf({ shelterId: '124' })).error.code).toBe('not_found')
   })
 })
+
+test('a blank parameter counts as one left out', async () => {
+  const { body } = await server.call('GET', '/animals')
+  for (const query of ['region=&kind=&sort=&cursor=', 'q=&sex=&stage=&today=&limit=']) {
+    expect((await server.call('GET', `/animals?${query}`)).body).toEqual(body)
+  }
+})
