@@ -5,6 +5,6 @@ import { sendImage } from './send-image'
 
 export const photoRoutes = ({ photos }: Services) => [
   rawRoute(api.getAnimalPhoto, async ({ params, query, res }) => {
-    sendImage(res, await photos.read(params, query.w))
+    sendImage(res, await photos.read(params, query.w, () => !res.closed))
   }),
 ]

@@ -4,6 +4,7 @@ import type { Context } from '../../context'
 import { encodeImage } from '../images'
 import { cacheKeyOf, type PhotoAddress } from './address'
 import { createChecks } from './checks'
+import { createDemand, type IsWaiting } from './demand'
 import { openDiskCache } from './disk-cache'
 import { CACHE_LIFETIME_MS } from './limits'
 import { createOriginals } from './originals'
@@ -12,6 +13,7 @@ export async function createPhotos(context: Context) {
   const { config, log, now } = context
   const checks = await createChecks(context)
   const fetchOriginal = createOriginals(context, checks)
+  const demand = createDemand()
   const cache = await openDiskCache({
     folder: join(config.DATA_DIR, 'photo-cache'),
     maxBytes: Math.ceil(config.PHOTO_CACHE_MB * 2 ** 20),
@@ -21,15 +23,16 @@ export async function createPhotos(context: Context) {
   })
 
   /** Each width is made when it is first asked for, from one cached original, and expires with it. */
-  async function read(address: PhotoAddress, width: PhotoWidth) {
+  async function read(address: PhotoAddress, width: PhotoWidth, client: IsWaiting) {
     const key = cacheKeyOf(address)
-    const file = await cache.get(`${key}-${width}.webp`, async () => {
+    async function resize() {
       const { bytes, fetchedAt } = await cache.get(key, async () => ({
-        bytes: await fetchOriginal(address),
+        bytes: await fetchOriginal(address, () => demand.isWanted(key)),
         fetchedAt: now(),
       }))
       return { bytes: await encodeImage(bytes, width), fetchedAt }
-    })
+    }
+    const file = await demand.during(key, client, () => cache.get(`${key}-${width}.webp`, resize))
     return file.bytes
   }
 

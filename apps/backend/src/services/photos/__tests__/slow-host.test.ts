@@ -35,6 +35,34 @@ test('fetches are limited, and slow ones hold up neither cached photos nor the A
   expect(statuses.sort()).toEqual([200, 200, 200, 200, 200, 503])
 })
 
+test('a photo that nobody waits for any more gives up its place, and is not fetched', async () => {
+  const { host, server } = world
+  const slow = held(photo)
+  const sources = [slow, slow, photo, photo, photo, photo, photo, photo].map(file => host.put(file))
+  const { imageUrls } = await addAnimalWith(server, sources)
+  const holding = imageUrls.slice(0, 2).map(get)
+  await vi.waitFor(() => expect(sources.filter(host.fetchesOf)).toHaveLength(2), 3000)
+
+  // One refusal shows that the other three fill the queue.
+  const scrolling = new AbortController()
+  const passing = imageUrls
+    .slice(2, 6)
+    .map(path => fetch(server.url + path, { signal: scrolling.signal }))
+  expect((await Promise.race(passing)).status).toBe(503)
+  const refused = (await Promise.race(passing)).url.slice(server.url.length)
+  const stillWanted = imageUrls.slice(2, 6).find(path => path !== refused)
+  const sharing = get(`${stillWanted}?w=180`)
+  scrolling.abort()
+  await get('/readyz')
+
+  const onScreen = imageUrls.slice(6).map(get)
+  await get('/readyz')
+  slow.release()
+  const answers = await Promise.all([...holding, sharing, ...onScreen])
+  expect(answers.map(answer => answer.status)).toEqual([200, 200, 200, 200, 200])
+  expect(sources.filter(host.fetchesOf)).toHaveLength(5)
+})
+
 test('a host that hangs, before or within the file, is given up on but not taken for dead', async () => {
   const { host, server } = world
   const stalling = response => response.write(photo.subarray(0, 99))
