@@ -1,3 +1,6 @@
+import { mkdtempSync, rmSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join } from 'node:path'
 import { expect, it, onTestFinished, vi } from 'vitest'
 import { standInCommand } from '../control/command'
 import { start } from './support'
@@ -27,6 +30,19 @@ it('inserts an animal, changes its status and sets a fault, announcing each chan
   await run(url, 'fault', 'none')
   expect((await call('animals')).status).toBe(200)
   expect(onChange).toHaveBeenCalledTimes(4)
+})
+
+it('keeps its changes over a restart, given a journal', async () => {
+  const folder = mkdtempSync(join(tmpdir(), 'stand-in-'))
+  onTestFinished(() => rmSync(folder, { recursive: true }))
+  const options = { animals: 5, journal: join(folder, 'journal') }
+  const first = await start(options)
+  await run(first.url, 'insert')
+  for (const at of [0, 3]) await run(first.url, 'status', first.animals()[at].noticeNo, 'adopted')
+
+  const second = await start(options)
+  const moved = JSON.stringify(first.animals()).replaceAll(first.url, second.url)
+  expect(second.animals()).toEqual(JSON.parse(moved))
 })
 
 it('names what is wrong, and changes nothing', async () => {

@@ -4,6 +4,7 @@ import { createCountry, type NewAnimal, type Population } from '../country/count
 import { regionLists } from '../country/regions'
 import { createFaults, type Fault } from './faults'
 import { createGateway, type Call } from './gateway'
+import { openJournal } from './journal'
 import { photoRoutes } from './photo-routes'
 import { createRegister } from './register'
 import { providerRoutes } from './routes'
@@ -19,6 +20,8 @@ export interface ProviderOptions extends Partial<Population> {
   photos?: string
   /** The region lists to start with: 2026 for the invented country, 2025 for captures. */
   regions?: RegionYear
+  /** A file that keeps inserted and changed animals for the next start. */
+  journal?: string
   /** Called after every change to the data or the fault. */
   onChange?: () => void
 }
@@ -39,6 +42,15 @@ export function createProvider(origin: string, now: () => Date, options: Provide
       register.addAnimal(row)
       if ((index + 1) % ANIMALS_PER_EMPTY_ROW === 0) register.addMalformed({}, row)
     })
+  }
+
+  const journal = options.journal ? openJournal(options.journal, origin) : undefined
+  if (journal) register.overlay(journal.animals)
+
+  function update(number: string, fields: Fields) {
+    const row = register.update(number, fields)
+    journal?.keep(row)
+    return row
   }
 
   const faults = createFaults()
@@ -66,15 +78,16 @@ export function createProvider(origin: string, now: () => Date, options: Provide
       const { row, shelter } = country.admit(animal)
       if (shelter && !shelters.includes(shelter)) shelters.push(shelter)
       register.addAnimal(row)
+      journal?.keep(row)
       return { ...row }
     }),
     /** Serves `row` as it is, among today's intakes unless it has a `happenDt`. */
     insertRow: announced((row: unknown) => register.addMalformed(row)),
     /** `number` is a notice number or a desertion number, here and below. */
-    setStatus: announced((number: string, status: Status) => {
-      return register.update(number, { processState: PROCESS_STATES[status] })
-    }),
-    updateAnimal: announced((number: string, fields: Fields) => register.update(number, fields)),
+    setStatus: announced((number: string, status: Status) =>
+      update(number, { processState: PROCESS_STATES[status] })
+    ),
+    updateAnimal: announced(update),
     removeAnimal: announced(register.remove),
     setFault: announced((fault: Fault | null) => faults.set(fault)),
     useRegions: announced((next: RegionYear) => {
