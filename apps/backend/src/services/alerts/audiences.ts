@@ -35,11 +35,12 @@ export const watchersOf = (noticeNos: string[]): Audience => sql`
   where ${wishlistItems.noticeNo} = any(${sql.param(noticeNos)}::text[])
     and ${alertPrefs.interestedAlerts} is not false`
 
-/** Those of an audience who have had no reminder of that animal. It records them as reminded. */
-export const notYetReminded = (audience: Audience, at: Date): Audience => sql`
+/** Those of an audience with no reminder of that animal since a time. It records them as reminded. */
+export const notYetReminded = (audience: Audience, since: Date, at: Date): Audience => sql`
   insert into ${noticeReminders} (user_id, notice_no, sent_at)
   select due.user_id, due.notice_no, ${at.toISOString()}::timestamptz
   from (${audience}) due join ${users} on ${users.id} = due.user_id
   for key share of ${users}
-  on conflict do nothing
+  on conflict (user_id, notice_no) do update set sent_at = excluded.sent_at
+    where ${noticeReminders.sentAt} < ${since.toISOString()}::timestamptz
   returning user_id, notice_no`

@@ -7,6 +7,7 @@ import {
   type Day,
   type Notification,
 } from '@adoption/shared'
+import { subDays } from 'date-fns/subDays'
 import { and, eq, inArray, sql } from 'drizzle-orm'
 import type { Context } from '../../context'
 import type { Db } from '../../db/database'
@@ -47,7 +48,7 @@ export function createTriggers({ db, now }: Context, regions: Regions, delivery:
     )
     const round = await delivery.joinRound(tx)
     // In the index's order, the rows go in faster.
-    // The lock passes over an account that is being deleted, which would otherwise fail the sync.
+    // The lock passes over an account that is being deleted, and holds back a deletion until the commit.
     await tx.execute(sql`
       with audience as (${audience})
       insert into ${notifications} (user_id, round, type, notice_no, title, body, sent_at)
@@ -101,7 +102,9 @@ export function createTriggers({ db, now }: Context, regions: Regions, delivery:
       const ending = await endingSoon(koreaDay(at))
       if (ending.length === 0) return
       const wordings = wordEach(ending, animal => noticeEndingWording(animal, noticePeriod(animal)))
-      const audience = notYetReminded(watchersOf([...wordings.keys()]), at)
+      // A reminder from before these last days was of an end that the shelter has since put off.
+      const since = subDays(at, REMINDER_DAYS + 1)
+      const audience = notYetReminded(watchersOf([...wordings.keys()]), since, at)
       await db.transaction(tx => write(tx, { type: 'noticeEnding', wordings, audience }))
     },
   }

@@ -128,6 +128,18 @@ describe('noticeEnding', () => {
     expect(await reminders()).toHaveLength(1)
   })
 
+  test('comes again before the new end of an extended notice', async () => {
+    const { rows, reminders } = await watch([{ noticeEnd: day(2) }])
+    await syncAt(0, '09:00')
+    await syncAt(2, '19:59')
+    server.standIn.updateAnimal(rows[0].noticeNo, { noticeEdt: day(6).replaceAll('-', '') })
+    await syncAt(3, '12:00')
+    expect(await reminders()).toHaveLength(1)
+    await syncAt(4, '09:00')
+    await syncAt(6, '19:59')
+    expect(await reminders()).toHaveLength(2)
+  })
+
   test('catches up on missed days, but not at night, after the end or for a closed animal', async () => {
     const { rows, reminders } = await watch([6, 7, 5, 7].map(end => ({ noticeEnd: day(end) })))
     server.standIn.setStatus(rows[3].noticeNo, 'adopted')
