@@ -17,7 +17,7 @@ export async function createServices(context: Context) {
   const accounts = await createAccounts(context)
   const realtime = createRealtime(context, { accounts })
   const wishlist = createWishlist(context, { catalogue, realtime, sync })
-  const alerts = createAlerts(context, { regions, realtime, sync })
+  const alerts = createAlerts(context, { accounts, realtime, regions, sync })
   const feed = createFeed(context, { accounts, catalogue })
   return { context, regions, photos, catalogue, sync, accounts, realtime, wishlist, alerts, feed }
 }

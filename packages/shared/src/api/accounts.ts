@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { countCharacters, foldText } from '../rules/text'
-import { languages, textSchema } from './common'
+import { instantSchema, languages, textSchema } from './common'
 import type { Endpoints } from './endpoint'
 
 export const MIN_NICKNAME_LENGTH = 2
@@ -49,6 +49,8 @@ export const profileSchema = z.object({
 })
 
 export type Profile = z.infer<typeof profileSchema>
+
+const accountSchema = profileSchema.extend({ createdAt: instantSchema })
 
 const signedInSchema = z.object({
   token: z.string().describe('The bearer token, also for `auth.token` of the Socket.IO handshake'),
@@ -157,7 +159,7 @@ export const accountApi = {
     path: '/me',
     summary: "The member's profile",
     access: 'member',
-    response: profileSchema,
+    response: accountSchema,
   },
   updateMe: {
     method: 'patch',
@@ -167,7 +169,7 @@ export const accountApi = {
     body: z
       .object({ nickname: nicknameSchema.optional(), language: z.enum(languages).optional() })
       .refine(({ nickname, language }) => nickname ?? language, 'Give a nickname or a language'),
-    response: profileSchema,
+    response: accountSchema,
   },
   deleteMe: {
     method: 'delete',

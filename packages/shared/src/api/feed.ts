@@ -99,11 +99,18 @@ const commentSchema = writtenSchema.extend({ postId: z.uuid() })
 
 export type Comment = z.infer<typeof commentSchema>
 
+const reportSchema = z.object({
+  id: z.uuid(),
+  postId: z.uuid(),
+  reporterId: z.string(),
+  reporterNickname: z.string(),
+  reason: z.string(),
+  createdAt: instantSchema,
+})
+
 const reportedPostSchema = postSchema.extend({
   photoLinks: z.array(z.string()).describe('`imageUrls` as whole addresses, to open in a browser'),
-  reports: z.array(
-    z.object({ reporterNickname: z.string(), reason: z.string(), createdAt: instantSchema })
-  ),
+  reports: z.array(reportSchema),
 })
 
 export type ReportedPost = z.infer<typeof reportedPostSchema>

@@ -56,7 +56,8 @@ export const openRound = pgTable('open_alert_round', {
 export const notifications = pgTable(
   'notifications',
   {
-    userId: owner(),
+    /** No foreign key, whose checks were 40% of a fan-out. Writers and deleters lock the member. */
+    userId: text('user_id').notNull(),
     id: uuid('id').notNull().defaultRandom(),
     round: integer('round').notNull(),
     type: text('type', { enum: notificationTypes }).notNull(),

@@ -92,6 +92,7 @@ export const comments = pgTable(
 export const reports = pgTable(
   'reports',
   {
+    id: uuid('id').notNull().defaultRandom(),
     postId: post(),
     reporterId: member('reporter_id'),
     reason: text('reason').notNull(),

@@ -6,9 +6,11 @@ import { users } from '../../db/schema/accounts'
 
 export const profileColumns = { id: users.id, nickname: users.nickname, language: users.language }
 
-function theProfile([profile]: Profile[]) {
-  if (!profile) throw new ApiError('unauthorized', 'The account was deleted')
-  return profile
+const accountColumns = { ...profileColumns, createdAt: users.createdAt }
+
+function theAccount([account]: (Profile & { createdAt: Date })[]) {
+  if (!account) throw new ApiError('unauthorized', 'The account was deleted')
+  return { ...account, createdAt: account.createdAt.toISOString() }
 }
 
 function explainClash(error: Error): never {
@@ -20,7 +22,7 @@ function explainClash(error: Error): never {
 export function createProfiles({ db, now }: Context) {
   return {
     profileOf: (memberId: string) =>
-      db.select(profileColumns).from(users).where(eq(users.id, memberId)).then(theProfile),
+      db.select(accountColumns).from(users).where(eq(users.id, memberId)).then(theAccount),
 
     updateProfile: (memberId: string, changes: { nickname?: string; language?: Language }) =>
       db
@@ -31,7 +33,7 @@ export function createProfiles({ db, now }: Context) {
           updatedAt: now(),
         })
         .where(eq(users.id, memberId))
-        .returning(profileColumns)
-        .then(theProfile, explainClash),
+        .returning(accountColumns)
+        .then(theAccount, explainClash),
   }
 }

@@ -1,13 +1,14 @@
 import type { Notification } from '@adoption/shared'
+import { subDays } from 'date-fns/subDays'
 import { and, desc, eq, gt, lt, sql } from 'drizzle-orm'
 import { z } from 'zod'
 import { ApiError } from '../../api-error'
 import type { Context } from '../../context'
+import type { Db } from '../../db/database'
 import { noticeReminders, notifications, openRound } from '../../db/schema/alerts'
 
 const KEPT_DAYS = 90
 const KEPT_PER_MEMBER = 500
-const DAY_MS = 86_400_000
 
 const { userId: owner, round, sentAt, id, read } = notifications
 const newestFirst = [desc(round), desc(sentAt), desc(id)]
@@ -82,8 +83,12 @@ export function createInbox({ db, now }: Context) {
       await db.update(notifications).set({ read: true }).where(unreadOf(userId))
     },
 
+    async erase(this: void, tx: Db, userId: string) {
+      await tx.delete(notifications).where(eq(owner, userId))
+    },
+
     async trim() {
-      const oldest = new Date(now().getTime() - KEPT_DAYS * DAY_MS)
+      const oldest = subDays(now(), KEPT_DAYS)
       await db.delete(notifications).where(lt(sentAt, oldest))
       await db.delete(noticeReminders).where(lt(noticeReminders.sentAt, oldest))
       await db.delete(notifications).where(sql`(${owner}, ${id}) in (

@@ -1,4 +1,5 @@
 import type { Context } from '../../context'
+import type { Accounts } from '../accounts'
 import type { Realtime } from '../realtime'
 import type { Regions } from '../regions'
 import type { Sync } from '../sync'
@@ -7,16 +8,22 @@ import { createInbox } from './inbox'
 import { createSettings } from './settings'
 import { createTriggers } from './triggers'
 
-export function createAlerts(
-  context: Context,
-  { regions, realtime, sync }: { regions: Regions; realtime: Realtime; sync: Sync }
-) {
+interface AlertDeps {
+  accounts: Accounts
+  realtime: Realtime
+  regions: Regions
+  sync: Sync
+}
+
+export function createAlerts(context: Context, { accounts, realtime, regions, sync }: AlertDeps) {
   const delivery = createDelivery(context, realtime, sync)
   const triggers = createTriggers(context, regions, delivery)
+  const inbox = createInbox(context)
 
+  accounts.onDelete(inbox.erase)
   sync.onChanges(triggers.alertOfChanges)
   // A reminder follows a sync, so that none goes out for an animal that has just found a home.
   sync.afterRun(() => triggers.remindOfEndingNotices().finally(delivery.wake))
 
-  return { settings: createSettings(context, regions), inbox: createInbox(context), delivery }
+  return { settings: createSettings(context, regions), inbox, delivery }
 }

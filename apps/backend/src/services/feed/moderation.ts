@@ -44,9 +44,9 @@ export function createModeration({ db, now, publicUrl }: Context, reading: Readi
     const reportsOf = (postId: string): ReportedPost['reports'] =>
       rows
         .filter(({ report }) => report.postId === postId)
-        .map(({ report: { reason, createdAt }, reporterNickname }) => ({
+        .map(({ report: { dismissed, createdAt, ...report }, reporterNickname }) => ({
+          ...report,
           reporterNickname,
-          reason,
           createdAt: createdAt.toISOString(),
         }))
     return {

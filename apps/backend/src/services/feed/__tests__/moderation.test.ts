@@ -34,7 +34,12 @@ test('repeats by two members hide nothing, though the operator sees their report
   const { body } = await operator.call('GET', '/operator/reports')
   expect(api.listReports.response.parse(body)).toEqual(body)
   expect((await toReview(post)).reports).toMatchObject([
-    { reporterNickname: first.nickname, reason: 'Sells dogs' },
+    {
+      postId: post.id,
+      reporterId: first.id,
+      reporterNickname: first.nickname,
+      reason: 'Sells dogs',
+    },
     { reporterNickname: second.nickname, reason: 'Sells dogs' },
   ])
 })
