@@ -34,7 +34,8 @@ function withImage<Result>(bytes: Buffer, work: (image: Sharp, size: Size) => Pr
       if (size.width * size.height > MAX_MEGAPIXELS * 1e6) {
         throw new ApiError('too_many_pixels', `The image has over ${MAX_MEGAPIXELS} megapixels`)
       }
-      return await work(image, size)
+      // Left transparent, a picture would vanish into the viewer's black.
+      return await work(image.flatten({ background: 'white' }), size)
     } catch (error) {
       throw error instanceof ApiError ? error : unreadable()
     }

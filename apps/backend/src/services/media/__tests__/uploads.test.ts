@@ -29,6 +29,13 @@ const sizeOf = async url => {
   return [width, height]
 }
 
+test.each(['png', 'webp', 'gif'])('a transparent %s is laid on white', async format => {
+  const clear = plainPhoto(40, 40, 'black').ensureAlpha(0)
+  const url = await mina.upload(await clear.toFormat(format).toBuffer())
+  const { channels } = await (await served(url)).stats()
+  expect(channels.map(({ min }) => min > 250)).toEqual([true, true, true])
+})
+
 test('a photo is stored upright, and without its position or any other metadata', async () => {
   const leftHalf = { input: await plainPhoto(100, 100, 'blue').png().toBuffer(), gravity: 'west' }
   const sideways = await plainPhoto(200, 100, 'red')
