@@ -29,7 +29,7 @@ export async function completeSignIn(page, server, email, { nickname = uniqueNic
 }
 
 /** Signs in from the Profile tab of the English app, opening it if need be, and ends on that tab. */
-export async function signInThroughApp(page, server, email, options) {
+export async function signInThroughApp(page, server, email, options = {}) {
   if (page.url() === 'about:blank') await page.goto(`${server.url}/app/profile`)
   else await openTab(page, 'Profile')
   await page.getByTestId('profile-sign-in').click()

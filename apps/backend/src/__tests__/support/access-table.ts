@@ -47,7 +47,7 @@ async function fromIssuer({ server }) {
  * Each route's status for each caller, and how to prepare a valid call. What a call names belongs
  * to `owner`. A `secret` must be in the owner's answer and in nobody else's.
  */
-export const accessTable = {
+export const accessTable: Record<string, [Record<string, number>, ((scene) => unknown)?]> = {
   'GET /about': [anyone(200)],
   'GET /healthz': [anyone(200)],
   'GET /readyz': [anyone(200)],
@@ -156,7 +156,8 @@ export const accessTable = {
   'GET /operator/backup': [operatorOnly(200)],
 }
 
-export async function sendAs(server, route, token, { path, params, body, form }) {
+export async function sendAs(server, route, token, call) {
+  const { path, params, body, form } = call
   const [method, pattern] = route.split(' ')
   const response = await fetch(server.url + (path ?? pathOf({ path: pattern }, params)), {
     method,

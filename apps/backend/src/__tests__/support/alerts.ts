@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { signIn } from './members'
 
 /** The code of a province, or of one of its districts. */
-export async function regionCode(server, province, district) {
+export async function regionCode(server, province, district = '') {
   const { items } = (await server.call('GET', '/regions')).body
   const { code } = items.find(({ name, parentCode }) => name === province && !parentCode)
   if (!district) return code

@@ -65,7 +65,7 @@ export const readAnimal = async (server, { noticeNo }) =>
   (await server.call('GET', `/animals/${encodeURIComponent(noticeNo)}`)).body
 
 /** Adds an animal with photos at these addresses, and gives it as the API does. */
-export async function addAnimalWith(server, addresses, more) {
+export async function addAnimalWith(server, addresses, more = {}) {
   const row = server.standIn.insertAnimal({ photos: 0, fields: popfiles(addresses), ...more })
   await server.sync()
   return readAnimal(server, row)

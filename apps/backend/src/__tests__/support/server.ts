@@ -2,9 +2,9 @@ import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { createInterface } from 'node:readline'
 import { fileURLToPath } from 'node:url'
-import { startStandIn } from '@adoption/stand-in'
+import { startStandIn, type StandInOptions } from '@adoption/stand-in'
 import { readConfig } from '../../config'
-import { startServer } from '../../server'
+import { startServer, type ServerOptions } from '../../server'
 import { createStorage } from './storage'
 
 export const OPERATOR_TOKEN = 'operator-token-for-tests'
@@ -68,6 +68,14 @@ async function asProcess(settings) {
   return { url, output, call: clientOf(url), kill, close: kill }
 }
 
+interface TestServerOptions extends ServerOptions {
+  standIn?: StandInOptions
+  env?: NodeJS.ProcessEnv
+  /** Null asks for the embedded database. */
+  postgresUrl?: string | null
+  synced?: boolean
+}
+
 /**
  * The real server beside its own stand-in, after a full sync. It runs on the embedded database, or
  * on a fresh one in the PostgreSQL that `postgresUrl` or `TEST_DATABASE_URL` names.
@@ -78,7 +86,7 @@ export async function startTestServer({
   postgresUrl = process.env.TEST_DATABASE_URL,
   synced = true,
   ...options
-} = {}) {
+}: TestServerOptions = {}) {
   const standIn = await startStandIn({ animals: 60, now: options.now, ...standInOptions })
   const storage = await createStorage(postgresUrl)
   const settings = {
@@ -91,7 +99,7 @@ export async function startTestServer({
     ...env,
   }
   const running = []
-  async function track(starting) {
+  async function track<Started>(starting: Promise<Started>) {
     const started = await starting
     running.push(started)
     return { ...started, standIn, settings }

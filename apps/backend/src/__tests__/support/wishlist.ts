@@ -23,12 +23,14 @@ export async function listAnimals(server, count, stage = 'any') {
 
 /** One member's wishlist calls. `query` holds `device`, `sequence` and `addedAt`. */
 export function wishlistOf(server, { token }) {
-  const write = method => (animal, query) =>
-    server.call(
-      method,
-      `/wishlist/${encodeURIComponent(animal.noticeNo)}?${new URLSearchParams(query)}`,
-      { token }
-    )
+  const write =
+    method =>
+    (animal, query = {}) =>
+      server.call(
+        method,
+        `/wishlist/${encodeURIComponent(animal.noticeNo)}?${new URLSearchParams(query)}`,
+        { token }
+      )
   const get = async () => (await server.call('GET', '/wishlist', { token })).body
   return {
     get,
