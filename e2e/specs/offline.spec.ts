@@ -56,6 +56,24 @@ test('a relaunch shows the saved list, and then what is new, however soon it com
   await expect(page.getByText(`${total + 1} animals`)).toBeVisible()
 })
 
+test('a saved list that cannot be drawn gives Retry, which fetches it afresh', async ({
+  page,
+  server,
+}) => {
+  const [first] = (await server.call('GET', '/animals')).body.items
+  await page.goto('/')
+  await cacheSaved(page, first.noticeNo)
+  await page.goto('/about')
+  await page.evaluate(() => {
+    const saved = localStorage.getItem('query-cache')
+    localStorage.setItem('query-cache', saved.replaceAll('"imageUrls"', '"lost"'))
+  })
+
+  await page.goto('/')
+  await button(page, 'Retry').click()
+  await expect(cards(page).first()).toBeVisible()
+})
+
 test('with no cache, an unreachable server gives Retry', async ({ page }) => {
   await blockApi(page)
   await page.goto('/app/')

@@ -6,6 +6,7 @@ import { ConfirmationHost } from '@/components/ui/ConfirmationHost'
 import { ToastHost } from '@/components/ui/ToastHost'
 import { watchConnection } from '@/lib/watch-connection'
 import { RootNavigator } from '@/navigation/RootNavigator'
+import { CrashBoundary } from '@/providers/CrashBoundary'
 import { QueryProvider } from '@/providers/QueryProvider'
 import { RestoreGate } from '@/providers/RestoreGate'
 import { WishlistEffects } from '@/providers/WishlistEffects'
@@ -24,7 +25,9 @@ export function App() {
           <StatusBar style="auto" />
           <WishlistEffects />
           <RestoreGate>
-            <RootNavigator />
+            <CrashBoundary>
+              <RootNavigator />
+            </CrashBoundary>
           </RestoreGate>
           <ToastHost />
           <ConfirmationHost />
