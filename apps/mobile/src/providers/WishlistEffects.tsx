@@ -1,5 +1,5 @@
 import { useEffect } from 'react'
-import { showEverywhere } from '@/hooks/api/use-animal'
+import { showEverywhere } from '@/hooks/api/animal-cache'
 import { onOnlineChange } from '@/lib/connection'
 import { onForeground } from '@/lib/on-foreground'
 import { onForeignWrite } from '@/lib/on-foreign-write'

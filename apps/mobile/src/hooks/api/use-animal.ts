@@ -1,18 +1,11 @@
-import { api, type Animal } from '@adoption/shared'
 import { useQuery } from '@tanstack/react-query'
 import { useMemo } from 'react'
-import { request } from '@/lib/api'
-import { queryClient } from '@/lib/query-client'
 import { savedAnimal, useWishlistLoaded } from '@/store/wishlist'
-import { listedCopies, replaceInLists } from './use-animals'
+import { animalQuery, listedCopies } from './animal-cache'
 
 /** The newest copy on the device at once, also offline, and then the server's. */
 export function useAnimal(noticeNo: string) {
-  const query = useQuery({
-    queryKey: ['animal', noticeNo],
-    queryFn: ({ signal }) => request(api.getAnimal, { params: { noticeNo } }, { signal }),
-    staleTime: 0,
-  })
+  const query = useQuery(animalQuery(noticeNo))
   const { data, isFetchedAfterMount, isSuccess } = query
   const confirmed = isFetchedAfterMount && isSuccess
   const wishlistLoaded = useWishlistLoaded()
@@ -27,15 +20,4 @@ export function useAnimal(noticeNo: string) {
   }, [confirmed, data, noticeNo, wishlistLoaded])
 
   return { animal, query }
-}
-
-/** Puts newer copies of animals on their cards and their open details. */
-export function showEverywhere(animals: Animal[]) {
-  replaceInLists(new Map(animals.map(animal => [animal.noticeNo, animal])))
-  for (const animal of animals) {
-    queryClient.setQueryData<Animal>(
-      ['animal', animal.noticeNo],
-      old => old && { ...old, ...animal }
-    )
-  }
 }

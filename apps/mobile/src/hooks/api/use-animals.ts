@@ -1,38 +1,14 @@
-import { api, type Animal, type AnimalFilter } from '@adoption/shared'
-import {
-  infiniteQueryOptions,
-  useInfiniteQuery,
-  useQueries,
-  type InfiniteData,
-} from '@tanstack/react-query'
+import type { AnimalFilter } from '@adoption/shared'
+import { useInfiniteQuery, useQueries } from '@tanstack/react-query'
 import { useEffect, useLayoutEffect, useMemo } from 'react'
-import { animalsOn, type DatedPage } from '@/lib/animal-list'
-import { request } from '@/lib/api'
+import { animalsOn } from '@/lib/animal-list'
 import { queryClient } from '@/lib/query-client'
 import { useToday } from '@/store/today'
+import { cachedLists, fetchPage, listQuery } from './animal-cache'
 
 const FIRST_SYNC_POLL_MS = 2000
 const REFRESH_MS = 10 * 60_000
 const STAGES_BY_DATE: AnimalFilter['stage'][] = ['onNotice', 'endsSoon', 'noticeEnded']
-
-async function fetchPage(
-  filter: AnimalFilter,
-  signal: AbortSignal,
-  cursor?: string
-): Promise<DatedPage> {
-  const today = useToday.getState()
-  const page = await request(api.listAnimals, { query: { ...filter, today, cursor } }, { signal })
-  return { ...page, day: today }
-}
-
-// The date is not in the key, or a list cached yesterday would not be found offline today.
-const listQuery = (filter: AnimalFilter) =>
-  infiniteQueryOptions({
-    queryKey: ['animals', filter],
-    queryFn: ({ pageParam, signal }) => fetchPage(filter, signal, pageParam),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
-  })
 
 export function useAnimals(filter: AnimalFilter) {
   // A list opens at its top, so a stale one needs only its first page, not every one ever scrolled.
@@ -96,41 +72,8 @@ export function useTotals(filters: AnimalFilter[]) {
   })
 }
 
-const cachedLists = () =>
-  queryClient
-    .getQueryCache()
-    .findAll({ queryKey: ['animals'] })
-    .map(({ queryKey, state }) => ({
-      filter: queryKey[1] as AnimalFilter,
-      pages: (state.data as InfiniteData<DatedPage> | undefined)?.pages ?? [],
-      updatedAt: state.dataUpdatedAt,
-    }))
-
 /** The filter of the latest list with animals in it that is on the device. */
 export const lastSavedFilter = () =>
   cachedLists()
     .filter(({ pages }) => pages[0]?.total)
     .sort((a, b) => b.updatedAt - a.updatedAt)[0]?.filter
-
-/** Every copy of an animal in the cached lists, with the time that it was known to be right. */
-export const listedCopies = (noticeNo: string) =>
-  cachedLists()
-    .flatMap(({ pages }) => pages)
-    .flatMap(({ items, syncedAt }) =>
-      items.filter(animal => animal.noticeNo === noticeNo).map(animal => ({ ...animal, syncedAt }))
-    )
-
-export function replaceInLists(newer: Map<string, Animal>) {
-  for (const { filter, pages, updatedAt } of cachedLists()) {
-    const replaced = pages.map(page => ({
-      ...page,
-      items: page.items.map(animal => newer.get(animal.noticeNo) ?? animal),
-    }))
-    // The rest of the list is no fresher for it.
-    queryClient.setQueryData(
-      listQuery(filter).queryKey,
-      data => data && { ...data, pages: replaced },
-      { updatedAt }
-    )
-  }
-}
