@@ -8,6 +8,7 @@ import * as Notifications from 'expo-notifications'
 import { defineTask } from 'expo-task-manager'
 import { AppState, Platform } from 'react-native'
 import { renderInApp } from '@/__tests__/support/render'
+import { i18n } from '@/i18n'
 import { queryClient } from '@/lib/query-client'
 import { navigationRef } from '@/navigation/ref'
 import { AlertsScreen } from '@/screens/AlertsScreen'
@@ -194,6 +195,13 @@ test('an open app shows a banner in place of a system notification', async () =>
   AppState.currentState = 'background'
   await runBackgroundTask()
   expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled()
+})
+
+test('a background check does not redraw every text', async () => {
+  const redraw = jest.fn()
+  i18n.on('languageChanged', redraw)
+  await runBackgroundTask()
+  expect(redraw).not.toHaveBeenCalled()
 })
 
 test('a check that fails says so, and loses nothing', async () => {
