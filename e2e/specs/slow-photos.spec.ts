@@ -73,6 +73,25 @@ test('a photo that the browser has stored does not wait for slow ones', async ({
   expect(await downloads()).toEqual(slow)
 })
 
+test('the blurred preview holds still until its photo comes', async ({ page, server }) => {
+  const [path] = (await addCat(server)).imageUrls
+  await fetch(server.url + path)
+  const waiting = []
+  await page.route('**/photos/**', route => waiting.push(route))
+  await page.addInitScript(() => {
+    window.fades = 0
+    addEventListener('transitionrun', ({ target }) => target.matches('img') && window.fades++)
+  })
+  await page.goto('/app/')
+  const preview = cards(page).locator('img[src^="data:"]')
+  await expect(preview).toBeVisible()
+  expect(await settled(page, () => page.evaluate(() => window.fades))).toBe(0)
+
+  await waiting[0].continue()
+  await expect(cards(page).locator(`img[src*="${path}"]`)).toHaveCSS('opacity', '1')
+  await expect(preview).toBeHidden()
+})
+
 test('over HTTP/2, which has no such limit, every photo is fetched at once', async ({
   page,
   server,

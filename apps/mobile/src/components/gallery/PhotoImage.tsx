@@ -14,13 +14,13 @@ interface Props extends Pick<ImageProps, 'onLoad' | 'transition' | 'priority'> {
 }
 
 /** Fills its parent, which has the size and the label. */
-export function PhotoImage({ photo, size, fit = 'cover', onLoad, onError, ...props }: Props) {
+export function PhotoImage({ photo, size, fit = 'cover', priority, ...onArrival }: Props) {
   const uri = photoUrl(photo, size)
   // The full size is laid over a smaller one, which a preview would hide.
   const preview = size === 'full' ? undefined : photo.info?.preview
-  const download = usePhotoDownload(uri, props.priority)
+  const download = usePhotoDownload(uri, priority)
 
-  const fail = useEffectEvent(() => onError?.())
+  const fail = useEffectEvent(() => onArrival.onError?.())
   useEffect(() => {
     if (download === 'error') fail()
   }, [download])
@@ -29,20 +29,20 @@ export function PhotoImage({ photo, size, fit = 'cover', onLoad, onError, ...pro
     <Image
       // A view that is given another source shows the old one until the new one has loaded.
       key={uri}
-      // Without a source, `onLoad` would tell of the preview.
-      {...(download === 'success' && { source: { uri }, onLoad, onError })}
+      // Without a source, the preview would pass for the photo: it would fade, and call `onLoad`.
+      {...(download === 'success' && { source: { uri }, ...onArrival })}
       placeholder={preview && { uri: preview }}
       contentFit={fit}
       placeholderContentFit={fit}
       // Scaled down to its view, the full size would blur under zoom.
       allowDownscaling={size !== 'full'}
+      priority={priority}
       cachePolicy="memory-disk"
       loading="eager"
       draggable={false}
       accessibilityLabel=""
       accessibilityIgnoresInvertColors
       style={StyleSheet.absoluteFill}
-      {...props}
     />
   )
 }
