@@ -1,11 +1,6 @@
 import { pino, type DestinationStream } from 'pino'
+import { codeOf, rootCause } from './causes'
 import type { Config } from './config'
-
-/** The innermost cause. Drizzle's wrapper quotes the query's values, which may be private. */
-export const rootCause = (error: unknown): unknown =>
-  error instanceof Error && error.cause ? rootCause(error.cause) : error
-
-export const codeOf = (error: unknown) => (error as { code?: unknown } | null)?.code
 
 /** Only the fields named here are logged, without links and mail addresses. */
 function describe(error: unknown) {

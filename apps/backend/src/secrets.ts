@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto'
 import { existsSync, linkSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { dirname, join } from 'node:path'
 import type { Config } from './config'
-import { codeOf } from './log'
+import { codeOf } from './causes'
 
 type Name = 'AUTH_SECRET' | 'OPERATOR_TOKEN'
 

@@ -8,7 +8,8 @@ import type { Context } from './context'
 import { openDatabase } from './db/open'
 import { lockFolder } from './folder-lock'
 import { startJobs } from './jobs'
-import { codeOf, createLog } from './log'
+import { codeOf } from './causes'
+import { createLog } from './log'
 import { createServices } from './services'
 
 /** How long requests and jobs in flight get to finish. */

@@ -4,7 +4,8 @@ import { pipeline } from 'node:stream/promises'
 import { api } from '@adoption/shared'
 import { Command } from 'commander'
 import { readConfigWithoutKey } from '../config'
-import { createLog, rootCause } from '../log'
+import { rootCause } from '../causes'
+import { createLog } from '../log'
 import { streamAsOperator } from './operator-client'
 
 async function backUp(file: string) {

@@ -1,13 +1,11 @@
 import type { Context } from '../context'
 import type { Services } from '../services'
-import { startAlertJobs } from './alerts'
-import { startFeedJobs } from './feed'
-import { startPhotoJobs } from './photos'
-import { startSyncJobs } from './sync'
+import { keepSyncing } from './sync'
+import { startUpkeep } from './upkeep'
 
 export async function startJobs(context: Context, services: Services) {
-  // The sync goes last, since its first run already queues alerts.
-  for (const start of [startAlertJobs, startFeedJobs, startPhotoJobs, startSyncJobs]) {
-    await start(context, services)
-  }
+  await services.alerts.delivery.start()
+  await startUpkeep(context, services)
+  // Last, since its first run already queues alerts. The server answers from what it has meanwhile.
+  void keepSyncing(context, services)
 }

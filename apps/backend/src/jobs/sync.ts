@@ -8,7 +8,7 @@ const INTERVAL_MS = 30 * MINUTE_MS
 /** Every server keeps time, and skips its turn when another has synced this recently. */
 const FRESH_MS = 25 * MINUTE_MS
 
-async function keepSyncing({ log, stopping }: Context, { sync }: Services) {
+export async function keepSyncing({ log, stopping }: Context, { sync }: Services) {
   let failures = 0
   for (let freshMs = 0; !stopping.aborted; freshMs = FRESH_MS) {
     const start = performance.now()
@@ -25,9 +25,4 @@ async function keepSyncing({ log, stopping }: Context, { sync }: Services) {
       : Math.max(start + INTERVAL_MS - performance.now(), MINUTE_MS)
     await sleep(pause, undefined, { signal: stopping }).catch(() => {})
   }
-}
-
-/** Does not wait for the first sync: the server answers from what it has meanwhile. */
-export async function startSyncJobs(context: Context, services: Services) {
-  void keepSyncing(context, services)
 }

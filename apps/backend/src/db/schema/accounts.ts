@@ -10,7 +10,7 @@ import {
   unique,
 } from 'drizzle-orm/pg-core'
 
-const instant = (name: string) => timestamp(name, { withTimezone: true }).notNull()
+export const instant = (name: string) => timestamp(name, { withTimezone: true }).notNull()
 const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' })
 
 // better-auth writes these to each of its four tables.
@@ -33,8 +33,8 @@ export const users = pgTable('users', {
   image: text('image'),
 })
 
-export const owner = () =>
-  text('user_id')
+export const owner = (name = 'user_id') =>
+  text(name)
     .notNull()
     .references(() => users.id, { onDelete: 'cascade' })
 

@@ -6,13 +6,10 @@ import {
   pgTable,
   primaryKey,
   text,
-  timestamp,
   unique,
   uuid,
 } from 'drizzle-orm/pg-core'
-import { sessions, owner } from './accounts'
-
-const instant = (name: string) => timestamp(name, { withTimezone: true }).notNull()
+import { instant, owner, sessions } from './accounts'
 
 export const subscriptions = pgTable(
   'subscriptions',

@@ -10,23 +10,18 @@ import {
   timestamp,
   uuid,
 } from 'drizzle-orm/pg-core'
-import { users } from './accounts'
+import { owner, users } from './accounts'
 import { animals } from './animals'
 
 // Milliseconds, as in a cursor.
 const instant = (name: string) => timestamp(name, { withTimezone: true, precision: 3 })
-
-const member = (name: string) =>
-  text(name)
-    .notNull()
-    .references(() => users.id, { onDelete: 'cascade' })
 
 /** Whatever changes a post's likes, comments or reports first locks its row. */
 export const posts = pgTable(
   'posts',
   {
     id: uuid('id').primaryKey(),
-    authorId: member('author_id'),
+    authorId: owner('author_id'),
     text: text('text').notNull(),
     linkedNoticeNo: text('linked_notice_no').references(() => animals.noticeNo),
     likeCount: integer('like_count').notNull().default(0),
@@ -69,7 +64,7 @@ export const uploads = pgTable(
   table => [index('uploads_by_post').on(table.postId), index('uploads_by_owner').on(table.ownerId)]
 )
 
-export const likes = pgTable('likes', { postId: post(), userId: member('user_id') }, table => [
+export const likes = pgTable('likes', { postId: post(), userId: owner() }, table => [
   primaryKey({ columns: [table.postId, table.userId] }),
   index('likes_by_user').on(table.userId),
 ])
@@ -79,7 +74,7 @@ export const comments = pgTable(
   {
     id: uuid('id').primaryKey(),
     postId: post(),
-    authorId: member('author_id'),
+    authorId: owner('author_id'),
     text: text('text').notNull(),
     createdAt: instant('created_at').notNull(),
   },
@@ -94,7 +89,7 @@ export const reports = pgTable(
   {
     id: uuid('id').notNull().defaultRandom(),
     postId: post(),
-    reporterId: member('reporter_id'),
+    reporterId: owner('reporter_id'),
     reason: text('reason').notNull(),
     /** Kept after a review, so that the same members cannot hide the same post again. */
     dismissed: boolean('dismissed').notNull().default(false),

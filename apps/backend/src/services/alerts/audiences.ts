@@ -1,4 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm'
+import { isAnyOf } from '../../db/any-of'
 import type { Db } from '../../db/database'
 import { users } from '../../db/schema/accounts'
 import { alertPrefs, noticeReminders, subscriptions } from '../../db/schema/alerts'
@@ -32,7 +33,7 @@ export async function subscribersOf(tx: Db, regions: Regions, animals: ChangedAn
 export const watchersOf = (noticeNos: string[]): Audience => sql`
   select ${wishlistItems.userId}, ${wishlistItems.noticeNo}
   from ${wishlistItems} left join ${alertPrefs} using (user_id)
-  where ${wishlistItems.noticeNo} = any(${sql.param(noticeNos)}::text[])
+  where ${isAnyOf(wishlistItems.noticeNo, noticeNos)}
     and ${alertPrefs.interestedAlerts} is not false`
 
 /** Those of an audience with no reminder of that animal since a time. It records them as reminded. */

@@ -1,6 +1,7 @@
 import type { Notification } from '@adoption/shared'
 import { and, eq, exists, sql } from 'drizzle-orm'
 import type { Context } from '../../context'
+import { isAnyOf } from '../../db/any-of'
 import type { Db } from '../../db/database'
 import { sessions } from '../../db/schema/accounts'
 import { deviceTokens, notifications, openRound } from '../../db/schema/alerts'
@@ -34,12 +35,7 @@ export function createDelivery(context: Context, realtime: Realtime, sync: Sync)
     const rows = await db
       .select()
       .from(notifications)
-      .where(
-        and(
-          sql`${notifications.userId} = any(${sql.param(memberIds)}::text[])`,
-          eq(notifications.round, round)
-        )
-      )
+      .where(and(isAnyOf(notifications.userId, memberIds), eq(notifications.round, round)))
     const inboxes = new Map<string, Notification[]>()
     for (const row of rows) {
       const inbox = inboxes.get(row.userId) ?? []

@@ -1,6 +1,7 @@
 import type { DeviceToken, Notification } from '@adoption/shared'
-import { and, eq, gt, inArray } from 'drizzle-orm'
+import { and, eq, gt } from 'drizzle-orm'
 import type { Logger } from 'pino'
+import { isAnyOf } from '../../db/any-of'
 import type { Db } from '../../db/database'
 import { sessions } from '../../db/schema/accounts'
 import { deviceTokens } from '../../db/schema/alerts'
@@ -28,7 +29,7 @@ export async function addressPushes(db: Db, inboxes: Map<string, Notification[]>
     .select({ userId: sessions.userId, token: deviceTokens.token, platform: deviceTokens.platform })
     .from(deviceTokens)
     .innerJoin(sessions, eq(sessions.id, deviceTokens.sessionId))
-    .where(and(inArray(sessions.userId, [...inboxes.keys()]), gt(sessions.expiresAt, now)))
+    .where(and(isAnyOf(sessions.userId, [...inboxes.keys()]), gt(sessions.expiresAt, now)))
   const pushes = new Map<string, Push>()
   for (const { userId, ...device } of rows) {
     const push = pushes.get(userId) ?? { devices: [], notifications: inboxes.get(userId) ?? [] }

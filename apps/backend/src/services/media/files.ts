@@ -1,6 +1,6 @@
 import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises'
 import { dirname, join } from 'node:path'
-import { codeOf } from '../../log'
+import { codeOf } from '../../causes'
 
 async function syncFolder(folder: string) {
   // Windows cannot sync a folder.

@@ -1,5 +1,6 @@
 import { koreaDay, type SyncCounts, type SyncRun, type SyncStatus } from '@adoption/shared'
 import { ApiError } from '../../api-error'
+import { rootCause } from '../../causes'
 import type { Context } from '../../context'
 import { syncState } from '../../db/schema/sync'
 import { createProvider, type Provider } from '../../provider'
@@ -80,10 +81,11 @@ export function createSync(context: Context, deps: SyncDeps): Sync {
 
   async function recordFailure(error: unknown) {
     if (stopping.aborted) return new ApiError('unavailable', 'The server is shutting down')
+    const { message } = rootCause(error) as Error
     const failure =
       error instanceof ProviderError
         ? new ApiError('provider_failed', error.message)
-        : new ApiError('unavailable', `The sync could not store its data: ${rootCause(error)}`)
+        : new ApiError('unavailable', `The sync could not store its data: ${message}`)
     log.error({ cause: failure.message }, 'The sync failed')
     await db
       .update(syncState)
@@ -127,10 +129,4 @@ export function createSync(context: Context, deps: SyncDeps): Sync {
     afterRun: hook => void afterRunHooks.push(hook),
     between,
   }
-}
-
-/** A failed query's own message quotes all its parameters; the driver's names the fault. */
-function rootCause(error: unknown): string {
-  if (!(error instanceof Error)) return String(error)
-  return error.cause ? rootCause(error.cause) : error.message
 }

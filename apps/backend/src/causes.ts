@@ -1,0 +1,6 @@
+/** The innermost cause. Drizzle's wrapper quotes the query's values, which may be private. */
+export const rootCause = (error: unknown): unknown =>
+  error instanceof Error && error.cause ? rootCause(error.cause) : error
+
+/** The system's or the database's code for an error, such as `ENOENT`. */
+export const codeOf = (error: unknown) => (error as { code?: unknown } | null)?.code
