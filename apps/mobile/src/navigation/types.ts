@@ -1,6 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
-import type { PhotoViewerParams } from './photo-viewer-params'
 
 export type TabRoutes = {
   Animals: undefined
@@ -14,7 +13,8 @@ export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined
   AnimalDetail: { noticeNo: string }
   ShelterMap: { noticeNo: string }
-  PhotoViewer: PhotoViewerParams
+  /** Those of the screen that opened it, which is where a reload on the web leads. */
+  PhotoViewer: { noticeNo?: string; postId?: string } | undefined
   SignIn: undefined
   Nickname: undefined
   PostDetail: { postId: string }

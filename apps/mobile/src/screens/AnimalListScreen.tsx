@@ -27,18 +27,11 @@ export function AnimalListScreen() {
   const filter = useSavedSearch(saved => saved.filter)
   const { animals, total, urgent, syncedAt, query, loadMore, reload } = useAnimals(filter)
   const [filtering, setFiltering] = useState(false)
-  const [refreshing, setRefreshing] = useState(false)
   const openFilters = () => setFiltering(true)
 
   const list = useRef<FlashListRef<Animal>>(null)
   useScrollToTop(list)
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filter])
-
-  async function refresh() {
-    setRefreshing(true)
-    await reload().catch((error: unknown) => showToast(describeFailure(error)))
-    setRefreshing(false)
-  }
 
   function empty() {
     if (query.isError && total !== 0)
@@ -79,8 +72,7 @@ export function AnimalListScreen() {
       <AnimalGrid
         ref={list}
         data={animals}
-        refreshing={refreshing}
-        onRefresh={() => void refresh()}
+        onPull={() => reload().catch((error: unknown) => showToast(describeFailure(error)))}
         onEndReachedThreshold={3}
         onEndReached={() => void loadMore()}
         ListHeaderComponent={

@@ -1,7 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { PostForm } from '@/components/feed/PostForm'
-import { PostUnavailable } from '@/components/feed/PostUnavailable'
+import { PostPending } from '@/components/feed/PostPending'
 import { Screen } from '@/components/ui/Screen'
 import { usePost } from '@/hooks/api/feed/posts'
 import type { ScreenProps } from '@/navigation/types'
@@ -15,7 +15,7 @@ function EditPost({ postId, onSaved }: Readonly<{ postId: string; onSaved: () =>
   if (edited) return <PostForm edited={edited} onSaved={onSaved} />
   return (
     <Screen title={t('feed.editPost')}>
-      <PostUnavailable {...found} />
+      <PostPending {...found} />
     </Screen>
   )
 }

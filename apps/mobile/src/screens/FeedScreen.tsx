@@ -27,7 +27,7 @@ export function FeedScreen() {
       actions={
         <IconButton
           icon={Plus}
-          fill="brand"
+          disc="brand"
           color="onBrand"
           label={t('feed.newPost')}
           {...compose}

@@ -2,7 +2,7 @@ import { MAX_NICKNAME_LENGTH, MIN_NICKNAME_LENGTH, nicknameSchema } from '@adopt
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FieldForm } from '@/components/account/FieldForm'
-import { FormBody } from '@/components/account/FormBody'
+import { FormBody } from '@/components/ui/FormBody'
 import { Screen } from '@/components/ui/Screen'
 import { Text } from '@/components/ui/Text'
 import { useSignInExit } from '@/hooks/use-sign-in-exit'

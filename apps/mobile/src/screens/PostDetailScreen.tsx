@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View, type TextInput } from 'react-native'
 import { CommentForm } from '@/components/feed/CommentForm'
 import { CommentRow } from '@/components/feed/CommentRow'
-import { PagedList } from '@/components/feed/PagedList'
 import { PostActions } from '@/components/feed/PostActions'
 import { PostCard } from '@/components/feed/PostCard'
-import { PostUnavailable } from '@/components/feed/PostUnavailable'
+import { PostPending } from '@/components/feed/PostPending'
+import { PagedList } from '@/components/ui/PagedList'
 import { Screen } from '@/components/ui/Screen'
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton'
 import { Text } from '@/components/ui/Text'
@@ -48,7 +48,7 @@ export function PostDetailScreen({ route, navigation }: ScreenProps<'PostDetail'
           ref={list}
           query={comments}
           renderItem={renderItem}
-          onRefresh={() => void query.refetch()}
+          reloadHeader={query.refetch}
           ListHeaderComponent={
             <View style={styles.header}>
               <PostCard post={post} onComments={() => input.current?.focus()} />
@@ -69,7 +69,7 @@ export function PostDetailScreen({ route, navigation }: ScreenProps<'PostDetail'
           }
         />
       ) : (
-        <PostUnavailable {...found} />
+        <PostPending {...found} />
       )}
     </Screen>
   )

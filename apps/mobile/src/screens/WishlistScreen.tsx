@@ -20,22 +20,19 @@ import { removeWithUndo, wishlist } from '@/store/wishlist'
 const renderCard = (animal: Animal) => <WishlistCard animal={animal} />
 const removeCard = (animal: Animal) => removeWithUndo([animal], i18n.t('wishlist.removed'))
 
+async function reload() {
+  await wishlist.refresh()
+  const { failure } = wishlist.store.getState()
+  if (failure) showToast(describeFailure(failure))
+}
+
 export function WishlistScreen() {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const [sort, setSort] = useState<AnimalFilter['sort']>('newest')
-  const [refreshing, setRefreshing] = useState(false)
   const { animals, changedCount, waitingCount, complete, failure } = useWishlistTab(sort)
   const list = useRef<FlashListRef<Animal>>(null)
   useScrollToTop(list)
-
-  async function refresh() {
-    setRefreshing(true)
-    await wishlist.refresh()
-    setRefreshing(false)
-    const outcome = wishlist.store.getState()
-    if (outcome.failure) showToast(describeFailure(outcome.failure))
-  }
 
   function footer() {
     if (!complete && failure) return <ErrorMessage error={failure} onRetry={wishlist.refresh} />
@@ -58,8 +55,7 @@ export function WishlistScreen() {
           ref={list}
           data={animals}
           renderCard={renderCard}
-          refreshing={refreshing}
-          onRefresh={() => void refresh()}
+          onPull={reload}
           ListHeaderComponent={
             <WishlistHeader
               animals={animals}

@@ -7,6 +7,7 @@ import {
 } from 'react-native'
 import { create } from 'zustand'
 import { palettes, type Palette } from './palettes'
+import { radius } from './scales'
 import { useTextScale } from './text-size'
 
 export type { ColorName } from './palettes'
@@ -22,6 +23,13 @@ export const useColors = () => palettes[useScheme()]
 
 /** Whether text is so large that fixed bars should hold only what they must. */
 export const useLargeText = () => useTextScale() >= 1.4
+
+export const cardSurface = (colors: Palette) => ({
+  borderRadius: radius.card,
+  borderWidth: 1,
+  borderColor: colors.border,
+  backgroundColor: colors.card,
+})
 
 /** Builds a style sheet for each scheme once, and returns the hook that picks between them. */
 export function makeStyles<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(

@@ -2,7 +2,7 @@ import type { SocialProvider } from '@adoption/shared'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Button } from '@/components/ui/Button'
-import { Text } from '@/components/ui/Text'
+import { Problem } from '@/components/ui/Problem'
 import { useSocialSignIn } from '@/hooks/api/use-sign-in'
 import { describeFailure } from '@/i18n'
 import { spacing } from '@/theme'
@@ -13,11 +13,7 @@ export function SocialButtons({ providers }: { readonly providers: SocialProvide
 
   return (
     <View style={styles.buttons}>
-      {error && (
-        <Text role="alert" variant="small" color="danger">
-          {describeFailure(error)}
-        </Text>
-      )}
+      {error && <Problem text={describeFailure(error)} />}
       {providers.map(provider => (
         <Button
           key={provider}

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text'
 import { useLanguage } from '@/i18n'
 import { formatAgo } from '@/i18n/dates'
 import { openAlert } from '@/navigation/open-alert'
-import { makeStyles, radius, spacing } from '@/theme'
+import { cardSurface, makeStyles, radius, spacing } from '@/theme'
 
 const icons = { newInRegion: MapPin, statusChanged: Heart, noticeEnding: Clock }
 
@@ -49,15 +49,12 @@ export function NotificationRow({ notification }: { readonly notification: Notif
 
 const useStyles = makeStyles(colors => ({
   row: {
+    ...cardSurface(colors),
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: spacing.md,
     marginBottom: spacing.sm,
     padding: spacing.md,
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
   },
   disc: { padding: spacing.sm, borderRadius: radius.round, backgroundColor: colors.muted },
   unreadDisc: { backgroundColor: colors.brandTint },

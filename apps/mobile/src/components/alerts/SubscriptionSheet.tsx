@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { RegionKindPicker, type RegionAndKind } from '@/components/filter/RegionKindPicker'
 import { Button } from '@/components/ui/Button'
+import { Problem } from '@/components/ui/Problem'
 import { Sheet } from '@/components/ui/Sheet'
-import { Text } from '@/components/ui/Text'
 import { useSubscribe } from '@/hooks/api/use-alert-settings'
 import { useOnline } from '@/hooks/use-online'
 import { describeFailure } from '@/i18n'
@@ -22,11 +22,7 @@ export function SubscriptionSheet({ onClose }: { readonly onClose: () => void })
 
   const footer = (
     <View style={styles.footer}>
-      {problem && (
-        <Text role="alert" variant="small" color="danger">
-          {problem}
-        </Text>
-      )}
+      {problem && <Problem text={problem} />}
       <Button
         label={t('alerts.regions.save')}
         disabled={!region || !online}

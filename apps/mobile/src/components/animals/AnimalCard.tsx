@@ -13,7 +13,7 @@ import { useAnimalWords } from '@/hooks/use-animal-words'
 import { useLanguage } from '@/i18n'
 import { formatDay } from '@/i18n/dates'
 import { useToday } from '@/store/today'
-import { CARD_PHOTO_HEIGHT, makeStyles, radius, spacing, TOUCH_TARGET } from '@/theme'
+import { CARD_PHOTO_HEIGHT, cardSurface, makeStyles, spacing, TOUCH_TARGET } from '@/theme'
 import { StatusBadge } from './StatusBadge'
 
 interface Props extends Pick<TappableProps, 'accessibilityActions' | 'onAccessibilityAction'> {
@@ -67,7 +67,7 @@ export const AnimalCard = memo(function AnimalCard({ animal, footer, ...actions 
         </View>
       </Tappable>
       <View style={styles.heart}>
-        <HeartButton animal={animal} />
+        <HeartButton animal={animal} onPhoto />
       </View>
       {footer}
     </View>
@@ -76,12 +76,9 @@ export const AnimalCard = memo(function AnimalCard({ animal, footer, ...actions 
 
 const useStyles = makeStyles(colors => ({
   card: {
+    ...cardSurface(colors),
     flexGrow: 1,
     overflow: 'hidden',
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
     boxShadow: '0 4px 12px rgba(0, 0, 0, 0.06)',
   },
   photo: { height: CARD_PHOTO_HEIGHT, backgroundColor: colors.muted },

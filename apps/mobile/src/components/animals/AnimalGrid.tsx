@@ -1,7 +1,7 @@
 import type { Animal } from '@adoption/shared'
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list'
-import { useCallback, type ReactElement, type Ref } from 'react'
+import { useCallback, type ReactElement } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { PullList, type PullListProps } from '@/components/ui/PullList'
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton'
 import { CARD_PHOTO_HEIGHT, spacing } from '@/theme'
 import { AnimalCard } from './AnimalCard'
@@ -10,8 +10,7 @@ const NARROWEST_CARD = 320
 
 const useColumns = () => Math.max(1, Math.floor(useWindowDimensions().width / NARROWEST_CARD))
 
-interface Props extends Omit<FlashListProps<Animal>, 'renderItem' | 'numColumns'> {
-  readonly ref?: Ref<FlashListRef<Animal>>
+interface Props extends Omit<PullListProps<Animal>, 'renderItem' | 'numColumns'> {
   readonly renderCard?: (animal: Animal) => ReactElement
 }
 
@@ -25,14 +24,11 @@ export function AnimalGrid({ renderCard = plainCard, ...props }: Props) {
     [renderCard]
   )
   return (
-    <FlashList
+    <PullList
       keyExtractor={keyOf}
       renderItem={renderItem}
       numColumns={useColumns()}
       drawDistance={2 * CARD_PHOTO_HEIGHT}
-      // Left on, it holds the scroll position and so hides what is new at the top.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
       {...props}

@@ -1,8 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import { Icon } from '@/components/ui/Icon'
-import { Text } from '@/components/ui/Text'
+import { Note } from '@/components/ui/Note'
 import { useLanguage } from '@/i18n'
 import { formatAgo } from '@/i18n/dates'
 import { useNow } from '@/store/today'
@@ -18,24 +16,19 @@ export function StaleNotice({ syncedAt }: { readonly syncedAt: string | null }) 
   const now = useNow()
   if (!syncedAt || now - Date.parse(syncedAt) <= STALE_AFTER_MS) return null
   return (
-    <View style={styles.notice}>
-      <Icon icon={Clock} size={16} />
-      <Text variant="small" style={styles.text}>
-        {t('browse.stale', { ago: formatAgo(syncedAt, language) })}
-      </Text>
-    </View>
+    <Note
+      icon={Clock}
+      text={t('browse.stale', { ago: formatAgo(syncedAt, language) })}
+      style={styles.notice}
+    />
   )
 }
 
 const useStyles = makeStyles(colors => ({
   notice: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
     marginBottom: spacing.sm,
     padding: spacing.md,
     borderRadius: radius.control,
     backgroundColor: colors.muted,
   },
-  text: { flex: 1 },
 }))

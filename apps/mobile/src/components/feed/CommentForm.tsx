@@ -84,7 +84,7 @@ export function CommentForm({ ref, postId, onTyping, onSent }: Props) {
       </View>
       <IconButton
         icon={SendHorizontal}
-        fill="brand"
+        disc="brand"
         color="onBrand"
         label={t('feed.comments.send')}
         disabled={!online || !unsent || tooLong || isSubmitting}

@@ -9,12 +9,12 @@ import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, View } from 'react-native'
 import { Button } from '@/components/ui/Button'
 import { IconButton } from '@/components/ui/IconButton'
+import { Problem } from '@/components/ui/Problem'
 import { Text } from '@/components/ui/Text'
 import type { Draft } from '@/hooks/use-post-form'
 import { photoUrl } from '@/lib/photos'
 import { compressPhoto, pickPhotos, type PhotoSource } from '@/lib/uploads/pick'
 import { makeStyles, radius, spacing, useColors } from '@/theme'
-import { Problem } from './Problem'
 
 interface Props {
   readonly control: Control<Draft>
@@ -89,7 +89,7 @@ export function PhotoField({ control, disabled, preparing, onPreparing }: Props)
               />
               <IconButton
                 icon={X}
-                fill="scrim"
+                disc="scrim"
                 color="onScrim"
                 label={t('feed.compose.removePhoto', { number: index + 1 })}
                 disabled={locked}

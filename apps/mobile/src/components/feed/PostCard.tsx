@@ -7,7 +7,7 @@ import { PhotoCarousel } from '@/components/gallery/PhotoCarousel'
 import { Badge } from '@/components/ui/Badge'
 import { Tappable } from '@/components/ui/Tappable'
 import { Text } from '@/components/ui/Text'
-import { makeStyles, radius, spacing, TOUCH_TARGET } from '@/theme'
+import { cardSurface, makeStyles, spacing, TOUCH_TARGET } from '@/theme'
 import { AnimalRow } from './AnimalRow'
 import { Byline } from './Byline'
 import { PostReactions } from './PostReactions'
@@ -73,11 +73,8 @@ export function PostCard({ post, onComments }: Props) {
 
 const useStyles = makeStyles(colors => ({
   card: {
+    ...cardSurface(colors),
     overflow: 'hidden',
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
   },
   review: { alignItems: 'flex-start', gap: spacing.xs, padding: spacing.lg, paddingBottom: 0 },
   words: {

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/Button'
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup'
 import { Dialog } from '@/components/ui/Dialog'
+import { Problem } from '@/components/ui/Problem'
 import { reportPost } from '@/hooks/api/feed/posts'
 import { describeFailure } from '@/i18n'
 import { showToast } from '@/store/toast'
-import { Problem } from './Problem'
 
 const reasons = ['spam', 'sale', 'cruelty', 'abuse', 'other'] as const
 

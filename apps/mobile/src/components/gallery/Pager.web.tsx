@@ -41,7 +41,7 @@ export function Pager({ renderPage, ...paging }: PagerProps) {
       icon={by < 0 ? ChevronLeft : ChevronRight}
       label={t(by < 0 ? 'gallery.previous' : 'gallery.next')}
       color="onScrim"
-      fill="scrim"
+      disc="scrim"
       onPress={() => turnPage(paging, by)}
       style={[styles.arrow, by < 0 ? styles.previous : styles.next]}
     />

@@ -8,7 +8,7 @@ import { TextInput, View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
 import { IconButton } from '@/components/ui/IconButton'
 import { Text } from '@/components/ui/Text'
-import { makeStyles, radius, spacing, typography, useColors } from '@/theme'
+import { cardSurface, makeStyles, radius, spacing, typography, useColors } from '@/theme'
 
 const PAUSE_MS = 250
 
@@ -85,6 +85,7 @@ export function SearchField({ query, onSearch, filterCount, onOpenFilters }: Pro
 
 const useStyles = makeStyles(colors => ({
   bar: {
+    ...cardSurface(colors),
     flexDirection: 'row',
     alignItems: 'center',
     marginHorizontal: spacing.lg,
@@ -92,9 +93,6 @@ const useStyles = makeStyles(colors => ({
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
     borderRadius: radius.control,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
   },
   input: {
     flex: 1,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { View, type StyleProp, type ViewStyle } from 'react-native'
-import { makeStyles, radius, spacing } from '@/theme'
+import { cardSurface, makeStyles, spacing } from '@/theme'
 import { Text } from './Text'
 
 interface Props {
@@ -25,11 +25,8 @@ export function Card({ title, style, children }: Props) {
 
 const useStyles = makeStyles(colors => ({
   card: {
+    ...cardSurface(colors),
     gap: spacing.md,
     padding: spacing.lg,
-    borderRadius: radius.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
   },
 }))

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check'
 import { Pressable, View } from 'react-native'
 import { tapHaptic } from '@/lib/haptics'
-import { makeStyles, radius, spacing, TOUCH_TARGET } from '@/theme'
+import { cardSurface, makeStyles, radius, spacing, TOUCH_TARGET } from '@/theme'
 import { Icon } from './Icon'
 import { Text } from './Text'
 
@@ -54,6 +54,7 @@ const useStyles = makeStyles(colors => ({
   group: { gap: spacing.sm },
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   chip: {
+    ...cardSurface(colors),
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -62,9 +63,6 @@ const useStyles = makeStyles(colors => ({
     maxWidth: '100%',
     paddingHorizontal: spacing.lg,
     borderRadius: radius.chip,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
   },
   pressed: { backgroundColor: colors.brandTint },
   chosen: { paddingLeft: spacing.md, borderColor: colors.brand, backgroundColor: colors.brand },

@@ -1,25 +1,13 @@
-import type { ReactNode } from 'react'
-import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native'
+import { KeyboardAvoidingView, ScrollView } from 'react-native'
 import { makeStyles, spacing } from '@/theme'
 import { Card } from './Card'
-
-interface Props {
-  readonly title: string
-  readonly onClose: () => void
-  readonly children: ReactNode
-}
+import { Overlay, type OverlayProps } from './Overlay'
 
 /** A small card in the middle of the screen, open while mounted. */
-export function Dialog({ title, onClose, children }: Props) {
+export function Dialog({ title, onClose, children }: OverlayProps) {
   const styles = useStyles()
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay title={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
           <Card title={title} style={styles.card}>
@@ -27,7 +15,7 @@ export function Dialog({ title, onClose, children }: Props) {
           </Card>
         </ScrollView>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   )
 }
 

@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import ChevronUp from 'lucide-react-native/icons/chevron-up'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { makeStyles, radius, spacing } from '@/theme'
+import { cardSurface, makeStyles, radius, spacing } from '@/theme'
 import { Icon } from './Icon'
 import { Tappable } from './Tappable'
 import { Text } from './Text'
@@ -38,15 +38,13 @@ export function Disclosure({ label, summary, open, onToggle, children }: Props) 
 const useStyles = makeStyles(colors => ({
   disclosure: { gap: spacing.md },
   row: {
+    ...cardSurface(colors),
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radius.control,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
   },
   words: {
     flex: 1,

@@ -7,20 +7,21 @@ interface Props extends TappableProps {
   readonly icon: LucideIcon
   readonly label: string
   readonly color?: ColorName
+  readonly filled?: boolean
   /** The colour of a disc behind the icon. */
-  readonly fill?: 'card' | 'brand' | 'scrim'
+  readonly disc?: 'card' | 'brand' | 'scrim'
 }
 
-export function IconButton({ icon, label, color, fill, style, ...props }: Props) {
+export function IconButton({ icon, label, color, filled, disc, style, ...props }: Props) {
   const styles = useStyles()
   return (
     <Tappable
       aria-label={label}
       shrink={0.12}
       {...props}
-      style={[styles.button, fill && styles[fill], style]}
+      style={[styles.button, disc && styles[disc], style]}
     >
-      <Icon icon={icon} size={22} color={color} />
+      <Icon icon={icon} size={22} color={color} filled={filled} />
     </Tappable>
   )
 }

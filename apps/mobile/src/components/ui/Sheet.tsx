@@ -2,24 +2,22 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
 import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Modal, Pressable, View } from 'react-native'
+import { Pressable, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { makeStyles, radius, readingColumn, spacing } from '@/theme'
 import { IconButton } from './IconButton'
+import { Overlay, type OverlayProps } from './Overlay'
 import { Text } from './Text'
 
-interface Props {
-  readonly title: string
-  readonly onClose: () => void
+interface Props extends OverlayProps {
   /** Its share of the window. Sized by its content, the sheet can open as a sliver. */
   readonly height?: `${number}%`
   readonly footer?: ReactNode
-  readonly children: ReactNode
 }
 
-/** Open while mounted. The `Modal` brings Android's Back, Escape and a focus trap. */
+/** A bottom sheet, open while mounted. */
 export function Sheet({ title, onClose, height = '88%', footer, children }: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
@@ -27,13 +25,7 @@ export function Sheet({ title, onClose, height = '88%', footer, children }: Prop
   const { top, bottom } = useSafeAreaInsets()
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay title={title} onClose={onClose}>
       <GestureHandlerRootView style={styles.fill}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
         <BottomSheet
@@ -68,7 +60,7 @@ export function Sheet({ title, onClose, height = '88%', footer, children }: Prop
           </View>
         </BottomSheet>
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   )
 }
 

@@ -1,6 +1,7 @@
 import type { ComponentProps } from 'react'
 import { TextInput, View } from 'react-native'
 import { makeStyles, radius, spacing, typography, useColors } from '@/theme'
+import { Problem } from './Problem'
 import { Text } from './Text'
 
 interface Props extends ComponentProps<typeof TextInput> {
@@ -24,9 +25,7 @@ export function TextField({ label, hideLabel, hint, error, style, ...props }: Pr
         style={[styles.input, Boolean(error) && styles.invalid, style]}
       />
       {error ? (
-        <Text role="alert" variant="small" color="danger">
-          {error}
-        </Text>
+        <Problem text={error} />
       ) : (
         hint !== undefined && (
           <Text variant="small" color="textSecondary">

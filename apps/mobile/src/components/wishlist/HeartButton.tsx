@@ -9,23 +9,26 @@ import Animated, {
   withSpring,
   withTiming,
 } from 'react-native-reanimated'
-import { Icon } from '@/components/ui/Icon'
-import { Tappable } from '@/components/ui/Tappable'
+import { IconButton } from '@/components/ui/IconButton'
 import { useIsHearted, wishlist } from '@/store/wishlist'
-import { makeStyles, radius, TOUCH_TARGET } from '@/theme'
 
 /** What un-hearting does. Where it takes the card away, the screen adds an Undo. */
 export const Unheart = createContext((animal: Animal) => wishlist.remove([animal.noticeNo]))
 
 const beat = () =>
   withSequence(
-    withTiming(1.3, { duration: 90 }),
+    withTiming(1.2, { duration: 90 }),
     withSpring(1, { duration: 300, dampingRatio: 0.5 })
   )
 
-export function HeartButton({ animal }: { readonly animal: Animal }) {
+interface Props {
+  readonly animal: Animal
+  /** Over a photo, it needs a disc behind it. */
+  readonly onPhoto?: boolean
+}
+
+export function HeartButton({ animal, onPhoto }: Props) {
   const { t } = useTranslation()
-  const styles = useStyles()
   const hearted = useIsHearted(animal.noticeNo)
   const unheart = use(Unheart)
   // Only a press starts the beat: a recycled row that comes back hearted must stay still.
@@ -39,26 +42,15 @@ export function HeartButton({ animal }: { readonly animal: Animal }) {
   }
 
   return (
-    <Tappable
-      aria-label={t(hearted ? 'wishlist.remove' : 'wishlist.add')}
-      shrink={0.12}
-      onPress={toggle}
-      style={styles.button}
-    >
-      <Animated.View style={beating}>
-        <Icon icon={Heart} size={22} filled={hearted} color={hearted ? 'brandText' : 'text'} />
-      </Animated.View>
-    </Tappable>
+    <Animated.View style={beating}>
+      <IconButton
+        icon={Heart}
+        label={t(hearted ? 'wishlist.remove' : 'wishlist.add')}
+        filled={hearted}
+        color={hearted ? 'brandText' : 'text'}
+        disc={onPhoto ? 'card' : undefined}
+        onPress={toggle}
+      />
+    </Animated.View>
   )
 }
-
-const useStyles = makeStyles(colors => ({
-  button: {
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    backgroundColor: colors.card,
-  },
-}))

@@ -1,10 +1,7 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { Icon } from '@/components/ui/Icon'
-import { Text } from '@/components/ui/Text'
-import { spacing } from '@/theme'
+import { Note } from '@/components/ui/Note'
 
 /** Most changes are confirmed sooner, and the sign would only flicker. */
 const SHOWN_AFTER_MS = 700
@@ -19,16 +16,12 @@ export function WaitingSign({ count }: { readonly count: number }) {
 
   if (!shown) return null
   return (
-    <View role="status" style={styles.sign}>
-      <Icon icon={CloudUpload} size={16} color="textSecondary" />
-      <Text variant="caption" color="textSecondary" style={styles.text}>
-        {t('wishlist.waiting', { count })}
-      </Text>
-    </View>
+    <Note
+      role="status"
+      icon={CloudUpload}
+      text={t('wishlist.waiting', { count })}
+      variant="caption"
+      color="textSecondary"
+    />
   )
 }
-
-const styles = StyleSheet.create({
-  sign: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  text: { flexShrink: 1 },
-})

@@ -2,10 +2,8 @@ import { isInCare, type Animal } from '@adoption/shared'
 import History from 'lucide-react-native/icons/history'
 import { memo, use } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { AnimalCard } from '@/components/animals/AnimalCard'
-import { Icon } from '@/components/ui/Icon'
-import { Text } from '@/components/ui/Text'
+import { Note } from '@/components/ui/Note'
 import { useHasChanged } from '@/store/wishlist'
 import { makeStyles, spacing } from '@/theme'
 import { Unheart } from './HeartButton'
@@ -15,12 +13,13 @@ function ChangeMark({ animal }: { readonly animal: Animal }) {
   const { t } = useTranslation()
   const styles = useStyles()
   return (
-    <View style={styles.mark}>
-      <Icon icon={History} size={16} color="onHighlight" />
-      <Text variant="smallStrong" color="onHighlight" style={styles.markText}>
-        {t(isInCare(animal) ? 'wishlist.backInCare' : 'wishlist.changed')}
-      </Text>
-    </View>
+    <Note
+      icon={History}
+      text={t(isInCare(animal) ? 'wishlist.backInCare' : 'wishlist.changed')}
+      variant="smallStrong"
+      color="onHighlight"
+      style={styles.mark}
+    />
   )
 }
 
@@ -46,13 +45,9 @@ export const WishlistCard = memo(function WishlistCard({ animal }: { readonly an
 
 const useStyles = makeStyles(colors => ({
   mark: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
     marginTop: 'auto',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     backgroundColor: colors.highlight,
   },
-  markText: { flexShrink: 1 },
 }))

@@ -30,7 +30,7 @@ export function SharePhotoButton({ photo }: { readonly photo: Photo }) {
       icon={Share}
       label={t('gallery.share')}
       color="onScrim"
-      fill="scrim"
+      disc="scrim"
       disabled={busy}
       onPress={share}
     />

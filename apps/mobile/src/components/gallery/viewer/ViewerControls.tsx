@@ -42,7 +42,7 @@ export function ViewerControls({ visible, photos, failures, paging, dismissal, o
           icon={X}
           label={t('common.close')}
           color="onScrim"
-          fill="scrim"
+          disc="scrim"
           onPress={onClose}
         />
         <PhotoCounter {...paging} large />

@@ -7,7 +7,7 @@ import type { usePost } from '@/hooks/api/feed/posts'
 import { PostSkeleton } from './PostSkeleton'
 
 /** What stands for a post that is loading, gone or out of reach. */
-export function PostUnavailable({ gone, query }: Readonly<ReturnType<typeof usePost>>) {
+export function PostPending({ gone, query }: Readonly<ReturnType<typeof usePost>>) {
   const { t } = useTranslation()
 
   function content() {

@@ -1,16 +1,17 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list'
 import type { UseInfiniteQueryResult } from '@tanstack/react-query'
-import { useState, type ReactElement, type Ref } from 'react'
-import { ErrorMessage } from '@/components/ui/ErrorMessage'
+import type { ReactElement } from 'react'
 import { useOnline } from '@/hooks/use-online'
 import { describeFailure } from '@/i18n'
 import { showToast } from '@/store/toast'
+import { ErrorMessage } from './ErrorMessage'
+import { PullList, type PullListProps } from './PullList'
 
-interface Props<Item> extends Omit<FlashListProps<Item>, 'data'> {
-  readonly ref?: Ref<FlashListRef<Item>>
+interface Props<Item> extends Omit<PullListProps<Item>, 'data' | 'onPull'> {
   readonly query: UseInfiniteQueryResult<Item[]>
   readonly loading: ReactElement
   readonly empty: ReactElement
+  /** Reloads what the header shows, when the list is pulled. */
+  readonly reloadHeader?: () => Promise<unknown>
 }
 
 const keyOf = ({ id }: { id: string }) => id
@@ -20,11 +21,10 @@ export function PagedList<Item extends { id: string }>({
   query,
   loading,
   empty,
-  onRefresh,
+  reloadHeader,
   ...props
 }: Props<Item>) {
   const online = useOnline()
-  const [refreshing, setRefreshing] = useState(false)
 
   function footer() {
     if (query.isLoadingError) return <ErrorMessage error={query.error} onRetry={query.refetch} />
@@ -35,12 +35,9 @@ export function PagedList<Item extends { id: string }>({
     return query.data.length === 0 && !query.hasNextPage ? empty : null
   }
 
-  async function refresh() {
-    setRefreshing(true)
-    onRefresh?.()
-    const { error } = await query.refetch()
+  async function reload() {
+    const [{ error }] = await Promise.all([query.refetch(), reloadHeader?.()])
     if (error && online) showToast(describeFailure(error))
-    setRefreshing(false)
   }
 
   async function loadMore() {
@@ -50,15 +47,11 @@ export function PagedList<Item extends { id: string }>({
   }
 
   return (
-    <FlashList
+    <PullList
       data={query.data}
       keyExtractor={keyOf}
       ListFooterComponent={footer()}
-      // Left on, it holds the scroll position and so hides what is new at the top.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      refreshing={refreshing}
-      onRefresh={() => void refresh()}
+      onPull={reload}
       onEndReached={() => void loadMore()}
       {...props}
     />

@@ -1,0 +1,31 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list'
+import { useState, type Ref } from 'react'
+
+export interface PullListProps<Item> extends Omit<
+  FlashListProps<Item>,
+  'refreshing' | 'onRefresh'
+> {
+  readonly ref?: Ref<FlashListRef<Item>>
+  /** The spinner turns until this settles. */
+  readonly onPull: () => Promise<unknown>
+}
+
+const NOT_HELD = { disabled: true }
+
+/** A recycling list that reloads when pulled down. */
+export function PullList<Item>({ onPull, ...props }: PullListProps<Item>) {
+  const [refreshing, setRefreshing] = useState(false)
+  return (
+    <FlashList
+      // Left on, it holds the scroll position and so hides what is new at the top.
+      maintainVisibleContentPosition={NOT_HELD}
+      keyboardShouldPersistTaps="handled"
+      refreshing={refreshing}
+      onRefresh={() => {
+        setRefreshing(true)
+        void onPull().finally(() => setRefreshing(false))
+      }}
+      {...props}
+    />
+  )
+}
