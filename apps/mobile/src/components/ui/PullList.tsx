@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list'
 import { useState, type Ref } from 'react'
+import { PullControl } from './PullControl'
 
 export interface PullListProps<Item> extends Omit<
   FlashListProps<Item>,
@@ -15,16 +16,18 @@ const NOT_HELD = { disabled: true }
 /** A recycling list that reloads when pulled down. */
 export function PullList<Item>({ onPull, ...props }: PullListProps<Item>) {
   const [refreshing, setRefreshing] = useState(false)
+
+  function refresh() {
+    setRefreshing(true)
+    void onPull().finally(() => setRefreshing(false))
+  }
+
   return (
     <FlashList
       // Left on, it holds the scroll position and so hides what is new at the top.
       maintainVisibleContentPosition={NOT_HELD}
       keyboardShouldPersistTaps="handled"
-      refreshing={refreshing}
-      onRefresh={() => {
-        setRefreshing(true)
-        void onPull().finally(() => setRefreshing(false))
-      }}
+      refreshControl={<PullControl refreshing={refreshing} onRefresh={refresh} />}
       {...props}
     />
   )
