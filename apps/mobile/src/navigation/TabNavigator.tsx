@@ -55,6 +55,10 @@ export function TabNavigator() {
         ),
         tabBarActiveTintColor: colors.brandText,
         tabBarInactiveTintColor: colors.textSecondary,
+        // Beside the icon, as in a wide window, the badge would cover the label.
+        tabBarLabelPosition: 'below-icon',
+        // Five labels have no room to grow.
+        tabBarAllowFontScaling: false,
         tabBarStyle: { height: BAR_HEIGHT + bottom },
         tabBarLabelStyle: { fontFamily: 'System', fontSize: 12, lineHeight: 16, fontWeight: '600' },
         tabBarBadgeStyle: { backgroundColor: colors.brand, color: colors.onBrand },

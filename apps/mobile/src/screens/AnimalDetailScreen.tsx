@@ -1,15 +1,18 @@
 import MapIcon from 'lucide-react-native/icons/map'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { SampleDataBadge } from '@/components/animals/SampleDataBadge'
 import { StaleNotice } from '@/components/animals/StaleNotice'
 import { StatusBadge } from '@/components/animals/StatusBadge'
 import { AnimalFacts } from '@/components/detail/AnimalFacts'
 import { AnimalPending } from '@/components/detail/AnimalPending'
 import { ContactButtons } from '@/components/detail/ContactButtons'
+import { DetailLayout } from '@/components/detail/DetailLayout'
+import { KeyFacts } from '@/components/detail/KeyFacts'
 import { OpenInApp } from '@/components/detail/OpenInApp'
 import { ShareButton } from '@/components/detail/ShareButton'
 import { ShelterFacts } from '@/components/detail/ShelterFacts'
+import { ShelterNotes } from '@/components/detail/ShelterNotes'
 import { PhotoCarousel } from '@/components/gallery/PhotoCarousel'
 import { Advice } from '@/components/notice/Advice'
 import { CountdownBadge } from '@/components/notice/CountdownBadge'
@@ -23,8 +26,6 @@ import { useLanguage } from '@/i18n'
 import { formatAgo } from '@/i18n/dates'
 import type { ScreenProps } from '@/navigation/types'
 import { spacing, useLargeText } from '@/theme'
-
-const PHOTO_HEIGHT = 320
 
 export function AnimalDetailScreen({ route, navigation }: ScreenProps<'AnimalDetail'>) {
   const { t } = useTranslation()
@@ -50,6 +51,7 @@ function Detail({ animal, onOpenMap }: Props) {
 
   return (
     <Screen
+      wide
       title={breed}
       actions={
         <>
@@ -67,31 +69,35 @@ function Detail({ animal, onOpenMap }: Props) {
         </>
       }
     >
-      <ScrollView>
-        <PhotoCarousel photos={animal} kind={animal.kind} height={PHOTO_HEIGHT} />
-        <View style={styles.content}>
-          <View style={styles.badges}>
-            <CountdownBadge animal={animal} />
-            <StatusBadge standing={animal} large />
-            <SampleDataBadge />
-          </View>
-          <StaleNotice syncedAt={syncedAt} />
-          <AnimalFacts animal={animal} />
-          <NoticeCard animal={animal} />
-          {largeText && advice}
-          <ShelterFacts animal={animal} />
-          <OpenInApp noticeNo={animal.noticeNo} />
-          <Text variant="caption" color="textSecondary">
-            {syncedAt && `${t('detail.checked', { ago: formatAgo(syncedAt, language) })} `}
-            {t('common.credit')}
-          </Text>
-        </View>
-      </ScrollView>
+      <DetailLayout
+        photos={<PhotoCarousel photos={animal} kind={animal.kind} />}
+        belowPhotos={
+          <>
+            <View style={styles.badges}>
+              <CountdownBadge animal={animal} />
+              <StatusBadge standing={animal} large />
+              <SampleDataBadge />
+            </View>
+            <StaleNotice syncedAt={syncedAt} />
+            <KeyFacts animal={animal} />
+            <AnimalFacts animal={animal} />
+          </>
+        }
+      >
+        <ShelterNotes animal={animal} />
+        <NoticeCard animal={animal} />
+        {largeText && advice}
+        <ShelterFacts animal={animal} />
+        <OpenInApp noticeNo={animal.noticeNo} />
+        <Text variant="caption" color="textSecondary">
+          {syncedAt && `${t('detail.checked', { ago: formatAgo(syncedAt, language) })} `}
+          {t('common.credit')}
+        </Text>
+      </DetailLayout>
     </Screen>
   )
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.lg, padding: spacing.lg },
   badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
 })

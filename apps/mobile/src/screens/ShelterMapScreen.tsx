@@ -13,9 +13,11 @@ import { Screen } from '@/components/ui/Screen'
 import { Text } from '@/components/ui/Text'
 import { useAnimal } from '@/hooks/api/use-animal'
 import type { ScreenProps } from '@/navigation/types'
+import { makeStyles, readingColumn, spacing } from '@/theme'
 
 export function ShelterMapScreen({ route }: ScreenProps<'ShelterMap'>) {
   const { t } = useTranslation()
+  const styles = useStyles()
   const { animal, query } = useAnimal(route.params.noticeNo)
   const title = t('detail.mapTitle')
   if (!animal) return <AnimalPending title={title} query={query} />
@@ -38,7 +40,7 @@ export function ShelterMapScreen({ route }: ScreenProps<'ShelterMap'>) {
       <Screen title={title} footer={buttons}>
         <ScrollView>
           <Message icon={MapPinOff} title={name} text={t('detail.noMap')}>
-            <Text variant="bodyStrong" selectable style={{ textAlign: 'center' }}>
+            <Text variant="bodyStrong" selectable style={styles.centred}>
               {address}
             </Text>
             <Button
@@ -54,22 +56,26 @@ export function ShelterMapScreen({ route }: ScreenProps<'ShelterMap'>) {
   }
 
   return (
-    <Screen
-      wide
-      title={title}
-      footer={
-        <>
-          <View>
-            <Text variant="bodyStrong">{name}</Text>
-            <Text variant="small" color="textSecondary" selectable>
-              {address}
-            </Text>
-          </View>
-          {buttons}
-        </>
-      }
-    >
-      <PinMap lat={lat} lng={lng} name={name} address={address} />
+    <Screen wide title={title} footer={buttons}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <View style={styles.map}>
+          <PinMap lat={lat} lng={lng} name={name} address={address} />
+        </View>
+        <View style={styles.place}>
+          <Text variant="bodyStrong">{name}</Text>
+          <Text variant="small" color="textSecondary" selectable>
+            {address}
+          </Text>
+        </View>
+      </ScrollView>
     </Screen>
   )
 }
+
+const useStyles = makeStyles(colors => ({
+  centred: { textAlign: 'center' },
+  content: { flexGrow: 1, backgroundColor: colors.card },
+  // Large text scrolls, where it would otherwise squeeze the map away.
+  map: { flexGrow: 1, minHeight: 240 },
+  place: { ...readingColumn, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+}))

@@ -18,7 +18,7 @@ const light = {
   success: '#1B6B3A',
   successTint: '#E3F4E8',
   water: '#DCEBF5',
-  /** Laid over photos and behind sheets, in both schemes. */
+  /** Laid over photos and behind sheets. */
   scrim: 'rgba(13, 17, 23, 0.62)',
   onScrim: '#FFFFFF',
 }
@@ -44,6 +44,7 @@ const dark: Palette = {
   success: '#56D364',
   successTint: '#14291C',
   water: '#0B1A29',
+  scrim: 'rgba(0, 0, 0, 0.66)',
 }
 
 export const palettes = { light, dark }

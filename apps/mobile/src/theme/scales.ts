@@ -7,6 +7,7 @@ export const radius = { control: 12, card: 16, chip: 20, round: 999 } as const
 
 export const TOUCH_TARGET = 44
 export const CARD_PHOTO_HEIGHT = 240
+export const CAROUSEL_ASPECT_RATIO = 5 / 4
 
 /** Keeps a column of text readable in a wide window. */
 export const readingColumn = { width: '100%', maxWidth: 720, alignSelf: 'center' } as const

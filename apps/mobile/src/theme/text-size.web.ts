@@ -1,5 +1,7 @@
 /** In `rem`, text follows the browser's font size. react-native-web passes the string through. */
 export const textSize = (points: number) => `${points / 16}rem`
 
-export const useTextScale = () =>
-  parseFloat(getComputedStyle(document.documentElement).fontSize) / 16
+// Read once, since asking makes the browser recalculate its styles.
+const scale = parseFloat(getComputedStyle(document.documentElement).fontSize) / 16
+
+export const useTextScale = () => scale

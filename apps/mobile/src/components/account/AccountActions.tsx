@@ -3,6 +3,7 @@ import LogOut from 'lucide-react-native/icons/log-out'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Button } from '@/components/ui/Button'
+import { TextButton } from '@/components/ui/TextButton'
 import { useOnline } from '@/hooks/use-online'
 import { describeFailure } from '@/i18n'
 import { confirm } from '@/store/confirmation'
@@ -36,21 +37,25 @@ export function AccountActions() {
         label={t('account.signOut')}
         disabled={deletion.isPending}
         onPress={() => void signOut()}
-        style={styles.action}
       />
-      <Button
-        variant="danger"
+      <TextButton
+        color="danger"
         label={t('account.deletion.action')}
-        busy={deletion.isPending}
-        disabled={!online}
+        disabled={!online || deletion.isPending}
         onPress={() => void askToDelete()}
-        style={styles.action}
+        style={styles.delete}
       />
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1, maxWidth: '100%' },
+  delete: { alignSelf: 'center' },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
 })

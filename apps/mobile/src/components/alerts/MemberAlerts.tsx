@@ -1,7 +1,7 @@
 import type { Notification } from '@adoption/shared'
 import Inbox from 'lucide-react-native/icons/inbox'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import { ErrorMessage } from '@/components/ui/ErrorMessage'
 import { Message } from '@/components/ui/Message'
 import { PagedList } from '@/components/ui/PagedList'
@@ -29,7 +29,13 @@ export function MemberAlerts() {
   const inbox = useInbox()
   const reload = () => Promise.all([settings.refetch(), inbox.refetch()])
 
-  if (settings.isLoadingError) return <ErrorMessage error={settings.error} onRetry={reload} />
+  if (settings.isLoadingError) {
+    return (
+      <ScrollView>
+        <ErrorMessage error={settings.error} onRetry={reload} />
+      </ScrollView>
+    )
+  }
 
   const header = (
     <View style={styles.header}>

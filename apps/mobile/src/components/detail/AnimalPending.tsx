@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query'
 import SearchX from 'lucide-react-native/icons/search-x'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { ScrollView, StyleSheet } from 'react-native'
 import { ErrorMessage } from '@/components/ui/ErrorMessage'
 import { Message } from '@/components/ui/Message'
 import { Screen } from '@/components/ui/Screen'
@@ -40,7 +40,11 @@ export function AnimalPending({ title, query }: Props) {
     return <ErrorMessage error={query.error} onRetry={query.refetch} />
   }
 
-  return <Screen title={title}>{content()}</Screen>
+  return (
+    <Screen title={title}>
+      <ScrollView tabIndex={0}>{content()}</ScrollView>
+    </Screen>
+  )
 }
 
 const styles = StyleSheet.create({ skeleton: { gap: spacing.lg, padding: spacing.lg } })

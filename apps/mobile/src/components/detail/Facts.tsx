@@ -1,30 +1,40 @@
+import type { LucideIcon } from 'lucide-react-native'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Card } from '@/components/ui/Card'
 import { Text } from '@/components/ui/Text'
 import type { en } from '@/i18n/messages/detail'
-import { spacing } from '@/theme'
+import { spacing, useLargeText } from '@/theme'
 
 interface Props {
   readonly title: string
+  readonly icon: LucideIcon
   /** In order. Empty ones are left out, and so is a card without any. */
   readonly facts: Partial<Record<keyof typeof en.fact, string | null>>
+  /** Sentences, which read better at full width than in a column. */
+  readonly prose?: boolean
   readonly children?: ReactNode
 }
 
-export function Facts({ title, facts, children }: Props) {
+export function Facts({ title, icon, facts, prose, children }: Props) {
   const { t } = useTranslation()
+  const largeText = useLargeText()
+  const inColumns = !largeText && !prose
   const known = Object.entries(facts).filter(([, value]) => value)
   if (known.length === 0) return null
   return (
-    <Card title={title}>
+    <Card title={title} icon={icon}>
       {known.map(([name, value]) => (
-        <View key={name} accessible style={styles.row}>
-          <Text variant="small" color="textSecondary" style={styles.name}>
+        <View key={name} accessible style={inColumns && styles.row}>
+          <Text variant="small" color="textSecondary" style={inColumns && styles.name}>
             {t(`detail.fact.${name as keyof typeof facts}`)}
           </Text>
-          <Text variant="smallStrong" selectable style={styles.value}>
+          <Text
+            variant={prose ? 'body' : 'smallStrong'}
+            selectable
+            style={inColumns && styles.value}
+          >
             {value}
           </Text>
         </View>
@@ -35,8 +45,7 @@ export function Facts({ title, facts, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  // Large text widens the name until the value drops below it.
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
-  name: { minWidth: 104, maxWidth: '100%' },
-  value: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  row: { flexDirection: 'row', gap: spacing.md },
+  name: { width: 104 },
+  value: { flex: 1 },
 })

@@ -1,5 +1,6 @@
 import type { Animal, Shelter } from '@adoption/shared'
 import Copy from 'lucide-react-native/icons/copy'
+import House from 'lucide-react-native/icons/house'
 import { useTranslation } from 'react-i18next'
 import { TextButton } from '@/components/ui/TextButton'
 import { copyText } from './actions'
@@ -14,6 +15,7 @@ export function ShelterFacts({ animal }: { readonly animal: Animal }) {
   return (
     <Facts
       title={t('detail.shelter')}
+      icon={House}
       facts={{
         name: shelter.name,
         address: shelter.address,

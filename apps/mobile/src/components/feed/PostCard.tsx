@@ -12,7 +12,6 @@ import { AnimalRow } from './AnimalRow'
 import { Byline } from './Byline'
 import { PostReactions } from './PostReactions'
 
-export const POST_PHOTO_HEIGHT = 320
 const LINES_IN_LIST = 4
 
 interface Props {
@@ -42,7 +41,7 @@ export function PostCard({ post, onComments }: Props) {
 
   return (
     <View testID="post" style={styles.card}>
-      <PhotoCarousel photos={post} height={POST_PHOTO_HEIGHT} onPress={inList ? open : undefined} />
+      <PhotoCarousel photos={post} onPress={inList ? open : undefined} />
       {hidden && (
         <View style={styles.review}>
           <Badge icon={EyeOff} label={t('feed.underReview')} fill="highlight" ink="onHighlight" />

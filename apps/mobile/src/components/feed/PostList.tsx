@@ -6,8 +6,11 @@ import { StyleSheet, View } from 'react-native'
 import { PagedList } from '@/components/ui/PagedList'
 import { onPublished, refreshIfStale, usePosts, type ListName } from '@/hooks/api/feed/posts'
 import { spacing } from '@/theme'
-import { POST_PHOTO_HEIGHT, PostCard } from './PostCard'
+import { PostCard } from './PostCard'
 import { PostSkeleton } from './PostSkeleton'
+
+const NEAR_TOP = 320
+const DRAW_AHEAD = 640
 
 interface Props {
   readonly list: ListName
@@ -32,7 +35,7 @@ function useNewPostsOnReturn(name: ListName) {
       published.current = false
       // Further down, new posts would push away the one being read.
       const offset = list.current?.getAbsoluteLastScrollOffset() ?? 0
-      if (offset < POST_PHOTO_HEIGHT) void refreshIfStale(name)
+      if (offset < NEAR_TOP) void refreshIfStale(name)
     }, [name])
   )
   return list
@@ -51,7 +54,7 @@ export function PostList({ list, header, empty }: Props) {
       renderItem={renderItem}
       ListHeaderComponent={header}
       loading={<PostSkeleton />}
-      drawDistance={2 * POST_PHOTO_HEIGHT}
+      drawDistance={DRAW_AHEAD}
     />
   )
 }

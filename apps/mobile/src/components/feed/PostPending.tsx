@@ -18,5 +18,5 @@ export function PostPending({ gone, query }: Readonly<ReturnType<typeof usePost>
     return <PostSkeleton />
   }
 
-  return <ScrollView>{content()}</ScrollView>
+  return <ScrollView tabIndex={0}>{content()}</ScrollView>
 }

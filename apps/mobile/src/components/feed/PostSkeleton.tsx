@@ -1,11 +1,10 @@
 import { StyleSheet } from 'react-native'
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton'
-import { spacing } from '@/theme'
-import { POST_PHOTO_HEIGHT } from './PostCard'
+import { CAROUSEL_ASPECT_RATIO, spacing } from '@/theme'
 
 export const PostSkeleton = () => (
   <Skeleton style={styles.skeleton}>
-    <SkeletonBlock height={POST_PHOTO_HEIGHT} />
+    <SkeletonBlock width="100%" aspectRatio={CAROUSEL_ASPECT_RATIO} />
     <SkeletonBlock height={24} width="45%" />
     <SkeletonBlock height={16} width="90%" />
     <SkeletonBlock height={16} width="70%" />

@@ -34,5 +34,5 @@ export function StoryField({ control, disabled }: Props) {
 
 const styles = StyleSheet.create({
   // Past its height the field scrolls inside, which keeps the cursor above the keyboard.
-  input: { minHeight: 144, maxHeight: 192, textAlignVertical: 'top' },
+  input: { height: 176, textAlignVertical: 'top' },
 })

@@ -30,7 +30,9 @@ interface Props {
 export function FilterSheet({ filter, onApply, onClose }: Props) {
   const { t } = useTranslation()
   const largeText = useLargeText()
-  const [draft, setDraft] = useState(filter)
+  const [choices, setChoices] = useState(filter)
+  // What was typed just before the sheet opened arrives after it.
+  const draft = { ...choices, q: filter.q }
   const [total] = useTotals([draft])
   const active = activeFields(draft)
   const moreCount = MORE_FIELDS.filter(field => active.includes(field)).length
@@ -47,7 +49,7 @@ export function FilterSheet({ filter, onApply, onClose }: Props) {
         label={t(`browse.field.${field as 'sort'}`)}
         choices={[...any, ...values.map(value => ({ value, label: labelOf(value) }))]}
         value={draft[field]}
-        onChange={value => setDraft({ ...draft, [field]: value })}
+        onChange={value => setChoices({ ...draft, [field]: value })}
       />
     )
   }
@@ -58,9 +60,9 @@ export function FilterSheet({ filter, onApply, onClose }: Props) {
   }
 
   const applyLabel =
-    total === undefined
+    total === undefined || largeText
       ? t('browse.apply')
-      : t('browse.applyTotal', { total: largeText ? total : t('browse.total', { count: total }) })
+      : t('browse.applyTotal', { total: t('browse.total', { count: total }) })
 
   return (
     <Sheet
@@ -73,7 +75,7 @@ export function FilterSheet({ filter, onApply, onClose }: Props) {
         </>
       }
     >
-      <RegionKindPicker value={draft} onChange={chosen => setDraft({ ...draft, ...chosen })} />
+      <RegionKindPicker value={draft} onChange={chosen => setChoices({ ...draft, ...chosen })} />
       {choice('sort', sorts, sort => t(`browse.sort.${sort}`))}
       <Disclosure
         label={t('browse.more')}

@@ -6,7 +6,7 @@ import { Pressable, StyleSheet, View } from 'react-native'
 import { usePhotoFailures } from '@/hooks/use-photo-failures'
 import { isNear, photosOf } from '@/lib/photos'
 import { useViewing } from '@/store/photo-viewer'
-import { spacing, useColors } from '@/theme'
+import { CAROUSEL_ASPECT_RATIO, spacing, useColors } from '@/theme'
 import { PageDots } from './PageDots'
 import { Pager } from './Pager'
 import { PhotoCounter } from './PhotoCounter'
@@ -18,17 +18,16 @@ interface Props {
   readonly photos: PhotoSet
   /** Chooses the placeholder. */
   readonly kind?: Kind
-  readonly height: number
   /** Replaces opening the viewer. */
   readonly onPress?: () => void
 }
 
-export function PhotoCarousel({ height, ...props }: Props) {
+export function PhotoCarousel(props: Props) {
   const { t } = useTranslation()
   const backgroundColor = useColors().muted
   const [first] = props.photos.imageUrls
   return (
-    <View testID="photo-carousel" style={{ height, backgroundColor }}>
+    <View testID="photo-carousel" style={[styles.frame, { backgroundColor }]}>
       {first ? (
         // A recycled row starts afresh, while a set that gains a photo keeps its page.
         <Pages key={first} {...props} />
@@ -39,7 +38,7 @@ export function PhotoCarousel({ height, ...props }: Props) {
   )
 }
 
-function Pages({ photos: photoSet, kind, onPress }: Omit<Props, 'height'>) {
+function Pages({ photos: photoSet, kind, onPress }: Props) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const route = use(NavigationRouteContext)
@@ -98,6 +97,7 @@ function Pages({ photos: photoSet, kind, onPress }: Omit<Props, 'height'>) {
 }
 
 const styles = StyleSheet.create({
+  frame: { width: '100%', aspectRatio: CAROUSEL_ASPECT_RATIO },
   page: { flex: 1 },
   counter: { position: 'absolute', right: spacing.md, bottom: spacing.md },
 })

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button'
 import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
 import { useOnline } from '@/hooks/use-online'
-import { spacing } from '@/theme'
+import { spacing, useLargeText } from '@/theme'
 
 interface Props {
   readonly ink: 'textSecondary' | 'onScrim'
@@ -14,10 +14,11 @@ interface Props {
 
 export function PhotoFailure({ ink, onRetry }: Props) {
   const { t } = useTranslation()
+  const largeText = useLargeText()
   const online = useOnline()
   return (
     <View style={styles.failure}>
-      <Icon icon={ImageOff} size={40} color={ink} />
+      {!largeText && <Icon icon={ImageOff} size={40} color={ink} />}
       <Text variant="small" color={ink} style={styles.message}>
         {t(online ? 'gallery.failed' : 'gallery.notSaved')}
       </Text>

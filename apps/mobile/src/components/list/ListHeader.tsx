@@ -3,11 +3,11 @@ import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { StaleNotice } from '@/components/animals/StaleNotice'
-import { UrgentLine } from '@/components/notice/UrgentLine'
+import { UrgentShortcuts } from '@/components/notice/UrgentShortcuts'
 import { Text } from '@/components/ui/Text'
 import { TextButton } from '@/components/ui/TextButton'
 import { spacing } from '@/theme'
-import { ActiveFilters } from './ActiveFilters'
+import { FilterChips } from './FilterChips'
 
 interface Props {
   readonly filter: AnimalFilter
@@ -24,7 +24,10 @@ export function ListHeader({ filter, total, syncedAt, urgent, onChange, onOpenFi
   return (
     <View style={styles.header}>
       <StaleNotice syncedAt={syncedAt} />
-      <ActiveFilters filter={filter} onChange={onChange} onOpen={onOpenFilters} />
+      <FilterChips filter={filter} onChange={onChange} onOpen={onOpenFilters} />
+      {urgent && filter.stage === 'inCare' && (
+        <UrgentShortcuts counts={urgent} onChoose={onChange} />
+      )}
       <View style={styles.summary}>
         <Text variant="bodyStrong" aria-live="polite">
           {total !== undefined && t('browse.total', { count: total })}
@@ -35,19 +38,17 @@ export function ListHeader({ filter, total, syncedAt, urgent, onChange, onOpenFi
           label={sort}
           aria-label={t('browse.sortBy', { sort })}
           onPress={() => onChange({ sort: filter.sort === 'newest' ? 'endingSoon' : 'newest' })}
+          style={styles.sort}
         />
       </View>
-      {urgent && filter.stage === 'inCare' && (
-        <View style={styles.urgent}>
-          <UrgentLine counts={urgent} onChoose={onChange} />
-        </View>
-      )}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.sm },
+  // The last row is as tall as a thumb, which would otherwise read as a gap.
+  header: { marginBottom: -spacing.sm, paddingHorizontal: spacing.sm },
+  sort: { alignSelf: 'center' },
   summary: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -55,6 +56,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  // Both rows are as tall as a thumb, which would otherwise read as a gap.
-  urgent: { marginTop: -spacing.sm, marginBottom: -spacing.sm },
 })

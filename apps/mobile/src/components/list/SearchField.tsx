@@ -8,7 +8,15 @@ import { TextInput, View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
 import { IconButton } from '@/components/ui/IconButton'
 import { Text } from '@/components/ui/Text'
-import { cardSurface, makeStyles, radius, spacing, typography, useColors } from '@/theme'
+import {
+  cardSurface,
+  makeStyles,
+  radius,
+  spacing,
+  typography,
+  useColors,
+  useLargeText,
+} from '@/theme'
 
 const PAUSE_MS = 250
 
@@ -22,8 +30,10 @@ interface Props {
 export function SearchField({ query, onSearch, filterCount, onOpenFilters }: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
+  const largeText = useLargeText()
   const colors = useColors()
   const [text, setText] = useState(query ?? '')
+  const [focused, setFocused] = useState(false)
   const typed = text.trim() || undefined
 
   // Reset and the wider searches change the query from outside.
@@ -40,15 +50,17 @@ export function SearchField({ query, onSearch, filterCount, onOpenFilters }: Pro
   }, [typed, query, onSearch])
 
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, focused && styles.focused]}>
       <Icon icon={Search} color="textSecondary" />
       <TextInput
         role="searchbox"
         aria-label={t('browse.search')}
-        placeholder={t('browse.searchHint')}
+        placeholder={t(largeText ? 'browse.searchHintShort' : 'browse.searchHint')}
         placeholderTextColor={colors.textSecondary}
         value={text}
         onChangeText={setText}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         maxLength={MAX_SEARCH_LENGTH}
         enterKeyHint="search"
         autoCapitalize="none"
@@ -94,6 +106,7 @@ const useStyles = makeStyles(colors => ({
     paddingRight: spacing.xs,
     borderRadius: radius.control,
   },
+  focused: { borderColor: colors.brandText, boxShadow: `0 0 0 1px ${colors.brandText}` },
   input: {
     flex: 1,
     minWidth: 0,
@@ -101,11 +114,15 @@ const useStyles = makeStyles(colors => ({
     paddingHorizontal: spacing.sm,
     fontSize: typography.body.fontSize,
     color: colors.text,
+    // The whole bar shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   count: {
     position: 'absolute',
-    top: 0,
-    right: 0,
+    // Large text makes it grow away from the icon.
+    bottom: 26,
+    left: 26,
     alignItems: 'center',
     minWidth: 18,
     paddingHorizontal: spacing.xs,

@@ -8,6 +8,7 @@ import { useColors } from '@/theme'
 import { cities } from './cities'
 import outline from './korea-outline.json'
 import type { PinMapProps } from './props'
+import { ZoomButtons } from './ZoomButtons'
 
 export const canDrawMap = () => true
 
@@ -28,6 +29,7 @@ export function PinMap({ lat, lng, name }: PinMapProps) {
   const language = useLanguage()
   const tiles = useAbout()?.mapTiles
   const frame = useRef<HTMLDivElement>(null)
+  const drawn = useRef<L.Map>(null)
 
   useEffect(() => {
     if (!frame.current) return
@@ -36,7 +38,10 @@ export function PinMap({ lat, lng, name }: PinMapProps) {
       zoom: tiles ? 15 : 7,
       minZoom: 6,
       maxZoom: tiles ? 18 : 10,
+      // Its own buttons are too small for a thumb.
+      zoomControl: false,
     })
+    drawn.current = map
     map.attributionControl.setPrefix(false)
     if (tiles) {
       L.tileLayer(tiles.url, { attribution: element(tiles.attribution).outerHTML }).addTo(map)
@@ -68,6 +73,7 @@ export function PinMap({ lat, lng, name }: PinMapProps) {
     L.marker([lat, lng], {
       icon: icon(pin, { iconSize: [30, 30], iconAnchor: [15, 36] }),
       title: name,
+      keyboard: false,
       zIndexOffset: 1000,
     })
       .bindTooltip(element(name), { permanent: true, direction: 'top', offset: [0, -38] })
@@ -76,11 +82,14 @@ export function PinMap({ lat, lng, name }: PinMapProps) {
   }, [lat, lng, name, tiles, colors, language])
 
   return (
-    <div
-      ref={frame}
-      role="group"
-      aria-label={t('detail.mapOf', { name })}
-      style={{ position: 'absolute', inset: 0, background: colors.water }}
-    />
+    <>
+      <div
+        ref={frame}
+        role="group"
+        aria-label={t('detail.mapOf', { name })}
+        style={{ position: 'absolute', inset: 0, zIndex: 0, background: colors.water }}
+      />
+      <ZoomButtons onZoom={by => drawn.current?.zoomIn(by)} />
+    </>
   )
 }

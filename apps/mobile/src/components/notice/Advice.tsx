@@ -21,7 +21,7 @@ export function Advice({ animal }: { readonly animal: Animal }) {
         days: mark(t('notice.days', { count: notice.daysWaiting })),
       })
     }
-    return t('notice.advice.askAhead', {
+    return t(animal.shelter.phone === null ? 'notice.advice.noPhone' : 'notice.advice.askAhead', {
       date: mark(formatDay(notice.adoptionOpensAfter, language, today)),
     })
   }

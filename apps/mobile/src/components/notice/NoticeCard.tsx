@@ -1,4 +1,5 @@
 import type { Animal } from '@adoption/shared'
+import Calendar from 'lucide-react-native/icons/calendar'
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -21,7 +22,7 @@ export function NoticeCard({ animal }: { readonly animal: Animal }) {
   const [explaining, setExplaining] = useState(false)
 
   return (
-    <Card title={t('notice.title')} style={styles.card}>
+    <Card title={t('notice.title')} icon={Calendar} style={styles.card}>
       {notice && (
         <View style={styles.progress}>
           <Text variant="smallStrong" color={notice.urgency === 'ended' ? 'danger' : 'text'}>

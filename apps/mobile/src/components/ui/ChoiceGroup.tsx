@@ -1,8 +1,6 @@
-import Check from 'lucide-react-native/icons/check'
-import { Pressable, View } from 'react-native'
-import { tapHaptic } from '@/lib/haptics'
-import { cardSurface, makeStyles, radius, spacing, TOUCH_TARGET } from '@/theme'
-import { Icon } from './Icon'
+import { StyleSheet, View } from 'react-native'
+import { spacing } from '@/theme'
+import { Chip } from './Chip'
 import { Text } from './Text'
 
 interface Props<Value> {
@@ -16,55 +14,26 @@ interface Props<Value> {
 
 /** One choice among a few, as chips that wrap. */
 export function ChoiceGroup<Value>({ label, choices, value, onChange, hideLabel }: Props<Value>) {
-  const styles = useStyles()
   return (
     <View style={styles.group}>
       {!hideLabel && <Text variant="bodyStrong">{label}</Text>}
       <View role="radiogroup" aria-label={label} style={styles.choices}>
-        {choices.map(choice => {
-          const chosen = choice.value === value
-          return (
-            <Pressable
-              key={String(choice.value)}
-              role="radio"
-              aria-checked={chosen}
-              onPress={() => {
-                tapHaptic()
-                onChange(choice.value)
-              }}
-              style={({ pressed }) => [
-                styles.chip,
-                pressed && styles.pressed,
-                chosen && styles.chosen,
-              ]}
-            >
-              {chosen && <Icon icon={Check} size={16} color="onBrand" />}
-              <Text variant="smallStrong" color={chosen ? 'onBrand' : 'text'} style={styles.label}>
-                {choice.label}
-              </Text>
-            </Pressable>
-          )
-        })}
+        {choices.map(choice => (
+          <Chip
+            key={String(choice.value)}
+            role="radio"
+            aria-checked={choice.value === value}
+            chosen={choice.value === value}
+            label={choice.label}
+            onPress={() => onChange(choice.value)}
+          />
+        ))}
       </View>
     </View>
   )
 }
 
-const useStyles = makeStyles(colors => ({
+const styles = StyleSheet.create({
   group: { gap: spacing.sm },
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  chip: {
-    ...cardSurface(colors),
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.xs,
-    minHeight: TOUCH_TARGET,
-    maxWidth: '100%',
-    paddingHorizontal: spacing.lg,
-    borderRadius: radius.chip,
-  },
-  pressed: { backgroundColor: colors.brandTint },
-  chosen: { paddingLeft: spacing.md, borderColor: colors.brand, backgroundColor: colors.brand },
-  label: { flexShrink: 1 },
-}))
+})

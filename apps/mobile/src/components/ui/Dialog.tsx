@@ -21,6 +21,6 @@ export function Dialog({ title, onClose, children }: OverlayProps) {
 
 const useStyles = makeStyles(colors => ({
   backdrop: { flex: 1, backgroundColor: colors.scrim },
-  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
+  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.lg },
   card: { width: '100%', maxWidth: 400, padding: spacing.xl },
 }))

@@ -50,6 +50,6 @@ const useStyles = makeStyles(colors => ({
     borderRadius: radius.round,
     backgroundColor: colors.brandTint,
   },
-  centred: { textAlign: 'center' },
-  actions: { gap: spacing.sm, maxWidth: '100%', marginTop: spacing.md },
+  centred: { maxWidth: '100%', textAlign: 'center' },
+  actions: { gap: spacing.sm, minWidth: 200, maxWidth: '100%', marginTop: spacing.md },
 }))

@@ -2,13 +2,14 @@ import WifiOff from 'lucide-react-native/icons/wifi-off'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useOnline } from '@/hooks/use-online'
-import { makeStyles, spacing } from '@/theme'
+import { makeStyles, spacing, useLargeText } from '@/theme'
 import { Icon } from './Icon'
 import { Text } from './Text'
 
 export function OfflineBanner() {
   const { t } = useTranslation()
   const styles = useStyles()
+  const largeText = useLargeText()
   if (useOnline()) return null
   return (
     <View role="alert" style={styles.banner}>
@@ -16,9 +17,11 @@ export function OfflineBanner() {
       <Text variant="smallStrong" color="onHighlight">
         {t('common.offline')}
       </Text>
-      <Text variant="caption" color="onHighlight" style={styles.hint}>
-        {t('common.offlineHint')}
-      </Text>
+      {!largeText && (
+        <Text variant="caption" color="onHighlight" style={styles.hint}>
+          {t('common.offlineHint')}
+        </Text>
+      )}
     </View>
   )
 }

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { KeyboardAvoidingView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { makeStyles, readingColumn, spacing, TOUCH_TARGET } from '@/theme'
+import { makeStyles, readingColumn, spacing, TOUCH_TARGET, useLargeText } from '@/theme'
 import { IconButton } from './IconButton'
 import { OfflineBanner } from './OfflineBanner'
 import { Text } from './Text'
@@ -22,6 +22,12 @@ interface Props {
   readonly children: ReactNode
 }
 
+/** The title stays in view, so it grows less than the text that scrolls. */
+const TITLES = {
+  tab: { usual: 'display', large: 'heading' },
+  stacked: { usual: 'heading', large: 'smallStrong' },
+} as const
+
 export function Screen({ title, tab, wide, actions, footer, children }: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
@@ -29,20 +35,21 @@ export function Screen({ title, tab, wide, actions, footer, children }: Props) {
   const { top, bottom, left, right } = useSafeAreaInsets()
   const safeArea = { paddingTop: top, paddingLeft: left, paddingRight: right }
   const homeBar = { paddingBottom: tab ? 0 : bottom }
+  const variant = TITLES[tab ? 'tab' : 'stacked'][useLargeText() ? 'large' : 'usual']
   const column = !wide && readingColumn
 
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={[styles.screen, safeArea]}>
       <OfflineBanner />
-      <View style={[styles.header, !tab && styles.headerWithBack, column]}>
+      <View style={[styles.header, tab ? styles.tabHeader : styles.stackedHeader, column]}>
         {!tab && (
           <IconButton icon={ChevronLeft} label={t('common.back')} onPress={navigation.goBack} />
         )}
         <Text
-          variant={tab ? 'display' : 'heading'}
+          variant={variant}
           level={1}
-          numberOfLines={1}
-          style={styles.title}
+          numberOfLines={3}
+          style={tab ? styles.tabTitle : styles.stackedTitle}
         >
           {title}
         </Text>
@@ -65,11 +72,12 @@ const useStyles = makeStyles(colors => ({
     alignItems: 'center',
     gap: spacing.xs,
     minHeight: TOUCH_TARGET + spacing.lg,
-    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  headerWithBack: { paddingHorizontal: spacing.sm },
-  title: { flex: 1, minWidth: 0 },
+  tabHeader: { flexWrap: 'wrap', alignContent: 'center', paddingHorizontal: spacing.lg },
+  tabTitle: { flexGrow: 1, flexShrink: 1 },
+  stackedHeader: { paddingHorizontal: spacing.sm },
+  stackedTitle: { flex: 1, minWidth: 0 },
   content: { flex: 1 },
   footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
   footerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },

@@ -6,7 +6,7 @@ import { Pressable, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { makeStyles, radius, readingColumn, spacing } from '@/theme'
+import { makeStyles, radius, readingColumn, spacing, useLargeText } from '@/theme'
 import { IconButton } from './IconButton'
 import { Overlay, type OverlayProps } from './Overlay'
 import { Text } from './Text'
@@ -21,6 +21,7 @@ interface Props extends OverlayProps {
 export function Sheet({ title, onClose, height = '88%', footer, children }: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
+  const largeText = useLargeText()
   const reducedMotion = useReducedMotion()
   const { top, bottom } = useSafeAreaInsets()
 
@@ -29,7 +30,7 @@ export function Sheet({ title, onClose, height = '88%', footer, children }: Prop
       <GestureHandlerRootView style={styles.fill}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
         <BottomSheet
-          snapPoints={[height]}
+          snapPoints={[largeText ? '96%' : height]}
           topInset={top}
           enableDynamicSizing={false}
           enableOverDrag={false}
@@ -48,7 +49,7 @@ export function Sheet({ title, onClose, height = '88%', footer, children }: Prop
           <View style={[styles.sheet, { paddingBottom: bottom }]}>
             <View style={styles.handle} />
             <View style={styles.header}>
-              <Text variant="title" level={2} style={styles.fill}>
+              <Text variant={largeText ? 'bodyStrong' : 'title'} level={2} style={styles.fill}>
                 {title}
               </Text>
               <IconButton icon={X} label={t('common.close')} onPress={onClose} />
@@ -72,8 +73,7 @@ const useStyles = makeStyles(colors => ({
     flex: 1,
     borderTopLeftRadius: radius.chip,
     borderTopRightRadius: radius.chip,
-    borderTopWidth: 1,
-    borderColor: colors.border,
+    boxShadow: `0 0 0 1px ${colors.border}`,
     backgroundColor: colors.page,
   },
   handle: {

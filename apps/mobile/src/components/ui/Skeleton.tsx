@@ -3,14 +3,11 @@ import { useTranslation } from 'react-i18next'
 import { View, type StyleProp, type ViewStyle } from 'react-native'
 import { radius, useColors } from '@/theme'
 
-interface BlockProps {
-  readonly height: number
-  readonly width?: ViewStyle['width']
-}
+type BlockProps = Readonly<Pick<ViewStyle, 'width' | 'height' | 'aspectRatio'>>
 
-export function SkeletonBlock({ height, width }: BlockProps) {
+export function SkeletonBlock(size: BlockProps) {
   const backgroundColor = useColors().muted
-  return <View style={{ height, width, backgroundColor, borderRadius: radius.control }} />
+  return <View style={{ ...size, backgroundColor, borderRadius: radius.control }} />
 }
 
 interface Props {

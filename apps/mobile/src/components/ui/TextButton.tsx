@@ -9,22 +9,14 @@ interface Props extends TappableProps {
   readonly label: string
   readonly icon?: LucideIcon
   readonly color?: ColorName
-  readonly variant?: 'smallStrong' | 'captionStrong'
 }
 
 /** A minor action that lines up with the text around it. */
-export function TextButton({
-  label,
-  icon,
-  color = 'brandText',
-  variant = 'smallStrong',
-  style,
-  ...props
-}: Props) {
+export function TextButton({ label, icon, color = 'brandText', style, ...props }: Props) {
   return (
     <Tappable {...props} style={[styles.button, style]}>
       {icon && <Icon icon={icon} size={16} color={color} />}
-      <Text variant={variant} color={color} style={styles.label}>
+      <Text variant="smallStrong" color={color} style={styles.label}>
         {label}
       </Text>
     </Tappable>
@@ -38,6 +30,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     gap: spacing.xs,
     maxWidth: '100%',
+    minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
   },
   label: { flexShrink: 1 },

@@ -20,6 +20,7 @@ export const en = {
   },
   advice: {
     askAhead: 'Adoption usually opens after {{date}}, so call to ask ahead.',
+    noPhone: 'Adoption usually opens after {{date}}. The shelter lists no phone number.',
     waiting: 'Waiting {{days}}, ask the shelter about adopting.',
     closed: 'This animal is no longer listed for adoption.',
   },
@@ -73,6 +74,7 @@ export const ko: typeof en = {
   },
   advice: {
     askAhead: '보통 {{date}} 이후에 입양할 수 있어요. 지금 미리 문의해 보세요.',
+    noPhone: '보통 {{date}} 이후에 입양할 수 있어요. 보호소 전화번호는 등록되어 있지 않아요.',
     waiting: '{{days}} 기다리고 있어요. 보호소에 입양을 문의해 보세요.',
     closed: '지금은 입양을 기다리는 동물이 아니에요.',
   },

@@ -19,7 +19,7 @@ async function renderRow(draw, first) {
 }
 
 const showCarousel = first =>
-  renderRow(photos => <PhotoCarousel photos={photos} kind="cat" height={320} />, first)
+  renderRow(photos => <PhotoCarousel photos={photos} kind="cat" />, first)
 const showCard = first => renderRow(animal => <CardPhoto animal={animal} />, first)
 
 const fromPager = (name, nativeEvent) =>

@@ -13,7 +13,7 @@ import { image, photoSet, requested, spokenPosition } from './support'
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
 
 const Stack = createNativeStackNavigator()
-const Detail = () => <PhotoCarousel photos={photoSet('bori', 3)} height={320} />
+const Detail = () => <PhotoCarousel photos={photoSet('bori', 3)} />
 
 const backHandlers = jest.spyOn(BackHandler, 'addEventListener')
 const press = name => fireEvent.press(screen.getByRole('button', { name }))

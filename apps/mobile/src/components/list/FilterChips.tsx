@@ -3,14 +3,17 @@ import MapPin from 'lucide-react-native/icons/map-pin'
 import X from 'lucide-react-native/icons/x'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
+import { Chip } from '@/components/ui/Chip'
 import { Icon } from '@/components/ui/Icon'
 import { Tappable } from '@/components/ui/Tappable'
 import { Text } from '@/components/ui/Text'
+import { TextButton } from '@/components/ui/TextButton'
 import { useFilterLabels } from '@/hooks/use-filter-labels'
 import { NO_FILTER } from '@/lib/filter'
-import { makeStyles, radius, spacing, TOUCH_TARGET } from '@/theme'
+import { makeStyles, radius, spacing, TOUCH_TARGET, useLargeText } from '@/theme'
 
-const CHIPS = ['region', 'kind', 'stage', 'sex', 'age', 'size', 'neutered'] as const
+const FIELDS = ['region', 'kind', 'stage', 'sex', 'age', 'size', 'neutered'] as const
+const COMMON_KINDS = ['dog', 'cat'] as const
 
 interface Props {
   readonly filter: AnimalFilter
@@ -19,15 +22,19 @@ interface Props {
 }
 
 /** A chip for each condition. The region's is always there, as the way into the Filter Sheet. */
-export function ActiveFilters({ filter, onChange, onOpen }: Props) {
+export function FilterChips({ filter, onChange, onOpen }: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
+  const largeText = useLargeText()
   const labels = useFilterLabels(filter)
+  const chosen = FIELDS.filter(field => filter[field] !== NO_FILTER[field])
+  const roomForKinds = !largeText && chosen.every(field => field === 'region')
+  const { q, sort } = filter
 
   return (
     <View style={styles.chips}>
-      {CHIPS.map(field => {
-        const active = filter[field] !== NO_FILTER[field]
+      {FIELDS.map(field => {
+        const active = chosen.includes(field)
         if (!active && field !== 'region') return null
         return (
           <View key={field} style={styles.chip}>
@@ -49,6 +56,18 @@ export function ActiveFilters({ filter, onChange, onOpen }: Props) {
           </View>
         )
       })}
+      {roomForKinds &&
+        COMMON_KINDS.map(kind => (
+          <Chip key={kind} label={t(`browse.only.${kind}`)} onPress={() => onChange({ kind })} />
+        ))}
+      {chosen.length > 1 && (
+        <TextButton
+          color="text"
+          label={t('browse.clearChips')}
+          onPress={() => onChange({ ...NO_FILTER, q, sort })}
+          style={styles.clear}
+        />
+      )}
     </View>
   )
 }
@@ -71,6 +90,7 @@ const useStyles = makeStyles(colors => ({
     paddingLeft: spacing.lg,
   },
   alone: { paddingRight: spacing.lg },
+  clear: { paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
   remove: { width: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
 }))
