@@ -1,5 +1,5 @@
-import { button } from '../support/feed'
 import { cards, expect, test } from '../support/fixtures'
+import { button } from '../support/locators'
 
 test.use({ serverOptions: { standIn: { animals: 0 } } })
 
