@@ -13,7 +13,7 @@ test('only a long pull from the top reloads the list', async ({ page }) => {
   const header = page.getByRole('button', { name: 'All of Korea' })
 
   await fingers.drag([200, 400], [200, 450])
-  await fingers.drag([20, 400], [370, 520])
+  await fingers.drag([370, 400], [20, 520])
   await fingers.drag([200, 700], [200, 200])
   await fingers.drag([200, 300], [200, 500])
   await expect(header).not.toBeInViewport()
