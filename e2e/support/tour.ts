@@ -142,7 +142,7 @@ export async function tourStates(page, server, language, stopAt) {
 
   await expect(cards(page).first()).toBeVisible()
   await page.context().setOffline(true)
-  await stop('offline', text(common.offlineHint))
+  await stop('offline', text(common.offline))
   await page.getByRole('searchbox').fill('giraffe')
   await stop('list-failed', button(browse.showSaved))
 }
