@@ -14,7 +14,7 @@ import type { SyncScope } from './schedule'
 import { readFingerprints, storeAnimals } from './store'
 
 /** The embedded database holds up every request while it writes a batch. */
-const BATCH_SIZE = 200
+const BATCH_SIZE = { embedded: 200, postgres: 1000 }
 const MALFORMED_LOGGED = 20
 
 export type ChangedAnimal = Pick<
@@ -48,7 +48,8 @@ export interface SyncDeps {
 }
 
 export async function syncAnimals(context: Context, { regions, catalogue }: SyncDeps, run: Run) {
-  const { db, log, now, stopping } = context
+  const { database, db, log, now, stopping } = context
+  const batchSize = database.pool ? BATCH_SIZE.postgres : BATCH_SIZE.embedded
   const { counts } = run
   const today = koreaDay(now())
   const isFirstImport = run.state.lastFullDay === null
@@ -97,10 +98,10 @@ export async function syncAnimals(context: Context, { regions, catalogue }: Sync
   }
 
   async function store(contents: AnimalContent[]) {
-    for (let start = 0; start < contents.length; start += BATCH_SIZE) {
+    for (let start = 0; start < contents.length; start += batchSize) {
       await yieldToRequests()
       stopping.throwIfAborted()
-      await storeBatch(contents.slice(start, start + BATCH_SIZE))
+      await storeBatch(contents.slice(start, start + batchSize))
     }
   }
 
