@@ -5,6 +5,8 @@ import type { Context } from '../../context'
 import type { Db } from '../../db/database'
 
 const POLL_MS = 2000
+/** So that the database works on one job while this server works on another. */
+const JOBS_AT_ONCE = 3
 /** A job that a crash left running is tried again once it has expired. */
 const RETRIES = { expireInSeconds: 60, retryLimit: 10, retryDelay: 1, retryBackoff: true }
 
@@ -44,8 +46,8 @@ export function createQueue<Data extends object>(
   async function keepWorking() {
     while (!stopping.aborted) {
       alarm = new AbortController()
-      const [job] = await jobs.fetch<Data>(name)
-      if (job) await settle(job)
+      const batch = await jobs.fetch<Data>(name, { batchSize: JOBS_AT_ONCE })
+      if (batch.length > 0) await Promise.all(batch.map(settle))
       else await sleep(POLL_MS, undefined, { signal: alarm.signal }).catch(() => {})
     }
   }
