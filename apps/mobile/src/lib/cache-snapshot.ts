@@ -4,6 +4,8 @@ import type { PersistedClient } from '@tanstack/react-query-persist-client'
 /** Android cannot read back an AsyncStorage entry of 2 MB or more. */
 export const SNAPSHOT_BYTES = 1_500_000
 export const SNAPSHOT_PAGES = 10
+/** About a page of animals. Filling less is not worth serialising the rest of a long session. */
+const LEAST_ROOM = 50_000
 
 type SavedQuery = DehydratedState['queries'][number]
 
@@ -31,7 +33,9 @@ export function snapshotCache({ clientState, ...envelope }: PersistedClient) {
   const queries = clientState.queries.map(asLastGood).sort((a, b) => priority(b) - priority(a))
   const kept: string[] = []
   let room = SNAPSHOT_BYTES
-  for (const text of queries.map(query => JSON.stringify(query))) {
+  for (const query of queries) {
+    if (room < LEAST_ROOM) break
+    const text = JSON.stringify(query)
     const bytes = encoder.encode(text).length
     if (bytes > room) continue
     room -= bytes

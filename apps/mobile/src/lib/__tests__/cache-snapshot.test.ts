@@ -1,5 +1,5 @@
 import { dehydrate, hydrate, QueryClient } from '@tanstack/react-query'
-import { expect, test } from 'vitest'
+import { expect, test, vi } from 'vitest'
 import { SNAPSHOT_BYTES, SNAPSHOT_PAGES, snapshotCache } from '../cache-snapshot'
 
 function relaunch(client) {
@@ -40,6 +40,15 @@ test('the latest queries fill the room, counted in bytes, after the essential on
       .getAll()
       .map(query => query.queryKey.join())
   ).toEqual(['regions', 'list,0', 'list,1', 'list,2', 'list,3'])
+})
+
+test('a long session serialises only what there is room for', () => {
+  const client = new QueryClient()
+  const toJSON = vi.fn(() => '개'.repeat(10_000))
+  for (let search = 0; search < 500; search++) client.setQueryData(['list', search], { toJSON })
+  const kept = relaunch(client).next.getQueryCache().getAll()
+  expect(kept).toHaveLength(48)
+  expect(toJSON).toHaveBeenCalledTimes(48)
 })
 
 test('a long list keeps its first pages', () => {
