@@ -21,6 +21,43 @@ test("a hearted animal's change shows on its open detail and its card", async ({
   await expect(cards(page).first()).toContainText('Adopted')
 })
 
+test.describe("a guest's screens agree about an animal", () => {
+  const heartFirst = page => button(cards(page).first(), 'Add to wishlist').click()
+
+  async function adopt(server, { noticeNo }) {
+    server.standIn.setStatus(noticeNo, 'adopted')
+    await server.sync()
+  }
+
+  test('when Detail is the first to learn of a change', async ({ page, server, context }) => {
+    const animal = await addAnimal(server)
+    await page.goto('/')
+    await heartFirst(page)
+    await adopt(server, animal)
+
+    await cards(page).first().click()
+    await expect(page.getByText('This animal is no longer listed for adoption.')).toBeVisible()
+    await context.setOffline(true)
+    await button(page, 'Back').click()
+    await expect(cards(page).first()).toContainText('Adopted')
+    await openTab(page, 'Wishlist')
+    await expect(cards(page)).toHaveText([/Adopted/])
+  })
+
+  test('when the Wishlist is the first', async ({ page, server }) => {
+    const animal = await addAnimal(server)
+    await page.goto('/')
+    await heartFirst(page)
+    await adopt(server, animal)
+
+    await openTab(page, 'Wishlist')
+    await expect(cards(page)).toHaveText([/Adopted/])
+    await openTab(page, 'Animals')
+    await expect(page.getByRole('searchbox')).toBeVisible()
+    await expect(cards(page).first()).toContainText('Adopted')
+  })
+})
+
 test('a second window follows a sign-in, and a sign-out made offline', async ({
   page,
   server,

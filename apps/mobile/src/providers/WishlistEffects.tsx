@@ -7,6 +7,7 @@ import { onMemberEvent, onSocketConnect } from '@/lib/socket'
 import { onAccountDeleted, useSession } from '@/store/session'
 import { wishlist } from '@/store/wishlist'
 import { localSlot } from '@/store/wishlist/engine/format'
+import { onAnimalsLookedUp } from '@/store/wishlist/transport'
 
 function followSession() {
   const { restored, member, token } = useSession.getState()
@@ -21,10 +22,8 @@ export function WishlistEffects() {
       useSession.subscribe(followSession),
       onAccountDeleted(wishlist.forget),
       onMemberEvent('wishlistChanged', wishlist.receiveUpdate),
-      onMemberEvent('wishlistStatusChanged', ({ animals }) => {
-        wishlist.receiveAnimals(animals)
-        showEverywhere(animals)
-      }),
+      onMemberEvent('wishlistStatusChanged', ({ animals }) => showEverywhere(animals)),
+      onAnimalsLookedUp(showEverywhere),
       onSocketConnect(wishlist.reconnected),
       onForeground(wishlist.reconnected),
       onOnlineChange(online => online && wishlist.reconnected()),

@@ -4,6 +4,7 @@ import type { DatedPage } from '@/lib/animal-list'
 import { request } from '@/lib/api'
 import { queryClient } from '@/lib/query-client'
 import { useToday } from '@/store/today'
+import { wishlist } from '@/store/wishlist'
 
 export async function fetchPage(
   filter: AnimalFilter,
@@ -12,7 +13,14 @@ export async function fetchPage(
 ): Promise<DatedPage> {
   const today = useToday.getState()
   const page = await request(api.listAnimals, { query: { ...filter, today, cursor } }, { signal })
+  showEverywhere(page.items)
   return { ...page, day: today }
+}
+
+async function fetchAnimal(noticeNo: string, signal: AbortSignal) {
+  const { syncedAt, ...animal } = await request(api.getAnimal, { params: { noticeNo } }, { signal })
+  showEverywhere([animal])
+  return { ...animal, syncedAt }
 }
 
 // The date is not in the key, or a list cached yesterday would not be found offline today.
@@ -27,7 +35,7 @@ export const listQuery = (filter: AnimalFilter) =>
 export const animalQuery = (noticeNo: string) =>
   queryOptions({
     queryKey: ['animal', noticeNo],
-    queryFn: ({ signal }) => request(api.getAnimal, { params: { noticeNo } }, { signal }),
+    queryFn: ({ signal }) => fetchAnimal(noticeNo, signal),
     staleTime: 0,
   })
 
@@ -49,28 +57,32 @@ export const listedCopies = (noticeNo: string) =>
       items.filter(animal => animal.noticeNo === noticeNo).map(animal => ({ ...animal, syncedAt }))
     )
 
-function replaceInLists(newer: Map<string, Animal>) {
+function updateLists(animals: Map<string, Animal>) {
+  function newest(held: Animal) {
+    const heard = animals.get(held.noticeNo)
+    return heard && heard.updatedAt > held.updatedAt ? heard : held
+  }
   for (const { filter, pages, updatedAt } of cachedLists()) {
-    const replaced = pages.map(page => ({
-      ...page,
-      items: page.items.map(animal => newer.get(animal.noticeNo) ?? animal),
-    }))
+    if (pages.every(({ items }) => items.every(held => newest(held) === held))) continue
+    const updated = pages.map(page => ({ ...page, items: page.items.map(newest) }))
     // The rest of the list is no fresher for it.
     queryClient.setQueryData(
       listQuery(filter).queryKey,
-      data => data && { ...data, pages: replaced },
+      data => data && { ...data, pages: updated },
       { updatedAt }
     )
   }
 }
 
-/** Puts newer copies of animals on their cards and their open details. */
+function updateDetail(animal: Animal) {
+  queryClient.setQueryData(animalQuery(animal.noticeNo).queryKey, held =>
+    held && animal.updatedAt > held.updatedAt ? { ...animal, syncedAt: held.syncedAt } : undefined
+  )
+}
+
+/** Replaces every older copy of these animals, so that no two screens disagree about one. */
 export function showEverywhere(animals: Animal[]) {
-  replaceInLists(new Map(animals.map(animal => [animal.noticeNo, animal])))
-  for (const animal of animals) {
-    queryClient.setQueryData(
-      animalQuery(animal.noticeNo).queryKey,
-      old => old && { ...old, ...animal }
-    )
-  }
+  updateLists(new Map(animals.map(animal => [animal.noticeNo, animal])))
+  animals.forEach(updateDetail)
+  wishlist.receiveAnimals(animals)
 }

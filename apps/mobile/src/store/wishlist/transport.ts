@@ -1,5 +1,6 @@
-import { api, type ErrorCode } from '@adoption/shared'
+import { api, type Animal, type ErrorCode } from '@adoption/shared'
 import { failureCode, request } from '@/lib/api'
+import { createListeners } from '@/lib/listeners'
 import { Refusal, type Transport } from './engine/ports'
 
 // A refused token is not among them: the change waits for its member to sign in again.
@@ -9,6 +10,11 @@ function rethrow(error: unknown): never {
   const code = REFUSALS.find(refusal => refusal === failureCode(error))
   throw code ? new Refusal(code) : error
 }
+
+const lookedUp = createListeners<[Animal[]]>()
+
+/** Hears of the hearted animals that a refresh found changed. Returns how to stop. */
+export const onAnimalsLookedUp = lookedUp.add
 
 export const transport: Transport = {
   list: caller => request(api.getWishlist, {}, caller),
@@ -30,5 +36,9 @@ export const transport: Transport = {
     return request(api.mergeWishlist, { body: { items } }, caller).catch(rethrow)
   },
 
-  lookUp: async items => (await request(api.lookUpAnimals, { body: { items } })).items,
+  async lookUp(items) {
+    const { items: animals } = await request(api.lookUpAnimals, { body: { items } })
+    lookedUp.tell(animals)
+    return animals
+  },
 }

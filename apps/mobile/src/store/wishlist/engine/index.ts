@@ -138,8 +138,12 @@ export function createWishlist(ports: Ports) {
         lists: withConfirmed(lists, confirmed => withUpdate(confirmed, update)),
       })),
 
-    receiveAnimals: (animals: Animal[]) =>
-      store.update(({ copies }) => ({ copies: withAnimals(copies, animals) })),
+    receiveAnimals(animals: Animal[]) {
+      const { hearts, copies } = store.getState()
+      const hearted = animals.filter(({ noticeNo }) => hearts.has(noticeNo))
+      const newest = withAnimals(copies, hearted)
+      if (newest !== copies) store.update(() => ({ copies: newest }))
+    },
 
     reread: persistence.reread,
 
