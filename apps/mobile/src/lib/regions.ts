@@ -1,4 +1,4 @@
-import type { Language, Region, RegionList } from '@adoption/shared'
+import type { Region, RegionList } from '@adoption/shared'
 
 export function findRegion(regions: RegionList | undefined, code: string | null | undefined) {
   const hasCode = (region: Region) => region.code === code
@@ -9,13 +9,4 @@ export function findRegion(regions: RegionList | undefined, code: string | null 
 export function regionPath(regions: RegionList | undefined, code: string | null | undefined) {
   const region = findRegion(regions, code)
   return [findRegion(regions, region?.parentCode), region].filter(step => step !== undefined)
-}
-
-export const regionName = (region: Region, language: Language) =>
-  language === 'ko' ? region.name : region.nameEn
-
-/** In each language's own order: "서울특별시 강남구", "Gangnam-gu, Seoul". */
-export function placeName(path: Region[], language: Language) {
-  const names = path.map(region => regionName(region, language))
-  return language === 'ko' ? names.join(' ') : names.reverse().join(', ')
 }

@@ -15,10 +15,9 @@ import { ErrorMessage } from '@/components/ui/ErrorMessage'
 import { Message } from '@/components/ui/Message'
 import { Screen } from '@/components/ui/Screen'
 import { useAnimals } from '@/hooks/api/use-animals'
-import { describeFailure } from '@/i18n'
 import { activeFields } from '@/lib/filter'
 import { saveSearch, useSavedSearch } from '@/store/saved-search'
-import { showToast } from '@/store/toast'
+import { showFailure } from '@/store/toast'
 
 const search = (q: string | undefined) => saveSearch({ q })
 
@@ -72,7 +71,7 @@ export function AnimalListScreen() {
       <AnimalGrid
         ref={list}
         data={animals}
-        onPull={() => reload().catch((error: unknown) => showToast(describeFailure(error)))}
+        onPull={() => reload().catch(showFailure)}
         onEndReachedThreshold={3}
         onEndReached={() => void loadMore()}
         ListHeaderComponent={

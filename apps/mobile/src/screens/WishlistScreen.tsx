@@ -13,8 +13,8 @@ import { Unheart } from '@/components/wishlist/HeartButton'
 import { WishlistCard } from '@/components/wishlist/WishlistCard'
 import { WishlistHeader } from '@/components/wishlist/WishlistHeader'
 import { useWishlistTab } from '@/hooks/use-wishlist-tab'
-import { describeFailure, i18n } from '@/i18n'
-import { showToast } from '@/store/toast'
+import { i18n } from '@/i18n'
+import { showFailure } from '@/store/toast'
 import { removeWithUndo, wishlist } from '@/store/wishlist'
 
 const renderCard = (animal: Animal) => <WishlistCard animal={animal} />
@@ -23,7 +23,7 @@ const removeCard = (animal: Animal) => removeWithUndo([animal], i18n.t('wishlist
 async function reload() {
   await wishlist.refresh()
   const { failure } = wishlist.store.getState()
-  if (failure) showToast(describeFailure(failure))
+  if (failure) showFailure(failure)
 }
 
 export function WishlistScreen() {

@@ -1,4 +1,5 @@
 import { create } from 'zustand'
+import { describeFailure } from '@/i18n'
 
 interface Toast {
   message: string
@@ -10,5 +11,7 @@ export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }))
 /** A short message at the foot of the screen. It replaces the one before. */
 export const showToast = (message: string, action?: Toast['action']) =>
   useToast.setState({ toast: { message, action } })
+
+export const showFailure = (error: unknown) => showToast(describeFailure(error))
 
 export const hideToast = () => useToast.setState({ toast: null })

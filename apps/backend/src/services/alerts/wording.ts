@@ -1,4 +1,10 @@
-import type { Language, NoticePeriod, Region, Standing } from '@adoption/shared'
+import {
+  placeName,
+  type Language,
+  type NoticePeriod,
+  type Region,
+  type Standing,
+} from '@adoption/shared'
 import type { ChangedAnimal } from '../sync'
 
 interface Text {
@@ -27,15 +33,13 @@ function nameOf({ kind, breed, breedEn }: Named) {
 export function newInRegionWording(animal: Named, place: Region[]): Wording {
   const kind = kindNames[animal.kind]
   const name = nameOf(animal)
-  const placeEn = place.map(region => region.nameEn).reverse()
-  const placeKo = place.map(region => region.name)
   return {
     en: {
-      title: `New ${kind.en} in ${placeEn.join(', ')}`,
+      title: `New ${kind.en} in ${placeName(place, 'en')}`,
       body: `${name.en}, now in a shelter's care.`,
     },
     ko: {
-      title: `${placeKo.join(' ')}에 새 ${kind.ko} 공고`,
+      title: `${placeName(place, 'ko')}에 새 ${kind.ko} 공고`,
       body: `${name.ko}, 지금 보호소에서 보호 중이에요.`,
     },
   }

@@ -5,10 +5,9 @@ import { StyleSheet, View } from 'react-native'
 import { Button } from '@/components/ui/Button'
 import { TextButton } from '@/components/ui/TextButton'
 import { useOnline } from '@/hooks/use-online'
-import { describeFailure } from '@/i18n'
 import { confirm } from '@/store/confirmation'
 import { deleteAccount, signOut } from '@/store/session'
-import { showToast } from '@/store/toast'
+import { showFailure, showToast } from '@/store/toast'
 import { spacing } from '@/theme'
 
 export function AccountActions() {
@@ -17,7 +16,7 @@ export function AccountActions() {
   const deletion = useMutation({
     mutationFn: deleteAccount,
     onSuccess: () => showToast(t('account.deletion.done')),
-    onError: error => showToast(describeFailure(error)),
+    onError: showFailure,
   })
 
   async function askToDelete() {

@@ -6,8 +6,7 @@ import { TextButton } from '@/components/ui/TextButton'
 import { markAllRead } from '@/hooks/api/use-inbox'
 import { useUnreadCount } from '@/hooks/api/use-unread-count'
 import { useOnline } from '@/hooks/use-online'
-import { describeFailure } from '@/i18n'
-import { showToast } from '@/store/toast'
+import { showFailure } from '@/store/toast'
 import { spacing, TOUCH_TARGET } from '@/theme'
 
 export function InboxHeading() {
@@ -16,7 +15,7 @@ export function InboxHeading() {
   const unread = useUnreadCount()
   const clear = useMutation({
     mutationFn: markAllRead,
-    onError: error => showToast(describeFailure(error)),
+    onError: showFailure,
   })
 
   return (

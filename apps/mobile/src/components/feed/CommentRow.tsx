@@ -6,10 +6,9 @@ import { IconButton } from '@/components/ui/IconButton'
 import { Text } from '@/components/ui/Text'
 import { deleteComment } from '@/hooks/api/feed/comments'
 import { useOnline } from '@/hooks/use-online'
-import { describeFailure } from '@/i18n'
 import { confirm } from '@/store/confirmation'
 import { useMember } from '@/store/session'
-import { showToast } from '@/store/toast'
+import { showFailure } from '@/store/toast'
 import { spacing } from '@/theme'
 import { Byline } from './Byline'
 
@@ -25,7 +24,7 @@ export function CommentRow({ comment }: { readonly comment: Comment }) {
       confirmLabel: t('common.delete'),
     })
     if (!confirmed) return
-    await deleteComment(comment).catch((error: unknown) => showToast(describeFailure(error)))
+    await deleteComment(comment).catch(showFailure)
   }
 
   return (

@@ -9,10 +9,9 @@ import { IconButton } from '@/components/ui/IconButton'
 import { deletePost } from '@/hooks/api/feed/posts'
 import { useOnline } from '@/hooks/use-online'
 import { useRequireMember } from '@/hooks/use-require-member'
-import { describeFailure } from '@/i18n'
 import { confirm } from '@/store/confirmation'
 import { useMember } from '@/store/session'
-import { showToast } from '@/store/toast'
+import { showFailure, showToast } from '@/store/toast'
 import { ReportDialog } from './ReportDialog'
 
 interface Props {
@@ -42,7 +41,7 @@ export function PostActions({ post, onDeleted }: Props) {
       showToast(t('feed.deletePost.done'))
       if (navigation.isFocused()) onDeleted()
     } catch (error) {
-      showToast(describeFailure(error))
+      showFailure(error)
     }
   }
 

@@ -1,11 +1,11 @@
-import type { RegionList } from '@adoption/shared'
+import { regionName, type RegionList } from '@adoption/shared'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup'
 import { Disclosure } from '@/components/ui/Disclosure'
 import { useLanguage } from '@/i18n'
-import { regionName, regionPath } from '@/lib/regions'
+import { regionPath } from '@/lib/regions'
 import { spacing } from '@/theme'
 
 type Code = string | undefined

@@ -1,4 +1,4 @@
-import type { AnimalFilter } from '@adoption/shared'
+import { regionName, type AnimalFilter } from '@adoption/shared'
 import SearchX from 'lucide-react-native/icons/search-x'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/Button'
@@ -8,7 +8,7 @@ import { useRegions } from '@/hooks/api/use-regions'
 import { useFilterLabels } from '@/hooks/use-filter-labels'
 import { useLanguage } from '@/i18n'
 import { NO_FILTER, widerSearches } from '@/lib/filter'
-import { findRegion, regionName } from '@/lib/regions'
+import { findRegion } from '@/lib/regions'
 
 interface Props {
   readonly filter: AnimalFilter

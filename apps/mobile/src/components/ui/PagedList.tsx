@@ -1,8 +1,7 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useOnline } from '@/hooks/use-online'
-import { describeFailure } from '@/i18n'
-import { showToast } from '@/store/toast'
+import { showFailure } from '@/store/toast'
 import { ErrorMessage } from './ErrorMessage'
 import { PullList, type PullListProps } from './PullList'
 
@@ -37,7 +36,7 @@ export function PagedList<Item extends { id: string }>({
 
   async function reload() {
     const [{ error }] = await Promise.all([query.refetch(), reloadHeader?.()])
-    if (error && online) showToast(describeFailure(error))
+    if (error && online) showFailure(error)
   }
 
   async function loadMore() {

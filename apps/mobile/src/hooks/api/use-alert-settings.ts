@@ -1,16 +1,13 @@
 import { api, type AlertPrefs, type NewSubscription } from '@adoption/shared'
 import { useMutation, useQuery } from '@tanstack/react-query'
-import { describeFailure } from '@/i18n'
 import { failureCode, request } from '@/lib/api'
 import { queryClient } from '@/lib/query-client'
 import { ensurePermission } from '@/store/push/permission'
-import { showToast } from '@/store/toast'
+import { showFailure } from '@/store/toast'
 
 const queryKey = ['member', 'alert-settings']
 
 const refreshAlertSettings = () => queryClient.invalidateQueries({ queryKey })
-
-const showFailure = (error: unknown) => showToast(describeFailure(error))
 
 export const useAlertSettings = () =>
   useQuery({

@@ -1,8 +1,8 @@
-import { api } from '@adoption/shared'
+import { api, placeName } from '@adoption/shared'
 import { useQuery } from '@tanstack/react-query'
 import { useLanguage } from '@/i18n'
 import { request } from '@/lib/api'
-import { placeName, regionPath } from '@/lib/regions'
+import { regionPath } from '@/lib/regions'
 
 const HOUR_MS = 3_600_000
 

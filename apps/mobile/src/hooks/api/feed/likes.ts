@@ -1,10 +1,9 @@
 import { api, type LikeState, type Post } from '@adoption/shared'
 import { notifyManager } from '@tanstack/react-query'
 import { create } from 'zustand'
-import { describeFailure } from '@/i18n'
 import { request } from '@/lib/api'
 import { onMemberChange } from '@/store/session'
-import { showToast } from '@/store/toast'
+import { showFailure } from '@/store/toast'
 import { keepAnswer, updatePost } from './cache'
 
 /** The last tap on each post, until the server has answered it. The cache holds only answers. */
@@ -30,7 +29,7 @@ export async function setLiked(id: string, liked: boolean) {
   useWanted.setState({ [id]: liked })
   if (sending.has(id)) return
   sending.add(id)
-  await send(id, liked).catch((error: unknown) => showToast(describeFailure(error)))
+  await send(id, liked).catch(showFailure)
   sending.delete(id)
   // In turn with the cache's own notice to the screens, or the old state would show for a moment.
   notifyManager.schedule(() => {
