@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button'
 import { ErrorMessage } from '@/components/ui/ErrorMessage'
 import { Message } from '@/components/ui/Message'
 import { Screen } from '@/components/ui/Screen'
-import { Unheart } from '@/components/wishlist/HeartButton'
+import { RemovalContext } from '@/components/wishlist/removal-context'
 import { WishlistCard } from '@/components/wishlist/WishlistCard'
 import { WishlistHeader } from '@/components/wishlist/WishlistHeader'
 import { useWishlistTab } from '@/hooks/use-wishlist-tab'
@@ -50,7 +50,7 @@ export function WishlistScreen() {
 
   return (
     <Screen tab wide title={t('common.tabs.Wishlist')}>
-      <Unheart value={removeCard}>
+      <RemovalContext value={removeCard}>
         <AnimalGrid
           ref={list}
           data={animals}
@@ -67,7 +67,7 @@ export function WishlistScreen() {
           }
           ListFooterComponent={footer()}
         />
-      </Unheart>
+      </RemovalContext>
     </Screen>
   )
 }

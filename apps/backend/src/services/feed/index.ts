@@ -4,9 +4,9 @@ import type { Catalogue } from '../catalogue'
 import { createMedia } from '../media'
 import { createAllowance } from './allowance'
 import { createComments } from './comments'
-import { uncountMember } from './departure'
 import { createModeration } from './moderation'
 import { createReading } from './reading'
+import { uncountMember } from './uncount-member'
 import { createWriting } from './writing'
 
 export function createFeed(

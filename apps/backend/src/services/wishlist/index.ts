@@ -18,7 +18,7 @@ import {
   readStandings,
   readWatchers,
 } from './items'
-import { keepReceipts, sortOut, type Stamped } from './receipts'
+import { keepReceipts, dropReplays, type Stamped } from './receipts'
 
 type Addition = Stamped & { addedAt?: string }
 
@@ -69,7 +69,7 @@ export function createWishlist(
   async function addWithin(limit: number, tx: Db, userId: string, additions: Addition[]) {
     const standings = await readStandings(tx, userId, keysOf(additions))
     const known = additions.filter(({ noticeNo }) => standings.has(noticeNo))
-    const { fresh, refusedBefore } = await sortOut(tx, userId, known)
+    const { fresh, refusedBefore } = await dropReplays(tx, userId, known)
     const rows = fresh
       .filter(({ noticeNo }) => !standings.get(noticeNo)?.addedAt)
       .map(addition => ({ userId, noticeNo: addition.noticeNo, addedAt: dateOf(addition) }))
@@ -104,7 +104,7 @@ export function createWishlist(
 
     async remove(userId: string, removal: Stamped) {
       const { update } = await revise(userId, [removal.noticeNo], async tx => {
-        const { fresh } = await sortOut(tx, userId, [removal])
+        const { fresh } = await dropReplays(tx, userId, [removal])
         await deleteItems(tx, userId, keysOf(fresh))
         await keepReceipts(tx, userId, fresh, { refused: false, receivedAt: now() })
       })

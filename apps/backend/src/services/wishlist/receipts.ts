@@ -12,8 +12,12 @@ export interface Stamped {
   sequence?: number
 }
 
-/** Parts the changes into the new ones, and those that their device has sent before or replaced. */
-export async function sortOut<Change extends Stamped>(tx: Db, userId: string, changes: Change[]) {
+/** Leaves out the changes that their device has sent before, or has replaced since. */
+export async function dropReplays<Change extends Stamped>(
+  tx: Db,
+  userId: string,
+  changes: Change[]
+) {
   const noticeNos = changes.map(({ noticeNo }) => noticeNo)
   const rows = await tx
     .select()

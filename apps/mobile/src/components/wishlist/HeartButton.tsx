@@ -1,6 +1,6 @@
 import type { Animal } from '@adoption/shared'
 import Heart from 'lucide-react-native/icons/heart'
-import { createContext, use } from 'react'
+import { use } from 'react'
 import { useTranslation } from 'react-i18next'
 import Animated, {
   useAnimatedStyle,
@@ -11,9 +11,7 @@ import Animated, {
 } from 'react-native-reanimated'
 import { IconButton } from '@/components/ui/IconButton'
 import { useIsHearted, wishlist } from '@/store/wishlist'
-
-/** What un-hearting does. Where it takes the card away, the screen adds an Undo. */
-export const Unheart = createContext((animal: Animal) => wishlist.remove([animal.noticeNo]))
+import { RemovalContext } from './removal-context'
 
 const beat = () =>
   withSequence(
@@ -30,13 +28,13 @@ interface Props {
 export function HeartButton({ animal, onPhoto }: Props) {
   const { t } = useTranslation()
   const hearted = useIsHearted(animal.noticeNo)
-  const unheart = use(Unheart)
+  const removeAnimal = use(RemovalContext)
   // Only a press starts the beat: a recycled row that comes back hearted must stay still.
   const scale = useSharedValue(1)
   const beating = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }))
 
   function toggle() {
-    if (hearted) return unheart(animal)
+    if (hearted) return removeAnimal(animal)
     wishlist.add([{ animal }])
     scale.set(beat())
   }

@@ -6,7 +6,7 @@ import { AnimalCard } from '@/components/animals/AnimalCard'
 import { Note } from '@/components/ui/Note'
 import { useHasChanged } from '@/store/wishlist'
 import { makeStyles, spacing } from '@/theme'
-import { Unheart } from './HeartButton'
+import { RemovalContext } from './removal-context'
 import { SwipeToRemove } from './SwipeToRemove'
 
 function ChangeMark({ animal }: { readonly animal: Animal }) {
@@ -26,8 +26,8 @@ function ChangeMark({ animal }: { readonly animal: Animal }) {
 export const WishlistCard = memo(function WishlistCard({ animal }: { readonly animal: Animal }) {
   const { t } = useTranslation()
   const changed = useHasChanged(animal.noticeNo)
-  const unheart = use(Unheart)
-  const remove = () => unheart(animal)
+  const removeAnimal = use(RemovalContext)
+  const remove = () => removeAnimal(animal)
 
   return (
     <SwipeToRemove itemKey={animal.noticeNo} onRemove={remove}>

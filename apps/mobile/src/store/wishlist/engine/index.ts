@@ -33,7 +33,7 @@ export function createWishlist(ports: Ports) {
   const beforeLoad: (() => void)[] = []
 
   /** An action that comes before storage is read shows at once, and is done again on what is read. */
-  const kept =
+  const replayedAfterLoad =
     <Args extends unknown[]>(action: (...args: Args) => void) =>
     (...args: Args) => {
       if (!store.getState().loaded) beforeLoad.push(() => action(...args))
@@ -101,7 +101,7 @@ export function createWishlist(ports: Ports) {
       loader.wake()
     },
 
-    add: kept((additions: Addition[]) => {
+    add: replayedAfterLoad((additions: Addition[]) => {
       const { hearts } = store.getState()
       const wanted = additions.filter(({ animal }) => !hearts.has(animal.noticeNo))
       const fitting = wanted.slice(0, Math.max(0, MAX_WISHLIST_ITEMS - hearts.size))
@@ -120,14 +120,14 @@ export function createWishlist(ports: Ports) {
       hurry()
     }),
 
-    remove: kept((noticeNos: string[]) => {
+    remove: replayedAfterLoad((noticeNos: string[]) => {
       const taps = noticeNos.map(noticeNo => ({ noticeNo, addedAt: null }))
       store.update(({ lists }) => ({ lists: withTaps(lists, taps, clock.now()) }))
       hurry()
     }),
 
     /** Drops the unsent changes of an account that no longer exists. */
-    forget: kept((memberId: string) =>
+    forget: replayedAfterLoad((memberId: string) =>
       store.update(({ lists }) => ({ lists: withQueue(lists, memberId, []) }))
     ),
 
