@@ -65,11 +65,8 @@ export function RootNavigator() {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen
-          name="AnimalDetail"
-          component={AnimalDetailScreen}
-          getId={({ params }) => params.noticeNo}
-        />
+        {/* No `getId`: it reorders the routes, which the native stack does not support. */}
+        <Stack.Screen name="AnimalDetail" component={AnimalDetailScreen} />
         <Stack.Screen name="ShelterMap" component={ShelterMap} />
         <Stack.Screen name="PhotoViewer" component={PhotoViewer} options={overlay} />
         <Stack.Screen name="SignIn" component={SignIn} />

@@ -32,7 +32,12 @@ export function AnimalDetailScreen({ route, navigation }: ScreenProps<'AnimalDet
   const { animal, query } = useAnimal(route.params.noticeNo)
   if (!animal) return <AnimalPending title={t('detail.title')} query={query} />
   return (
-    <Detail animal={animal} onOpenMap={() => navigation.navigate('ShelterMap', route.params)} />
+    // A link can give this screen another animal, which starts at its top.
+    <Detail
+      key={animal.noticeNo}
+      animal={animal}
+      onOpenMap={() => navigation.navigate('ShelterMap', route.params)}
+    />
   )
 }
 

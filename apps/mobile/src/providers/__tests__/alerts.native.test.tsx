@@ -74,6 +74,7 @@ const launch = () =>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={AlertsScreen} />
         <Stack.Screen name="AnimalDetail" component={Blank} />
+        <Stack.Screen name="PhotoViewer" component={Blank} />
       </Stack.Navigator>
       <AlertEffects />
     </>
@@ -172,6 +173,18 @@ test('one alert opens its animal, and several raise one notification that opens 
   await tap(response)
   expect(navigationRef.getRootState().routes).toMatchObject([
     { name: 'Tabs', params: { screen: 'Alerts' } },
+  ])
+})
+
+test('an alert opens above the other animals without reordering them, and closes the viewer', async () => {
+  await launch()
+  const tapOn = id => tap({ notification: { request: { content: { data: alert(id) } } } })
+  for (const id of ['a', 'a', 'b']) await tapOn(id)
+  await act(() => navigationRef.navigate('PhotoViewer'))
+  await tapOn('a')
+  expect(navigationRef.getRootState().routes).toMatchObject([
+    { name: 'Tabs' },
+    ...['a', 'b', 'a'].map(animalRoute),
   ])
 })
 
