@@ -18,10 +18,12 @@ const BURST_MS = 50
 
 function followInbox() {
   let timer: ReturnType<typeof setTimeout> | undefined
+  // What fails here is tried again on the next connection or return to the app.
   function catchUp() {
+    // Not after the timer, which Android holds while the app is in the background.
+    announceNews().catch(() => {})
     clearTimeout(timer)
-    // What fails here is tried again on the next connection or return to the app.
-    timer = setTimeout(() => void Promise.allSettled([announceNews(), refreshInbox()]), BURST_MS)
+    timer = setTimeout(() => void refreshInbox(), BURST_MS)
   }
   const stops = [
     onMemberEvent('notification', catchUp),

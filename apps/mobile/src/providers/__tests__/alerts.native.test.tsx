@@ -10,6 +10,7 @@ import { AppState, Platform } from 'react-native'
 import { renderInApp } from '@/__tests__/support/render'
 import { i18n } from '@/i18n'
 import { queryClient } from '@/lib/query-client'
+import { onMemberEvent } from '@/lib/socket'
 import { navigationRef } from '@/navigation/ref'
 import { AlertsScreen } from '@/screens/AlertsScreen'
 import '@/store/push/background'
@@ -36,6 +37,11 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+}))
+
+jest.mock('@/lib/socket', () => ({
+  onMemberEvent: jest.fn(() => () => {}),
+  onSocketConnect: () => () => {},
 }))
 
 const [[taskName, runBackgroundTask]] = defineTask.mock.calls
@@ -197,6 +203,21 @@ test('an alert shows once, whichever channels bring it', async () => {
   await act(announceNews)
   expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1)
   expect(screen.queryByTestId('push-banner')).toBeNull()
+})
+
+test('a socket event in the background raises a notification while timers stand still', async () => {
+  await launch()
+  await screen.findByText('No alerts yet')
+  const raised = new Promise(resolve =>
+    Notifications.scheduleNotificationAsync.mockImplementationOnce(resolve)
+  )
+  inbox = [alert('a')]
+  AppState.currentState = 'background'
+  jest.useFakeTimers()
+  onMemberEvent.mock.lastCall[1]()
+  const { content } = await raised
+  jest.useRealTimers()
+  expect(content.title).toBe('Title a')
 })
 
 test('an open app shows a banner in place of a system notification', async () => {
