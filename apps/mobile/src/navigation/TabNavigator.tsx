@@ -5,7 +5,7 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square'
 import PawPrint from 'lucide-react-native/icons/paw-print'
 import UserRound from 'lucide-react-native/icons/user-round'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { Platform, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon } from '@/components/ui/Icon'
 import { useUnreadCount } from '@/hooks/api/use-unread-count'
@@ -35,6 +35,9 @@ export function TabNavigator() {
   const { bottom } = useSafeAreaInsets()
   const unread = useUnreadCount()
 
+  const spokenName = (tab: keyof TabRoutes) =>
+    tab === 'Alerts' && unread > 0 ? t('alerts.unreadTab', { unread }) : t(`common.tabs.${tab}`)
+
   return (
     <Tab.Navigator
       tabBar={props => (
@@ -45,6 +48,8 @@ export function TabNavigator() {
       screenOptions={({ route }) => ({
         headerShown: false,
         title: t(`common.tabs.${route.name}`),
+        // The navigator's own label for iOS is in English, and leaves the badge out.
+        tabBarAccessibilityLabel: Platform.select({ ios: spokenName(route.name) }),
         tabBarIcon: ({ focused }) => (
           <Icon
             icon={icons[route.name]}

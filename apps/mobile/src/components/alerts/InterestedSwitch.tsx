@@ -32,7 +32,8 @@ export function InterestedSwitch({ saved }: { readonly saved: boolean }) {
       </Pressable>
       <Switch
         {...thumb}
-        aria-label={t('alerts.interested.title')}
+        // A phone's switch takes no `aria-label`.
+        accessibilityLabel={t('alerts.interested.title')}
         value={on}
         disabled={!online}
         trackColor={{ true: brand, false: outline }}

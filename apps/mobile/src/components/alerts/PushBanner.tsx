@@ -2,12 +2,13 @@ import Bell from 'lucide-react-native/icons/bell'
 import X from 'lucide-react-native/icons/x'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AccessibilityInfo, View } from 'react-native'
+import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon } from '@/components/ui/Icon'
 import { IconButton } from '@/components/ui/IconButton'
 import { Tappable } from '@/components/ui/Tappable'
 import { Text } from '@/components/ui/Text'
+import { useAnnouncement } from '@/hooks/use-announcement'
 import { pushChannel } from '@/lib/push/channel'
 import { openLocalPush } from '@/lib/push/local-channel'
 import type { Push } from '@/lib/push/types'
@@ -21,11 +22,11 @@ export function PushBanner() {
   const styles = useStyles()
   const { top } = useSafeAreaInsets()
   const [push, setPush] = useState<Push | null>(null)
+  useAnnouncement(push !== null && `${push.title}. ${push.body}`)
 
   useEffect(() => pushChannel.onReceive(setPush), [])
   useEffect(() => {
     if (!push) return
-    AccessibilityInfo.announceForAccessibility(`${push.title}. ${push.body}`)
     const timer = setTimeout(() => setPush(null), SHOWN_MS)
     return () => clearTimeout(timer)
   }, [push])

@@ -6,6 +6,7 @@ import { StaleNotice } from '@/components/animals/StaleNotice'
 import { UrgentShortcuts } from '@/components/notice/UrgentShortcuts'
 import { Text } from '@/components/ui/Text'
 import { TextButton } from '@/components/ui/TextButton'
+import { useAnnouncement } from '@/hooks/use-announcement'
 import { spacing } from '@/theme'
 import { FilterChips } from './FilterChips'
 
@@ -21,6 +22,8 @@ interface Props {
 export function ListHeader({ filter, total, syncedAt, urgent, onChange, onOpenFilters }: Props) {
   const { t } = useTranslation()
   const sort = t(`browse.sort.${filter.sort}`)
+  const count = total !== undefined && t('browse.total', { count: total })
+  useAnnouncement(count)
   return (
     <View style={styles.header}>
       <StaleNotice syncedAt={syncedAt} />
@@ -30,7 +33,7 @@ export function ListHeader({ filter, total, syncedAt, urgent, onChange, onOpenFi
       )}
       <View style={styles.summary}>
         <Text variant="bodyStrong" aria-live="polite">
-          {total !== undefined && t('browse.total', { count: total })}
+          {count}
         </Text>
         <TextButton
           icon={ArrowDownUp}

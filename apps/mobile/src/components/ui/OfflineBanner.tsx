@@ -1,7 +1,8 @@
+import { useIsFocused } from '@react-navigation/native'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { useOnline } from '@/hooks/use-online'
+import { useAnnouncement } from '@/hooks/use-announcement'
 import { makeStyles, spacing, useLargeText } from '@/theme'
 import { Icon } from './Icon'
 import { Text } from './Text'
@@ -10,7 +11,8 @@ export function OfflineBanner() {
   const { t } = useTranslation()
   const styles = useStyles()
   const largeText = useLargeText()
-  if (useOnline()) return null
+  // The screens behind have a banner too.
+  useAnnouncement(useIsFocused() && t('common.offline'))
   return (
     <View role="alert" style={styles.banner}>
       <Icon icon={WifiOff} size={16} color="onHighlight" />

@@ -1,8 +1,12 @@
+import { useAnnouncement } from '@/hooks/use-announcement'
 import { Text } from './Text'
 
 /** What went wrong, beside the control that it concerns. */
-export const Problem = ({ text }: { readonly text: string }) => (
-  <Text role="alert" variant="small" color="danger">
-    {text}
-  </Text>
-)
+export function Problem({ text }: { readonly text: string }) {
+  useAnnouncement(text)
+  return (
+    <Text role="alert" variant="small" color="danger">
+      {text}
+    </Text>
+  )
+}

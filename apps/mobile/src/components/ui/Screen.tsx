@@ -4,6 +4,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { KeyboardAvoidingView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useOnline } from '@/hooks/use-online'
 import { makeStyles, readingColumn, spacing, TOUCH_TARGET, useLargeText } from '@/theme'
 import { IconButton } from './IconButton'
 import { OfflineBanner } from './OfflineBanner'
@@ -32,6 +33,7 @@ export function Screen({ title, tab, wide, actions, footer, children }: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
   const navigation = useNavigation()
+  const online = useOnline()
   const { top, bottom, left, right } = useSafeAreaInsets()
   const safeArea = { paddingTop: top, paddingLeft: left, paddingRight: right }
   const homeBar = { paddingBottom: tab ? 0 : bottom }
@@ -40,7 +42,7 @@ export function Screen({ title, tab, wide, actions, footer, children }: Props) {
 
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={[styles.screen, safeArea]}>
-      <OfflineBanner />
+      {!online && <OfflineBanner />}
       <View style={[styles.header, tab ? styles.tabHeader : styles.stackedHeader, column]}>
         {!tab && (
           <IconButton icon={ChevronLeft} label={t('common.back')} onPress={navigation.goBack} />

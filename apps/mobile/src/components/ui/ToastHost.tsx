@@ -1,6 +1,7 @@
 import { useEffect } from 'react'
-import { AccessibilityInfo, View } from 'react-native'
+import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useAnnouncement } from '@/hooks/use-announcement'
 import { hideToast, useToast } from '@/store/toast'
 import { makeStyles, radius, readingColumn, spacing, TOUCH_TARGET } from '@/theme'
 import { Tappable } from './Tappable'
@@ -14,10 +15,10 @@ export function ToastHost() {
   const styles = useStyles()
   const { bottom } = useSafeAreaInsets()
   const { toast } = useToast()
+  useAnnouncement(toast?.message)
 
   useEffect(() => {
     if (!toast) return
-    AccessibilityInfo.announceForAccessibility(toast.message)
     const timer = setTimeout(hideToast, toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS)
     return () => clearTimeout(timer)
   }, [toast])

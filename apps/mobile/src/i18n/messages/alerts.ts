@@ -3,6 +3,7 @@ export const en = {
     title: 'Sign in for alerts',
     text: 'Hear when an animal is rescued near you, and when there is news of one on your wishlist.',
   },
+  unreadTab: 'Alerts, {{unread}} unread',
   offline: 'Alerts cannot be changed while you are offline.',
   regions: {
     title: 'Region alerts',
@@ -43,6 +44,7 @@ export const ko: typeof en = {
     title: '로그인하고 알림을 받아 보세요',
     text: '가까운 곳에서 동물이 구조되거나 관심 동물에게 소식이 생기면 알려 드려요.',
   },
+  unreadTab: '알림, 읽지 않음 {{unread}}건',
   offline: '오프라인에서는 알림 설정을 바꿀 수 없어요.',
   regions: {
     title: '지역 알림',

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { openAuthSessionAsync } from 'expo-web-browser'
+import { AccessibilityInfo } from 'react-native'
 import { answerCalls, MINA } from '@/__tests__/support/account-server'
 import { renderInApp } from '@/__tests__/support/render'
 import { Button } from '@/components/ui/Button'
@@ -103,5 +104,8 @@ it('keeps the address when the mail cannot be sent', async () => {
   await type('E-mail address', 'mina@example.com')
   await press('Send code')
   expect(await screen.findByRole('alert')).toHaveTextContent(/could not be sent/)
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    expect.stringMatching(/could not be sent/)
+  )
   expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('mina@example.com')
 })

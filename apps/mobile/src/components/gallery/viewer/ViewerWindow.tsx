@@ -4,7 +4,7 @@ import type { ViewerWindowProps } from './window-props'
 
 export function ViewerWindow({ onClose, children }: ViewerWindowProps) {
   return (
-    <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+    <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
       {children}
       {/* iOS presents the viewer above the app's own host. */}
       <ToastHost />
