@@ -8,6 +8,7 @@ import { onForeground } from '@/lib/on-foreground'
 import { pushChannel } from '@/lib/push/channel'
 import { onMemberEvent, onSocketConnect } from '@/lib/socket'
 import { openAlert } from '@/navigation/open-alert'
+import { hideBanner, showBanner } from '@/store/push/banner'
 import { announceNews, forgetAnnounced } from '@/store/push/news'
 import { ensurePermission } from '@/store/push/permission'
 import { onAccountDeleted, onMemberChange, useMember, useSession } from '@/store/session'
@@ -48,6 +49,8 @@ export function AlertEffects() {
   const hasHearts = useHasHearts()
 
   useEffect(() => followInbox(), [])
+  useEffect(() => pushChannel.onReceive(showBanner), [])
+  useEffect(() => hideBanner, [memberId])
   useEffect(() => pushChannel.onOpen(openAlert), [])
   useEffect(() => onAccountDeleted(id => void forgetAnnounced(id)), [])
   useEffect(() => onMemberChange(member => void (member ?? pushChannel.unregister())), [])
@@ -59,5 +62,5 @@ export function AlertEffects() {
     if (memberId && hasHearts) void ensurePermission()
   }, [memberId, hasHearts])
 
-  return memberId ? <PushBanner key={memberId} /> : null
+  return memberId ? <PushBanner /> : null
 }

@@ -1,6 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell'
 import X from 'lucide-react-native/icons/x'
-import { useEffect, useState } from 'react'
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -9,9 +9,8 @@ import { IconButton } from '@/components/ui/IconButton'
 import { Tappable } from '@/components/ui/Tappable'
 import { Text } from '@/components/ui/Text'
 import { useAnnouncement } from '@/hooks/use-announcement'
-import { pushChannel } from '@/lib/push/channel'
 import { openLocalPush } from '@/lib/push/local-channel'
-import type { Push } from '@/lib/push/types'
+import { hideBanner, useBanner } from '@/store/push/banner'
 import { makeStyles, radius, readingColumn, spacing } from '@/theme'
 
 const SHOWN_MS = 8000
@@ -21,13 +20,12 @@ export function PushBanner() {
   const { t } = useTranslation()
   const styles = useStyles()
   const { top } = useSafeAreaInsets()
-  const [push, setPush] = useState<Push | null>(null)
+  const push = useBanner()
   useAnnouncement(push !== null && `${push.title}. ${push.body}`)
 
-  useEffect(() => pushChannel.onReceive(setPush), [])
   useEffect(() => {
     if (!push) return
-    const timer = setTimeout(() => setPush(null), SHOWN_MS)
+    const timer = setTimeout(hideBanner, SHOWN_MS)
     return () => clearTimeout(timer)
   }, [push])
 
@@ -40,7 +38,7 @@ export function PushBanner() {
           shrink={0.02}
           style={styles.content}
           onPress={() => {
-            setPush(null)
+            hideBanner()
             openLocalPush(push.target)
           }}
         >
@@ -54,7 +52,7 @@ export function PushBanner() {
             </Text>
           </View>
         </Tappable>
-        <IconButton icon={X} color="page" label={t('common.close')} onPress={() => setPush(null)} />
+        <IconButton icon={X} color="page" label={t('common.close')} onPress={hideBanner} />
       </View>
     </View>
   )
