@@ -49,6 +49,14 @@ test('Check 10: a sixth photo is blocked, and five make a carousel of five', asy
   expect(await feedOf(server)).toMatchObject([{ imageUrls: { length: 5 } }])
 })
 
+test('the story stays in view when a keyboard takes its room', async ({ page, server }) => {
+  await startPost(page, server, await photoFiles(5))
+  await expect(tiles(page)).toHaveCount(5)
+  await story(page).focus()
+  await page.setViewportSize({ width: 390, height: 480 })
+  await expect(story(page)).toBeInViewport({ ratio: 1 })
+})
+
 test('six picked at once are cut to five, and a broken file is named as such', async ({
   page,
   server,

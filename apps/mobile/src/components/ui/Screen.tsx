@@ -41,7 +41,13 @@ export function Screen({ title, tab, wide, actions, footer, children }: Props) {
   const column = !wide && readingColumn
 
   return (
-    <KeyboardAvoidingView role="main" behavior="padding" style={[styles.screen, safeArea]}>
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      // The keyboard covers the home bar, and the room left for it.
+      keyboardVerticalOffset={-homeBar.paddingBottom}
+      style={[styles.screen, safeArea]}
+    >
       {!online && <OfflineBanner />}
       <View style={[styles.header, tab ? styles.tabHeader : styles.stackedHeader, column]}>
         {!tab && (

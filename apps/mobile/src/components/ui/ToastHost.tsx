@@ -1,5 +1,5 @@
 import { useEffect } from 'react'
-import { View } from 'react-native'
+import { KeyboardAvoidingView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useAnnouncement } from '@/hooks/use-announcement'
 import { hideToast, useToast } from '@/store/toast'
@@ -11,9 +11,19 @@ const SHOWN_MS = 4000
 const SHOWN_WITH_ACTION_MS = 7000
 const CLEAR_OF_TAB_BAR = 76
 
+/** Always mounted, since it must know of a keyboard that opened before the toast. */
 export function ToastHost() {
   const styles = useStyles()
   const { bottom } = useSafeAreaInsets()
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.anchor, { bottom }]}>
+      <CurrentToast />
+    </KeyboardAvoidingView>
+  )
+}
+
+function CurrentToast() {
+  const styles = useStyles()
   const { toast } = useToast()
   useAnnouncement(toast?.message)
 
@@ -26,35 +36,41 @@ export function ToastHost() {
   if (!toast) return null
   const { message, action } = toast
   return (
-    <View role="alert" style={[styles.anchor, { bottom: bottom + CLEAR_OF_TAB_BAR }]}>
-      <View style={styles.toast}>
-        <Text variant="small" color="page" style={styles.message}>
-          {message}
-        </Text>
-        {action && (
-          <Tappable
-            style={styles.action}
-            onPress={() => {
-              hideToast()
-              action.onPress()
-            }}
-          >
-            <Text variant="smallStrong" color="page" style={styles.actionLabel}>
-              {action.label}
-            </Text>
-          </Tappable>
-        )}
-      </View>
+    <View role="alert" style={styles.toast}>
+      <Text variant="small" color="page" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Tappable
+          style={styles.action}
+          onPress={() => {
+            hideToast()
+            action.onPress()
+          }}
+        >
+          <Text variant="smallStrong" color="page" style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </Tappable>
+      )}
     </View>
   )
 }
 
 const useStyles = makeStyles(colors => ({
-  anchor: { position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'box-none' },
+  anchor: {
+    position: 'absolute',
+    top: 0,
+    left: spacing.lg,
+    right: spacing.lg,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
   toast: {
     ...readingColumn,
     flexDirection: 'row',
     alignItems: 'center',
+    marginBottom: CLEAR_OF_TAB_BAR,
     borderRadius: radius.control,
     backgroundColor: colors.text,
   },
