@@ -6,8 +6,9 @@ import { dialLink, navigationLink } from '@/lib/links'
 import { shareLink } from '@/lib/share-link'
 import { showToast } from '@/store/toast'
 
+/** It fails without a dialler, and also when iOS asks and the user cancels. */
 export const call = (phone: string) =>
-  openURL(dialLink(phone)).catch(() => showToast(i18n.t('detail.cannotCall', { phone })))
+  openURL(dialLink(phone)).catch(() => showToast(i18n.t('detail.notCalled', { phone })))
 
 export const navigateTo = (shelter: Shelter) =>
   openURL(navigationLink(shelter)).catch(() => showToast(i18n.t('detail.cannotNavigate')))

@@ -14,6 +14,8 @@ export function Overlay({ title, onClose, children }: OverlayProps) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      // iOS would otherwise turn every sheet and dialog upright.
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}
     >
