@@ -4,12 +4,14 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { ConfirmationHost } from '@/components/ui/ConfirmationHost'
 import { ToastHost } from '@/components/ui/ToastHost'
+import { onForeground } from '@/lib/on-foreground'
 import { watchConnection } from '@/lib/watch-connection'
 import { RootNavigator } from '@/navigation/RootNavigator'
 import { CrashBoundary } from '@/providers/CrashBoundary'
 import { QueryProvider } from '@/providers/QueryProvider'
 import { RestoreGate } from '@/providers/RestoreGate'
 import { WishlistEffects } from '@/providers/WishlistEffects'
+import { applyLanguage } from '@/store/preferences'
 import { keepTodayCurrent } from '@/store/today'
 import { useColors } from '@/theme'
 
@@ -17,6 +19,7 @@ export function App() {
   const colors = useColors()
   useEffect(() => watchConnection(), [])
   useEffect(() => keepTodayCurrent(), [])
+  useEffect(() => onForeground(applyLanguage), [])
 
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>

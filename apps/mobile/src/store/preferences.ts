@@ -18,10 +18,13 @@ export const usePreferences = create<Preferences>()(
   })
 )
 
-usePreferences.subscribe(({ language }) => {
-  const wanted = language ?? deviceLanguage()
+/** Also for a return to the app, since Android changes its language without restarting it. */
+export function applyLanguage() {
+  const wanted = usePreferences.getState().language ?? deviceLanguage()
   // i18next draws every text again, also for the language that it already has.
   if (wanted !== i18n.language) void i18n.changeLanguage(wanted)
-})
+}
+
+usePreferences.subscribe(applyLanguage)
 
 export const chooseLanguage = (language: Language | null) => usePreferences.setState({ language })
