@@ -1,29 +1,19 @@
-import { postPhotosOf, postTextSchema, type Post } from '@adoption/shared'
+import type { Post } from '@adoption/shared'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { randomUUID } from 'expo-crypto'
 import { useEffect, useRef, useState } from 'react'
 import { useForm } from 'react-hook-form'
-import { z } from 'zod'
 import { describeFailure } from '@/i18n'
 import { failureCode } from '@/lib/api'
+import { finishedDraftSchema, type Draft } from '@/lib/post-draft'
 import { uploadPhoto } from '@/lib/uploads/upload'
 import { editPost, publishPost } from './api/feed/posts'
-
-/** A photo on the device has its `uri`. One that the edited post already has is on the server. */
-const photoSchema = z.object({ uri: z.string(), onServer: z.boolean() })
-
-const draftSchema = z.object({
-  photos: postPhotosOf(photoSchema),
-  text: postTextSchema,
-  linkedNoticeNo: z.string().nullable(),
-})
-
-export type Draft = z.infer<typeof draftSchema>
+import { useKeptDraft } from './use-kept-draft'
 
 /** The form of a new post, or of the given one. A failure leaves all of it for another try. */
 export function usePostForm(edited?: Post) {
   const form = useForm({
-    resolver: zodResolver(draftSchema),
+    resolver: zodResolver(finishedDraftSchema),
     mode: 'onChange',
     defaultValues: {
       photos: edited?.imageUrls.map(uri => ({ uri, onServer: true })) ?? [],
@@ -31,6 +21,7 @@ export function usePostForm(edited?: Post) {
       linkedNoticeNo: edited?.linkedNoticeNo ?? null,
     },
   })
+  useKeptDraft(form, edited?.id)
   // The same on every try, so the server makes one post however many of them reach it.
   const [id] = useState(randomUUID)
   const [uploaded] = useState(() => new Map<string, string[]>())

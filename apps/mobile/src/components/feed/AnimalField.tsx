@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button'
 import { IconButton } from '@/components/ui/IconButton'
 import { Sheet } from '@/components/ui/Sheet'
 import { Text } from '@/components/ui/Text'
-import type { Draft } from '@/hooks/use-post-form'
+import type { Draft } from '@/lib/post-draft'
 import { useWishlistAnimals } from '@/store/wishlist'
 import { spacing } from '@/theme'
 import { AnimalRow } from './AnimalRow'
@@ -27,8 +27,9 @@ interface Props {
 export function AnimalField({ control, initial, disabled }: Props) {
   const { t } = useTranslation()
   const wishlist = useWishlistAnimals()
-  const { onChange } = useController({ control, name: 'linkedNoticeNo' }).field
-  const [linked, setLinked] = useState(initial)
+  const { value, onChange } = useController({ control, name: 'linkedNoticeNo' }).field
+  const [lastChosen, setLastChosen] = useState(initial)
+  const linked = [lastChosen, ...wishlist].find(animal => animal?.noticeNo === value)
   const [shown, setShown] = useState(0)
 
   function open() {
@@ -37,7 +38,7 @@ export function AnimalField({ control, initial, disabled }: Props) {
   }
 
   function choose(animal: Animal | null) {
-    setLinked(animal)
+    setLastChosen(animal)
     onChange(animal?.noticeNo ?? null)
     setShown(0)
   }

@@ -3,7 +3,7 @@ import { useController, type Control } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { TextField } from '@/components/ui/TextField'
-import type { Draft } from '@/hooks/use-post-form'
+import type { Draft } from '@/lib/post-draft'
 
 interface Props {
   readonly control: Control<Draft>

@@ -1,6 +1,7 @@
 import { UPLOAD_LONG_EDGE } from '@adoption/shared'
 import { ImageManipulator } from 'expo-image-manipulator'
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -20,6 +21,13 @@ export async function pickPhotos(source: PhotoSource, room: number) {
         orderedSelection: true,
         selectionLimit: room,
       }))
+  return assets?.map(({ uri }) => uri) ?? []
+}
+
+/** What was picked after Android had closed the screen that asked for it. */
+export async function interruptedPicks() {
+  const result = await getPendingResultAsync()
+  const assets = result && 'assets' in result ? result.assets : null
   return assets?.map(({ uri }) => uri) ?? []
 }
 

@@ -1,13 +1,16 @@
 import '@/__tests__/support/native-form-data'
+import AsyncStorage from '@react-native-async-storage/async-storage'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import axios from 'axios'
 import { ImageManipulator } from 'expo-image-manipulator'
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker'
+import { AppState } from 'react-native'
 import { MINA } from '@/__tests__/support/account-server'
 import { renderInApp } from '@/__tests__/support/render'
 import { navigationRef } from '@/navigation/ref'
@@ -16,6 +19,7 @@ import { ComposePostScreen } from '../ComposePostScreen'
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'chosen-id' }))
 jest.mock('expo-image-picker', () => ({
+  getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
@@ -38,15 +42,43 @@ const Tabs = () => null
 const press = async name => fireEvent.press(await screen.findByRole('button', { name }))
 const picked = (...names) => ({ assets: names.map(name => ({ uri: `file:///${name}.heic` })) })
 
-beforeEach(async () => {
-  jest.clearAllMocks()
-  useSession.setState({ restored: true, member: MINA, token: 'secret' })
-  await renderInApp(
+const openCompose = () =>
+  renderInApp(
     <Stack.Navigator initialRouteName="ComposePost" screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="ComposePost" component={ComposePostScreen} />
     </Stack.Navigator>
   )
+
+const appTurns = state => act(() => AppState.addEventListener.mock.lastCall[1](state))
+
+beforeEach(async () => {
+  jest.clearAllMocks()
+  useSession.setState({ restored: true, member: MINA, token: 'secret' })
+  await openCompose()
+})
+
+test('a draft comes back, with the new photo, after the system ends the app behind its camera', async () => {
+  launchImageLibraryAsync.mockResolvedValueOnce(picked('a'))
+  await press('Gallery')
+  await screen.findByText('1 / 5')
+  await fireEvent.changeText(screen.getByLabelText('Your story'), 'Bori')
+  await appTurns('background')
+  await screen.unmount()
+
+  getPendingResultAsync.mockResolvedValueOnce(picked('b'))
+  await openCompose()
+  await screen.findByText('2 / 5')
+  expect(screen.getByLabelText('Your story')).toHaveDisplayValue('Bori')
+  expect(await AsyncStorage.getAllKeys()).toEqual([])
+})
+
+test('a draft that outlived the background is not kept', async () => {
+  await fireEvent.changeText(screen.getByLabelText('Your story'), 'Bori')
+  await appTurns('background')
+  expect(await AsyncStorage.getAllKeys()).toEqual(['post-draft:mina:new'])
+  await appTurns('active')
+  expect(await AsyncStorage.getAllKeys()).toEqual([])
 })
 
 test('the gallery is told how many photos still fit, and is not opened for a sixth', async () => {
