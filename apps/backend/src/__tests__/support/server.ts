@@ -9,7 +9,8 @@ import { createStorage } from './storage'
 
 export const OPERATOR_TOKEN = 'operator-token-for-tests'
 
-const CLI = fileURLToPath(new URL('../../cli/adoption.ts', import.meta.url))
+/** As `npm test` has just built it, and as operators run it. */
+export const COMMAND = fileURLToPath(new URL('../../../dist/adoption.js', import.meta.url))
 
 /** Its calls answer `{ status, headers, body }`, with a JSON body parsed. */
 function clientOf(url) {
@@ -36,7 +37,7 @@ function clientOf(url) {
 
 /** The `adoption` command as a process of its own, with only these settings. */
 export const spawnCli = (args, env) =>
-  spawn(process.execPath, ['--import', import.meta.resolve('tsx'), CLI, ...args], {
+  spawn(process.execPath, [COMMAND, ...args], {
     env: { PATH: process.env.PATH, ...env },
   })
 

@@ -46,7 +46,11 @@ describe('social sign-in', () => {
     expect(byForm).toBe(provider === 'apple')
 
     const { token, user } = (await finish(answer)).body
-    expect((await server.call('GET', '/me', { token })).body).toEqual({ ...user, nickname: null })
+    expect((await server.call('GET', '/me', { token })).body).toEqual({
+      ...user,
+      nickname: null,
+      createdAt: expect.any(String),
+    })
   })
 
   it('knows a member by issuer and subject, and never by address', async () => {
