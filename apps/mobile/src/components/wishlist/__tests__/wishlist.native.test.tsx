@@ -1,7 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native'
-import { impactAsync } from 'expo-haptics'
+import { impactAsync, performAndroidHapticsAsync } from 'expo-haptics'
 import { Profiler } from 'react'
+import { Platform } from 'react-native'
 import { anAnimal } from '@/__tests__/support/animal'
 import { renderInApp } from '@/__tests__/support/render'
 import { ToastHost } from '@/components/ui/ToastHost'
@@ -12,6 +13,7 @@ import { HeartButton } from '../HeartButton'
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   impactAsync: jest.fn(async () => {}),
+  performAndroidHapticsAsync: jest.fn(async () => {}),
 }))
 jest.mock('@/lib/api', () => ({
   ...jest.requireActual('@/lib/api'),
@@ -43,7 +45,8 @@ test("a tap gives a haptic, and renders that animal's hearts and no others", asy
   await fireEvent.press(screen.getAllByRole('button', { name: 'Add to wishlist' })[0])
   expect(screen.getAllByRole('button', { name: 'Remove from wishlist' })).toHaveLength(2)
   expect(rendered).toEqual(['dog', 'dog'])
-  expect(impactAsync).toHaveBeenCalledTimes(1)
+  const haptic = Platform.select({ ios: impactAsync, android: performAndroidHapticsAsync })
+  expect(haptic).toHaveBeenCalledTimes(1)
 })
 
 test("a screen reader's action removes a card, and Undo puts it back with its date", async () => {
