@@ -54,14 +54,15 @@ export interface Entry extends SortKey, Pick<AnimalRow, 'birthYear'> {
   regionCode: string | null
   firstRevision: number
   traits: number
-  looksText: string
+  breedText: string
+  colourText: string
   shelterText: string
   ownText: string
   formerSortKeys: (SortKey & { until: number })[] | undefined
 }
 
 /** Korean is spaced freely (골든 리트리버, 골든리트리버), so spaces within it are dropped. */
-export const searchText = (...fields: (string | null)[]) =>
+export const searchText = (...fields: (string | null | undefined)[]) =>
   // Unlike `replace`, `join` gives a flat string, which takes a fraction of the memory.
   foldText(fields.join('|'))
     .split(/(?<=[가-힣]) (?=[가-힣])/)
@@ -76,27 +77,22 @@ const TRAITS = [kinds, sexes, neuterStates, sizes] as readonly (readonly unknown
 const BITS_PER_TRAIT = 4
 
 /** One bit for each trait given. An animal fits a filter when it has all of the filter's bits. */
-export function traitBits(of: Pick<AnimalFilter, 'kind' | 'sex' | 'neutered' | 'size'>) {
+export function traitBits(of: Partial<AnimalFilter>) {
   return [of.kind, of.sex, of.neutered, of.size].reduce((bits, value, trait) => {
     const choice = TRAITS[trait]?.indexOf(value) ?? -1
     return choice < 0 ? bits : bits | (1 << (trait * BITS_PER_TRAIT + choice))
   }, 0)
 }
 
-const KIND_WORDS = { dog: 'dogs|강아지|개', cat: 'cats|고양이', other: '' }
-const OTHER_SPELLINGS = Object.entries({ 진도견: '진돗개', 말티즈: '몰티즈', grey: 'gray' })
+/** One spelling for "Shih Tzu", "shih-tzu" and "shihtzu". */
+export const runTogether = (name: string) => foldText(name).replace(/[ -]/g, '')
 
-function withOtherSpellings(text: string) {
-  const others = OTHER_SPELLINGS.flatMap(([usual, other]) => (text.includes(usual) ? other : []))
-  return [text, ...others].join('|')
-}
-
-/** Thousands of animals have the same breed and colour, or shelter, and share one string for it. */
+/** Thousands of animals have the same breed, colour or shelter, and share one string for it. */
 const sharedTexts = new Map<string, string>()
 
 function sharedText(...fields: (string | null)[]) {
   const key = fields.join('|')
-  const text = sharedTexts.get(key) ?? withOtherSpellings(searchText(key))
+  const text = sharedTexts.get(key) ?? searchText(key)
   sharedTexts.set(key, text)
   return text
 }
@@ -118,7 +114,8 @@ export function entryOf(row: EntrySource): Entry {
     foundDay: dayNumber(row.foundDate),
     endDay: dayNumber(noticePeriod(row).end),
     inCare: isInCare(row),
-    looksText: sharedText(KIND_WORDS[kind], row.breed, row.breedEn, row.colour, row.colourEn),
+    breedText: sharedText(row.breed, runTogether(row.breedEn ?? '')),
+    colourText: sharedText(row.colour, row.colourEn),
     shelterText: sharedText(row.shelterName),
     ownText: searchText(row.specialMarks, row.foundPlace, row.displayNoticeNo),
     formerSortKeys: formerSortKeys.length > 0 ? formerSortKeys : undefined,

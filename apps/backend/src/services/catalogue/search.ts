@@ -1,6 +1,5 @@
 import {
   endingSoonRank,
-  foldText,
   isAtStage,
   urgencyOf,
   type AnimalFilter,
@@ -8,8 +7,9 @@ import {
   type Urgency,
 } from '@adoption/shared'
 import type { Regions } from '../regions'
-import { dayNumber, searchText, traitBits, type Entry } from './entry'
+import { dayNumber, traitBits, type Entry } from './entry'
 import type { Listing } from './listing'
+import { hasWord, readSearch, wordsBeyond, type Word } from './search-words'
 import type { Shelf } from './shelf'
 
 export interface Place {
@@ -55,19 +55,10 @@ function tabulate<Answer extends object>(answer: (value: number) => Answer) {
     value >= 0 ? (upwards[value] ??= answer(value)) : (downwards[-value] ??= answer(value))
 }
 
-const hasAge = (birthYear: number, age: AnimalFilter['age'], year: number) =>
-  birthYear !== 0 && ageGroupOf(year - birthYear) === age
+const hasAges = (birthYear: number, ages: AnimalFilter['age'][], year: number) =>
+  birthYear !== 0 && ages.every(age => age === ageGroupOf(year - birthYear))
 
-const hasWords = ({ looksText, shelterText, ownText }: Entry, words: string[]) =>
-  words.every(
-    word => looksText.includes(word) || shelterText.includes(word) || ownText.includes(word)
-  )
-
-function wordsBeyondRegion(words: string[], regions: Regions, code: string | null) {
-  if (words.length === 0) return words
-  const names = searchText(...regions.lineage(code).flatMap(({ name, nameEn }) => [name, nameEn]))
-  return words.filter(word => !names.includes(word))
-}
+const hasWords = (entry: Entry, words: Word[]) => words.every(word => hasWord(entry, word))
 
 /** One pass gives the totals and the page. It has one more place than `limit` if more follow. */
 export function search(listing: Listing, regions: Regions, request: Search) {
@@ -75,7 +66,7 @@ export function search(listing: Listing, regions: Regions, request: Search) {
   const today = dayNumber(request.today)
   const listedFrom = dayNumber(request.listedFrom)
   const year = Number(request.today.slice(0, 4))
-  const allWords = [...new Set(foldText(filter.q ?? '').match(/[^\s,|]+/g))]
+  const { conditions, words: allWords } = readSearch(filter.q)
   const { places, offer } = shortlist(request.limit + 1)
   const urgent = { endsSoon: 0, noticeEnded: 0 }
   const isByIntake = filter.sort === 'newest'
@@ -96,7 +87,9 @@ export function search(listing: Listing, regions: Regions, request: Search) {
   })
   const closed = standingOf(null)
   const inCare = tabulate(daysToEnd => standingOf(urgencyOf(daysToEnd)))
-  const traits = traitBits(filter)
+  const wanted = [filter, ...conditions]
+  const traits = wanted.reduce((bits, condition) => bits | traitBits(condition), 0)
+  const ages = wanted.flatMap(({ age }) => age ?? [])
 
   function scan({ entries, columns }: Shelf, words: string[]) {
     for (let at = 0; at < entries.length; at++) {
@@ -106,7 +99,7 @@ export function search(listing: Listing, regions: Regions, request: Search) {
       const isInCare = columns.inCare[at] === 1
       if (((columns.traits[at] ?? 0) & traits) !== traits || foundDay < listedFrom) continue
       if (!isInCare && !closed.isWanted) continue
-      if (filter.age && !hasAge(columns.birthYear[at] ?? 0, filter.age, year)) continue
+      if (ages.length > 0 && !hasAges(columns.birthYear[at] ?? 0, ages, year)) continue
       if (words.length > 0 && !hasWords(entry, words)) continue
       const standing = isInCare ? inCare(endDay - today) : closed
       if (standing.endsSoon) urgent.endsSoon++
@@ -125,7 +118,7 @@ export function search(listing: Listing, regions: Regions, request: Search) {
 
   for (const code of filter.region ? regions.coveredBy(filter.region) : listing.shelves.keys()) {
     const shelf = listing.shelves.get(code)
-    if (shelf) scan(shelf, wordsBeyondRegion(allWords, regions, code))
+    if (shelf) scan(shelf, allWords.length > 0 ? wordsBeyond(regions.lineage(code), allWords) : [])
   }
   return { places, total, urgent }
 }

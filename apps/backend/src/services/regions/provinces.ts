@@ -37,3 +37,9 @@ export const PROVINCES = new Map([
   ['제주특별자치도', facts('Jeju', '제주 제주도', 33, 34.05, 126.1, 127)],
   [MERGED, facts('Jeonnam-Gwangju', '광주광역시 전라남도 광주 전남', 33.85, 35.55, 125, 127.95)],
 ])
+
+/** Everything that people call a province. */
+export function namesOfProvince(name: string) {
+  const province = PROVINCES.get(name)
+  return province ? [name, province.nameEn, ...province.otherNames] : []
+}

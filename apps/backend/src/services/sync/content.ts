@@ -2,8 +2,8 @@ import { LRUCache } from 'lru-cache'
 import { hash } from 'node:crypto'
 import type { AnimalRecord } from '../../provider/animal-record'
 import type { Regions } from '../regions'
-import { breedInEnglish } from './vocabulary/breeds'
-import { colourInEnglish } from './vocabulary/colours'
+import { breedInEnglish } from '../vocabulary/breeds'
+import { colourInEnglish } from '../vocabulary/colours'
 
 /** A few hundred spellings cover nearly every record. */
 function remembered(translate: (korean: string) => string | null) {

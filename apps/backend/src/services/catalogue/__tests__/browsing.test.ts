@@ -60,6 +60,9 @@ describe('search', () => {
       happenPlace: '도산공원',
     }
     beagle = await insert({ breed: '비글', noticeNo: '서울-강남-2027-77777', fields })
+    const lookalikes = { happenPlace: '해운대구 우동', specialMark: '2개월' }
+    await insert({ kind: 'cat', region: '부산광역시 해운대구', fields: lookalikes })
+    await insert({ breed: '시츄' })
   })
 
   test.each([
@@ -83,6 +86,19 @@ describe('search', () => {
     ['진돗개', a => a.breed === '진도견'],
     ['몰티즈', a => a.breed === '말티즈'],
     ['gray', a => /grey/i.test(a.colourEn)],
+    ['개', a => a.kind === 'dog'],
+    ['Puppies', a => a.kind === 'dog' && a.birthYear >= 2026],
+    ['male kitten', a => a.kind === 'cat' && a.sex === 'M' && a.birthYear >= 2026],
+    ['Poodles', a => /Poodle/.test(a.breedEn)],
+    ['코숏', a => a.breedEn === 'Korean Shorthair'],
+    ['korean short hair', a => a.breedEn === 'Korean Shorthair'],
+    ['Mixed-breed dog', a => a.breed === '믹스견'],
+    ['shih-tzu', a => a.breed === '시츄'],
+    ['시추', a => a.breed === '시츄'],
+    ['하얀색', a => /white/i.test(a.colourEn)],
+    ['부산시', a => a.noticeNo.startsWith('부산')],
+    ['전라북도', a => a.noticeNo.startsWith('전북')],
+    ['대구', a => a.noticeNo.startsWith('대구')],
   ])('understands %s', async (q, fits) => {
     const expected = keysOf((await walkAnimals(server)).filter(fits))
     expect(expected.length).toBeGreaterThan(0)
@@ -92,7 +108,7 @@ describe('search', () => {
   test('finds by shelter, needs every word, and takes no patterns', async () => {
     const q = beagle.shelter.name
     expect(keysOf(await walkAnimals(server, { q }))).toContain(beagle.noticeNo)
-    for (const q of ['비글 부산', '.*', '_'])
+    for (const q of ['비글 부산', 'dog cat', '.*', '_'])
       expect((await listAnimals(server, { q })).total).toBe(0)
   })
 })

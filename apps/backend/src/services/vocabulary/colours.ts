@@ -10,7 +10,7 @@ const PHRASES = glossary(`
 `)
 
 const COLOURS = glossary(`
-  white: 흰 백 하얀 하양 화이트; black: 검 검정 검은 흑 블랙; brown: 갈 브라운; grey: 회 재 그레이
+  white: 흰 백 하얀 하양 화이트; black: 검 검정 검은 까만 흑 블랙; brown: 갈 브라운; grey: 회 재 그레이
   yellow: 노 노랑 노란 황; tan: 황갈 탄; ochre: 황토; fawn: 엷은황갈; pale yellow: 옅은황 연노랑
   light brown: 연갈 연한갈; dark brown: 흑갈 암갈 진갈 진한갈; chestnut: 밤 밤갈; chocolate: 쵸콜릿 초콜릿 초코
   golden brown: 금갈; gold: 금 gold; silver: 은 실버; cream: 크림; ivory: 아이보리; beige: 베이지

@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest'
-import { breedInEnglish } from '../vocabulary/breeds'
-import { colourInEnglish } from '../vocabulary/colours'
+import { breedInEnglish } from '../breeds'
+import { colourInEnglish } from '../colours'
 
 test.each([
   ['골든 리트리버', 'Golden Retriever'],
-  ['믹스견', 'Mixed'],
+  ['믹스견', 'Mixed-breed dog'],
   ['도사 믹스견', 'Tosa mix'],
   ['세인트버나트믹스인듯', 'Saint Bernard mix (probably)'],
   ['처음 보는 품종', null],

@@ -2,7 +2,7 @@ import { foldText } from '@adoption/shared'
 import { glossary } from './glossary'
 
 const BREEDS = glossary(`
-  Mixed: 믹스견 믹스묘 믹스 잡종 혼종; Other: 기타 기타축종
+  Mixed-breed dog: 믹스견; Mixed-breed cat: 믹스묘; Mixed breed: 믹스 잡종 혼종; Other: 기타 기타축종
   Jindo: 진도견 진돗개 진도; Sapsali: 삽살개; Pungsan: 풍산견 풍산개; Donggyeongi: 동경견; Tosa: 도사 도사견
   Akita: 아키다 아키타; Shiba Inu: 시바 시바견; Spitz: 스피츠; Pomspitz: 폼피츠; Chow Chow: 차우차우
   Pomeranian: 포메라니안 포메리안 포메; Samoyed: 사모예드; Alaskan Malamute: 알라스칸말라뮤트 말라뮤트

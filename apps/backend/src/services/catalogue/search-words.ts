@@ -1,0 +1,68 @@
+import { foldText, type AnimalFilter, type Region } from '@adoption/shared'
+import { namesOfProvince, PROVINCES } from '../regions/provinces'
+import { breedInEnglish } from '../vocabulary/breeds'
+import { colourInEnglish } from '../vocabulary/colours'
+import { runTogether, searchText, type Entry } from './entry'
+
+type Condition = Partial<Pick<AnimalFilter, 'kind' | 'sex' | 'age'>>
+
+const meaning = (condition: Condition, words: string) =>
+  words.split(' ').map(word => [word, condition] as const)
+
+/** Words that stand for a filter. As text, 개 would also find every cat of 2개월. */
+const CONDITIONS = new Map([
+  ...meaning({ kind: 'dog' }, 'dog dogs 개 강아지 멍멍이'),
+  ...meaning({ kind: 'cat' }, 'cat cats 고양이 냥이 야옹이'),
+  ...meaning({ kind: 'dog', age: 'young' }, 'puppy puppies'),
+  ...meaning({ kind: 'cat', age: 'young' }, 'kitten kittens'),
+  ...meaning({ sex: 'M' }, 'male 수컷'),
+  ...meaning({ sex: 'F' }, 'female 암컷'),
+])
+
+const PROVINCE_NAMES = new Set([...PROVINCES.keys()].flatMap(namesOfProvince).map(foldText))
+
+/** A word as typed, and as a breed and a colour would be spelt in English. */
+function readWord(typed: string) {
+  const singular = typed.replace(/(?<=[a-z]{3})ies$/, 'y').replace(/(?<=[a-z]{3})s$/, '')
+  return {
+    typed,
+    breed: runTogether(breedInEnglish(typed) ?? singular) || typed,
+    colour: foldText(colourInEnglish(typed) ?? singular.replace('gray', 'grey')),
+    isProvince: PROVINCE_NAMES.has(typed),
+  }
+}
+
+export type Word = ReturnType<typeof readWord>
+
+export function readSearch(text = '') {
+  const words = [...new Set(foldText(text).match(/[^\s,|]+/g))]
+  return {
+    conditions: words.flatMap(word => CONDITIONS.get(word) ?? []),
+    words: words.filter(word => !CONDITIONS.has(word)).map(readWord),
+  }
+}
+
+/** The words that the names of a province and its district leave to be found. */
+export function wordsBeyond([province, district]: Region[], words: Word[]) {
+  if (!province) return words
+  const provinceNames = namesOfProvince(province.name).map(foldText)
+  const text = searchText(province.name, province.nameEn, district?.name, district?.nameEn)
+  // 광주 also means Gyeonggi's 광주시, but 대구 never means Busan's 해운대구.
+  const isNamed = ({ typed, isProvince }: Word) =>
+    isProvince
+      ? provinceNames.includes(typed) || district?.name.startsWith(typed)
+      : text.includes(typed)
+  return words.filter(word => !isNamed(word))
+}
+
+export function hasWord(entry: Entry, { typed, breed, colour, isProvince }: Word) {
+  if (isProvince) return entry.shelterText.startsWith(typed)
+  return (
+    entry.breedText.includes(typed) ||
+    entry.colourText.includes(typed) ||
+    (breed !== typed && entry.breedText.includes(breed)) ||
+    (colour !== typed && entry.colourText.includes(colour)) ||
+    entry.shelterText.includes(typed) ||
+    entry.ownText.includes(typed)
+  )
+}
