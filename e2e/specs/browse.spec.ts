@@ -79,6 +79,14 @@ test('an empty result offers the nearest wider search', async ({ page, server })
   await expect(cards(page)).toHaveText(twoJongnoCats)
 })
 
+test("a closed animal's notice number leads to its outcome", async ({ page, server }) => {
+  const { noticeNo } = await addAnimal(server, { fields: { processState: '종료(입양)' } })
+  await page.goto('/')
+  await page.getByRole('searchbox').fill(noticeNo)
+  await button(page, 'Include those no longer in care (1)').click()
+  await expect(cards(page)).toHaveText([/Adopted/])
+})
+
 test('scrolling loads further pages, and a new filter starts at the top', async ({
   page,
   server,

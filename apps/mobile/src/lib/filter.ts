@@ -22,11 +22,21 @@ export type NarrowingField = (typeof NARROWING)[number]
 export const activeFields = (filter: AnimalFilter) =>
   NARROWING.filter(field => filter[field] !== NO_FILTER[field])
 
-/** The filter without each of its conditions, nearest first. A district gives way to its province. */
+interface WiderSearch {
+  field: NarrowingField
+  filter: AnimalFilter
+}
+
+/**
+ * The filter without each of its conditions, nearest first. A district gives way to its province,
+ * and words are tried on closed animals before they are given up.
+ */
 export function widerSearches(filter: AnimalFilter, regions: RegionList | undefined) {
   const province = findRegion(regions, filter.region)?.parentCode
-  return activeFields(filter).flatMap(field => {
+  return activeFields(filter).flatMap((field): WiderSearch[] => {
     const values = field === 'region' && province ? [province, undefined] : [NO_FILTER[field]]
-    return values.map(value => ({ field, filter: { ...filter, [field]: value } }))
+    const wider = values.map(value => ({ field, filter: { ...filter, [field]: value } }))
+    if (field !== 'q' || filter.stage !== 'inCare') return wider
+    return [{ field: 'stage', filter: { ...filter, stage: 'any' } }, ...wider]
   })
 }
