@@ -174,6 +174,18 @@ test('a short swipe springs back, and a full one leaves the next card in place',
   await expect(cards(page)).toHaveCount(2)
 })
 
+test('one Undo puts back every animal removed in a row', async ({ page }) => {
+  await heartFirst(page, 2)
+  await openTab(page, 'Wishlist')
+  for (const left of [2, 1]) {
+    await expect(cards(page)).toHaveCount(left)
+    await button(cards(page).first(), REMOVE).click()
+  }
+  await expect(shown(page, 'Removed 2 animals from your wishlist')).toBeVisible()
+  await button(page, 'Undo').click()
+  await expect(cards(page)).toHaveCount(2)
+})
+
 test("an account's list that cannot load offers Retry, and is not called empty", async ({
   page,
   server,

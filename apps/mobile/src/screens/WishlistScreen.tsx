@@ -15,7 +15,8 @@ import { WishlistHeader } from '@/components/wishlist/WishlistHeader'
 import { useWishlistTab } from '@/hooks/use-wishlist-tab'
 import { i18n } from '@/i18n'
 import { showFailure } from '@/store/toast'
-import { removeWithUndo, wishlist } from '@/store/wishlist'
+import { wishlist } from '@/store/wishlist'
+import { removeWithUndo } from '@/store/wishlist/undo'
 
 const renderCard = (animal: Animal) => <WishlistCard animal={animal} />
 const removeCard = (animal: Animal) => removeWithUndo([animal], i18n.t('wishlist.removed'))

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup'
 import { Text } from '@/components/ui/Text'
 import { TextButton } from '@/components/ui/TextButton'
-import { removeWithUndo } from '@/store/wishlist'
+import { removeWithUndo } from '@/store/wishlist/undo'
 import { spacing, TOUCH_TARGET } from '@/theme'
 import { WaitingSign } from './WaitingSign'
 

@@ -1,4 +1,4 @@
-import { MAX_WISHLIST_ITEMS, type Animal } from '@adoption/shared'
+import type { Animal } from '@adoption/shared'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { useMemo } from 'react'
 import { useStore } from 'zustand'
@@ -45,20 +45,3 @@ export const savedAnimal = (noticeNo: string): Animal | undefined =>
 
 /** `savedAnimal` finds nothing until this is true. */
 export const useWishlistLoaded = () => useWishlist(state => state.loaded)
-
-/** Removes the animals, and offers Undo in a toast with this message. */
-export function removeWithUndo(animals: Animal[], message: string) {
-  const { hearts, lists } = wishlist.store.getState()
-  const removed = animals.map(animal => ({ animal, addedAt: hearts.get(animal.noticeNo) }))
-  wishlist.remove(animals.map(animal => animal.noticeNo))
-  // A merge can take the list past its limit, and then nothing can be added back.
-  if (hearts.size > MAX_WISHLIST_ITEMS) return showToast(message)
-  showToast(message, {
-    label: i18n.t('wishlist.undo'),
-    onPress() {
-      // The toast can outlive a sign-out.
-      const { account } = wishlist.store.getState().lists
-      if (account?.memberId === lists.account?.memberId) wishlist.add(removed)
-    },
-  })
-}
