@@ -172,6 +172,12 @@ test('a failed photo offers Retry, and the others work', async ({
   await expectShown(carousel(page), animal.imageUrls[1])
 })
 
+test('the carousel starts on the first photo that works', async ({ page, animalWith }) => {
+  await openAnimal(page, await animalWith([answering(503), photo]))
+  await expect(counter(carousel(page))).toHaveText('2/2')
+  await expect(slide(page, 'Photo 2 of 2')).toBeInViewport({ ratio: 0.9 })
+})
+
 test("the carousel's Retry loads a photo that has recovered", async ({
   page,
   host,

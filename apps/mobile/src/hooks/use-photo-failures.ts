@@ -19,8 +19,13 @@ export function usePhotoFailures() {
     return () => stops.forEach(stop => stop?.())
   }, [anyFailed, navigation])
 
+  const has = ({ path }: Photo) => paths.includes(path)
+
   return {
-    has: ({ path }: Photo) => paths.includes(path),
+    has,
+    /** The first that has not failed, going round from the cover. */
+    firstWorking: (photos: Photo[], coverIndex = 0) =>
+      [...photos.slice(coverIndex), ...photos.slice(0, coverIndex)].find(photo => !has(photo)),
     add: ({ path }: Photo) => setPaths(failed => [...failed, path]),
     retry: ({ path }: Photo) => setPaths(failed => failed.filter(other => other !== path)),
   }

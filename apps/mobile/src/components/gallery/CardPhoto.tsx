@@ -24,10 +24,9 @@ function FirstWorkingPhoto({ animal }: Props) {
   const { t } = useTranslation()
   const failures = usePhotoFailures()
   const [loaded, setLoaded] = useState(false)
-  const { kind, coverIndex = 0 } = animal
+  const { kind, coverIndex } = animal
   const photos = photosOf(animal)
-  const inOrder = [...photos.slice(coverIndex), ...photos.slice(0, coverIndex)]
-  const photo = inOrder.find(candidate => !failures.has(candidate))
+  const photo = failures.firstWorking(photos, coverIndex)
 
   if (!photo) {
     const caption = t(photos.length > 0 ? 'gallery.failed' : 'gallery.none')

@@ -46,7 +46,8 @@ function Pages({ photos: photoSet, kind, onPress }: Props) {
   const [chosen, setChosen] = useState<number>()
   const photos = photosOf(photoSet)
   const count = photos.length
-  const index = Math.min(chosen ?? photoSet.coverIndex ?? 0, count - 1)
+  const cover = failures.firstWorking(photos, photoSet.coverIndex)
+  const index = Math.min(chosen ?? (cover ? photos.indexOf(cover) : 0), count - 1)
   const paging = { index, count, onIndexChange: setChosen }
 
   function openViewer(initialIndex: number) {
@@ -55,6 +56,7 @@ function Pages({ photos: photoSet, kind, onPress }: Props) {
       // A browser's Forward reopens the viewer, which then starts where it was left.
       useViewing.setState({ initialIndex: next })
     }
+    setChosen(initialIndex)
     useViewing.setState({ photos, initialIndex, onIndexChange })
     navigation.navigate('PhotoViewer', { ...route?.params })
   }
