@@ -77,6 +77,7 @@ export function AnimalListScreen() {
         ListHeaderComponent={
           <ListHeader
             filter={filter}
+            loading={query.isPending}
             total={total}
             syncedAt={syncedAt ?? null}
             urgent={urgent}

@@ -28,7 +28,10 @@ export function FilterChips({ filter, onChange, onOpen }: Props) {
   const largeText = useLargeText()
   const labels = useFilterLabels(filter)
   const chosen = FIELDS.filter(field => filter[field] !== NO_FILTER[field])
-  const roomForKinds = !largeText && chosen.every(field => field === 'region')
+  const roomForKinds =
+    !largeText &&
+    chosen.length <= 1 &&
+    chosen.every(field => field === 'region' || field === 'kind')
   const { q, sort } = filter
 
   return (
@@ -57,7 +60,7 @@ export function FilterChips({ filter, onChange, onOpen }: Props) {
         )
       })}
       {roomForKinds &&
-        COMMON_KINDS.map(kind => (
+        COMMON_KINDS.filter(kind => kind !== filter.kind).map(kind => (
           <Chip key={kind} label={t(`browse.only.${kind}`)} onPress={() => onChange({ kind })} />
         ))}
       {chosen.length > 1 && (

@@ -12,6 +12,7 @@ import { FilterChips } from './FilterChips'
 
 interface Props {
   readonly filter: AnimalFilter
+  readonly loading: boolean
   readonly total: number | undefined
   readonly syncedAt: string | null
   readonly urgent: AnimalPage['urgent'] | undefined
@@ -19,7 +20,15 @@ interface Props {
   readonly onOpenFilters: () => void
 }
 
-export function ListHeader({ filter, total, syncedAt, urgent, onChange, onOpenFilters }: Props) {
+export function ListHeader({
+  filter,
+  loading,
+  total,
+  syncedAt,
+  urgent,
+  onChange,
+  onOpenFilters,
+}: Props) {
   const { t } = useTranslation()
   const sort = t(`browse.sort.${filter.sort}`)
   const count = total !== undefined && t('browse.total', { count: total })
@@ -28,7 +37,7 @@ export function ListHeader({ filter, total, syncedAt, urgent, onChange, onOpenFi
     <View style={styles.header}>
       <StaleNotice syncedAt={syncedAt} />
       <FilterChips filter={filter} onChange={onChange} onOpen={onOpenFilters} />
-      {urgent && filter.stage === 'inCare' && (
+      {(urgent || loading) && filter.stage === 'inCare' && (
         <UrgentShortcuts counts={urgent} onChoose={onChange} />
       )}
       <View style={styles.summary}>

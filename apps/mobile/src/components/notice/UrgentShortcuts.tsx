@@ -4,6 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
+import { SkeletonBlock } from '@/components/ui/Skeleton'
 import { Tappable } from '@/components/ui/Tappable'
 import { Text } from '@/components/ui/Text'
 import { cardSurface, makeStyles, radius, spacing, TOUCH_TARGET, useLargeText } from '@/theme'
@@ -14,7 +15,8 @@ const SHORTCUTS = [
 ] as const
 
 interface Props {
-  readonly counts: AnimalPage['urgent']
+  /** Without them it holds their place, so that the list does not jump when they arrive. */
+  readonly counts?: AnimalPage['urgent']
   readonly onChoose: (change: Partial<AnimalFilter>) => void
 }
 
@@ -23,6 +25,12 @@ export function UrgentShortcuts({ counts, onChoose }: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
   const largeText = useLargeText()
+  if (!counts)
+    return (
+      <View style={styles.shortcuts}>
+        <SkeletonBlock height={TOUCH_TARGET} />
+      </View>
+    )
   const shortcuts = SHORTCUTS.filter(({ stage }) => counts[stage] > 0)
   if (shortcuts.length === 0) return null
   return (
