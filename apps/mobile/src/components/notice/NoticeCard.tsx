@@ -32,11 +32,13 @@ export function NoticeCard({ animal }: { readonly animal: Animal }) {
         </View>
       )}
       <Timeline animal={animal} />
-      <TextButton
-        icon={CircleQuestionMark}
-        label={t('notice.how.title')}
-        onPress={() => setExplaining(true)}
-      />
+      {notice && (
+        <TextButton
+          icon={CircleQuestionMark}
+          label={t('notice.how.title')}
+          onPress={() => setExplaining(true)}
+        />
+      )}
       {explaining && <HowAdoptionWorks onClose={() => setExplaining(false)} />}
     </Card>
   )

@@ -24,10 +24,19 @@ export function Timeline({ animal }: { readonly animal: Animal }) {
     return 'estimated' in step && step.estimated ? t('notice.estimated', { text }) : text
   }
 
+  function noteOn(step: Milestone) {
+    if ('impossible' in step && step.impossible) {
+      return t('notice.timeline.impossibleDate', { date: formatDay(step.impossible, language) })
+    }
+    if (step.type === 'end' && step.day < animal.foundDate) return t('notice.timeline.beforeFound')
+    return step.type === 'adoption' ? t('notice.timeline.shortNotice') : null
+  }
+
   return (
     <View role="list">
       {milestones.map((step, index) => {
         const isToday = step.type === 'today'
+        const note = noteOn(step)
         const ink = isToday ? 'brandText' : 'text'
         return (
           <View key={index} accessible role="listitem" style={styles.step}>
@@ -45,11 +54,9 @@ export function Timeline({ animal }: { readonly animal: Animal }) {
               <Text variant="smallStrong" color={ink} style={styles.name}>
                 {dateOf(step)}
               </Text>
-              {'impossible' in step && step.impossible && (
+              {note && (
                 <Text variant="caption" color="textSecondary" style={styles.note}>
-                  {t('notice.timeline.impossibleDate', {
-                    date: formatDay(step.impossible, language),
-                  })}
+                  {note}
                 </Text>
               )}
             </View>

@@ -19,7 +19,7 @@ export const en = {
   },
   empty: {
     title: 'No animals match',
-    text: 'New animals arrive every day. Try a wider search, or set an alert for your region.',
+    text: 'New animals arrive every day. Try a wider search, or follow your region in Alerts.',
     without: 'Search without “{{label}}” ({{count, number}})',
     across: 'Search all of {{place}} ({{count, number}})',
     closed: 'Include those no longer in care ({{count, number}})',
@@ -53,7 +53,11 @@ export const en = {
     closed: 'Closed',
     any: 'In care or closed',
   },
-  age: { young: 'About 1 or younger', adult: 'About 2 to 7', senior: 'About 8 or older' },
+  age: {
+    young: 'Up to about 1 year',
+    adult: 'About 2 to 7 years',
+    senior: 'About 8 years or more',
+  },
   size: { small: 'Under 10 kg', medium: '10 to 25 kg', large: '25 kg or more' },
   neutered: { Y: 'Neutered', N: 'Not neutered', U: 'Neutering unknown' },
 }
@@ -79,7 +83,7 @@ export const ko: typeof en = {
   },
   empty: {
     title: '조건에 맞는 동물이 없어요',
-    text: '매일 새로운 동물이 등록돼요. 조건을 넓히거나 지역 알림을 설정해 보세요.',
+    text: '매일 새로운 동물이 등록돼요. 조건을 넓히거나 알림 탭에서 지역을 등록해 보세요.',
     without: '‘{{label}}’ 빼고 찾기 ({{count, number}})',
     across: '{{place}}에서 찾기 ({{count, number}})',
     closed: '보호 종료 포함해서 찾기 ({{count, number}})',

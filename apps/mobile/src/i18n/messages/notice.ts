@@ -17,6 +17,8 @@ export const en = {
     today: 'Today',
     adoption: 'Adoption usually opens after',
     impossibleDate: 'The record says {{date}}, which does not fit its other dates.',
+    beforeFound: "The shelter's record dates this before the animal was found.",
+    shortNotice: 'The owner has ten days, though this notice is shorter.',
   },
   advice: {
     askAhead: 'Adoption usually opens after {{date}}, so call to ask ahead.',
@@ -71,11 +73,13 @@ export const ko: typeof en = {
     today: '오늘',
     adoption: '보통 이날이 지나면 입양 가능',
     impossibleDate: '기록에는 {{date}}로 되어 있지만 다른 날짜와 맞지 않아요.',
+    beforeFound: '보호소 기록에 구조일보다 앞선 날짜로 적혀 있어요.',
+    shortNotice: '공고 기간이 짧아도 보호자에게는 10일이 주어져요.',
   },
   advice: {
-    askAhead: '보통 {{date}} 이후에 입양할 수 있어요. 지금 미리 문의해 보세요.',
-    noPhone: '보통 {{date}} 이후에 입양할 수 있어요. 보호소 전화번호는 등록되어 있지 않아요.',
-    waiting: '{{days}} 기다리고 있어요. 보호소에 입양을 문의해 보세요.',
+    askAhead: '보통 {{date}}이 지나면 입양할 수 있어요. 지금 미리 문의해 보세요.',
+    noPhone: '보통 {{date}}이 지나면 입양할 수 있어요. 보호소 전화번호는 등록되어 있지 않아요.',
+    waiting: '{{days}} 입양을 기다리고 있어요. 보호소에 문의해 보세요.',
     closed: '지금은 입양을 기다리는 동물이 아니에요.',
   },
   urgent: {
