@@ -257,3 +257,13 @@ test('posts and comments load page by page, and a failed load can be retried', a
   await button(page, 'Back').click()
   await expect(posts(page).getByText(TEXT)).toBeInViewport()
 })
+
+test('a new comment comes into view below several pages of others', async ({ page, server }) => {
+  const { joon, post } = await postByAnother(server)
+  for (let n = 1; n <= 45; n++) await joon.comment(post, `Comment ${n}`)
+  await openFeedAsMember(page, server)
+  await openPost(page)
+  await sendComment(page, 'Mine')
+  await expect(comments(page).getByText('Comment 45')).toBeInViewport()
+  await expect(comments(page).getByText('Mine')).toBeInViewport()
+})

@@ -1,6 +1,6 @@
 import type { Comment } from '@adoption/shared'
 import type { FlashListRef } from '@shopify/flash-list'
-import { useRef, useState, type ComponentRef } from 'react'
+import { useEffect, useRef, useState, type ComponentRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View, type TextInput } from 'react-native'
 import { CommentForm } from '@/components/feed/CommentForm'
@@ -30,11 +30,25 @@ export function PostDetailScreen({ route, navigation }: ScreenProps<'PostDetail'
   const [unsent, setUnsent] = useState(false)
   const { post, gone, query } = found
   const leaveUnasked = useDiscardGuard(unsent && !gone)
-  const showLastComment = () => void list.current?.scrollToEnd()
+
+  // A new comment is the last one, so the pages before it are loaded first.
+  const justSent = useRef(false)
+  const { data, isFetching, isError, hasNextPage, fetchNextPage } = comments
+  useEffect(() => {
+    if (!justSent.current || isFetching) return
+    if (hasNextPage && !isError) return void fetchNextPage()
+    justSent.current = false
+    list.current?.scrollToEnd({ animated: false })
+  }, [data, isFetching, isError, hasNextPage, fetchNextPage])
 
   // The form stays while the post reloads after a sign-in, and its text with it.
   const form = !gone && !post?.hidden && (
-    <CommentForm ref={input} postId={postId} onTyping={setUnsent} onSent={showLastComment} />
+    <CommentForm
+      ref={input}
+      postId={postId}
+      onTyping={setUnsent}
+      onSent={() => (justSent.current = true)}
+    />
   )
 
   return (
