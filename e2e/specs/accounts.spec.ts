@@ -154,3 +154,12 @@ test.describe('in the demo', () => {
     await expect(await opened).toHaveURL('/about')
   })
 })
+
+test('the longest nickname leaves room for its Edit button on a small phone', async ({
+  page,
+  server,
+}) => {
+  await page.setViewportSize({ width: 320, height: 640 })
+  await signInThroughApp(page, server, 'long@example.com', { nickname: '너희집강아지는복슬강아지' })
+  await expect(button(page, 'Edit nickname')).toBeInViewport({ ratio: 1 })
+})

@@ -57,6 +57,14 @@ test('the story stays in view when a keyboard takes its room', async ({ page, se
   await expect(story(page)).toBeInViewport({ ratio: 1 })
 })
 
+test('a reload asks before it drops a draft', async ({ page, server }) => {
+  await startPost(page, server, await photoFiles(1))
+  const asked = page.waitForEvent('dialog')
+  await page.evaluate(() => void setTimeout(() => location.reload()))
+  await (await asked).dismiss()
+  await expect(story(page)).toHaveValue('Bori came home')
+})
+
 test('six picked at once are cut to five, and a broken file is named as such', async ({
   page,
   server,

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
-import { useRef } from 'react'
+import { useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
+import { askBeforeUnload } from '@/lib/ask-before-unload'
 import { confirm } from '@/store/confirmation'
 
 /** Asks before the screen closes on unsent work. Returns how to leave without the question. */
@@ -9,6 +10,7 @@ export function useDiscardGuard(unsent: boolean) {
   const navigation = useNavigation()
   const waived = useRef(false)
 
+  useEffect(() => (unsent ? askBeforeUnload() : undefined), [unsent])
   usePreventRemove(unsent, async ({ data }) => {
     const leave =
       waived.current ||

@@ -59,7 +59,7 @@ export function CommentForm({ ref, postId, onTyping, onSent }: Props) {
     return (
       <Button
         variant="secondary"
-        label={t('feed.comments.signIn')}
+        label={t(member ? 'account.nickname.choose' : 'feed.comments.signIn')}
         disabled={!online}
         onPress={() => requireMember()}
       />

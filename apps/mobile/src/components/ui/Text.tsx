@@ -2,6 +2,8 @@ import { StyleSheet, Text as NativeText, type TextProps } from 'react-native'
 import { typography, useColors, type ColorName } from '@/theme'
 
 const variants = StyleSheet.create(typography)
+/** A browser would else widen its row for a long word, where a phone breaks the word. */
+const { breakable } = StyleSheet.create({ breakable: { minWidth: 0 } })
 
 interface Props extends TextProps {
   readonly variant?: keyof typeof typography
@@ -17,7 +19,7 @@ export function Text({ variant = 'body', color = 'text', level, style, ...props 
       lineBreakStrategyIOS="hangul-word"
       {...(level && { role: 'heading', 'aria-level': level })}
       {...props}
-      style={[variants[variant], { color: colors[color] }, style]}
+      style={[breakable, variants[variant], { color: colors[color] }, style]}
     />
   )
 }

@@ -1,0 +1,2 @@
+/** A phone app has no page to leave. */
+export const askBeforeUnload = () => () => {}
