@@ -9,8 +9,10 @@ const originList = z
   .transform(list => list.split(',').map(origin => origin.trim()))
   .pipe(z.array(httpUrl.transform(url => new URL(url).origin)))
 
+const number = z.coerce.number('Expected a number')
+
 const settingsSchema = z.object({
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PORT: number.int().min(0).max(65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
   PUBLIC_URL: httpUrl.optional(),
   DATA_DIR: z
@@ -21,9 +23,9 @@ const settingsSchema = z.object({
   PROVIDER_KEY: z.string('Set it to your key from data.go.kr, or run `adoption demo`'),
   PROVIDER_URL: httpUrl.default('https://apis.data.go.kr/1543061'),
   PROVIDER_PHOTO_ORIGINS: originList.default(['https://openapi.animal.go.kr']),
-  PROVIDER_TIMEOUT_MS: z.coerce.number().int().positive().default(30_000),
-  PHOTO_CACHE_MB: z.coerce.number().positive().default(1024),
-  RESPONSE_CACHE_MB: z.coerce.number().min(0).default(32),
+  PROVIDER_TIMEOUT_MS: number.int().positive().default(30_000),
+  PHOTO_CACHE_MB: number.positive().default(1024),
+  RESPONSE_CACHE_MB: number.min(0).default(32),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.string().optional(),
   AUTH_SECRET: z.string().min(32).optional(),
@@ -37,8 +39,8 @@ const settingsSchema = z.object({
   APPLE_CLIENT_ID: z.string().optional(),
   APPLE_CLIENT_SECRET: z.string().optional(),
   APPLE_ISSUER: httpUrl.default('https://appleid.apple.com'),
-  RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(3000),
-  TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
+  RATE_LIMIT_PER_MINUTE: number.int().positive().default(3000),
+  TRUSTED_PROXIES: number.int().min(0).default(0),
   MAP_TILE_URL: z
     .string()
     .regex(/^https?:\/\/[^/\s;,]+\/.*\{z\}/, 'Expected an address with {z}, {x} and {y}')

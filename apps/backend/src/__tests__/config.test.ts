@@ -5,7 +5,9 @@ import { runCli } from './support/cli'
 test('every bad setting is named, without its value', () => {
   const read = () =>
     readConfig({ PORT: 'eighty', DATABASE_URL: 'mysql://me:secret@db/x', OPERATOR_TOKEN: 'secret' })
-  expect(read).toThrow(/PORT: .*\n.*DATABASE_URL: .*\n.*PROVIDER_KEY: .*\n.*OPERATOR_TOKEN: /)
+  expect(read).toThrow(
+    /PORT: Expected a number\n.*DATABASE_URL: .*\n.*PROVIDER_KEY: .*\n.*OPERATOR_TOKEN: /
+  )
   expect(read).not.toThrow(/secret/)
 })
 

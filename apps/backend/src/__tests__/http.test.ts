@@ -29,6 +29,11 @@ describe('any request', () => {
     expect(await response.json()).toHaveProperty(status === 200 ? 'items' : 'error.requestId')
   })
 
+  test('sent as a form is told which media type to use', async () => {
+    const { body } = await server.call('POST', '/animals/lookup', { body: new FormData() })
+    expect(body.error.message).toContain('Content-Type: application/json')
+  })
+
   test('with very many mistakes is told only the first few', async () => {
     const body = { items: Array(100_000).fill(0) }
     const { error } = (await server.call('POST', '/animals/lookup', { body })).body

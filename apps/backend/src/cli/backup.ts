@@ -1,5 +1,6 @@
 import { createWriteStream, existsSync } from 'node:fs'
 import { rename, rm, stat } from 'node:fs/promises'
+import { dirname } from 'node:path'
 import { pipeline } from 'node:stream/promises'
 import { api } from '@adoption/shared'
 import { Command } from 'commander'
@@ -10,6 +11,7 @@ import { streamAsOperator } from './operator-client'
 
 async function backUp(file: string) {
   if (existsSync(file)) throw new Error(`${file} exists already. Choose another name.`)
+  if (!existsSync(dirname(file))) throw new Error(`There is no folder ${dirname(file)}.`)
   // A backup that fails halfway must not be left looking like a whole one.
   const draft = `${file}.partial`
   try {

@@ -11,6 +11,10 @@ const { services, close } = await startServer(config)
 const { log, publicUrl } = services.context
 outliveBackgroundFailures(log)
 log.info({ url: `${publicUrl}/app/`, dataDir: config.DATA_DIR }, 'Listening')
+const { email, social } = services.accounts.methods
+if (!email && social.length === 0) {
+  log.warn('Nobody can sign in until SMTP_URL or a social client id is set')
+}
 
 await once(parentPort, 'message')
 await close()

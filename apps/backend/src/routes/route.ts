@@ -37,6 +37,9 @@ function parseInput(endpoint: Endpoint, req: Request) {
   // A blank parameter, as in `?region=&kind=dog`, counts as one left out.
   const query = Object.fromEntries(Object.entries(req.query).filter(([, value]) => value !== ''))
   const given = { params: req.params, query, body: req.body as unknown }
+  if (endpoint.body && given.body === undefined) {
+    throw new ApiError('invalid_request', 'body: Send it as Content-Type: application/json')
+  }
   const input: Record<string, unknown> = {}
   for (const part of ['params', 'query', 'body'] as const) {
     const result = endpoint[part]?.safeParse(given[part])
