@@ -1,5 +1,5 @@
 import compression from 'compression'
-import express from 'express'
+import express, { type Express } from 'express'
 import { ApiError } from './api-error'
 import { createAuthorizer } from './middleware/authorize'
 import { answerErrors } from './middleware/errors'
@@ -11,11 +11,11 @@ import { webAppRouter } from './routes/web-app'
 import { secretOf } from './secrets'
 import type { Services } from './services'
 
-export function createApp(services: Services) {
+export function mountApp(app: Express, services: Services) {
   const { config, log } = services.context
   const authorize = createAuthorizer(services.accounts, secretOf(config, 'OPERATOR_TOKEN'))
 
-  return express()
+  app
     .disable('x-powered-by')
     .set('trust proxy', config.TRUSTED_PROXIES)
     .use(requestId)

@@ -1,14 +1,13 @@
-import { once } from 'node:events'
-import { createServer, type RequestListener, type Server } from 'node:http'
 import type { AddressInfo } from 'node:net'
+import express from 'express'
 import PgBoss from 'pg-boss'
-import { createApp } from './app'
+import { mountApp } from './app'
 import { localUrl, type Config } from './config'
 import type { Context } from './context'
 import { openDatabase } from './db/open'
 import { lockFolder } from './folder-lock'
+import { listen } from './http'
 import { startJobs } from './jobs'
-import { codeOf } from './causes'
 import { createLog } from './log'
 import { createServices } from './services'
 
@@ -16,29 +15,6 @@ import { createServices } from './services'
 const GRACE_MS = 10_000
 
 export type ServerOptions = Partial<Pick<Context, 'now' | 'demo' | 'log'>>
-
-const stillStarting: RequestListener = (_req, res) => res.writeHead(503, { 'Retry-After': 1 }).end()
-
-async function listen({ HOST, PORT }: Config) {
-  const http = createServer(stillStarting).listen(PORT, HOST)
-  await once(http, 'listening').catch((error: Error) => {
-    const taken = codeOf(error) === 'EADDRINUSE'
-    throw new Error(
-      taken ? `PORT: ${PORT} is in use. Choose another.` : `HOST, PORT: ${error.message}`
-    )
-  })
-  return http
-}
-
-async function drain(http: Server) {
-  const closed = new Promise(resolve => http.close(resolve))
-  // A kept-alive connection turns idle only once its request is done.
-  const sweep = setInterval(() => http.closeIdleConnections(), 50)
-  const deadline = setTimeout(() => http.closeAllConnections(), GRACE_MS)
-  await closed
-  clearInterval(sweep)
-  clearTimeout(deadline)
-}
 
 export async function startServer(config: Config, options: ServerOptions = {}) {
   const { now = () => new Date(), log = createLog(config.LOG_LEVEL), demo } = options
@@ -59,10 +35,11 @@ export async function startServer(config: Config, options: ServerOptions = {}) {
     )
     await jobs.start()
     steps.push(() => jobs.stop({ timeout: GRACE_MS }))
-    const http = await listen(config)
-    steps.push(() => drain(http))
+    const app = express()
+    const http = await listen(app, config)
+    steps.push(() => http.drain(GRACE_MS))
 
-    const url = localUrl(config.HOST, (http.address() as AddressInfo).port)
+    const url = localUrl(config.HOST, (http.server.address() as AddressInfo).port)
     const publicUrl = config.PUBLIC_URL ?? url
     const context = {
       config,
@@ -76,10 +53,11 @@ export async function startServer(config: Config, options: ServerOptions = {}) {
       stopping: shutdown.signal,
     }
     const services = await createServices(context)
-    http.off('request', stillStarting).on('request', createApp(services))
-    services.realtime.attach(http)
+    mountApp(app, services)
+    http.open()
+    services.realtime.attach(http.server)
     // Sockets never turn idle, so they close alongside the drain.
-    steps.push(() => Promise.all([services.realtime.close(), drain(http)]))
+    steps.push(() => Promise.all([services.realtime.close(), http.drain(GRACE_MS)]))
     await startJobs(context, services)
     return { url, services, close }
   } catch (error) {
