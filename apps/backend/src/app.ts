@@ -3,7 +3,7 @@ import express, { type Express } from 'express'
 import { ApiError } from './api-error'
 import { createAuthorizer } from './middleware/authorize'
 import { answerErrors } from './middleware/errors'
-import { requestId, securityHeaders } from './middleware/headers'
+import { dataHeaders, pageHeaders, requestId } from './middleware/headers'
 import { limitClients } from './middleware/rate-limit'
 import { allRoutes } from './routes'
 import { createRouter } from './routes/route'
@@ -19,11 +19,12 @@ export function mountApp(app: Express, services: Services) {
     .disable('x-powered-by')
     .set('trust proxy', config.TRUSTED_PROXIES)
     .use(requestId)
-    .use(securityHeaders(config))
+    .use(dataHeaders)
     .use(limitClients(config.RATE_LIMIT_PER_MINUTE))
     .use(compression())
     .use(express.json({ limit: '1mb' }))
     .use(createRouter(allRoutes(services), authorize))
+    .use('/app', pageHeaders(config))
     .use(webAppRouter())
     .use(() => {
       throw new ApiError('not_found', 'No such route')

@@ -51,8 +51,10 @@ describe('any request', () => {
   test('gets a request id and security headers', async () => {
     const { headers, body } = await server.call('GET', '/nowhere')
     expect(body.error).toMatchObject({ code: 'not_found', requestId: headers.get('x-request-id') })
-    expect(headers.get('content-security-policy')).toContain("script-src 'self';")
+    expect(headers.get('content-security-policy')).toBe("default-src 'none';frame-ancestors 'none'")
     expect(headers.get('x-content-type-options')).toBe('nosniff')
+    const page = await server.call('GET', '/app/')
+    expect(page.headers.get('content-security-policy')).toContain("script-src 'self';")
   })
 
   test('finds nothing of the demo', async () => {

@@ -8,7 +8,7 @@ export const requestId: RequestHandler = (_req, res, next) => {
   next()
 }
 
-export function securityHeaders({ MAP_TILE_URL }: Config) {
+export function pageHeaders({ MAP_TILE_URL }: Config) {
   const own = ["'self'", 'data:', 'blob:']
   const tileOrigin = MAP_TILE_URL?.split('/', 3).join('/').replace('{s}', '*')
   const directives = {
@@ -19,3 +19,19 @@ export function securityHeaders({ MAP_TILE_URL }: Config) {
   }
   return helmet({ contentSecurityPolicy: { directives } })
 }
+
+/** Data may load and run nothing, which leaves no work for the headers that guard a page. */
+export const dataHeaders = helmet({
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: { defaultSrc: "'none'", frameAncestors: "'none'" },
+  },
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xFrameOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xPoweredBy: false,
+  xXssProtection: false,
+})
