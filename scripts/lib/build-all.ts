@@ -47,6 +47,9 @@ const buildServer = (outdir: string) =>
     format: 'esm',
     platform: 'node',
     target: 'node20.19',
+    // V8 keeps the source in memory. Names stay, for stack traces.
+    minifyWhitespace: true,
+    lineLimit: 200,
     // What ships native code or WebAssembly is installed beside the bundle.
     external: Object.keys(manifest.dependencies),
     banner: {

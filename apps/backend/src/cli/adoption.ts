@@ -3,9 +3,6 @@ import { resolve } from 'node:path'
 import { standInCommand } from '@adoption/stand-in/command'
 import { InvalidArgumentError, program } from 'commander'
 import { version } from '../../../../package.json'
-import { backupCommand, restoreCommand } from './backup'
-import { reportsCommand } from './reports'
-import { statusCommand, syncCommand } from './sync'
 
 function wholeNumber(text: string) {
   if (!/^\d+$/.test(text)) throw new InvalidArgumentError('Expected a whole number.')
@@ -19,7 +16,7 @@ program
   .description("Serves the rescue animals of Korea's shelters. Settings come from the environment.")
   .version(version)
 
-// The server is loaded on demand, so that the operator's commands start quickly.
+// Each command loads its code on demand, so that it starts quickly and holds no other's.
 program
   .command('serve')
   .description('run the server on real data (needs PROVIDER_KEY)')
@@ -35,12 +32,46 @@ program
   .action(async (options: object) => (await import('./demo')).demo(options))
 
 program
-  .addCommand(statusCommand())
-  .addCommand(syncCommand())
-  .addCommand(backupCommand())
-  .addCommand(restoreCommand())
-  .addCommand(reportsCommand())
-  .addCommand(standInCommand())
+  .command('status')
+  .description("show the running server's last sync; exits with 1 if that failed")
+  .option('--json', 'print it as JSON')
+  .action(async (options: object) => (await import('./sync')).showStatus(options))
+
+program
+  .command('sync')
+  .description('make the running server do a full sync now')
+  .action(async () => (await import('./sync')).sync())
+
+program
+  .command('backup')
+  .description("save the running server's database and uploads")
+  .argument('<file>', 'a new file, such as adoption.tar.gz')
+  .action(async (file: string) => (await import('./backup')).backUp(file))
+
+program
+  .command('restore')
+  .description('load a backup into DATA_DIR and DATABASE_URL, with every server stopped')
+  .argument('<file>', 'made by `adoption backup`, on either database')
+  .option('--replace', 'overwrite the data that is there')
+  .action(async (file: string, options: object) =>
+    (await import('./backup')).restore(file, options)
+  )
+
+const reports = program.command('reports').description('review the posts that members reported')
+reports
+  .command('list', { isDefault: true })
+  .description('list the posts that are hidden or have open reports')
+  .action(async () => (await import('./reports')).listReports())
+reports
+  .command('restore <post-id>')
+  .description('show a post again and dismiss its reports')
+  .action(async (id: string) => (await import('./reports')).restorePost(id))
+reports
+  .command('remove <post-id>')
+  .description('delete a post with its comments, likes and photos')
+  .action(async (id: string) => (await import('./reports')).removePost(id))
+
+program.addCommand(standInCommand())
 
 await program.parseAsync().catch((error: Error) => {
   console.error(error.message)

@@ -1,5 +1,4 @@
 import { api, type ReportedPost } from '@adoption/shared'
-import { Command } from 'commander'
 import { callAsOperator } from './operator-client'
 import { printable } from './printable'
 
@@ -16,7 +15,7 @@ const describe = (post: ReportedPost) =>
     ),
   ].join('\n')
 
-async function list() {
+export async function listReports() {
   let cursor: string | undefined
   let count = 0
   do {
@@ -28,25 +27,12 @@ async function list() {
   console.log(`Posts to review: ${count}`)
 }
 
-export function reportsCommand() {
-  const reports = new Command('reports').description('review the posts that members reported')
-  reports
-    .command('list', { isDefault: true })
-    .description('list the posts that are hidden or have open reports')
-    .action(list)
-  reports
-    .command('restore <post-id>')
-    .description('show a post again and dismiss its reports')
-    .action(async (id: string) => {
-      await callAsOperator(api.restorePost, { params: { id } })
-      console.log(`Restored ${id}`)
-    })
-  reports
-    .command('remove <post-id>')
-    .description('delete a post with its comments, likes and photos')
-    .action(async (id: string) => {
-      await callAsOperator(api.removePost, { params: { id } })
-      console.log(`Removed ${id}`)
-    })
-  return reports
+export async function restorePost(id: string) {
+  await callAsOperator(api.restorePost, { params: { id } })
+  console.log(`Restored ${id}`)
+}
+
+export async function removePost(id: string) {
+  await callAsOperator(api.removePost, { params: { id } })
+  console.log(`Removed ${id}`)
 }

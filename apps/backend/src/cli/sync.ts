@@ -1,6 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 import { api, type SyncCounts, type SyncRun } from '@adoption/shared'
-import { Command } from 'commander'
 import { formatDistanceToNowStrict } from 'date-fns/formatDistanceToNowStrict'
 import { callAsOperator } from './operator-client'
 import { printable } from './printable'
@@ -22,7 +21,7 @@ function printRun(label: string, run: SyncRun) {
   for (const warning of run.warnings) printRow('Warning', warning)
 }
 
-async function showStatus({ json }: { json?: boolean }) {
+export async function showStatus({ json }: { json?: boolean }) {
   const status = await callAsOperator(api.getStatus, {})
   const { lastGood, failure, progress, callsToday } = status
   if (failure) process.exitCode = 1
@@ -46,18 +45,9 @@ async function showProgress(signal: AbortSignal) {
   }
 }
 
-async function sync() {
+export async function sync() {
   const done = new AbortController()
   // The sync's own answer tells of a failure.
   showProgress(done.signal).catch(() => {})
   printRun('Finished', await callAsOperator(api.runSync, {}).finally(() => done.abort()))
 }
-
-export const statusCommand = () =>
-  new Command('status')
-    .description("show the running server's last sync; exits with 1 if that failed")
-    .option('--json', 'print it as JSON')
-    .action(showStatus)
-
-export const syncCommand = () =>
-  new Command('sync').description('make the running server do a full sync now').action(sync)

@@ -1,6 +1,5 @@
 import { Argument, Command, Option } from 'commander'
-import { FAULT_KINDS, FAULT_TARGETS } from '../provider/faults'
-import { KINDS, PROCESS_STATES } from '../provider/rows'
+import { FAULT_KINDS, FAULT_TARGETS, KINDS, PROCESS_STATES } from '../provider/choices'
 import { CONTROL_PATH } from './path'
 
 /** Where the demo's stand-in listens, and where the command looks for it. */

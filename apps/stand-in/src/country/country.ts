@@ -1,14 +1,13 @@
 import { addDays, CLAIM_DAYS, koreaDay, type Kind, type Day } from '@adoption/shared'
+import { PROCESS_STATES, type Status } from '../provider/choices'
 import {
   applyFields,
   compactDay,
   pad,
-  PROCESS_STATES,
   timestamp,
   type AnimalRow,
   type Fields,
   type RegionYear,
-  type Status,
 } from '../provider/rows'
 import { createOffices, type Office } from './offices'
 import { photoFields } from './photo-names'

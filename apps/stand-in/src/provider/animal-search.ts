@@ -1,6 +1,7 @@
 import { addDays, daysBetween, type Day } from '@adoption/shared'
+import { PROCESS_STATES } from './choices'
 import type { Entry } from './register'
-import { compactDay, parseDay, PROCESS_STATES, type AnimalRow, type RegionLists } from './rows'
+import { compactDay, parseDay, type AnimalRow, type RegionLists } from './rows'
 
 const DEFAULT_WINDOW_DAYS = 31
 const LONGEST_RANGE_DAYS = 1095

@@ -1,24 +1,6 @@
 import { z } from 'zod'
 import { json, QUOTA_SPENT, text, UNAUTHORIZED, UNKNOWN_KEY, xml, type Answer } from './answers'
-
-export const FAULT_KINDS = [
-  'slow',
-  'hang',
-  'cutShort',
-  'serverError',
-  'xmlError',
-  'unknownKey',
-  'quotaSpent',
-  'tooManyRequests',
-  'unauthorized',
-  'noRows',
-  'notFound',
-  'htmlPage',
-  'truncatedFile',
-  'redirect',
-] as const
-
-export const FAULT_TARGETS = ['animals', 'regions', 'shelters', 'photos'] as const
+import { FAULT_KINDS, FAULT_TARGETS } from './choices'
 
 export const faultSchema = z.strictObject({
   kind: z.enum(FAULT_KINDS),

@@ -2,13 +2,14 @@ import { Router } from 'express'
 import { openCaptures } from '../captures'
 import { createCountry, type NewAnimal, type Population } from '../country/country'
 import { regionLists } from '../country/regions'
+import { PROCESS_STATES, type Status } from './choices'
 import { createFaults, type Fault } from './faults'
 import { createGateway, type Call } from './gateway'
 import { openJournal } from './journal'
 import { photoRoutes } from './photo-routes'
 import { createRegister } from './register'
 import { providerRoutes } from './routes'
-import { PROCESS_STATES, type Fields, type RegionYear, type Status } from './rows'
+import type { Fields, RegionYear } from './rows'
 
 const ANIMALS_PER_EMPTY_ROW = 700
 

@@ -1,4 +1,4 @@
-import { koreaDay, koreaHour, type Kind, type Day } from '@adoption/shared'
+import { koreaDay, koreaHour, type Day } from '@adoption/shared'
 
 /** Raw provider fields. Undefined removes a field, as the provider leaves out empty ones. */
 export type Fields = Record<string, string | undefined>
@@ -23,24 +23,6 @@ export interface RegionLists {
 
 /** The region lists before and after the reorganisation of July 2026. */
 export type RegionYear = '2025' | '2026'
-
-export const PROCESS_STATES = {
-  protecting: '보호중',
-  adopted: '종료(입양)',
-  returned: '종료(반환)',
-  euthanised: '종료(안락사)',
-  deceased: '종료(자연사)',
-  transferred: '종료(기증)',
-  released: '종료(방사)',
-}
-
-export type Status = keyof typeof PROCESS_STATES
-
-export const KINDS = {
-  dog: { code: '417000', name: '개', label: '[개]' },
-  cat: { code: '422400', name: '고양이', label: '[고양이]' },
-  other: { code: '429900', name: '기타', label: '[기타축종]' },
-} satisfies Record<Kind, unknown>
 
 export const PHOTO_FOLDER = '/openapi/service/rest/fileDownloadSrvc/files/shelter'
 export const PHOTO_FIELDS = Array.from({ length: 8 }, (_, slot) => `popfile${slot + 1}`)
