@@ -6,6 +6,7 @@ import { answerErrors } from './middleware/errors'
 import { dataHeaders, pageHeaders, requestId } from './middleware/headers'
 import { limitClients } from './middleware/rate-limit'
 import { allRoutes } from './routes'
+import { sendReadyPages } from './routes/animals'
 import { createRouter } from './routes/route'
 import { webAppRouter } from './routes/web-app'
 import { secretOf } from './secrets'
@@ -21,6 +22,7 @@ export function mountApp(app: Express, services: Services) {
     .use(requestId)
     .use(dataHeaders)
     .use(limitClients(config.RATE_LIMIT_PER_MINUTE))
+    .use(sendReadyPages(services))
     .use(compression())
     .use(express.json({ limit: '1mb' }))
     .use(createRouter(allRoutes(services), authorize))

@@ -1,5 +1,5 @@
 import { api } from '@adoption/shared'
-import type { Request, Response } from 'express'
+import type { Request, RequestHandler, Response } from 'express'
 import type { Services } from '../services'
 import type { Answer } from '../services/catalogue'
 import { rawRoute, route } from './route'
@@ -17,9 +17,18 @@ function send(req: Request, res: Response, answer: Answer) {
   return res.end(body)
 }
 
+/** Most requests are for a page that has been asked for before, and need no parsing or routing. */
+export const sendReadyPages =
+  ({ catalogue }: Services): RequestHandler =>
+  (req, res, next) => {
+    const answer = req.method === 'GET' && catalogue.readyPage(req.url)
+    if (answer) send(req, res, answer)
+    else next()
+  }
+
 export const animalRoutes = ({ catalogue }: Services) => [
   rawRoute(api.listAnimals, async ({ query, req, res }) =>
-    send(req, res, await catalogue.page(query))
+    send(req, res, await catalogue.page(query, req.url))
   ),
   rawRoute(api.listRegions, async ({ req, res }) => send(req, res, await catalogue.regionList())),
   route(api.getAnimal, ({ params }) => catalogue.animal(params.noticeNo)),

@@ -28,12 +28,14 @@ export function answerOf(json: Buffer, noticeNos: string[] = []): Answer {
 
 export function createAnswerCache(megabytes: number) {
   const maxSize = Math.floor(megabytes * 2 ** 20)
-  const sizeCalculation = ({ json }: Answer) =>
-    Math.ceil(json.length * SIZE_FACTOR) + OVERHEAD_BYTES
+  const sizeCalculation = ({ json }: Answer, key: string) =>
+    Math.ceil(json.length * SIZE_FACTOR) + key.length + OVERHEAD_BYTES
   const cache = maxSize > 0 ? new LRUCache<string, Answer>({ maxSize, sizeCalculation }) : undefined
   let drops = 0
 
   return {
+    ready: (key: string) => cache?.get(key),
+
     async get(key: string, build: () => Promise<Answer>) {
       const cached = cache?.get(key)
       if (cached) return cached

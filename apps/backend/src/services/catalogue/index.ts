@@ -16,7 +16,10 @@ export { LISTED_DAYS } from './mirror'
 type ListQuery = InputOf<typeof api.listAnimals>['query']
 
 export interface Catalogue {
-  page: (query: ListQuery) => Promise<Answer>
+  /** Keeps the answer under the address that asked for it. */
+  page: (query: ListQuery, address: string) => Promise<Answer>
+  /** What `page` last gave for this address, while that still holds. */
+  readyPage: (address: string) => Answer | undefined
   regionList: () => Promise<Answer>
   animal: (noticeNo: string) => Promise<Animal & { syncedAt: string | null }>
   shelter: (id: string) => Promise<Shelter>
@@ -79,6 +82,8 @@ export async function createCatalogue(
     return answerOf(pageJson(items, { nextCursor, total, urgent, syncedAt }), noticeNos)
   }
 
+  const keyOf = (address: string) => koreaDay(context.now()) + address
+
   async function findMany(noticeNos: string[]) {
     const found = await records.read(noticeNos)
     return new Map(
@@ -87,8 +92,8 @@ export async function createCatalogue(
   }
 
   return {
-    page: query =>
-      answers.get(koreaDay(context.now()) + JSON.stringify(query), () => buildPage(query)),
+    page: (query, address) => answers.get(keyOf(address), () => buildPage(query)),
+    readyPage: address => answers.ready(keyOf(address)),
     regionList: () =>
       answers.get('regions', async () => answerOf(Buffer.from(JSON.stringify(regions.list())))),
     async animal(noticeNo) {
