@@ -91,7 +91,7 @@ export function search(listing: Listing, regions: Regions, request: Search) {
   const traits = wanted.reduce((bits, condition) => bits | traitBits(condition), 0)
   const ages = wanted.flatMap(({ age }) => age ?? [])
 
-  function scan({ entries, columns }: Shelf, words: string[]) {
+  function scan({ entries, columns }: Shelf, words: Word[]) {
     for (let at = 0; at < entries.length; at++) {
       const entry = entries[at] as Entry
       const foundDay = columns.foundDay[at] ?? 0
