@@ -1,6 +1,5 @@
 import type { Animal } from '@adoption/shared'
 import Images from 'lucide-react-native/icons/images'
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Badge } from '@/components/ui/Badge'
@@ -16,14 +15,8 @@ interface Props {
 
 /** Fills the card's photo frame, inside its button: it holds no control of its own. */
 export function CardPhoto({ animal }: Props) {
-  // The list hands a card to one animal after another, and nothing of the last may stay.
-  return <FirstWorkingPhoto key={animal.noticeNo} animal={animal} />
-}
-
-function FirstWorkingPhoto({ animal }: Props) {
   const { t } = useTranslation()
   const failures = usePhotoFailures()
-  const [loaded, setLoaded] = useState(false)
   const { kind, coverIndex } = animal
   const photos = photosOf(animal)
   const photo = failures.firstWorking(photos, coverIndex)
@@ -34,12 +27,11 @@ function FirstWorkingPhoto({ animal }: Props) {
   }
   return (
     <>
-      {!loaded && !photo.info && <PhotoPlaceholder kind={kind} />}
+      {!photo.info && <PhotoPlaceholder kind={kind} />}
       <PhotoImage
         photo={photo}
         size="card"
         transition={FADE_MS}
-        onLoad={() => setLoaded(true)}
         onError={() => failures.add(photo)}
       />
       {photos.length > 1 && (

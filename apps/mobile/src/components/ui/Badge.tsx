@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native'
+import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { radius, spacing, useColors, type ColorName } from '@/theme'
 import { Icon } from './Icon'
@@ -12,7 +13,13 @@ interface Props {
   readonly large?: boolean
 }
 
-export function Badge({ label, icon, fill = 'muted', ink = 'text', large }: Props) {
+export const Badge = memo(function Badge({
+  label,
+  icon,
+  fill = 'muted',
+  ink = 'text',
+  large,
+}: Props) {
   const colors = useColors()
   return (
     <View
@@ -28,7 +35,7 @@ export function Badge({ label, icon, fill = 'muted', ink = 'text', large }: Prop
       </Text>
     </View>
   )
-}
+})
 
 const styles = StyleSheet.create({
   badge: {
