@@ -1,7 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import { useEffect, useState } from 'react'
+import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
+import { create } from 'zustand'
 import { AccountEffects } from '@/providers/AccountEffects'
 import { AlertEffects } from '@/providers/AlertEffects'
 import { AnimalDetailScreen } from '@/screens/AnimalDetailScreen'
@@ -45,10 +46,23 @@ function useNavigationTheme() {
   }
 }
 
+// Not state of the navigator, which would draw the first screen twice.
+const useIsReady = create(() => false)
+
+function NavigatingEffects() {
+  useEffect(() => () => useIsReady.setState(false), [])
+  if (!useIsReady()) return null
+  return (
+    <>
+      <AccountEffects />
+      <AlertEffects />
+    </>
+  )
+}
+
 export function RootNavigator() {
   const { t } = useTranslation()
   const theme = useNavigationTheme()
-  const [ready, setReady] = useState(false)
 
   useEffect(() => {
     const timer = setTimeout(() => void preloadScreens(), PRELOAD_AFTER_MS)
@@ -61,7 +75,7 @@ export function RootNavigator() {
       linking={linking}
       theme={theme}
       documentTitle={{ formatter: () => t('common.appName') }}
-      onReady={() => setReady(true)}
+      onReady={() => useIsReady.setState(true)}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -74,9 +88,7 @@ export function RootNavigator() {
         <Stack.Screen name="PostDetail" component={PostDetail} />
         <Stack.Screen name="ComposePost" component={ComposePost} />
       </Stack.Navigator>
-      {/* These navigate, so they wait for the navigator. */}
-      {ready && <AccountEffects />}
-      {ready && <AlertEffects />}
+      <NavigatingEffects />
     </NavigationContainer>
   )
 }
