@@ -33,6 +33,16 @@ test('a commit is flushed to the disk before it returns', async () => {
   expect(flushed).toContain(fs.statSync(join(folder, 'pg_wal', name)).ino)
 })
 
+test('a chain of queries lets other work in between them', async () => {
+  const order = []
+  for (const step of ['first', 'second']) {
+    setImmediate(() => order.push('other work'))
+    await database.db.execute('select 1')
+    order.push(step)
+  }
+  expect(order).toEqual(['other work', 'first', 'other work', 'second'])
+})
+
 test('dead rows and old log files do not pile up', async () => {
   const sizes = []
   for (let minute = 0; minute < 8; minute++) {

@@ -1,6 +1,5 @@
 import type { Day } from '@adoption/shared'
 import { and, gt, gte, lte, sql, type SQL } from 'drizzle-orm'
-import { setImmediate as yieldToRequests } from 'node:timers/promises'
 import type { Db } from '../../db/database'
 import { animals } from '../../db/schema/animals'
 import { readSyncState } from '../../db/sync-state'
@@ -42,7 +41,6 @@ export async function readChanges(db: Db, after: number, foundFrom?: Day) {
       .from(animals)
       .where(and(isUnread, lte(animals.revision, read), isWanted))
     entries.push(...(batch?.sources ?? []).map(entryOf))
-    await yieldToRequests()
     if (read >= head.revision) head = await readSyncState(db)
   }
   const { revision, directoryRevision, lastGood } = head

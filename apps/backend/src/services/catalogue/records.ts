@@ -1,6 +1,5 @@
 import type { Animal, PhotoSet } from '@adoption/shared'
 import { LRUCache } from 'lru-cache'
-import { setImmediate as yieldToRequests } from 'node:timers/promises'
 import type { Context } from '../../context'
 import { isAnyOf } from '../../db/any-of'
 import { animals, type AnimalRow } from '../../db/schema/animals'
@@ -83,7 +82,6 @@ export function createRecords({ db }: Context, photos: Photos, shelters: Shelter
         else missing.push(noticeNo)
       }
       for (let start = 0; start < missing.length; start += BATCH_SIZE) {
-        if (start > 0) await yieldToRequests()
         const loaded = await load(missing.slice(start, start + BATCH_SIZE))
         for (const [noticeNo, json] of loaded) found.set(noticeNo, json)
       }

@@ -68,7 +68,6 @@ export async function syncAnimals(context: Context, { regions, catalogue }: Sync
       }
     }
     counts.read = seen.size
-    await yieldToRequests()
     const ids = contents.map(content => content.providerId)
     const stored = await readFingerprints(db, ids)
     const differing = contents.filter(each => each.fingerprint !== stored.get(each.providerId))
@@ -90,7 +89,6 @@ export async function syncAnimals(context: Context, { regions, catalogue }: Sync
     counts.added += stored.added.length
     counts.updated += stored.updated.length
     counts.statusChanged += stored.statusChanged.length
-    await yieldToRequests()
     await catalogue.refresh()
     for (const followUp of followUps) {
       await followUp?.().catch(err => log.error({ err }, 'Could not pass on a change'))
@@ -99,7 +97,6 @@ export async function syncAnimals(context: Context, { regions, catalogue }: Sync
 
   async function store(contents: AnimalContent[]) {
     for (let start = 0; start < contents.length; start += batchSize) {
-      await yieldToRequests()
       stopping.throwIfAborted()
       await storeBatch(contents.slice(start, start + batchSize))
     }
