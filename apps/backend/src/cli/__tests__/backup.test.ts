@@ -1,4 +1,4 @@
-import { readFile, stat, writeFile } from 'node:fs/promises'
+import { readFile, stat, symlink, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { buffer } from 'node:stream/consumers'
 import { gzipSync } from 'node:zlib'
@@ -90,6 +90,13 @@ test('a backup is private, and never overwrites a file', async () => {
   expect(await operate(server, ['backup', file])).toMatchObject(refusal('exists already'))
 })
 
+test('a backup into a missing folder names the folder', async () => {
+  const missing = join(folder, 'missing')
+  expect(await operate(server, ['backup', join(missing, 'backup.tar.gz')])).toMatchObject(
+    refusal(`There is no folder ${missing}`)
+  )
+})
+
 describe('a bad file changes nothing', () => {
   async function archiveOf(entries) {
     const archive = pack()
@@ -119,9 +126,9 @@ describe('a bad file changes nothing', () => {
 test('an abandoned backup leaves the server running', async () => {
   const running = await server.spawnAnother()
   onTestFinished(() => server.stop())
-  expect(
-    await operate(running, ['backup', join(folder, 'missing', 'backup.tar.gz')])
-  ).toMatchObject(refusal('ENOENT'))
+  const unwritable = join(folder, 'abandoned.tar.gz')
+  await symlink(join(folder, 'missing', 'draft'), `${unwritable}.partial`)
+  expect(await operate(running, ['backup', unwritable])).toMatchObject(refusal('ENOENT'))
   expect(await operate(running, ['backup', join(folder, 'next.tar.gz')])).toMatchObject({ code: 0 })
 })
 
