@@ -21,12 +21,17 @@ const CONDITIONS = new Map([
 
 const PROVINCE_NAMES = new Set([...PROVINCES.keys()].flatMap(namesOfProvince).map(foldText))
 
+const singularOf = (word: string) =>
+  word.replace(/(?<=[a-z]{3})(?<!coll)ies$/, 'y').replace(/(?<=[a-z]{3})s$/, '')
+
 /** A word as typed, and as a breed and a colour would be spelt in English. */
 function readWord(typed: string) {
-  const singular = typed.replace(/(?<=[a-z]{3})ies$/, 'y').replace(/(?<=[a-z]{3})s$/, '')
+  const singular = singularOf(typed)
+  const translated = breedInEnglish(typed)
   return {
     typed,
-    breed: runTogether(breedInEnglish(typed) ?? singular) || typed,
+    partOfBreed: runTogether(singular) || typed,
+    wholeBreed: translated && `|${runTogether(translated)}`,
     colour: foldText(colourInEnglish(typed) ?? singular.replace('gray', 'grey')),
     isProvince: PROVINCE_NAMES.has(typed),
   }
@@ -45,22 +50,32 @@ export function readSearch(text = '') {
 /** The words that the names of a province and its district leave to be found. */
 export function wordsBeyond([province, district]: Region[], words: Word[]) {
   if (!province) return words
-  const provinceNames = namesOfProvince(province.name).map(foldText)
+  const provinceNames = namesOfProvince(province.name)
+    .flatMap(name => [name, PROVINCES.get(name)?.nameEn ?? name])
+    .map(foldText)
+  const districtNames = district ? [district.name, district.nameEn ?? ''].map(foldText) : []
   const text = searchText(province.name, province.nameEn, district?.name, district?.nameEn)
   // 광주 also means Gyeonggi's 광주시, but 대구 never means Busan's 해운대구.
   const isNamed = ({ typed, isProvince }: Word) =>
     isProvince
-      ? provinceNames.includes(typed) || district?.name.startsWith(typed)
+      ? provinceNames.includes(typed) || districtNames.some(name => name.startsWith(typed))
       : text.includes(typed)
   return words.filter(word => !isNamed(word))
 }
 
-export function hasWord(entry: Entry, { typed, breed, colour, isProvince }: Word) {
+function isOfBreed({ breedText }: Entry, { typed, partOfBreed, wholeBreed }: Word) {
+  if (breedText.includes(typed)) return true
+  // A translation names one breed and its mixes: 돼지 is neither a pigeon nor a guinea pig.
+  if (wholeBreed) return breedText.endsWith(wholeBreed) || breedText.includes(`${wholeBreed}mix`)
+  return partOfBreed !== typed && breedText.includes(partOfBreed)
+}
+
+export function hasWord(entry: Entry, word: Word) {
+  const { typed, colour, isProvince } = word
   if (isProvince) return entry.shelterText.startsWith(typed)
   return (
-    entry.breedText.includes(typed) ||
+    isOfBreed(entry, word) ||
     entry.colourText.includes(typed) ||
-    (breed !== typed && entry.breedText.includes(breed)) ||
     (colour !== typed && entry.colourText.includes(colour)) ||
     entry.shelterText.includes(typed) ||
     entry.ownText.includes(typed)

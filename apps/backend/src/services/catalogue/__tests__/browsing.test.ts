@@ -62,7 +62,8 @@ describe('search', () => {
     beagle = await insert({ breed: '비글', noticeNo: '서울-강남-2027-77777', fields })
     const lookalikes = { happenPlace: '해운대구 우동', specialMark: '2개월' }
     await insert({ kind: 'cat', region: '부산광역시 해운대구', fields: lookalikes })
-    await insert({ breed: '시츄' })
+    for (const breed of ['시츄', '보더 콜리']) await insert({ breed })
+    for (const breed of ['미니피그', '비둘기', '기니피그']) await insert({ kind: 'other', breed })
   })
 
   test.each([
@@ -95,6 +96,8 @@ describe('search', () => {
     ['Mixed-breed dog', a => a.breed === '믹스견'],
     ['shih-tzu', a => a.breed === '시츄'],
     ['시추', a => a.breed === '시츄'],
+    ['collies', a => /Collie/.test(a.breedEn)],
+    ['돼지', a => a.breedEn === 'Pig'],
     ['하얀색', a => /white/i.test(a.colourEn)],
     ['부산시', a => a.noticeNo.startsWith('부산')],
     ['전라북도', a => a.noticeNo.startsWith('전북')],
@@ -103,6 +106,15 @@ describe('search', () => {
     const expected = keysOf((await walkAnimals(server)).filter(fits))
     expect(expected.length).toBeGreaterThan(0)
     expect(keysOf(await walkAnimals(server, { q }))).toEqual(expected)
+  })
+
+  test.each([
+    ['Gwangju', '광주'],
+    ['Jeollanam-do', '전라남도'],
+  ])('finds a merged province by its former English name, %s', async (english, korean) => {
+    const expected = keysOf(await walkAnimals(server, { q: korean }))
+    expect(expected.length).toBeGreaterThan(0)
+    expect(keysOf(await walkAnimals(server, { q: english }))).toEqual(expected)
   })
 
   test('finds by shelter, needs every word, and takes no patterns', async () => {
