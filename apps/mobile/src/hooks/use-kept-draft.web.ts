@@ -1,2 +1,2 @@
 /** A browser's picked photos do not outlive their page. */
-export function useKeptDraft() {}
+export const useKeptDraft = () => ({ forget() {} })

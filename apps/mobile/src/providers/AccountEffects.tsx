@@ -7,8 +7,10 @@ import { onForeignWrite } from '@/lib/on-foreign-write'
 import { keepSocketOpen } from '@/lib/socket'
 import { SESSION_KEY } from '@/lib/stored-session'
 import { navigationRef } from '@/navigation/ref'
+import { forgetDraftsOf } from '@/store/kept-drafts'
 import {
   followOtherWindow,
+  onAccountDeleted,
   onMemberChange,
   refreshProfile,
   refuseToken,
@@ -60,6 +62,7 @@ export function AccountEffects() {
   useMemberDataKeptApart()
   useEffect(() => followSessionWithSocket(), [])
   useEffect(() => onForeground(catchUp), [])
+  useEffect(() => onAccountDeleted(id => void forgetDraftsOf(id)), [])
   useEffect(() => onForeignWrite(SESSION_KEY, () => void followOtherWindow()), [])
   useEffect(() => {
     if (online) catchUp()

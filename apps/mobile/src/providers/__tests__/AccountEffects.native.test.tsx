@@ -1,10 +1,12 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
 import { dehydrate, hydrate, useQuery } from '@tanstack/react-query'
-import { act, screen } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 import { Text } from 'react-native'
 import { answerCalls, MINA } from '@/__tests__/support/account-server'
 import { renderInApp } from '@/__tests__/support/render'
 import { queryClient } from '@/lib/query-client'
-import { useMember, useSession } from '@/store/session'
+import { keepDraft } from '@/store/kept-drafts'
+import { deleteAccount, useMember, useSession } from '@/store/session'
 import { AccountEffects } from '../AccountEffects'
 
 jest.mock('@/lib/socket', () => ({ keepSocketOpen: () => () => {} }))
@@ -63,4 +65,14 @@ it('drops the saved data when the app was killed just after sign-out', async () 
   await app.unmount()
   await launchAs(null)
   expect(await screen.findByText('Nothing')).toBeOnTheScreen()
+})
+
+it("deletes a member's kept drafts with the account, and nobody else's", async () => {
+  answerCalls({ 'delete /me': {} })
+  await keepDraft({ memberId: 'mina' }, {})
+  await keepDraft({ memberId: 'mina', editedId: 'first' }, {})
+  await keepDraft({ memberId: 'jun' }, {})
+  await act(deleteAccount)
+  const drafts = async () => (await AsyncStorage.getAllKeys()).filter(key => /draft/.test(key))
+  await waitFor(async () => expect(await drafts()).toEqual(['post-draft:jun:new']))
 })

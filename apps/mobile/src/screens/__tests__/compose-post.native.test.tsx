@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import axios from 'axios'
+import { randomUUID } from 'expo-crypto'
 import { ImageManipulator } from 'expo-image-manipulator'
 import {
   getPendingResultAsync,
@@ -17,7 +18,7 @@ import { navigationRef } from '@/navigation/ref'
 import { useSession } from '@/store/session'
 import { ComposePostScreen } from '../ComposePostScreen'
 
-jest.mock('expo-crypto', () => ({ randomUUID: () => 'chosen-id' }))
+jest.mock('expo-crypto', () => ({ randomUUID: jest.fn(() => 'chosen-id') }))
 jest.mock('expo-image-picker', () => ({
   getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
@@ -52,6 +53,16 @@ const openCompose = () =>
 
 const appTurns = state => act(() => AppState.addEventListener.mock.lastCall[1](state))
 
+function acceptPosts() {
+  const sent = []
+  axios.defaults.adapter = async ({ url, data }) => {
+    const isUpload = url.endsWith('/media')
+    sent.push(isUpload ? data.getParts() : JSON.parse(data))
+    return { status: 201, data: isUpload ? { urls: ['/media/1'] } : JSON.parse(data) }
+  }
+  return sent
+}
+
 beforeEach(async () => {
   jest.clearAllMocks()
   useSession.setState({ restored: true, member: MINA, token: 'secret' })
@@ -79,6 +90,35 @@ test('a draft that outlived the background is not kept', async () => {
   expect(await AsyncStorage.getAllKeys()).toEqual(['post-draft:mina:new'])
   await appTurns('active')
   expect(await AsyncStorage.getAllKeys()).toEqual([])
+})
+
+test('an untouched form is not stored, and still gets the photo of an interrupted camera', async () => {
+  await appTurns('background')
+  expect(await AsyncStorage.getAllKeys()).toEqual([])
+  await screen.unmount()
+
+  getPendingResultAsync.mockResolvedValueOnce(picked('a'))
+  await openCompose()
+  expect(await screen.findByText('1 / 5')).toBeVisible()
+})
+
+test('a restored draft is the same post, and is forgotten when it saves in the background', async () => {
+  launchImageLibraryAsync.mockResolvedValueOnce(picked('a'))
+  await press('Gallery')
+  await screen.findByText('1 / 5')
+  await appTurns('background')
+  await screen.unmount()
+  randomUUID.mockReturnValueOnce('another-id')
+  await openCompose()
+  await screen.findByText('1 / 5')
+
+  const sent = acceptPosts()
+  await appTurns('background')
+  expect(await AsyncStorage.getAllKeys()).toEqual(['post-draft:mina:new'])
+  await press('Post')
+
+  await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]))
+  expect(sent.at(-1).id).toBe('chosen-id')
 })
 
 test('the gallery is told how many photos still fit, and is not opened for a sixth', async () => {
@@ -109,12 +149,7 @@ test('a refused camera says where to allow it', async () => {
 test("a camera's photo is compressed to a format with transparency, sent as a file and posted", async () => {
   requestCameraPermissionsAsync.mockResolvedValue({ granted: true })
   launchCameraAsync.mockResolvedValue(picked('bori'))
-  const sent = []
-  axios.defaults.adapter = async ({ url, data }) => {
-    const isUpload = url.endsWith('/media')
-    sent.push(isUpload ? data.getParts() : JSON.parse(data))
-    return { status: 201, data: isUpload ? { urls: ['/media/1'] } : JSON.parse(data) }
-  }
+  const sent = acceptPosts()
 
   await press('Camera')
   await screen.findByText('1 / 5')
