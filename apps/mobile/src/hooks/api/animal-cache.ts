@@ -5,6 +5,8 @@ import { request } from '@/lib/api'
 import { queryClient } from '@/lib/query-client'
 import { useToday } from '@/store/today'
 import { wishlist } from '@/store/wishlist'
+import { updateLinkedAnimals } from './feed/cache'
+import { revise } from './revise'
 
 export async function fetchPage(
   filter: AnimalFilter,
@@ -57,20 +59,13 @@ export const listedCopies = (noticeNo: string) =>
       items.filter(animal => animal.noticeNo === noticeNo).map(animal => ({ ...animal, syncedAt }))
     )
 
-function updateLists(animals: Map<string, Animal>) {
-  function newest(held: Animal) {
-    const heard = animals.get(held.noticeNo)
-    return heard && heard.updatedAt > held.updatedAt ? heard : held
-  }
-  for (const { filter, pages, updatedAt } of cachedLists()) {
+function updateLists(newest: (held: Animal) => Animal) {
+  for (const { filter, pages } of cachedLists()) {
     if (pages.every(({ items }) => items.every(held => newest(held) === held))) continue
-    const updated = pages.map(page => ({ ...page, items: page.items.map(newest) }))
-    // The rest of the list is no fresher for it.
-    queryClient.setQueryData(
-      listQuery(filter).queryKey,
-      data => data && { ...data, pages: updated },
-      { updatedAt }
-    )
+    revise<InfiniteData<DatedPage>>(listQuery(filter).queryKey, data => ({
+      ...data,
+      pages: data.pages.map(page => ({ ...page, items: page.items.map(newest) })),
+    }))
   }
 }
 
@@ -82,7 +77,13 @@ function updateDetail(animal: Animal) {
 
 /** Replaces every older copy of these animals, so that no two screens disagree about one. */
 export function showEverywhere(animals: Animal[]) {
-  updateLists(new Map(animals.map(animal => [animal.noticeNo, animal])))
+  const byNoticeNo = new Map(animals.map(animal => [animal.noticeNo, animal]))
+  function newest(held: Animal) {
+    const heard = byNoticeNo.get(held.noticeNo)
+    return heard && heard.updatedAt > held.updatedAt ? heard : held
+  }
+  updateLists(newest)
+  updateLinkedAnimals(newest)
   animals.forEach(updateDetail)
   wishlist.receiveAnimals(animals)
 }

@@ -1,4 +1,4 @@
-import { api, type Comment, type Post } from '@adoption/shared'
+import { api, type Animal, type Comment, type Post } from '@adoption/shared'
 import {
   infiniteQueryOptions,
   queryOptions,
@@ -8,6 +8,7 @@ import {
 import { request } from '@/lib/api'
 import { queryClient } from '@/lib/query-client'
 import { useSession } from '@/store/session'
+import { revise } from '../revise'
 
 type Pages<Item> = InfiniteData<{ items: Item[]; nextCursor: string | null }>
 
@@ -45,20 +46,6 @@ export const commentsQuery = (id: string) =>
     ...paging,
   })
 
-/**
- * Changes what is cached. A fetch under way would bring the old data back, so the change, which
- * must be safe to repeat, is made again when that ends.
- */
-function revise<Data>(queryKey: QueryKey, change: (data: Data) => Data) {
-  const query = queryClient.getQueryCache().find({ queryKey, exact: true })
-  const apply = () =>
-    queryClient.setQueryData<Data>(queryKey, data => data && change(data), {
-      updatedAt: query?.state.dataUpdatedAt,
-    })
-  apply()
-  if (query?.state.fetchStatus === 'fetching') query.promise?.then(apply, () => {})
-}
-
 const revisePages = <Item>(
   queryKey: QueryKey,
   change: (items: Item[], page: number, lastPage: number) => Item[]
@@ -76,11 +63,10 @@ const without = <Item extends { id: string }>(items: Item[], id: string) =>
 
 const listKeys = Object.values(postLists).map(list => list.queryKey)
 
-export const listedPost = (id: string) =>
-  listKeys
-    .flatMap(key => queryClient.getQueryData(key)?.pages ?? [])
-    .flatMap(page => page.items)
-    .find(post => post.id === id)
+const listedPosts = () =>
+  listKeys.flatMap(key => queryClient.getQueryData(key)?.pages ?? []).flatMap(page => page.items)
+
+export const listedPost = (id: string) => listedPosts().find(post => post.id === id)
 
 export function updateListed(id: string, fields: Partial<Post>) {
   for (const key of listKeys) {
@@ -93,6 +79,15 @@ export function updateListed(id: string, fields: Partial<Post>) {
 export function updatePost(id: string, fields: Partial<Post>) {
   updateListed(id, fields)
   revise<Post>(postQuery(id).queryKey, post => ({ ...post, ...fields }))
+}
+
+export function updateLinkedAnimals(newest: (held: Animal) => Animal) {
+  const opened = queryClient
+    .getQueriesData<Post>({ queryKey: ['member', 'post'] })
+    .flatMap(([, post]) => post ?? [])
+  for (const { id, linkedAnimal: held } of [...listedPosts(), ...opened]) {
+    if (held && newest(held) !== held) updatePost(id, { linkedAnimal: newest(held) })
+  }
 }
 
 export function listPost(post: Post) {
