@@ -3,8 +3,11 @@ import { use, useEffect, useState } from 'react'
 import { onOnlineChange } from '@/lib/connection'
 import type { Photo } from '@/lib/photos'
 
-/** The photos that did not load. They all get another try when the connection or the screen returns. */
-export function usePhotoFailures() {
+/**
+ * The photos that did not load. They all get another try when the connection or the screen returns,
+ * or once a recycled row has had another `owner`.
+ */
+export function usePhotoFailures(owner?: string) {
   const [paths, setPaths] = useState<string[]>([])
   const navigation = use(NavigationContext)
   const anyFailed = paths.length > 0
@@ -16,12 +19,16 @@ export function usePhotoFailures() {
       onOnlineChange(online => online && retryAll()),
       navigation?.addListener('focus', retryAll),
     ]
-    return () => stops.forEach(stop => stop?.())
-  }, [anyFailed, navigation])
+    return () => {
+      stops.forEach(stop => stop?.())
+      retryAll()
+    }
+  }, [anyFailed, navigation, owner])
 
   const has = ({ path }: Photo) => paths.includes(path)
 
   return {
+    anyFailed,
     has,
     /** The first that has not failed, going round from the cover. */
     firstWorking: (photos: Photo[], coverIndex = 0) =>

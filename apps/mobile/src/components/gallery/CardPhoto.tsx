@@ -16,7 +16,7 @@ interface Props {
 /** Fills the card's photo frame, inside its button: it holds no control of its own. */
 export function CardPhoto({ animal }: Props) {
   const { t } = useTranslation()
-  const failures = usePhotoFailures()
+  const failures = usePhotoFailures(animal.noticeNo)
   const { kind, coverIndex } = animal
   const photos = photosOf(animal)
   const photo = failures.firstWorking(photos, coverIndex)

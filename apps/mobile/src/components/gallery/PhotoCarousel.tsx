@@ -44,10 +44,14 @@ function Pages({ photos: photoSet, kind, onPress }: Props) {
   const route = use(NavigationRouteContext)
   const failures = usePhotoFailures()
   const [chosen, setChosen] = useState<number>()
+  // The page that took a failed cover's place stays when the cover gets another try.
+  const [standIn, setStandIn] = useState<number>()
   const photos = photosOf(photoSet)
   const count = photos.length
-  const cover = failures.firstWorking(photos, photoSet.coverIndex)
-  const index = Math.min(chosen ?? (cover ? photos.indexOf(cover) : 0), count - 1)
+  const cover = failures.firstWorking(photos, standIn ?? photoSet.coverIndex)
+  const coverPage = cover && photos.indexOf(cover)
+  if (failures.anyFailed && standIn !== coverPage) setStandIn(coverPage)
+  const index = Math.min(chosen ?? coverPage ?? 0, count - 1)
   const paging = { index, count, onIndexChange: setChosen }
 
   function openViewer(initialIndex: number) {

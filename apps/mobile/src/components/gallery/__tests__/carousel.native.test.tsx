@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 import { useEffect, useState } from 'react'
 import { anAnimal } from '@/__tests__/support/animal'
 import { renderInApp } from '@/__tests__/support/render'
+import { connection } from '@/lib/connection'
 import { CardPhoto } from '../CardPhoto'
 import { PhotoCarousel } from '../PhotoCarousel'
 import { image, photoSet, requested, setPage, spokenPosition } from './support'
@@ -103,6 +104,14 @@ test('a failed page offers Retry and leaves its neighbour', async () => {
   expect(requested()).toEqual(['bori/1?w=720', 'bori/2?w=720'])
 })
 
+test('the page that stands in for a failed cover stays when the connection returns', async () => {
+  await showCarousel(photoSet('bori', 2))
+  await fail('bori/1?w=720')
+  for (const deviceOnline of [false, true]) await act(() => connection.setState({ deviceOnline }))
+  expect(requested()).toContain('bori/1?w=720')
+  expect(spokenPosition()).toBe('Photo 2 of 2')
+})
+
 test('a card tries the cover, then each other photo, then says so', async () => {
   await showCard(anAnimal(photoSet('bori', 3, { coverIndex: 1 })))
   for (const number of [2, 3, 1]) {
@@ -119,4 +128,13 @@ test("a recycled card drops the last animal's image view", async () => {
   await show(anAnimal(photoSet('nabi', 2, { noticeNo: 'nabi' })))
   expect(requested()).toEqual(['nabi/1?w=720'])
   expect(before).not.toBeOnTheScreen()
+})
+
+test('a card that comes back in a recycled row tries its cover again', async () => {
+  const bori = anAnimal(photoSet('bori', 2, { noticeNo: 'bori' }))
+  const show = await showCard(bori)
+  await fail('bori/1?w=720')
+  await show(anAnimal(photoSet('nabi', 2, { noticeNo: 'nabi' })))
+  await show(bori)
+  expect(requested()).toEqual(['bori/1?w=720'])
 })
