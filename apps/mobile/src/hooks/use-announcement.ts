@@ -1,9 +1,12 @@
 import { useEffect } from 'react'
 import { AccessibilityInfo } from 'react-native'
 
-/** Has a phone's screen reader say the text. A browser's goes by `role="alert"` and `aria-live`. */
-export function useAnnouncement(text: string | false | undefined) {
+/**
+ * Has a phone's screen reader say the text, and again on each new `occasion`. A browser's goes by
+ * `role="alert"` and `aria-live`.
+ */
+export function useAnnouncement(text: string | false | undefined, occasion?: unknown) {
   useEffect(() => {
     if (text) AccessibilityInfo.announceForAccessibility(text)
-  }, [text])
+  }, [text, occasion])
 }

@@ -1,4 +1,5 @@
 import type { AnimalFilter, AnimalPage } from '@adoption/shared'
+import { useIsFocused } from '@react-navigation/native'
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -31,8 +32,6 @@ export function ListHeader({
 }: Props) {
   const { t } = useTranslation()
   const sort = t(`browse.sort.${filter.sort}`)
-  const count = total !== undefined && t('browse.total', { count: total })
-  useAnnouncement(count)
   return (
     <View style={styles.header}>
       <StaleNotice syncedAt={syncedAt} />
@@ -41,9 +40,7 @@ export function ListHeader({
         <UrgentShortcuts counts={urgent} onChoose={onChange} />
       )}
       <View style={styles.summary}>
-        <Text variant="bodyStrong" aria-live="polite">
-          {count}
-        </Text>
+        <Total total={total} />
         <TextButton
           icon={ArrowDownUp}
           color="text"
@@ -54,6 +51,17 @@ export function ListHeader({
         />
       </View>
     </View>
+  )
+}
+
+function Total({ total }: Pick<Props, 'total'>) {
+  const { t } = useTranslation()
+  const text = total !== undefined && t('browse.total', { count: total })
+  useAnnouncement(useIsFocused() && text)
+  return (
+    <Text variant="bodyStrong" aria-live="polite">
+      {text}
+    </Text>
   )
 }
 

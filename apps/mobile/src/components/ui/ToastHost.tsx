@@ -25,7 +25,7 @@ export function ToastHost() {
 function CurrentToast() {
   const styles = useStyles()
   const { toast } = useToast()
-  useAnnouncement(toast?.message)
+  useAnnouncement(toast?.message, toast)
 
   useEffect(() => {
     if (!toast) return
