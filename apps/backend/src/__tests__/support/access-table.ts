@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import { APP_RETURN_URL, pathOf } from '@adoption/shared'
 import { notifications } from '../../db/schema/alerts'
 import { created, formOf, plainPhoto } from './feed'
@@ -61,7 +62,7 @@ export const accessTable: Record<string, [Record<string, number>, ((scene) => un
   'GET /auth/methods': [anyone(200)],
   'POST /auth/email-otp/send-verification-otp': [
     anyone(200),
-    () => ({ body: { email: 'asker@example.com', type: 'sign-in' } }),
+    () => ({ body: { email: `${randomUUID()}@example.com`, type: 'sign-in' } }),
   ],
   'POST /auth/sign-in/email-otp': [
     anyone(200),
