@@ -1,6 +1,6 @@
 import { foldText, type AnimalFilter, type Region } from '@adoption/shared'
 import { namesOfProvince, PROVINCES } from '../regions/provinces'
-import { breedInEnglish } from '../vocabulary/breeds'
+import { breedInEnglish, isSpecies } from '../vocabulary/breeds'
 import { colourInEnglish } from '../vocabulary/colours'
 import { runTogether, searchText, type Entry } from './entry'
 
@@ -27,12 +27,11 @@ const singularOf = (word: string) =>
 /** A word as typed, and as a breed and a colour would be spelt in English. */
 function readWord(typed: string) {
   const singular = singularOf(typed)
-  const translated = breedInEnglish(typed)
   return {
     typed,
-    partOfBreed: runTogether(singular) || typed,
-    wholeBreed: translated && `|${runTogether(translated)}`,
+    breed: runTogether(breedInEnglish(typed) ?? singular) || typed,
     colour: foldText(colourInEnglish(typed) ?? singular.replace('gray', 'grey')),
+    isSpecies: isSpecies(typed),
     isProvince: PROVINCE_NAMES.has(typed),
   }
 }
@@ -63,11 +62,11 @@ export function wordsBeyond([province, district]: Region[], words: Word[]) {
   return words.filter(word => !isNamed(word))
 }
 
-function isOfBreed({ breedText }: Entry, { typed, partOfBreed, wholeBreed }: Word) {
-  if (breedText.includes(typed)) return true
-  // A translation names one breed and its mixes: 돼지 is neither a pigeon nor a guinea pig.
-  if (wholeBreed) return breedText.endsWith(wholeBreed) || breedText.includes(`${wholeBreed}mix`)
-  return partOfBreed !== typed && breedText.includes(partOfBreed)
+function isOfBreed({ breedText }: Entry, word: Word) {
+  if (breedText.includes(word.typed)) return true
+  // A species is named whole: 돼지 is neither a pigeon nor a guinea pig.
+  if (word.isSpecies) return breedText.endsWith(`|${word.breed}`)
+  return word.breed !== word.typed && breedText.includes(word.breed)
 }
 
 export function hasWord(entry: Entry, word: Word) {

@@ -1,7 +1,7 @@
 import { foldText } from '@adoption/shared'
 import { glossary } from './glossary'
 
-const BREEDS = glossary(`
+const DOGS_AND_CATS = glossary(`
   Mixed-breed dog: 믹스견; Mixed-breed cat: 믹스묘; Mixed breed: 믹스 잡종 혼종; Other: 기타 기타축종
   Jindo: 진도견 진돗개 진도; Sapsali: 삽살개; Pungsan: 풍산견 풍산개; Donggyeongi: 동경견; Tosa: 도사 도사견
   Akita: 아키다 아키타; Shiba Inu: 시바 시바견; Spitz: 스피츠; Pomspitz: 폼피츠; Chow Chow: 차우차우
@@ -31,7 +31,9 @@ const BREEDS = glossary(`
   Scottish Fold: 스코티시폴드; Highland Fold: 하일랜드폴드; Persian: 페르시안; Munchkin: 먼치킨
   Chinchilla Persian: 페르시안-페르시안친칠라; Turkish Angora: 터키시앙고라; Abyssinian: 아비시니안
   Maine Coon: 메인쿤; Sphynx: 스핑크스
+`)
 
+const OTHER_SPECIES = glossary(`
   Rabbit: 토끼 토까; Hamster: 햄스터; Guinea pig: 기니피그; Hedgehog: 고슴도치; Ferret: 페럿 페릿
   Sugar glider: 슈가글라이더; Fennec fox: 사막여우; Raccoon: 라쿤; Goat: 염소 흑염소; Pig: 돼지 미니피그
   Turtle: 거북 거북이; Red-eared slider: 붉은귀거북; Tortoise: 육지거북; Lizard: 도마뱀; Snake: 뱀
@@ -39,6 +41,10 @@ const BREEDS = glossary(`
   Fancy pigeon: 앵무비둘기; Parrot: 앵무새 앵무; Lovebird: 모란앵무; Cockatiel: 왕관앵무
   Budgerigar: 사랑앵무 잉꼬
 `)
+
+const BREEDS = new Map([...DOGS_AND_CATS, ...OTHER_SPECIES])
+
+export const isSpecies = (word: string) => OTHER_SPECIES.has(word)
 
 export function breedInEnglish(breed: string) {
   const spelling = foldText(breed).replaceAll(' ', '')

@@ -97,6 +97,7 @@ describe('search', () => {
     ['shih-tzu', a => a.breed === '시츄'],
     ['시추', a => a.breed === '시츄'],
     ['collies', a => /Collie/.test(a.breedEn)],
+    ['잡종', a => /^Mixed.breed/.test(a.breedEn)],
     ['돼지', a => a.breedEn === 'Pig'],
     ['하얀색', a => /white/i.test(a.colourEn)],
     ['부산시', a => a.noticeNo.startsWith('부산')],
