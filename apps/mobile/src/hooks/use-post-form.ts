@@ -12,25 +12,26 @@ import { useKeptDraft } from './use-kept-draft'
 
 /** The form of a new post, or of the given one. A failure leaves all of it for another try. */
 export function usePostForm(edited?: Post) {
-  const [newId] = useState(randomUUID)
   const form = useForm({
     resolver: zodResolver(finishedDraftSchema),
     mode: 'onChange',
     defaultValues: {
-      id: edited?.id ?? newId,
       photos: edited?.imageUrls.map(uri => ({ uri, onServer: true })) ?? [],
       text: edited?.text ?? '',
       linkedNoticeNo: edited?.linkedNoticeNo ?? null,
     },
   })
   const keptDraft = useKeptDraft(form, edited?.id)
+  // The same on every try, so the server makes one post however many of them reach it.
+  // A kept draft does not carry it: rewritten days later, it would replace a published post.
+  const [id] = useState(randomUUID)
   const [uploaded] = useState(() => new Map<string, string[]>())
   const [progress, setProgress] = useState(0)
   const underWay = useRef<AbortController>(null)
 
   useEffect(() => () => underWay.current?.abort(), [])
 
-  async function save({ id, photos, ...fields }: Draft, signal: AbortSignal) {
+  async function save({ photos, ...fields }: Draft, signal: AbortSignal) {
     const imageUrls: string[] = []
     for (const [index, { uri, onServer }] of photos.entries()) {
       const show = (share: number) => setProgress((index + share) / photos.length)
@@ -41,7 +42,7 @@ export function usePostForm(edited?: Post) {
     }
     setProgress(1)
     const content = { ...fields, imageUrls }
-    await (edited ? editPost(id, content) : publishPost(id, content))
+    await (edited ? editPost(edited.id, content) : publishPost(id, content))
     keptDraft.forget()
   }
 

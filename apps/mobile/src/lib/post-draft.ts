@@ -5,8 +5,6 @@ import { z } from 'zod'
 const photoSchema = z.object({ uri: z.string(), onServer: z.boolean() })
 
 export const draftSchema = z.object({
-  /** The same on every try, so the server makes one post however many of them reach it. */
-  id: z.string(),
   photos: z.array(photoSchema),
   text: z.string(),
   linkedNoticeNo: z.string().nullable(),

@@ -102,7 +102,7 @@ test('an untouched form is not stored, and still gets the photo of an interrupte
   expect(await screen.findByText('1 / 5')).toBeVisible()
 })
 
-test('a restored draft is the same post, and is forgotten when it saves in the background', async () => {
+test('a restored draft replaces no earlier post, and is forgotten when it saves in the background', async () => {
   launchImageLibraryAsync.mockResolvedValueOnce(picked('a'))
   await press('Gallery')
   await screen.findByText('1 / 5')
@@ -118,7 +118,7 @@ test('a restored draft is the same post, and is forgotten when it saves in the b
   await press('Post')
 
   await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]))
-  expect(sent.at(-1).id).toBe('chosen-id')
+  expect(sent.at(-1).id).toBe('another-id')
 })
 
 test('the gallery is told how many photos still fit, and is not opened for a sixth', async () => {
