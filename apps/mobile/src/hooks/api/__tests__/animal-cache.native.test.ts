@@ -41,3 +41,17 @@ test('posts show a newer copy of their linked animal, and never an older one', (
   expect(listedPost('listed').linkedAnimal).toEqual(adopted)
   expect(queryClient.getQueryData(opened).linkedAnimal).toEqual(adopted)
 })
+
+test('news of an animal does not bring back a link that a fetch under way finds removed', async () => {
+  queryClient.setQueryData(postLists.feed.queryKey, firstPage({ id: 'listed', linkedAnimal: bori }))
+  answerCalls({
+    'get /posts': () => {
+      showEverywhere([adopted])
+      return { items: [{ id: 'listed', linkedAnimal: null }], nextCursor: null }
+    },
+  })
+
+  await new InfiniteQueryObserver(queryClient, postLists.feed).refetch()
+
+  expect(listedPost('listed').linkedAnimal).toBeNull()
+})

@@ -68,26 +68,32 @@ const listedPosts = () =>
 
 export const listedPost = (id: string) => listedPosts().find(post => post.id === id)
 
-export function updateListed(id: string, fields: Partial<Post>) {
+type Change = (post: Post) => Post
+
+function reviseListed(id: string, change: Change) {
   for (const key of listKeys) {
-    revisePages<Post>(key, posts =>
-      posts.map(post => (post.id === id ? { ...post, ...fields } : post))
-    )
+    revisePages<Post>(key, posts => posts.map(post => (post.id === id ? change(post) : post)))
   }
 }
 
-export function updatePost(id: string, fields: Partial<Post>) {
-  updateListed(id, fields)
-  revise<Post>(postQuery(id).queryKey, post => ({ ...post, ...fields }))
+function revisePost(id: string, change: Change) {
+  reviseListed(id, change)
+  revise(postQuery(id).queryKey, change)
 }
 
+export const updateListed = (id: string, fields: Partial<Post>) =>
+  reviseListed(id, post => ({ ...post, ...fields }))
+
+export const updatePost = (id: string, fields: Partial<Post>) =>
+  revisePost(id, post => ({ ...post, ...fields }))
+
 export function updateLinkedAnimals(newest: (held: Animal) => Animal) {
+  const linkOf = ({ linkedAnimal }: Post) => linkedAnimal && newest(linkedAnimal)
   const opened = queryClient
     .getQueriesData<Post>({ queryKey: ['member', 'post'] })
     .flatMap(([, post]) => post ?? [])
-  for (const { id, linkedAnimal: held } of [...listedPosts(), ...opened]) {
-    if (held && newest(held) !== held) updatePost(id, { linkedAnimal: newest(held) })
-  }
+  const outdated = [...listedPosts(), ...opened].filter(post => linkOf(post) !== post.linkedAnimal)
+  for (const { id } of outdated) revisePost(id, post => ({ ...post, linkedAnimal: linkOf(post) }))
 }
 
 export function listPost(post: Post) {
