@@ -1,6 +1,7 @@
 import type { AnimalFilter, AnimalPage } from '@adoption/shared'
 import { useIsFocused } from '@react-navigation/native'
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { StaleNotice } from '@/components/animals/StaleNotice'
@@ -57,7 +58,10 @@ export function ListHeader({
 function Total({ total }: Pick<Props, 'total'>) {
   const { t } = useTranslation()
   const text = total !== undefined && t('browse.total', { count: total })
-  useAnnouncement(useIsFocused() && text)
+  // Silent behind another screen, and on coming back to the same total.
+  const [spoken, setSpoken] = useState<typeof text>(false)
+  if (useIsFocused() && spoken !== text) setSpoken(text)
+  useAnnouncement(spoken)
   return (
     <Text variant="bodyStrong" aria-live="polite">
       {text}
