@@ -14,7 +14,7 @@ import type { SyncScope } from './schedule'
 import { readFingerprints, storeAnimals } from './store'
 
 /** The embedded database holds up every request while it writes a batch. */
-const BATCH_SIZE = { embedded: 200, postgres: 1000 }
+export const BATCH_SIZE = { embedded: 200, postgres: 1000 }
 const MALFORMED_LOGGED = 20
 
 export type ChangedAnimal = Pick<

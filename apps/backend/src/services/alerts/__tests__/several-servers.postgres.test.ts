@@ -4,6 +4,7 @@ import { expect, onTestFinished, test } from 'vitest'
 import { numbersOf, PATIENTLY, recordPushes, subscriber } from '../../../__tests__/support/alerts'
 import { connect } from '../../../__tests__/support/members'
 import { startTestServer } from '../../../__tests__/support/server'
+import { BATCH_SIZE } from '../../sync/animals'
 
 async function start(options) {
   const server = await startTestServer(options)
@@ -70,7 +71,13 @@ test('kill -9 in the middle of writing a fan-out neither loses nor doubles an al
   ]
   const admit = (length, region) =>
     Array.from({ length }, () => server.standIn.insertAnimal({ region }))
-  const [before, middle, after] = [admit(300), admit(1, '부산광역시 해운대구'), admit(300)]
+  const inOwnBatch = (length, region) => {
+    admit(BATCH_SIZE.postgres, '대구광역시 중구')
+    return admit(length, region)
+  }
+  const before = admit(300)
+  const middle = inOwnBatch(1, '부산광역시 해운대구')
+  const after = inOwnBatch(300)
 
   await killAtLock(server, 'select from users where id = $1 for update', [busan.id])
   expect((await seoul.inbox()).length).toBeGreaterThan(0)
