@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native'
 import { create } from 'zustand'
 import { describeFailure } from '@/i18n'
 
@@ -9,8 +10,11 @@ interface Toast {
 export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }))
 
 /** A short message at the foot of the screen. It replaces the one before. */
-export const showToast = (message: string, action?: Toast['action']) =>
+export function showToast(message: string, action?: Toast['action']) {
   useToast.setState({ toast: { message, action } })
+  // Not in the host, of which the photo viewer mounts a second.
+  AccessibilityInfo.announceForAccessibility(message)
+}
 
 export const showFailure = (error: unknown) => showToast(describeFailure(error))
 

@@ -8,7 +8,6 @@ import { Icon } from '@/components/ui/Icon'
 import { IconButton } from '@/components/ui/IconButton'
 import { Tappable } from '@/components/ui/Tappable'
 import { Text } from '@/components/ui/Text'
-import { useAnnouncement } from '@/hooks/use-announcement'
 import { openLocalPush } from '@/lib/push/local-channel'
 import { hideBanner, useBanner } from '@/store/push/banner'
 import { makeStyles, radius, readingColumn, spacing } from '@/theme'
@@ -21,7 +20,6 @@ export function PushBanner() {
   const styles = useStyles()
   const { top } = useSafeAreaInsets()
   const push = useBanner()
-  useAnnouncement(push !== null && `${push.title}. ${push.body}`)
 
   useEffect(() => {
     if (!push) return

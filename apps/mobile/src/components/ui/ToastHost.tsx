@@ -1,7 +1,6 @@
 import { useEffect } from 'react'
 import { KeyboardAvoidingView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { useAnnouncement } from '@/hooks/use-announcement'
 import { hideToast, useToast } from '@/store/toast'
 import { makeStyles, radius, readingColumn, spacing, TOUCH_TARGET } from '@/theme'
 import { Tappable } from './Tappable'
@@ -25,7 +24,6 @@ export function ToastHost() {
 function CurrentToast() {
   const styles = useStyles()
   const { toast } = useToast()
-  useAnnouncement(toast?.message, toast)
 
   useEffect(() => {
     if (!toast) return

@@ -1,8 +1,13 @@
+import { AccessibilityInfo } from 'react-native'
 import { create } from 'zustand'
 import type { Push } from '@/lib/push/types'
 
 /** The push that the open app is showing. */
 export const useBanner = create<Push | null>(() => null)
 
-export const showBanner = (push: Push) => useBanner.setState(push, true)
+export function showBanner(push: Push) {
+  useBanner.setState(push, true)
+  AccessibilityInfo.announceForAccessibility(`${push.title}. ${push.body}`)
+}
+
 export const hideBanner = () => useBanner.setState(null, true)
