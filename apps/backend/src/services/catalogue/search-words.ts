@@ -52,7 +52,7 @@ export function wordsBeyond([province, district]: Region[], words: Word[]) {
   const provinceNames = namesOfProvince(province.name)
     .flatMap(name => [name, PROVINCES.get(name)?.nameEn ?? name])
     .map(foldText)
-  const districtNames = district ? [district.name, district.nameEn ?? ''].map(foldText) : []
+  const districtNames = district ? [district.name, district.nameEn].map(foldText) : []
   const text = searchText(province.name, province.nameEn, district?.name, district?.nameEn)
   // 광주 also means Gyeonggi's 광주시, but 대구 never means Busan's 해운대구.
   const isNamed = ({ typed, isProvince }: Word) =>

@@ -5,30 +5,32 @@ import {
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
+  type ImagePickerResult,
 } from 'expo-image-picker'
 import { renderUpload, uploadFormat } from './photo-file'
 
 export type PhotoSource = 'gallery' | 'camera'
 
+const urisOf = ({ assets }: ImagePickerResult) => assets?.map(({ uri }) => uri) ?? []
+
 /** The addresses of the chosen photos on the device, or null when the camera is not allowed. */
 export async function pickPhotos(source: PhotoSource, room: number) {
   if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return null
   // The system's own picker needs no permission.
-  const { assets } = await (source === 'camera'
+  const result = await (source === 'camera'
     ? launchCameraAsync()
     : launchImageLibraryAsync({
         allowsMultipleSelection: true,
         orderedSelection: true,
         selectionLimit: room,
       }))
-  return assets?.map(({ uri }) => uri) ?? []
+  return urisOf(result)
 }
 
 /** What was picked after Android had closed the screen that asked for it. */
 export async function interruptedPicks() {
   const result = await getPendingResultAsync()
-  const assets = result && 'assets' in result ? result.assets : null
-  return assets?.map(({ uri }) => uri) ?? []
+  return result && 'assets' in result ? urisOf(result) : []
 }
 
 /** Saves an upright copy within the long edge's limit, which is far below the limit in bytes. */

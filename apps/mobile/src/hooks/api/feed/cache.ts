@@ -28,10 +28,12 @@ const listQuery = (name: 'listPosts' | 'listOwnPosts') =>
 
 export const postLists = { feed: listQuery('listPosts'), own: listQuery('listOwnPosts') }
 
+const OPENED_POSTS = ['member', 'post']
+
 /** It lives only while a screen shows it, so it is never older than a list's copy. */
 export const postQuery = (id: string) =>
   queryOptions({
-    queryKey: ['member', 'post', id],
+    queryKey: [...OPENED_POSTS, id],
     queryFn: ({ signal }) => request(api.getPost, { params: { id } }, { signal }),
     gcTime: 0,
     meta: { keep: 'never' },
@@ -90,7 +92,7 @@ export const updatePost = (id: string, fields: Partial<Post>) =>
 export function updateLinkedAnimals(newest: (held: Animal) => Animal) {
   const linkOf = ({ linkedAnimal }: Post) => linkedAnimal && newest(linkedAnimal)
   const opened = queryClient
-    .getQueriesData<Post>({ queryKey: ['member', 'post'] })
+    .getQueriesData<Post>({ queryKey: OPENED_POSTS })
     .flatMap(([, post]) => post ?? [])
   const outdated = [...listedPosts(), ...opened].filter(post => linkOf(post) !== post.linkedAnimal)
   for (const { id } of outdated) revisePost(id, post => ({ ...post, linkedAnimal: linkOf(post) }))
