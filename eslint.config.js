@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs'
 import expo from 'eslint-config-expo/flat.js'
 import { defineConfig, globalIgnores } from 'eslint/config'
 import globals from 'globals'
@@ -8,17 +9,34 @@ const imports = expo.find(config => config.plugins?.import).plugins.import
 
 const TESTS = ['**/__tests__/**', 'e2e/**']
 
-/** Each layer may import its own and those after it, never one before it. */
-const oneWay = (root, layers) =>
-  layers.slice(1).map((layer, index) => ({
-    target: layer.map(folder => `${root}/${folder}`),
-    from: layers.slice(0, index + 1).flatMap(above => above.map(folder => `${root}/${folder}`)),
-    message: `Imports point one way: ${layers.map(names => names.join(' and ')).join(' → ')}.`,
+/**
+ * A layer may import itself and those after it, never one before it. Every folder under the root
+ * must have a place. Knip refuses circles between files.
+ */
+function oneWay(root, order) {
+  const layers = order.split(' → ')
+  for (const entry of readdirSync(new URL(root, import.meta.url), { withFileTypes: true })) {
+    if (entry.isDirectory() && ![...layers, '__tests__'].includes(entry.name)) {
+      throw new Error(`${root}/${entry.name} has no place in the import rule`)
+    }
+  }
+  return layers.slice(1).map((layer, index) => ({
+    target: `${root}/${layer}`,
+    from: layers.slice(0, index + 1).map(above => `${root}/${above}`),
+    message: `Imports point one way: ${order}.`,
   }))
+}
 
 const zones = [
-  ...oneWay('apps/mobile/src', [['screens'], ['components'], ['hooks', 'store'], ['lib']]),
-  ...oneWay('apps/backend/src', [['cli'], ['routes', 'jobs'], ['services'], ['db', 'provider']]),
+  ...oneWay(
+    'apps/mobile/src',
+    'navigation → providers → screens → components → hooks → store → i18n → lib → theme'
+  ),
+  ...oneWay(
+    'apps/backend/src',
+    'cli → server → routes → jobs → middleware → services → db → provider → lib'
+  ),
+  ...oneWay('apps/stand-in/src', 'control → sign-in → provider → pictures → country → format'),
   { target: 'packages/shared', from: 'apps' },
   { target: 'apps/mobile', from: ['apps/backend', 'apps/stand-in'] },
   { target: 'apps/stand-in', from: ['apps/backend', 'apps/mobile'] },
@@ -26,7 +44,7 @@ const zones = [
 ]
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', '**/test-results', 'apps/mobile/{android,ios}']),
+  globalIgnores(['**/dist', '.wireit', '**/.expo', '**/test-results', 'apps/mobile/{android,ios}']),
   { files: ['apps/mobile/**/*.{ts,tsx}'], extends: [expo] },
   typescript.configs.strict,
   {

@@ -1,6 +1,6 @@
 import { registerRootComponent } from 'expo'
 import { App } from './src/App'
 // The system may start the app only to run this task, so it is defined before any screen.
-import './src/store/push/background'
+import './src/store/alerts/background'
 
 registerRootComponent(App)

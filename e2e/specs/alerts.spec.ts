@@ -26,7 +26,7 @@ async function signInSubscribed(page, server) {
 const expectOpen = (page, { displayNoticeNo }) =>
   expect(page.getByText(displayNoticeNo).filter({ visible: true })).toBeVisible()
 
-test('Check 8: a new dog in a subscribed district arrives as a push that opens it', async ({
+test('a new dog in a subscribed district arrives as a push that opens it', async ({
   page,
   server,
 }) => {
@@ -51,7 +51,7 @@ test('Check 8: a new dog in a subscribed district arrives as a push that opens i
   await expect(alertsTab(page)).toHaveText('Alerts')
 })
 
-test('Check 9: an adoption arrives as an alert, and the wishlist card shows it', async ({
+test('an adoption arrives as an alert, and the wishlist card shows it', async ({
   page,
   server,
 }) => {

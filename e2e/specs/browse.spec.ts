@@ -19,12 +19,12 @@ async function filterToJongnoCats(page, server) {
 
 const twoJongnoCats = Array(2).fill(/Cat · .*Jongno-gu, Seoul/)
 
-test('Check 1: filter by region and type', async ({ page, server }) => {
+test('a province, a district and a type list only their animals', async ({ page, server }) => {
   await filterToJongnoCats(page, server)
   await expect(cards(page)).toHaveText(twoJongnoCats)
 })
 
-test('Check 2: saved search restored', async ({ page, server }) => {
+test('the saved search is back after a relaunch', async ({ page, server }) => {
   await filterToJongnoCats(page, server)
   await expect(cards(page)).toHaveCount(2)
   await page.goto('/about')

@@ -30,10 +30,7 @@ async function startPost(page, server, files) {
   return member
 }
 
-test('Check 10: a sixth photo is blocked, and five make a carousel of five', async ({
-  page,
-  server,
-}) => {
+test('a sixth photo is blocked, and five make a carousel of five', async ({ page, server }) => {
   await startPost(page, server, await photoFiles(5))
   await expect(tiles(page)).toHaveCount(5)
 

@@ -5,7 +5,7 @@ test.use({ permissions: ['clipboard-read', 'clipboard-write'] })
 
 const clipboard = page => page.evaluate(() => navigator.clipboard.readText())
 
-test('Check 4: call shelter', async ({ page, server }) => {
+test("Call opens the dialler with the shelter's number", async ({ page, server }) => {
   const animal = await addAnimal(server)
   await openAnimal(page, animal)
   const session = await page.context().newCDPSession(page)
@@ -15,7 +15,7 @@ test('Check 4: call shelter', async ({ page, server }) => {
   expect((await dialled).url).toBe(`tel:${animal.shelter.phone.replaceAll('-', '')}`)
 })
 
-test('Check 5: shelter map', async ({ page, server }) => {
+test("Map shows the shelter's pin, name and address", async ({ page, server }) => {
   const animal = await addAnimal(server)
   const { name, address } = animal.shelter
   const elsewhere = []

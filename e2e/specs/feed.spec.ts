@@ -35,7 +35,7 @@ async function scrollTo(page, target) {
   }).toPass()
 }
 
-test("Check 11: a like and a comment on another's post, and the like taken back", async ({
+test("a like and a comment on another's post, and the like taken back", async ({
   page,
   server,
 }) => {
@@ -61,7 +61,7 @@ test("Check 11: a like and a comment on another's post, and the like taken back"
   await expect.poll(() => joon.read(post)).toMatchObject({ likeCount: 1, commentCount: 1 })
 })
 
-test('Check 12: offline, the cached list shows with the banner and composing is off', async ({
+test('offline, the cached list shows with the banner and composing is off', async ({
   page,
   context,
   server,

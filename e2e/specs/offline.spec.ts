@@ -1,7 +1,7 @@
 import { addAnimal, blockApi, cacheSaved, cards, expect, test } from '../support/fixtures'
 import { button, offlineBanner, shown } from '../support/locators'
 
-test('Check 12: the cached list shows under the Offline banner', async ({ page, context }) => {
+test('the cached list shows under the Offline banner', async ({ page, context }) => {
   await page.goto('/')
   await expect(cards(page).first()).toBeVisible()
   await context.setOffline(true)

@@ -22,11 +22,7 @@ function expectAnchored([x, y], before, after) {
   expect(Math.max(...drift)).toBeLessThan(0.01)
 }
 
-test('Check 3: swiping in the viewer reads 1/3, 2/3, 3/3', async ({
-  page,
-  fingers,
-  animalWith,
-}) => {
+test('swiping in the viewer reads 1/3, 2/3, 3/3', async ({ page, fingers, animalWith }) => {
   await openViewer(page, await animalWith(squares(3)))
   await expect(counter(viewer(page))).toHaveText('1/3')
   for (const number of [2, 3, 3]) {

@@ -23,7 +23,7 @@ async function swipe(page, card, distance) {
   await (await fingersOn(page)).swipe([left, top], [left + distance, top])
 }
 
-test('Check 6: a heart shows on the list, the detail and the Wishlist tab', async ({ page }) => {
+test('a heart shows on the list, the detail and the Wishlist tab', async ({ page }) => {
   await heartFirst(page, 1)
   await cards(page).first().click()
   await expect(page).toHaveURL(/\/animals\/./)
@@ -42,7 +42,7 @@ test('Check 6: a heart shows on the list, the detail and the Wishlist tab', asyn
   await expect(button(cards(page).first(), ADD)).toBeVisible()
 })
 
-test("Check 7: a guest's 2 animals join the account's 1", async ({ page, server }) => {
+test("a guest's 2 animals join the account's 1", async ({ page, server }) => {
   const animals = await listed(server, 3)
   const account = wishlistOf(server, await signIn(server, EMAIL))
   await account.add(animals[2])

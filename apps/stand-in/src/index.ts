@@ -1,4 +1,4 @@
 export type { NewAnimal } from './country/country'
 export type { Fault } from './provider/faults'
-export type { AnimalRow } from './provider/rows'
+export type { AnimalRow } from './format/rows'
 export { startStandIn, type StandIn, type StandInOptions } from './stand-in'

@@ -1,7 +1,7 @@
 import { api } from '@adoption/shared'
 import { afterAll, beforeAll, expect, test } from 'vitest'
 import { allRoutes } from '../routes'
-import { accessTable, sendAs } from './support/access-table'
+import { accessTable, sendAs } from './support/access'
 import { getAnimal } from './support/animals'
 import { joinMany } from './support/feed'
 import { OPERATOR_TOKEN, startTestServer } from './support/server'

@@ -3,9 +3,9 @@ import { rename, rm, stat } from 'node:fs/promises'
 import { dirname } from 'node:path'
 import { pipeline } from 'node:stream/promises'
 import { api } from '@adoption/shared'
-import { readConfigWithoutKey } from '../config'
-import { rootCause } from '../causes'
-import { createLog } from '../log'
+import { readConfigWithoutKey } from '../lib/config'
+import { rootCause } from '../lib/causes'
+import { createLog } from '../lib/log'
 import { streamAsOperator } from './operator-client'
 
 export async function backUp(file: string) {

@@ -11,8 +11,8 @@ import {
   type RequestOf,
 } from '@adoption/shared'
 import axios from 'axios'
-import { localUrl, readConfigWithoutKey } from '../config'
-import { secretFile } from '../secrets'
+import { localUrl, readConfigWithoutKey } from '../lib/config'
+import { secretFile } from '../lib/secrets'
 import { demoRoot } from './demo-folder'
 
 /** Finds the running server and its token from the same settings that it was started with. */

@@ -1,7 +1,7 @@
 import assert from 'node:assert'
 import { once } from 'node:events'
 import { parentPort } from 'node:worker_threads'
-import { readConfig } from '../config'
+import { readConfig } from '../lib/config'
 import { startServer } from '../server'
 import { outliveBackgroundFailures } from './lifetime'
 

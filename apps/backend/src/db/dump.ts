@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { sql, type SQL } from 'drizzle-orm'
 import { readMigrationFiles, type MigrationMeta } from 'drizzle-orm/migrator'
-import { migrationsFolder } from '../paths'
+import { migrationsFolder } from '../lib/paths'
 import type { Db } from './database'
 
 const BATCH_ROWS = 1000

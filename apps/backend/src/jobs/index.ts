@@ -1,4 +1,4 @@
-import type { Context } from '../context'
+import type { Context } from '../services/context'
 import type { Services } from '../services'
 import { keepSyncing } from './sync'
 import { startUpkeep } from './upkeep'

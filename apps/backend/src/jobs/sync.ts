@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises'
-import { ApiError } from '../api-error'
-import type { Context } from '../context'
+import { ApiError } from '../lib/api-error'
+import type { Context } from '../services/context'
 import type { Services } from '../services'
 
 const MINUTE_MS = 60_000

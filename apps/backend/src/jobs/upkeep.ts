@@ -1,9 +1,9 @@
-import type { Context } from '../context'
+import type { Context } from '../services/context'
 import type { Services } from '../services'
 
 const HOUR_MS = 3_600_000
 
-export async function startUpkeep(context: Context, { alerts, feed, photos }: Services) {
+export async function startUpkeep(context: Context, { alerts, feed, gallery }: Services) {
   const { jobs, log, stopping } = context
 
   /** Runs on whichever server gets to it first. */
@@ -13,11 +13,11 @@ export async function startUpkeep(context: Context, { alerts, feed, photos }: Se
     await jobs.work(queue, { pollingIntervalSeconds: 60 }, work)
   }
   await schedule('trim-inboxes', '20 4 * * *', alerts.inbox.trim)
-  await schedule('sweep-uploads', '40 * * * *', feed.media.sweep)
+  await schedule('sweep-uploads', '40 * * * *', feed.uploads.sweep)
 
   // A timer, since each server has a photo cache of its own.
   const timer = setInterval(() => {
-    photos.sweep().catch((err: unknown) => log.error({ err }, 'Could not sweep the photo cache'))
+    gallery.sweep().catch((err: unknown) => log.error({ err }, 'Could not sweep the photo cache'))
   }, HOUR_MS).unref()
   stopping.addEventListener('abort', () => clearInterval(timer))
 }

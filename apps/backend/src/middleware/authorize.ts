@@ -1,8 +1,8 @@
 import { createHash, timingSafeEqual } from 'node:crypto'
 import type { Endpoint } from '@adoption/shared'
 import type { Request } from 'express'
-import { ApiError } from '../api-error'
-import type { Accounts } from '../services/accounts'
+import { ApiError } from '../lib/api-error'
+import type { Accounts } from '../services/account'
 
 const digest = (text: string) => createHash('sha256').update(text).digest()
 

@@ -1,8 +1,8 @@
 import { errorStatuses, type ErrorAnswer } from '@adoption/shared'
 import type { ErrorRequestHandler } from 'express'
 import type { Logger } from 'pino'
-import { ApiError } from '../api-error'
-import { codeOf, rootCause } from '../causes'
+import { ApiError } from '../lib/api-error'
+import { codeOf, rootCause } from '../lib/causes'
 
 const DISK_FULL = /^(ENOSPC|EDQUOT|53100)$/
 /** The socket's errors, and PostgreSQL's classes for a lost connection, overload and shutdown. */

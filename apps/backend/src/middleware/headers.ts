@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import type { RequestHandler } from 'express'
 import helmet from 'helmet'
-import type { Config } from '../config'
+import type { Config } from '../lib/config'
 
 export const requestId: RequestHandler = (_req, res, next) => {
   res.setHeader('X-Request-Id', randomUUID())

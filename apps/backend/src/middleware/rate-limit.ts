@@ -1,6 +1,6 @@
 import type { RequestHandler } from 'express'
 import { rateLimit } from 'express-rate-limit'
-import { ApiError } from '../api-error'
+import { ApiError } from '../lib/api-error'
 
 /** Scrolling asks for many more pictures than pages, so files have a larger allowance of their own. */
 const FILES = /^\/(app|photos|media)\//

@@ -2,7 +2,7 @@ import { promisify } from 'node:util'
 import { api, MAX_UPLOAD_BYTES, MAX_UPLOAD_MB } from '@adoption/shared'
 import type { Request, Response } from 'express'
 import multer, { MulterError } from 'multer'
-import { ApiError } from '../api-error'
+import { ApiError } from '../lib/api-error'
 
 const FIELD = api.uploadMedia.upload
 const FORM_OVERHEAD_BYTES = 16 * 1024

@@ -1,5 +1,5 @@
 import { api } from '@adoption/shared'
-import type { Context } from '../context'
+import type { Context } from '../services/context'
 import { route } from './route'
 
 export const aboutRoutes = ({ config, database, demo, publicUrl }: Context) => [

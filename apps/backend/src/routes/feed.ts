@@ -5,15 +5,15 @@ import { rawRoute, route, type Route } from './route'
 import { sendImage } from './send-image'
 
 export const feedRoutes = ({
-  feed: { admit, media, posts, comments, moderation },
+  feed: { admit, uploads, posts, comments, moderation },
 }: Services): Route[] => [
   route(api.uploadMedia, async ({ member, req, res }) => {
     admit(member, 'uploads')
-    return { urls: [await media.store(member.id, await readUpload(req, res))] }
+    return { urls: [await uploads.store(member.id, await readUpload(req, res))] }
   }),
   rawRoute(api.getMedia, async ({ params, query, res }) =>
     // A proxy would go on serving it after its post is hidden or deleted.
-    sendImage(res, await media.read(params.id, query.w), 'private')
+    sendImage(res, await uploads.read(params.id, query.w), 'private')
   ),
 
   route(api.listPosts, ({ member, query }) => posts.page(query, member?.id)),

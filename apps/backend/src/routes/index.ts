@@ -1,17 +1,17 @@
 import type { Services } from '../services'
 import { aboutRoutes } from './about'
-import { accountRoutes } from './accounts'
+import { accountRoutes } from './account'
 import { alertRoutes } from './alerts'
 import { animalRoutes } from './animals'
 import { feedRoutes } from './feed'
 import { operatorRoutes } from './operator'
-import { photoRoutes } from './photos'
+import { galleryRoutes } from './gallery'
 import type { Route } from './route'
 import { wishlistRoutes } from './wishlist'
 
 export const allRoutes = (services: Services): Route[] => [
   ...animalRoutes(services),
-  ...photoRoutes(services),
+  ...galleryRoutes(services),
   ...aboutRoutes(services.context),
   ...accountRoutes(services),
   ...wishlistRoutes(services),

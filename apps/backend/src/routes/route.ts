@@ -1,7 +1,7 @@
 import type { AnswerOf, Endpoint, InputOf } from '@adoption/shared'
 import { Router, type Request, type Response } from 'express'
-import { ApiError } from '../api-error'
-import type { Member } from '../services/accounts'
+import { ApiError } from '../lib/api-error'
+import type { Member } from '../services/account'
 
 type Caller<E extends Endpoint> = E['access'] extends 'member'
   ? { member: Member }

@@ -1,7 +1,7 @@
 import type { ServerResponse } from 'node:http'
 import { Router } from 'express'
 import serveCompressed from 'express-static-gzip'
-import { webAppFolder } from '../paths'
+import { webAppFolder } from '../lib/paths'
 
 const HASHED_NAME = /[.-][0-9a-f]{32}\b/
 

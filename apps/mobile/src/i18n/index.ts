@@ -2,7 +2,7 @@ import type { Language } from '@adoption/shared'
 import { getLocales } from 'expo-localization'
 import { createInstance } from 'i18next'
 import { initReactI18next, useTranslation } from 'react-i18next'
-import { failureCode } from '@/lib/api'
+import { failureCode } from '@/lib/network/api'
 import { catalogue } from './catalogue'
 import { markLanguage } from './mark-language'
 

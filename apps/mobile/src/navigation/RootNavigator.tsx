@@ -5,27 +5,29 @@ import { useTranslation } from 'react-i18next'
 import { create } from 'zustand'
 import { AccountEffects } from '@/providers/AccountEffects'
 import { AlertEffects } from '@/providers/AlertEffects'
-import { AnimalDetailScreen } from '@/screens/AnimalDetailScreen'
+import { AnimalDetailScreen } from '@/screens/animal/AnimalDetailScreen'
 import { useColors, useScheme } from '@/theme'
 import { linking } from './linking'
 import { onDemand, preloadScreens } from './on-demand'
-import { navigationRef } from './ref'
+import { navigationRef } from '@/lib/navigation/ref'
 import { TabNavigator } from './TabNavigator'
-import type { RootRoutes } from './types'
+import type { RootRoutes } from '@/lib/navigation/routes'
 
 const ShelterMap = onDemand(
-  async () => (await import('@/screens/ShelterMapScreen')).ShelterMapScreen
+  async () => (await import('@/screens/shelter/ShelterMapScreen')).ShelterMapScreen
 )
 const PhotoViewer = onDemand(
-  async () => (await import('@/screens/PhotoViewerScreen')).PhotoViewerScreen
+  async () => (await import('@/screens/gallery/PhotoViewerScreen')).PhotoViewerScreen
 )
-const SignIn = onDemand(async () => (await import('@/screens/SignInScreen')).SignInScreen)
-const Nickname = onDemand(async () => (await import('@/screens/NicknameScreen')).NicknameScreen)
+const SignIn = onDemand(async () => (await import('@/screens/account/SignInScreen')).SignInScreen)
+const Nickname = onDemand(
+  async () => (await import('@/screens/account/NicknameScreen')).NicknameScreen
+)
 const PostDetail = onDemand(
-  async () => (await import('@/screens/PostDetailScreen')).PostDetailScreen
+  async () => (await import('@/screens/feed/PostDetailScreen')).PostDetailScreen
 )
 const ComposePost = onDemand(
-  async () => (await import('@/screens/ComposePostScreen')).ComposePostScreen
+  async () => (await import('@/screens/feed/ComposePostScreen')).ComposePostScreen
 )
 
 const Stack = createNativeStackNavigator<RootRoutes>()

@@ -8,16 +8,18 @@ import { useTranslation } from 'react-i18next'
 import { Platform, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon } from '@/components/ui/Icon'
-import { useUnreadCount } from '@/hooks/api/use-unread-count'
-import { AnimalListScreen } from '@/screens/AnimalListScreen'
-import { WishlistScreen } from '@/screens/WishlistScreen'
+import { useUnreadCount } from '@/hooks/alerts/use-unread-count'
+import { AnimalListScreen } from '@/screens/browse/AnimalListScreen'
+import { WishlistScreen } from '@/screens/wishlist/WishlistScreen'
 import { useColors } from '@/theme'
 import { onDemand } from './on-demand'
-import type { TabRoutes } from './types'
+import type { TabRoutes } from '@/lib/navigation/routes'
 
-const Alerts = onDemand(async () => (await import('@/screens/AlertsScreen')).AlertsScreen)
-const Feed = onDemand(async () => (await import('@/screens/FeedScreen')).FeedScreen)
-const Profile = onDemand(async () => (await import('@/screens/ProfileScreen')).ProfileScreen)
+const Alerts = onDemand(async () => (await import('@/screens/alerts/AlertsScreen')).AlertsScreen)
+const Feed = onDemand(async () => (await import('@/screens/feed/FeedScreen')).FeedScreen)
+const Profile = onDemand(
+  async () => (await import('@/screens/account/ProfileScreen')).ProfileScreen
+)
 
 const Tab = createBottomTabNavigator<TabRoutes>()
 const icons = {

@@ -1,7 +1,7 @@
 import type { LinkingOptions } from '@react-navigation/native'
 import { createURL } from 'expo-linking'
-import { serverUrl } from '@/lib/server-url'
-import type { RootRoutes } from './types'
+import { serverUrl } from '@/lib/network/server-url'
+import type { RootRoutes } from '@/lib/navigation/routes'
 
 export const linking: LinkingOptions<RootRoutes> = {
   prefixes: [createURL('/'), 'adoption://', serverUrl],

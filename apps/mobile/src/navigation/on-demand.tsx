@@ -1,6 +1,6 @@
 import { useEffect, useState, type ComponentType } from 'react'
 import { ErrorMessage } from '@/components/ui/ErrorMessage'
-import { ApiFailure } from '@/lib/api'
+import { ApiFailure } from '@/lib/network/api'
 
 const loaders: (() => Promise<unknown>)[] = []
 

@@ -1,13 +1,13 @@
 import { useEffect, useLayoutEffect } from 'react'
-import { useOnline } from '@/hooks/use-online'
+import { useOnline } from '@/hooks/network/use-online'
 import { i18n, useLanguage } from '@/i18n'
-import { claimMemberCache, refillMemberCache } from '@/lib/member-cache'
-import { onForeground } from '@/lib/on-foreground'
-import { onForeignWrite } from '@/lib/on-foreign-write'
-import { keepSocketOpen } from '@/lib/socket'
-import { SESSION_KEY } from '@/lib/stored-session'
-import { navigationRef } from '@/navigation/ref'
-import { forgetDraftsOf } from '@/store/kept-drafts'
+import { claimMemberCache, refillMemberCache } from '@/lib/cache/member-cache'
+import { onForeground } from '@/lib/platform/on-foreground'
+import { onForeignWrite } from '@/lib/platform/on-foreign-write'
+import { keepSocketOpen } from '@/lib/network/socket'
+import { SESSION_KEY } from '@/lib/account/stored-session'
+import { navigationRef } from '@/lib/navigation/ref'
+import { forgetDraftsOf } from '@/store/feed/kept-drafts'
 import {
   followOtherWindow,
   onAccountDeleted,
@@ -18,8 +18,8 @@ import {
   sendSignOuts,
   updateProfile,
   useSession,
-} from '@/store/session'
-import { showToast } from '@/store/toast'
+} from '@/store/account/session'
+import { showToast } from '@/store/ui/toast'
 
 function useMemberDataKeptApart() {
   const memberId = useSession(session => session.member?.id)

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary'
 import { ScrollView, StyleSheet } from 'react-native'
 import { ErrorMessage } from '@/components/ui/ErrorMessage'
-import { queryClient } from '@/lib/query-client'
+import { queryClient } from '@/lib/cache/query-client'
 
 function Crashed({ error, resetErrorBoundary }: FallbackProps) {
   return (

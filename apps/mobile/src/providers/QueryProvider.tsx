@@ -1,9 +1,9 @@
 import { focusManager, onlineManager } from '@tanstack/react-query'
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client'
 import type { ReactNode } from 'react'
-import { onOnlineChange } from '@/lib/connection'
-import { onForeground } from '@/lib/on-foreground'
-import { persistOptions, queryClient } from '@/lib/query-client'
+import { onOnlineChange } from '@/lib/network/connection'
+import { onForeground } from '@/lib/platform/on-foreground'
+import { persistOptions, queryClient } from '@/lib/cache/query-client'
 
 onlineManager.setEventListener(onOnlineChange)
 focusManager.setEventListener(onForeground)

@@ -1,8 +1,8 @@
 import { useIsRestoring } from '@tanstack/react-query'
 import { useEffect, useState, type ReactNode } from 'react'
-import { usePreferences } from '@/store/preferences'
-import { useSavedSearch } from '@/store/saved-search'
-import { restoreSession } from '@/store/session'
+import { usePreferences } from '@/store/device/preferences'
+import { useSavedSearch } from '@/store/browse/saved-search'
+import { restoreSession } from '@/store/account/session'
 
 /** Holds the first screen until the device's storage is read, so it opens as it was left. */
 export function RestoreGate({ children }: { readonly children: ReactNode }) {

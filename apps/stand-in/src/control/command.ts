@@ -1,5 +1,5 @@
 import { Argument, Command, Option } from 'commander'
-import { FAULT_KINDS, FAULT_TARGETS, KINDS, PROCESS_STATES } from '../provider/choices'
+import { FAULT_KINDS, FAULT_TARGETS, KINDS, PROCESS_STATES } from '../format/choices'
 import { CONTROL_PATH } from './path'
 
 /** Where the demo's stand-in listens, and where the command looks for it. */

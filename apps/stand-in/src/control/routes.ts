@@ -1,9 +1,9 @@
 import express, { Router, type ErrorRequestHandler } from 'express'
 import { z } from 'zod'
-import { KINDS, PROCESS_STATES } from '../provider/choices'
+import { KINDS, PROCESS_STATES } from '../format/choices'
 import { faultSchema } from '../provider/faults'
 import type { ProviderControls } from '../provider/provider'
-import { PHOTO_FIELDS } from '../provider/rows'
+import { PHOTO_FIELDS } from '../format/rows'
 
 const keyOf = <Key extends string>(table: Record<Key, unknown>) =>
   z.enum(Object.keys(table) as Key[])

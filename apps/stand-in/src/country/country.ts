@@ -1,5 +1,5 @@
 import { addDays, CLAIM_DAYS, koreaDay, type Kind, type Day } from '@adoption/shared'
-import { PROCESS_STATES, type Status } from '../provider/choices'
+import { PROCESS_STATES, type Status } from '../format/choices'
 import {
   applyFields,
   compactDay,
@@ -8,7 +8,7 @@ import {
   type AnimalRow,
   type Fields,
   type RegionYear,
-} from '../provider/rows'
+} from '../format/rows'
 import { createOffices, type Office } from './offices'
 import { photoFields } from './photo-names'
 import { createRandom, type Random, type Weighted } from './random'

@@ -1,4 +1,4 @@
-import type { RegionYear } from '../provider/rows'
+import type { RegionYear } from '../format/rows'
 import { PROVINCES } from './provinces'
 import type { Random } from './random'
 import { districtsOf, fullName, recordedNames, type District } from './regions'

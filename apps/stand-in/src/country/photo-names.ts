@@ -1,5 +1,5 @@
 import type { Day } from '@adoption/shared'
-import { compactDay, PHOTO_FIELDS, PHOTO_FOLDER, type Fields } from '../provider/rows'
+import { compactDay, PHOTO_FIELDS, PHOTO_FOLDER, type Fields } from '../format/rows'
 import type { Random, Weighted } from './random'
 
 // A photo's fate is written in the last digits of its name, so real names have one too.

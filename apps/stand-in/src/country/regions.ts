@@ -1,4 +1,4 @@
-import type { RegionLists, RegionRow, RegionYear } from '../provider/rows'
+import type { RegionLists, RegionRow, RegionYear } from '../format/rows'
 import {
   INCHEON_2026,
   MERGED_PROVINCE,

@@ -1,4 +1,4 @@
-import { pad, type ShelterRow } from '../provider/rows'
+import { pad, type ShelterRow } from '../format/rows'
 import type { Random, Weighted } from './random'
 import { fullName, type District } from './regions'
 

@@ -1,6 +1,6 @@
 import type { Kind, Day } from '@adoption/shared'
-import { KINDS } from '../provider/choices'
-import type { Fields } from '../provider/rows'
+import { KINDS } from '../format/choices'
+import type { Fields } from '../format/rows'
 import { BREEDS, type Breed } from './breeds'
 import type { Random, Weighted } from './random'
 

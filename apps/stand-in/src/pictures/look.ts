@@ -1,6 +1,6 @@
 import { createRandom } from '../country/random'
-import { KINDS } from '../provider/choices'
-import type { AnimalRow } from '../provider/rows'
+import { KINDS } from '../format/choices'
+import type { AnimalRow } from '../format/rows'
 import { mix, shade, WHITE } from './shapes'
 
 type Species = 'dog' | 'cat' | 'rabbit' | 'bird'

@@ -1,5 +1,5 @@
 import { createRandom } from '../country/random'
-import type { AnimalRow } from '../provider/rows'
+import type { AnimalRow } from '../format/rows'
 import type { Mood } from './heads'
 import { lookOf } from './look'
 import { drawAnimal, type PoseName } from './poses'

@@ -1,7 +1,7 @@
 import { addDays, daysBetween, type Day } from '@adoption/shared'
-import { PROCESS_STATES } from './choices'
+import { PROCESS_STATES } from '../format/choices'
 import type { Entry } from './register'
-import { compactDay, parseDay, type AnimalRow, type RegionLists } from './rows'
+import { compactDay, parseDay, type AnimalRow, type RegionLists } from '../format/rows'
 
 const DEFAULT_WINDOW_DAYS = 31
 const LONGEST_RANGE_DAYS = 1095

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 import { json, QUOTA_SPENT, text, UNAUTHORIZED, UNKNOWN_KEY, xml, type Answer } from './answers'
-import { FAULT_KINDS, FAULT_TARGETS } from './choices'
+import { FAULT_KINDS, FAULT_TARGETS } from '../format/choices'
 
 export const faultSchema = z.strictObject({
   kind: z.enum(FAULT_KINDS),

@@ -1,5 +1,5 @@
 import { appendFileSync, readFileSync } from 'node:fs'
-import type { AnimalRow } from './rows'
+import type { AnimalRow } from '../format/rows'
 
 /** Stands for the stand-in's address in a photo's, since the port may differ next time. */
 const ORIGIN = '{origin}'

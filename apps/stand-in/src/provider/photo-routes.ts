@@ -5,10 +5,10 @@ import { join } from 'node:path'
 import { isDeadPhoto, isPngPhoto } from '../country/photo-names'
 import { createRandom } from '../country/random'
 import { text } from './answers'
-import { KINDS } from './choices'
+import { KINDS } from '../format/choices'
 import type { Gateway } from './gateway'
 import type { PhotoOwner, Register } from './register'
-import { PHOTO_FOLDER } from './rows'
+import { PHOTO_FOLDER } from '../format/rows'
 import { drawPicture } from '../pictures/picture'
 
 const FILE_NAMES = { [KINDS.dog.code]: /dog|puppy/i, [KINDS.cat.code]: /cat|kitty/i }

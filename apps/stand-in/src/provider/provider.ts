@@ -1,15 +1,15 @@
 import { Router } from 'express'
-import { openCaptures } from '../captures'
+import { openCaptures } from '../country/captures'
 import { createCountry, type NewAnimal, type Population } from '../country/country'
 import { regionLists } from '../country/regions'
-import { PROCESS_STATES, type Status } from './choices'
+import { PROCESS_STATES, type Status } from '../format/choices'
 import { createFaults, type Fault } from './faults'
 import { createGateway, type Call } from './gateway'
 import { openJournal } from './journal'
 import { photoRoutes } from './photo-routes'
 import { createRegister } from './register'
 import { providerRoutes } from './routes'
-import type { Fields, RegionYear } from './rows'
+import type { Fields, RegionYear } from '../format/rows'
 
 const ANIMALS_PER_EMPTY_ROW = 700
 

@@ -1,5 +1,12 @@
 import { koreaDay, type Day } from '@adoption/shared'
-import { applyFields, parseDay, PHOTO_FIELDS, timestamp, type AnimalRow, type Fields } from './rows'
+import {
+  applyFields,
+  parseDay,
+  PHOTO_FIELDS,
+  timestamp,
+  type AnimalRow,
+  type Fields,
+} from '../format/rows'
 
 export interface Entry {
   /** Kept beside the row, so that one with a broken date still falls in some window. */

@@ -5,7 +5,7 @@ import { json, page, UNAUTHORIZED, UNKNOWN_KEY, type Answer } from './answers'
 import type { Target } from './faults'
 import type { Gateway } from './gateway'
 import type { Register } from './register'
-import type { RegionLists, ShelterRow } from './rows'
+import type { RegionLists, ShelterRow } from '../format/rows'
 
 /** Like a real key, it holds characters that break when it is encoded twice, or not at all. */
 export const PROVIDER_KEY = 'stand-in+sample/key=='

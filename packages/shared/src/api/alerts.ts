@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { kindChoices } from './animals'
+import { kindChoices } from './animal'
 import { instantSchema, keySchema, pageOf, pageQuerySchema } from './common'
 import type { Endpoints } from './endpoint'
 

@@ -1,9 +1,9 @@
 import { z } from 'zod'
 import { countCharacters } from '../rules/text'
-import { animalSchema } from './animals'
+import { animalSchema } from './animal'
 import { instantSchema, keySchema, pageOf, pageQuerySchema, textSchema } from './common'
 import type { Endpoints } from './endpoint'
-import { photoQuerySchema, photoSetSchema } from './photos'
+import { photoQuerySchema, photoSetSchema } from './gallery'
 
 export const MAX_POST_PHOTOS = 5
 export const MAX_POST_LENGTH = 1000

@@ -1,17 +1,19 @@
 import { aboutApi } from './about'
-import { accountApi } from './accounts'
+import { accountApi } from './account'
 import { alertApi } from './alerts'
-import { animalApi } from './animals'
+import { animalApi } from './animal'
+import { browseApi } from './browse'
 import { feedApi } from './feed'
 import { operatorApi } from './operator'
-import { photoApi } from './photos'
+import { galleryApi } from './gallery'
 import { regionApi } from './regions'
 import { shelterApi } from './shelters'
 import { wishlistApi } from './wishlist'
 
 export const api = {
+  ...browseApi,
   ...animalApi,
-  ...photoApi,
+  ...galleryApi,
   ...regionApi,
   ...shelterApi,
   ...aboutApi,

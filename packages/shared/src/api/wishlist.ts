@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { animalSchema, noticeNoParams, statuses, type Animal } from './animals'
+import { animalSchema, noticeNoParams, statuses, type Animal } from './animal'
 import { instantSchema, keySchema } from './common'
 import type { Endpoints } from './endpoint'
 

@@ -1,4 +1,5 @@
-import type { Animal, AnimalFilter } from '../api/animals'
+import type { Animal } from '../api/animal'
+import type { AnimalFilter } from '../api/browse'
 import { addDays, daysBetween, type Day } from './day'
 
 /** The owner has this long to claim an animal, whatever the length of its notice. */

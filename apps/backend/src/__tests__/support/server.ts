@@ -3,7 +3,7 @@ import { once } from 'node:events'
 import { createInterface } from 'node:readline'
 import { fileURLToPath } from 'node:url'
 import { startStandIn, type StandInOptions } from '@adoption/stand-in'
-import { readConfig } from '../../config'
+import { readConfig } from '../../lib/config'
 import { startServer, type ServerOptions } from '../../server'
 import { createStorage } from './storage'
 

@@ -5,8 +5,8 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import pg from 'pg'
 import { openEmbedded } from '../../db/embedded'
-import { createLog } from '../../log'
-import { migrationsFolder } from '../../paths'
+import { createLog } from '../../lib/log'
+import { migrationsFolder } from '../../lib/paths'
 
 export const temporaryFolder = () => mkdtemp(join(tmpdir(), 'adoption-'))
 // A photo that was being resized may still be written after its server has closed.

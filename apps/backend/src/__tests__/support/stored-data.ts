@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises'
 import { relative } from 'node:path'
-import { readConfigWithoutKey } from '../../config'
+import { readConfigWithoutKey } from '../../lib/config'
 import { openDatabase } from '../../db/open'
-import { createLog } from '../../log'
+import { createLog } from '../../lib/log'
 import { mediaFiles } from './feed'
 
 /** Every row, sequence and upload of a stopped server, in a form that both engines share. */

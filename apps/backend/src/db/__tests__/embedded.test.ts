@@ -3,7 +3,7 @@ import { syncBuiltinESMExports } from 'node:module'
 import { join } from 'node:path'
 import { afterEach, beforeEach, expect, test, vi } from 'vitest'
 import { createStorage } from '../../__tests__/support/storage'
-import { createLog } from '../../log'
+import { createLog } from '../../lib/log'
 import { openEmbedded } from '../embedded'
 
 let storage, folder, database

@@ -9,7 +9,7 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core'
-import { instant, owner, sessions } from './accounts'
+import { instant, owner, sessions } from './account'
 
 export const subscriptions = pgTable(
   'subscriptions',

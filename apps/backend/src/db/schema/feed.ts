@@ -10,7 +10,7 @@ import {
   timestamp,
   uuid,
 } from 'drizzle-orm/pg-core'
-import { owner, users } from './accounts'
+import { owner, users } from './account'
 import { animals } from './animals'
 
 // Milliseconds, as in a cursor.

@@ -8,7 +8,7 @@ import {
   text,
   timestamp,
 } from 'drizzle-orm/pg-core'
-import { owner } from './accounts'
+import { owner } from './account'
 import { animals } from './animals'
 
 /** One row for each member. Every write locks it, which puts a member's writes in one order. */

@@ -1,7 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm'
 import { isAnyOf } from '../../db/any-of'
 import type { Db } from '../../db/database'
-import { users } from '../../db/schema/accounts'
+import { users } from '../../db/schema/account'
 import { alertPrefs, noticeReminders, subscriptions } from '../../db/schema/alerts'
 import { wishlistItems } from '../../db/schema/wishlist'
 import type { Regions } from '../regions'

@@ -3,7 +3,7 @@ import { and, eq, gt } from 'drizzle-orm'
 import type { Logger } from 'pino'
 import { isAnyOf } from '../../db/any-of'
 import type { Db } from '../../db/database'
-import { sessions } from '../../db/schema/accounts'
+import { sessions } from '../../db/schema/account'
 import { deviceTokens } from '../../db/schema/alerts'
 
 /** What one sync has for one member. However many notifications, it is one push. */

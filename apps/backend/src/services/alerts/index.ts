@@ -1,5 +1,5 @@
-import type { Context } from '../../context'
-import type { Accounts } from '../accounts'
+import type { Context } from '../context'
+import type { Accounts } from '../account'
 import type { Realtime } from '../realtime'
 import type { Regions } from '../regions'
 import type { Sync } from '../sync'

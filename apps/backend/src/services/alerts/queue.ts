@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 import { sql } from 'drizzle-orm'
 import type PgBoss from 'pg-boss'
-import type { Context } from '../../context'
+import type { Context } from '../context'
 import type { Db } from '../../db/database'
 
 const POLL_MS = 2000

@@ -6,10 +6,10 @@ import {
   type Subscription,
 } from '@adoption/shared'
 import { and, eq } from 'drizzle-orm'
-import { ApiError } from '../../api-error'
-import type { Context } from '../../context'
+import { ApiError } from '../../lib/api-error'
+import type { Context } from '../context'
 import type { Db } from '../../db/database'
-import { sessions, users } from '../../db/schema/accounts'
+import { sessions, users } from '../../db/schema/account'
 import { alertPrefs, deviceTokens, subscriptions } from '../../db/schema/alerts'
 import type { Regions } from '../regions'
 

@@ -1,7 +1,7 @@
 import { readdir } from 'node:fs/promises'
 import { join, relative, sep } from 'node:path'
 import { z } from 'zod'
-import { codeOf } from '../../causes'
+import { codeOf } from '../../lib/causes'
 
 // A backup is a gzipped tar of the manifest, then batches of rows, then the uploads.
 export const MANIFEST = 'manifest.json'

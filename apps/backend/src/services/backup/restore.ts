@@ -7,11 +7,11 @@ import { pipeline } from 'node:stream/promises'
 import { createGunzip, gunzipSync } from 'node:zlib'
 import type { Logger } from 'pino'
 import { extract } from 'tar-stream'
-import type { Config } from '../../config'
+import type { Config } from '../../lib/config'
 import type { Db } from '../../db/database'
 import { hasOtherServers, holdsData, loadTables } from '../../db/dump'
 import { openDatabase } from '../../db/open'
-import { lockFolder } from '../../folder-lock'
+import { lockFolder } from '../../lib/folder-lock'
 import { BATCH_ENTRY, listUploads, MANIFEST, manifestSchema, UPLOAD_ENTRY } from './layout'
 
 async function* entriesOf(file: string) {

@@ -5,7 +5,7 @@ import { pipeline } from 'node:stream/promises'
 import { promisify } from 'node:util'
 import { createGzip, gzip } from 'node:zlib'
 import { pack } from 'tar-stream'
-import type { Context } from '../../context'
+import type { Context } from '../context'
 import { dumpTables } from '../../db/dump'
 import { batchEntry, ignoreMissing, listUploads, MANIFEST, type Manifest } from './layout'
 

@@ -1,6 +1,6 @@
 import { daySchema, keySchema, sorts, type AnimalFilter } from '@adoption/shared'
 import { z } from 'zod'
-import { ApiError } from '../../api-error'
+import { ApiError } from '../../lib/api-error'
 
 const cursorSchema = z
   .tuple([z.enum(sorts), daySchema, z.int32().min(0), z.int(), keySchema])

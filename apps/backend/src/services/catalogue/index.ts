@@ -1,14 +1,14 @@
 import { koreaDay, type Animal, type api, type InputOf, type Shelter } from '@adoption/shared'
-import { ApiError } from '../../api-error'
-import type { Context } from '../../context'
-import type { Photos } from '../photos'
+import { ApiError } from '../../lib/api-error'
+import type { Context } from '../context'
+import type { Gallery } from '../gallery'
 import type { Regions } from '../regions'
 import { answerOf, createAnswerCache, type Answer } from './answers'
 import { decodeCursor, encodeCursor } from './cursor'
 import { createMirror } from './mirror'
-import { createRecords } from './records'
+import { createRecords } from '../animal/records'
 import { search } from './search'
-import { createShelters } from './shelters'
+import { createShelters } from '../shelter'
 
 export type { Answer } from './answers'
 export { LISTED_DAYS } from './mirror'
@@ -40,10 +40,10 @@ function pageJson(items: Uint8Array[], rest: object) {
 
 export async function createCatalogue(
   context: Context,
-  { regions, photos }: { regions: Regions; photos: Photos }
+  { regions, gallery }: { regions: Regions; gallery: Gallery }
 ): Promise<Catalogue> {
   const shelters = createShelters(context, regions)
-  const records = createRecords(context, photos, shelters)
+  const records = createRecords(context, gallery, shelters)
   const answers = createAnswerCache(context.config.RESPONSE_CACHE_MB)
 
   function drop(noticeNo?: string) {
@@ -51,7 +51,7 @@ export async function createCatalogue(
     answers.drop(noticeNo)
   }
 
-  photos.onChange(drop)
+  gallery.onChange(drop)
   const mirror = await createMirror(context, {
     async reloadDirectory() {
       await regions.reload()

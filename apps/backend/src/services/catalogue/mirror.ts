@@ -1,6 +1,6 @@
 import { addDays, koreaDay } from '@adoption/shared'
 import pLimit from 'p-limit'
-import type { Context } from '../../context'
+import type { Context } from '../context'
 import { CATALOGUE_CHANNEL, createSyncState } from '../../db/sync-state'
 import { readChanges } from './changes'
 import { dayNumber } from './entry'

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm'
-import { ApiError } from '../../api-error'
+import { ApiError } from '../../lib/api-error'
 import type { Db } from '../../db/database'
 import { posts } from '../../db/schema/feed'
 

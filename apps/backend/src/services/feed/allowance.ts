@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache'
-import { ApiError } from '../../api-error'
-import type { Context } from '../../context'
-import type { Member } from '../accounts'
+import { ApiError } from '../../lib/api-error'
+import type { Context } from '../context'
+import type { Member } from '../account'
 
 export const WRITES_PER_HOUR = {
   uploads: 200,

@@ -1,7 +1,7 @@
-import type { Context } from '../../context'
-import type { Accounts } from '../accounts'
+import type { Context } from '../context'
+import type { Accounts } from '../account'
 import type { Catalogue } from '../catalogue'
-import { createMedia } from '../media'
+import { createUploads } from '../uploads'
 import { createAllowance } from './allowance'
 import { createComments } from './comments'
 import { createModeration } from './moderation'
@@ -13,19 +13,19 @@ export function createFeed(
   context: Context,
   { accounts, catalogue }: { accounts: Accounts; catalogue: Catalogue }
 ) {
-  const media = createMedia(context)
+  const uploads = createUploads(context)
   const reading = createReading(context, catalogue)
 
   accounts.onDelete(async (tx, memberId) => {
     await uncountMember(tx, memberId)
     // Deleting the account leaves its uploads without an owner, which is to say discarded.
-    return media.removeDiscarded
+    return uploads.removeDiscarded
   })
 
   return {
-    media,
+    uploads,
     admit: createAllowance(context),
-    posts: { ...reading, ...createWriting(context, media) },
+    posts: { ...reading, ...createWriting(context, uploads) },
     comments: createComments(context),
     moderation: createModeration(context, reading),
   }

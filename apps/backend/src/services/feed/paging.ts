@@ -1,7 +1,7 @@
 import { asc, desc, sql } from 'drizzle-orm'
 import type { PgColumn } from 'drizzle-orm/pg-core'
 import { z } from 'zod'
-import { ApiError } from '../../api-error'
+import { ApiError } from '../../lib/api-error'
 
 export interface PageQuery {
   cursor?: string

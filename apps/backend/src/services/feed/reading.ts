@@ -1,10 +1,10 @@
 import type { Post } from '@adoption/shared'
 import { and, eq, getTableColumns, not, sql, type SQL } from 'drizzle-orm'
-import type { Context } from '../../context'
-import { users } from '../../db/schema/accounts'
+import type { Context } from '../context'
+import { users } from '../../db/schema/account'
 import { likes, posts, uploads } from '../../db/schema/feed'
 import type { Catalogue } from '../catalogue'
-import { mediaUrl } from '../media'
+import { uploadUrl } from '../uploads'
 import { isVisible, noSuchPost } from './access'
 import { byTime, toPage, type PageQuery } from './paging'
 
@@ -44,7 +44,7 @@ export function createReading({ db }: Context, catalogue: Catalogue) {
     const animals = await catalogue.findMany(rows.flatMap(row => row.linkedNoticeNo ?? []))
     return rows.map(({ photos, createdAt, editedAt, ...row }) => ({
       ...row,
-      imageUrls: photos.map(({ id }) => mediaUrl(id)),
+      imageUrls: photos.map(({ id }) => uploadUrl(id)),
       imageInfo: photos.map(({ id, ...info }) => info),
       linkedAnimal: animals.get(row.linkedNoticeNo ?? '') ?? null,
       createdAt: createdAt.toISOString(),

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto'
 import type { LikeState, NewPost, PostChanges } from '@adoption/shared'
 import { and, eq } from 'drizzle-orm'
-import { ApiError } from '../../api-error'
-import type { Context } from '../../context'
+import { ApiError } from '../../lib/api-error'
+import type { Context } from '../context'
 import type { Db } from '../../db/database'
 import { animals } from '../../db/schema/animals'
 import { likes, posts, reports } from '../../db/schema/feed'
-import type { Media } from '../media'
-import { writeAs } from '../write-as'
+import type { Uploads } from '../uploads'
+import { writeAs } from '../account/write-as'
 import { lockOwnPost, lockPost, lockShownPost } from './access'
 
 async function checkAnimal(tx: Db, noticeNo?: string | null) {
@@ -16,7 +16,7 @@ async function checkAnimal(tx: Db, noticeNo?: string | null) {
   }
 }
 
-export function createWriting({ db, now }: Context, media: Media) {
+export function createWriting({ db, now }: Context, uploads: Uploads) {
   /** Answers the post's id. */
   const create = (authorId: string, { id = randomUUID(), imageUrls, ...fields }: NewPost) =>
     writeAs(db, authorId, async tx => {
@@ -26,7 +26,7 @@ export function createWriting({ db, now }: Context, media: Media) {
         .values({ ...fields, id, authorId, createdAt: now() })
         .onConflictDoNothing()
         .returning({ id: posts.id })
-      if (made) await media.attach(tx, made.id, authorId, imageUrls)
+      if (made) await uploads.attach(tx, made.id, authorId, imageUrls)
       else await lockOwnPost(tx, id, authorId)
       return id
     })
@@ -36,7 +36,7 @@ export function createWriting({ db, now }: Context, media: Media) {
       const { hidden } = await lockOwnPost(tx, postId, authorId)
       if (hidden) throw new ApiError('forbidden', 'A post under review cannot be edited')
       await checkAnimal(tx, fields.linkedNoticeNo)
-      if (imageUrls) await media.attach(tx, postId, authorId, imageUrls)
+      if (imageUrls) await uploads.attach(tx, postId, authorId, imageUrls)
       await tx
         .update(posts)
         .set({ ...fields, editedAt: now() })
@@ -44,17 +44,17 @@ export function createWriting({ db, now }: Context, media: Media) {
       // The review was of the earlier content, so its reporters may report the new.
       await tx.delete(reports).where(and(eq(reports.postId, postId), reports.dismissed))
     })
-    await media.removeDiscarded()
+    await uploads.removeDiscarded()
   }
 
   /** Without an author, it is the operator who deletes. */
   async function remove(postId: string, authorId?: string) {
     await db.transaction(async tx => {
       await (authorId ? lockOwnPost(tx, postId, authorId) : lockPost(tx, postId))
-      await media.discardOf(tx, postId)
+      await uploads.discardOf(tx, postId)
       await tx.delete(posts).where(eq(posts.id, postId))
     })
-    await media.removeDiscarded()
+    await uploads.removeDiscarded()
   }
 
   const setLiked = (userId: string, postId: string, liked: boolean) =>

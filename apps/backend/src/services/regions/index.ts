@@ -1,6 +1,6 @@
 import type { Region, RegionList } from '@adoption/shared'
-import { ApiError } from '../../api-error'
-import type { Context } from '../../context'
+import { ApiError } from '../../lib/api-error'
+import type { Context } from '../context'
 import { regions } from '../../db/schema/directory'
 import { createGazetteer } from './gazetteer'
 import { KOREA_BOUNDS, PROVINCES } from './provinces'

@@ -1,6 +1,6 @@
 import { addDays, koreaDay, type Animal, type SyncCounts } from '@adoption/shared'
 import { setImmediate as yieldToRequests } from 'node:timers/promises'
-import type { Context } from '../../context'
+import type { Context } from '../context'
 import type { Db } from '../../db/database'
 import type { Provider } from '../../provider'
 import type { parseAnimal } from '../../provider/animal-record'

@@ -1,6 +1,6 @@
 import { notInArray, sql } from 'drizzle-orm'
 import { isDeepStrictEqual } from 'node:util'
-import type { Context } from '../../context'
+import type { Context } from '../context'
 import { regions, shelters, type RegionRow } from '../../db/schema/directory'
 import type { Provider } from '../../provider'
 import { ProviderError } from '../../provider/provider-error'

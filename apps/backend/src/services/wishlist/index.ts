@@ -3,8 +3,8 @@ import {
   MAX_WISHLIST_ITEMS,
   type WishlistUpdate,
 } from '@adoption/shared'
-import { ApiError } from '../../api-error'
-import type { Context } from '../../context'
+import { ApiError } from '../../lib/api-error'
+import type { Context } from '../context'
 import type { Db } from '../../db/database'
 import type { Catalogue } from '../catalogue'
 import type { Realtime } from '../realtime'

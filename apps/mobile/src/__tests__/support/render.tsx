@@ -3,8 +3,8 @@ import { QueryClientProvider } from '@tanstack/react-query'
 import { render } from '@testing-library/react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import '@/i18n'
-import { queryClient } from '@/lib/query-client'
-import { navigationRef } from '@/navigation/ref'
+import { queryClient } from '@/lib/cache/query-client'
+import { navigationRef } from '@/lib/navigation/ref'
 
 /** Renders inside the providers that the app gives every screen. */
 export const renderInApp = element =>

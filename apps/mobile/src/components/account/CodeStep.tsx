@@ -6,8 +6,8 @@ import { Linking, View } from 'react-native'
 import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
 import { Text } from '@/components/ui/Text'
-import { describeSendFailure, sendCode, signInWithCode } from '@/hooks/api/use-sign-in'
-import { showToast } from '@/store/toast'
+import { describeSendFailure, sendCode, signInWithCode } from '@/hooks/account/use-sign-in'
+import { showToast } from '@/store/ui/toast'
 import { FieldForm } from './FieldForm'
 
 interface Props {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Button } from '@/components/ui/Button'
 import { Problem } from '@/components/ui/Problem'
-import { useSocialSignIn } from '@/hooks/api/use-sign-in'
+import { useSocialSignIn } from '@/hooks/account/use-sign-in'
 import { describeFailure } from '@/i18n'
 import { spacing } from '@/theme'
 

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet, Switch } from 'react-native'
 import { Card } from '@/components/ui/Card'
 import { Text } from '@/components/ui/Text'
-import { useSetAlertPrefs } from '@/hooks/api/use-alert-settings'
-import { useOnline } from '@/hooks/use-online'
+import { useSetAlertPrefs } from '@/hooks/alerts/use-alert-settings'
+import { useOnline } from '@/hooks/network/use-online'
 import { spacing, useColors } from '@/theme'
 
 export function InterestedSwitch({ saved }: { readonly saved: boolean }) {

@@ -10,7 +10,7 @@ import { Tappable } from '@/components/ui/Tappable'
 import { Text } from '@/components/ui/Text'
 import { useLanguage } from '@/i18n'
 import { formatAgo } from '@/i18n/dates'
-import { openAlert } from '@/navigation/open-alert'
+import { openAlert } from '@/hooks/alerts/open-alert'
 import { cardSurface, makeStyles, radius, spacing } from '@/theme'
 
 const icons = { newInRegion: MapPin, statusChanged: Heart, noticeEnding: Clock }

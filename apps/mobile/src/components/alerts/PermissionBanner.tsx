@@ -6,8 +6,8 @@ import { View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
 import { TextButton } from '@/components/ui/TextButton'
-import { onForeground } from '@/lib/on-foreground'
-import { ensurePermission, refreshPermission, usePermission } from '@/store/push/permission'
+import { onForeground } from '@/lib/platform/on-foreground'
+import { ensurePermission, refreshPermission, usePermission } from '@/store/alerts/permission'
 import { makeStyles, radius, spacing } from '@/theme'
 
 const remedies = { unasked: ensurePermission, denied: openSettings }

@@ -8,8 +8,8 @@ import { Icon } from '@/components/ui/Icon'
 import { IconButton } from '@/components/ui/IconButton'
 import { Tappable } from '@/components/ui/Tappable'
 import { Text } from '@/components/ui/Text'
-import { openLocalPush } from '@/lib/push/local-channel'
-import { hideBanner, useBanner } from '@/store/push/banner'
+import { openLocalPush } from '@/lib/alerts/local-channel'
+import { hideBanner, useBanner } from '@/store/alerts/banner'
 import { makeStyles, radius, readingColumn, spacing } from '@/theme'
 
 const SHOWN_MS = 8000

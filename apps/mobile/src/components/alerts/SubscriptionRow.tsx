@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
 import { IconButton } from '@/components/ui/IconButton'
 import { Text } from '@/components/ui/Text'
-import { useUnsubscribe } from '@/hooks/api/use-alert-settings'
-import { usePlaceName } from '@/hooks/api/use-regions'
-import { useOnline } from '@/hooks/use-online'
+import { useUnsubscribe } from '@/hooks/alerts/use-alert-settings'
+import { usePlaceName } from '@/hooks/browse/use-regions'
+import { useOnline } from '@/hooks/network/use-online'
 import { spacing } from '@/theme'
 
 export function SubscriptionRow({ subscription }: { readonly subscription: Subscription }) {

@@ -6,8 +6,8 @@ import { PhotoImage } from '@/components/gallery/PhotoImage'
 import { Icon } from '@/components/ui/Icon'
 import { Tappable, type TappableProps } from '@/components/ui/Tappable'
 import { Text } from '@/components/ui/Text'
-import { useAnimalWords } from '@/hooks/use-animal-words'
-import { photosOf } from '@/lib/photos'
+import { useAnimalWords } from '@/hooks/animal/use-animal-words'
+import { photosOf } from '@/lib/gallery/photos'
 import { makeStyles, radius, spacing, TOUCH_TARGET } from '@/theme'
 
 interface Props extends TappableProps {

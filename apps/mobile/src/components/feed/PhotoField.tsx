@@ -11,9 +11,9 @@ import { Button } from '@/components/ui/Button'
 import { IconButton } from '@/components/ui/IconButton'
 import { Problem } from '@/components/ui/Problem'
 import { Text } from '@/components/ui/Text'
-import type { Draft } from '@/lib/post-draft'
-import { photoUrl } from '@/lib/photos'
-import { compressPhoto, pickPhotos, type PhotoSource } from '@/lib/uploads/pick'
+import type { Draft } from '@/lib/feed/post-draft'
+import { photoUrl } from '@/lib/gallery/photos'
+import { compressPhoto, pickPhotos, type PhotoSource } from '@/lib/feed/pick'
 import { makeStyles, radius, spacing, useColors } from '@/theme'
 
 interface Props {

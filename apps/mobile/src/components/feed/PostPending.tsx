@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 import { ErrorMessage } from '@/components/ui/ErrorMessage'
 import { Message } from '@/components/ui/Message'
-import type { usePost } from '@/hooks/api/feed/posts'
+import type { usePost } from '@/hooks/feed/posts'
 import { PostSkeleton } from './PostSkeleton'
 
 /** What stands for a post that is loading, gone or out of reach. */

@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
 import { Tappable } from '@/components/ui/Tappable'
 import { Text } from '@/components/ui/Text'
-import { setLiked, useLikeState } from '@/hooks/api/feed/likes'
-import { useOnline } from '@/hooks/use-online'
-import { useRequireMember } from '@/hooks/use-require-member'
+import { setLiked, useLikeState } from '@/hooks/feed/likes'
+import { useOnline } from '@/hooks/network/use-online'
+import { useRequireMember } from '@/hooks/account/use-require-member'
 import { spacing, TOUCH_TARGET } from '@/theme'
 
 interface Props {

@@ -5,9 +5,9 @@ import { Button } from '@/components/ui/Button'
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup'
 import { Dialog } from '@/components/ui/Dialog'
 import { Problem } from '@/components/ui/Problem'
-import { reportPost } from '@/hooks/api/feed/posts'
+import { reportPost } from '@/hooks/feed/posts'
 import { describeFailure } from '@/i18n'
-import { showToast } from '@/store/toast'
+import { showToast } from '@/store/ui/toast'
 
 const reasons = ['spam', 'sale', 'cruelty', 'abuse', 'other'] as const
 

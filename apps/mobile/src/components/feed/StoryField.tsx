@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Text } from '@/components/ui/Text'
 import { TextField } from '@/components/ui/TextField'
-import type { Draft } from '@/lib/post-draft'
+import type { Draft } from '@/lib/feed/post-draft'
 import { spacing } from '@/theme'
 
 interface Props {

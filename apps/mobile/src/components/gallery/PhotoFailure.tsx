@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { Button } from '@/components/ui/Button'
 import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
-import { useOnline } from '@/hooks/use-online'
+import { useOnline } from '@/hooks/network/use-online'
 import { spacing, useLargeText } from '@/theme'
 
 interface Props {

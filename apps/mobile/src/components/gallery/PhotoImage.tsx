@@ -1,8 +1,8 @@
 import { Image, type ImageProps } from 'expo-image'
 import { useEffect, useEffectEvent } from 'react'
 import { StyleSheet } from 'react-native'
-import { usePhotoDownload } from '@/hooks/use-photo-download'
-import { photoUrl, type Photo, type PhotoSize } from '@/lib/photos'
+import { usePhotoDownload } from '@/hooks/gallery/use-photo-download'
+import { photoUrl, type Photo, type PhotoSize } from '@/lib/gallery/photos'
 
 export const FADE_MS = 150
 

@@ -1,10 +1,10 @@
 import type { Animal } from '@adoption/shared'
 import { useTranslation } from 'react-i18next'
 import { Text } from '@/components/ui/Text'
-import { useCountdown } from '@/hooks/use-countdown'
+import { useCountdown } from '@/hooks/notice/use-countdown'
 import { useLanguage } from '@/i18n'
 import { formatDay } from '@/i18n/dates'
-import { useToday } from '@/store/today'
+import { useToday } from '@/store/device/today'
 
 /** One sentence on what the reader can do now. */
 export function Advice({ animal }: { readonly animal: Animal }) {

@@ -5,7 +5,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { View } from 'react-native'
 import { Badge } from '@/components/ui/Badge'
-import { useCountdown } from '@/hooks/use-countdown'
+import { useCountdown } from '@/hooks/notice/use-countdown'
 
 const looks = {
   running: { icon: Calendar, fill: 'card', ink: 'text' },

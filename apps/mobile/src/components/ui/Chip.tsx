@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check'
 import { Pressable, type PressableProps } from 'react-native'
-import { tapHaptic } from '@/lib/haptics'
+import { tapHaptic } from '@/lib/platform/haptics'
 import { cardSurface, makeStyles, radius, spacing, TOUCH_TARGET } from '@/theme'
 import { Icon } from './Icon'
 import { Text } from './Text'

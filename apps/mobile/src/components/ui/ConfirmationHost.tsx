@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { useConfirmation } from '@/store/confirmation'
+import { useConfirmation } from '@/store/ui/confirmation'
 import { Button } from './Button'
 import { Dialog } from './Dialog'
 import { Text } from './Text'

@@ -1,7 +1,7 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
-import { useOnline } from '@/hooks/use-online'
-import { showFailure } from '@/store/toast'
+import { useOnline } from '@/hooks/network/use-online'
+import { showFailure } from '@/store/ui/toast'
 import { ErrorMessage } from './ErrorMessage'
 import { PullList, type PullListProps } from './PullList'
 

@@ -1,4 +1,4 @@
-import { useAnnouncement } from '@/hooks/use-announcement'
+import { useAnnouncement } from '@/hooks/ui/use-announcement'
 import { Text } from './Text'
 
 /** What went wrong, beside the control that it concerns. */

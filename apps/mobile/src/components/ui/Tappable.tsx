@@ -1,6 +1,6 @@
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native'
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated'
-import { tapHaptic } from '@/lib/haptics'
+import { tapHaptic } from '@/lib/platform/haptics'
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable)
 const SPRING = { duration: 180, dampingRatio: 0.7 }

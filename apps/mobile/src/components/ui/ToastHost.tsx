@@ -1,7 +1,7 @@
 import { useEffect } from 'react'
 import { KeyboardAvoidingView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { hideToast, useToast } from '@/store/toast'
+import { hideToast, useToast } from '@/store/ui/toast'
 import { makeStyles, radius, readingColumn, spacing, TOUCH_TARGET } from '@/theme'
 import { Tappable } from './Tappable'
 import { Text } from './Text'

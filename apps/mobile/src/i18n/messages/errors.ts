@@ -1,4 +1,4 @@
-import type { FailureCode } from '@/lib/api'
+import type { FailureCode } from '@/lib/network/api'
 
 export const en: Record<FailureCode, string> = {
   unreachable: 'The server cannot be reached. Check your connection and try again.',

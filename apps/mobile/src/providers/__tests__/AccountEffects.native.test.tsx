@@ -4,12 +4,12 @@ import { act, screen, waitFor } from '@testing-library/react-native'
 import { Text } from 'react-native'
 import { answerCalls, MINA } from '@/__tests__/support/account-server'
 import { renderInApp } from '@/__tests__/support/render'
-import { queryClient } from '@/lib/query-client'
-import { keepDraft } from '@/store/kept-drafts'
-import { deleteAccount, useMember, useSession } from '@/store/session'
+import { queryClient } from '@/lib/cache/query-client'
+import { keepDraft } from '@/store/feed/kept-drafts'
+import { deleteAccount, useMember, useSession } from '@/store/account/session'
 import { AccountEffects } from '../AccountEffects'
 
-jest.mock('@/lib/socket', () => ({ keepSocketOpen: () => () => {} }))
+jest.mock('@/lib/network/socket', () => ({ keepSocketOpen: () => () => {} }))
 
 const fetchInbox = jest.fn(async () => `Inbox of ${useSession.getState().member.id}`)
 

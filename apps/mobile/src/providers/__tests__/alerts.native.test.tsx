@@ -9,13 +9,13 @@ import { defineTask } from 'expo-task-manager'
 import { AppState, Platform } from 'react-native'
 import { renderInApp } from '@/__tests__/support/render'
 import { i18n } from '@/i18n'
-import { queryClient } from '@/lib/query-client'
-import { onMemberEvent } from '@/lib/socket'
-import { navigationRef } from '@/navigation/ref'
-import { AlertsScreen } from '@/screens/AlertsScreen'
-import '@/store/push/background'
-import { announceNews } from '@/store/push/news'
-import { useSession } from '@/store/session'
+import { queryClient } from '@/lib/cache/query-client'
+import { onMemberEvent } from '@/lib/network/socket'
+import { navigationRef } from '@/lib/navigation/ref'
+import { AlertsScreen } from '@/screens/alerts/AlertsScreen'
+import '@/store/alerts/background'
+import { announceNews } from '@/store/alerts/news'
+import { useSession } from '@/store/account/session'
 import { AlertEffects } from '../AlertEffects'
 
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }))
@@ -39,7 +39,7 @@ jest.mock('expo-notifications', () => ({
   clearLastNotificationResponse: jest.fn(),
 }))
 
-jest.mock('@/lib/socket', () => ({
+jest.mock('@/lib/network/socket', () => ({
   onMemberEvent: jest.fn(() => () => {}),
   onSocketConnect: () => () => {},
 }))

@@ -1,6 +1,6 @@
 import { api, type Animal, type ErrorCode } from '@adoption/shared'
-import { failureCode, request } from '@/lib/api'
-import { createListeners } from '@/lib/listeners'
+import { failureCode, request } from '@/lib/network/api'
+import { createListeners } from '@/lib/platform/listeners'
 import { Refusal, type Transport } from './engine/ports'
 
 // A refused token is not among them: the change waits for its member to sign in again.

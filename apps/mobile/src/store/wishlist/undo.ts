@@ -1,6 +1,6 @@
 import { MAX_WISHLIST_ITEMS, type Animal } from '@adoption/shared'
 import { i18n } from '@/i18n'
-import { showToast, useToast } from '@/store/toast'
+import { showToast, useToast } from '@/store/ui/toast'
 import { wishlist } from '.'
 import type { Addition } from './engine'
 

@@ -52,7 +52,7 @@ test('kill -9 while posting loses nothing acknowledged, and leaves no half of an
   expect(await feed()).toHaveLength(sent.length)
 
   clock.skipHours(25)
-  await server.services.feed.media.sweep()
+  await server.services.feed.uploads.sweep()
   const urls = sent.flatMap(({ imageUrls }) => imageUrls)
   expect(await mediaFiles(server)).toHaveLength(3 * urls.length)
   for (const url of urls) {

@@ -6,7 +6,7 @@ import { BackHandler } from 'react-native'
 import { State } from 'react-native-gesture-handler'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 import { renderInApp } from '@/__tests__/support/render'
-import { PhotoViewerScreen } from '@/screens/PhotoViewerScreen'
+import { PhotoViewerScreen } from '@/screens/gallery/PhotoViewerScreen'
 import { PhotoCarousel } from '../PhotoCarousel'
 import { image, photoSet, requested, spokenPosition } from './support'
 

@@ -4,8 +4,8 @@ import Share from 'lucide-react-native/icons/share'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { IconButton } from '@/components/ui/IconButton'
-import { photoUrl, type Photo } from '@/lib/photos'
-import { showToast } from '@/store/toast'
+import { photoUrl, type Photo } from '@/lib/gallery/photos'
+import { showToast } from '@/store/ui/toast'
 
 /** The share sheet takes only local files. */
 async function sharePhoto(photo: Photo) {

@@ -1,8 +1,8 @@
 import { usePanGesture } from 'react-native-gesture-handler'
 import { useSharedValue, withDecay, withTiming } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
-import { dismisses, pageAfterSwipe, withResistance } from '@/lib/swipe'
-import { isZoomed, panLimits, zoomWithin, type Point } from '@/lib/zoom'
+import { dismisses, pageAfterSwipe, withResistance } from '@/lib/gallery/swipe'
+import { isZoomed, panLimits, zoomWithin, type Point } from '@/lib/gallery/zoom'
 import { GLIDE, type Stage } from './use-stage'
 
 const ORIGIN = { x: 0, y: 0 }

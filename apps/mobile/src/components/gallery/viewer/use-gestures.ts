@@ -7,7 +7,14 @@ import {
 } from 'react-native-gesture-handler'
 import { useSharedValue } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
-import { afterDoubleTap, clamp, maxScale, zoomAbout, zoomWithin, type Point } from '@/lib/zoom'
+import {
+  afterDoubleTap,
+  clamp,
+  maxScale,
+  zoomAbout,
+  zoomWithin,
+  type Point,
+} from '@/lib/gallery/zoom'
 import { useDrag } from './use-drag'
 import type { Stage } from './use-stage'
 

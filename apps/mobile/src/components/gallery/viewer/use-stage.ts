@@ -1,7 +1,7 @@
 import { useEffect } from 'react'
 import { Easing, useDerivedValue, useSharedValue, withTiming } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
-import { layoutOf, NO_ZOOM, type Point, type Size, type Zoom } from '@/lib/zoom'
+import { layoutOf, NO_ZOOM, type Point, type Size, type Zoom } from '@/lib/gallery/zoom'
 
 export const GLIDE = { duration: 260, easing: Easing.out(Easing.cubic) }
 

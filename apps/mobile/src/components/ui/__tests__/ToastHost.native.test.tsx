@@ -2,7 +2,7 @@ import { act } from '@testing-library/react-native'
 import { AccessibilityInfo } from 'react-native'
 import { renderInApp } from '@/__tests__/support/render'
 import { ViewerWindow } from '@/components/gallery/viewer/ViewerWindow'
-import { showToast } from '@/store/toast'
+import { showToast } from '@/store/ui/toast'
 import { ToastHost } from '../ToastHost'
 
 test('a screen reader says every toast once, also a repeated one, and with the viewer open', async () => {

@@ -6,7 +6,7 @@ import { Platform } from 'react-native'
 import { anAnimal } from '@/__tests__/support/animal'
 import { renderInApp } from '@/__tests__/support/render'
 import { ToastHost } from '@/components/ui/ToastHost'
-import { WishlistScreen } from '@/screens/WishlistScreen'
+import { WishlistScreen } from '@/screens/wishlist/WishlistScreen'
 import { wishlist } from '@/store/wishlist'
 import { HeartButton } from '../HeartButton'
 
@@ -15,8 +15,8 @@ jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(async () => {}),
   performAndroidHapticsAsync: jest.fn(async () => {}),
 }))
-jest.mock('@/lib/api', () => ({
-  ...jest.requireActual('@/lib/api'),
+jest.mock('@/lib/network/api', () => ({
+  ...jest.requireActual('@/lib/network/api'),
   request: async () => ({ items: [], former: [] }),
 }))
 

@@ -1,7 +1,7 @@
 import { MAX_WISHLIST_ITEMS } from '@adoption/shared'
 import { describe, expect, test } from 'vitest'
 import { anAnimal } from '@/__tests__/support/animal'
-import { byEndingSoon } from '@/lib/animal-list'
+import { byEndingSoon } from '@/lib/browse/animal-list'
 import { hasChanged } from '../core/copies'
 import { Refusal } from '../engine/ports'
 import { createDevice, settle } from './support/device'

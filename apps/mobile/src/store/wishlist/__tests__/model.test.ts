@@ -6,7 +6,7 @@ import { afterAll, beforeAll, expect, test, vi } from 'vitest'
 import { createWorld } from './support/world'
 
 const address = vi.hoisted(() => ({ serverUrl: '' }))
-vi.mock('@/lib/server-url', () => address)
+vi.mock('@/lib/network/server-url', () => address)
 
 const SEQUENCES = Number(process.env.WISHLIST_SEQUENCES ?? 100)
 const SEED = Number(process.env.WISHLIST_SEED ?? 1)

@@ -1,0 +1,10 @@
+import { animal, anyone } from './callers'
+
+export const browseAccess = {
+  'GET /regions': [anyone(200)],
+  'GET /animals': [anyone(200)],
+  'GET /animals/:noticeNo': [anyone(200), animal],
+  'GET /photos/:noticeNo/:photoId': [anyone(200), ({ animal }) => ({ path: animal.imageUrls[0] })],
+  'POST /animals/lookup': [anyone(200), scene => ({ body: { items: [animal(scene).params] } })],
+  'GET /shelters/:id': [anyone(200), ({ animal }) => ({ params: { id: animal.shelterId } })],
+}

@@ -1,0 +1,14 @@
+import { animal, members } from './callers'
+
+export const wishlistAccess = {
+  'GET /wishlist': [
+    members(200),
+    async ({ owner, animal: { noticeNo } }) => {
+      await owner.call('PUT', `/wishlist/${encodeURIComponent(noticeNo)}`)
+      return { secret: noticeNo }
+    },
+  ],
+  'PUT /wishlist/:noticeNo': [members(200), animal],
+  'DELETE /wishlist/:noticeNo': [members(200), animal],
+  'POST /wishlist/merge': [members(200), scene => ({ body: { items: [animal(scene).params] } })],
+}

@@ -1,0 +1,8 @@
+import { fileURLToPath } from 'node:url'
+
+// This file runs from the source and from the bundle.
+const backend = import.meta.url.replace(/(src\/lib|dist)\/[^/]+$/, '')
+const folder = (path: string) => fileURLToPath(new URL(path, backend))
+
+export const migrationsFolder = folder('migrations')
+export const webAppFolder = folder('../../dist/web')

@@ -1,0 +1,97 @@
+import type { Animal, PhotoSet } from '@adoption/shared'
+import { LRUCache } from 'lru-cache'
+import type { Context } from '../context'
+import { isAnyOf } from '../../db/any-of'
+import { animals, type AnimalRow } from '../../db/schema/animals'
+import type { Gallery } from '../gallery'
+import type { Shelters } from '../shelter'
+
+/** About 12,000 animals. */
+const CACHE_BYTES = 16 * 2 ** 20
+const BATCH_SIZE = 250
+
+const NO_PHOTOS = { imageUrls: [], imageInfo: [] }
+
+const encoder = new TextEncoder()
+
+/** Whole animals as the API gives them, read from the database and kept as JSON while in demand. */
+export function createRecords({ db }: Context, gallery: Gallery, shelters: Shelters) {
+  const cache = new LRUCache<string, Uint8Array>({
+    maxSize: CACHE_BYTES,
+    sizeCalculation: json => json.length,
+  })
+  let drops = 0
+
+  function animalOf(row: AnimalRow, photoSet: PhotoSet): Animal {
+    const shelterUpdatedAt = shelters.updatedAt(row.shelterId) ?? row.updatedAt
+    return {
+      noticeNo: row.noticeNo,
+      displayNoticeNo: row.displayNoticeNo,
+      kind: row.kind,
+      breed: row.breed,
+      breedEn: row.breedEn,
+      colour: row.colour,
+      colourEn: row.colourEn,
+      sex: row.sex,
+      neutered: row.neutered,
+      ageText: row.ageText,
+      birthYear: row.birthYear,
+      under60Days: row.under60Days,
+      weightText: row.weightText,
+      weightKg: row.weightKg,
+      foundDate: row.foundDate,
+      foundPlace: row.foundPlace,
+      noticeStart: row.noticeStart,
+      noticeEnd: row.noticeEnd,
+      status: row.status,
+      otherOutcome: row.otherOutcome,
+      statusChanges: row.statusChanges,
+      specialMarks: row.specialMarks,
+      vaccinations: row.vaccinations,
+      healthChecks: row.healthChecks,
+      temperament: row.temperament,
+      healthNotes: row.healthNotes,
+      ...photoSet,
+      shelterId: row.shelterId,
+      shelter: shelters.describe(row.shelterId, row),
+      regionCode: row.regionCode,
+      updatedAt: new Date(Math.max(+row.updatedAt, +shelterUpdatedAt)).toISOString(),
+    }
+  }
+
+  async function load(noticeNos: string[]) {
+    const dropsBefore = drops
+    const rows = await db.select().from(animals).where(isAnyOf(animals.noticeNo, noticeNos))
+    const photoSets = await gallery.describe(rows)
+    return rows.map((row, index) => {
+      const json = encoder.encode(JSON.stringify(animalOf(row, photoSets[index] ?? NO_PHOTOS)))
+      // What was read while something changed may already be stale.
+      if (drops === dropsBefore) cache.set(row.noticeNo, json)
+      return [row.noticeNo, json] as const
+    })
+  }
+
+  return {
+    /** The JSON of each known animal among these keys. */
+    async read(noticeNos: string[]) {
+      const found = new Map<string, Uint8Array>()
+      const missing: string[] = []
+      for (const noticeNo of noticeNos) {
+        const json = cache.get(noticeNo)
+        if (json) found.set(noticeNo, json)
+        else missing.push(noticeNo)
+      }
+      for (let start = 0; start < missing.length; start += BATCH_SIZE) {
+        const loaded = await load(missing.slice(start, start + BATCH_SIZE))
+        for (const [noticeNo, json] of loaded) found.set(noticeNo, json)
+      }
+      return found
+    },
+    /** Without a key, drops them all. */
+    drop(noticeNo?: string) {
+      drops++
+      if (noticeNo === undefined) cache.clear()
+      else cache.delete(noticeNo)
+    },
+  }
+}

@@ -1,0 +1,135 @@
+import { randomUUID } from 'node:crypto'
+import { api, pathOf } from '@adoption/shared'
+import { and, eq, inArray, isNotNull, isNull, lt, notInArray, or, sql } from 'drizzle-orm'
+import { z } from 'zod'
+import { ApiError } from '../../lib/api-error'
+import type { Context } from '../context'
+import type { Db } from '../../db/database'
+import { posts, uploads } from '../../db/schema/feed'
+import { writeAs } from '../account/write-as'
+import { encodeUpload } from './encode-upload'
+import { createUploadFiles } from './files'
+
+const UNUSED_KEPT_MS = 24 * 3_600_000
+const REMOVED_AT_ONCE = 500
+const DISCARDED = { ownerId: null, postId: null }
+
+export const uploadUrl = (id: string) => pathOf(api.getMedia, { id })
+
+const unknownUpload = (url: string) =>
+  new ApiError('unknown_upload', `${url} is not an unused upload of yours`)
+
+function idOf(url: string) {
+  const id = z.uuid().safeParse(url.split('/').at(-1)).data
+  if (!id || uploadUrl(id.toLowerCase()) !== url) throw unknownUpload(url)
+  return id
+}
+
+export function createUploads({ db, config, log, now }: Context) {
+  const files = createUploadFiles(config.DATA_DIR)
+
+  async function removeAll(ids: string[]) {
+    for (const id of ids) await files.remove(id)
+    await db.delete(uploads).where(inArray(uploads.id, ids))
+  }
+
+  /** Never fails, since what it cannot remove now is no longer served, and the sweep tries again. */
+  async function removeDiscarded() {
+    const next = db
+      .select({ id: uploads.id })
+      .from(uploads)
+      .where(isNull(uploads.ownerId))
+      .limit(REMOVED_AT_ONCE)
+    try {
+      for (let rows = await next; rows.length > 0; rows = await next) {
+        await removeAll(rows.map(({ id }) => id))
+      }
+    } catch (err) {
+      log.error({ err }, 'Could not remove discarded uploads')
+    }
+  }
+
+  /** Answers the photo's address. */
+  async function store(ownerId: string, bytes: Buffer) {
+    const { info, widths } = await encodeUpload(bytes)
+    const id = randomUUID()
+    await writeAs(db, ownerId, tx =>
+      tx.insert(uploads).values({ ...info, id, ownerId, createdAt: now() })
+    )
+    try {
+      await files.write(id, widths)
+      // An account that was deleted meanwhile could not take these files along.
+      if (!(await db.$count(uploads, and(eq(uploads.id, id), eq(uploads.ownerId, ownerId))))) {
+        throw new ApiError('unauthorized', 'The account was deleted')
+      }
+    } catch (error) {
+      await removeAll([id]).catch((err: unknown) => log.warn({ err }, 'Left an upload to sweep'))
+      throw error
+    }
+    return uploadUrl(id)
+  }
+
+  const lookUp = db
+    .select({ id: uploads.id })
+    .from(uploads)
+    .leftJoin(posts, eq(posts.id, uploads.postId))
+    .where(
+      and(
+        isNotNull(uploads.ownerId),
+        or(
+          and(eq(uploads.id, sql.placeholder('address')), sql`${posts.hidden} is not true`),
+          and(eq(uploads.reviewId, sql.placeholder('address')), posts.hidden)
+        )
+      )
+    )
+    .prepare('upload_at_address')
+
+  async function read(address: string, width: number) {
+    const [upload] = await lookUp.execute({ address })
+    const bytes = upload && (await files.read(upload.id, width))
+    if (!bytes) throw new ApiError('not_found', 'No such photo')
+    return bytes
+  }
+
+  async function discardOf(tx: Db, postId: string, kept: string[] = []) {
+    await tx
+      .update(uploads)
+      .set(DISCARDED)
+      .where(and(eq(uploads.postId, postId), notInArray(uploads.id, kept)))
+  }
+
+  /** Makes these the post's photos, in this order, and discards any others that it had. */
+  async function attach(tx: Db, postId: string, ownerId: string, urls: string[]) {
+    const ids = urls.map(idOf)
+    const usable = await tx
+      .select({ id: uploads.id })
+      .from(uploads)
+      .where(
+        and(
+          inArray(uploads.id, ids),
+          eq(uploads.ownerId, ownerId),
+          or(isNull(uploads.postId), eq(uploads.postId, postId))
+        )
+      )
+      .orderBy(uploads.id)
+      .for('update')
+    for (const [position, id] of ids.entries()) {
+      if (!usable.some(upload => upload.id === id)) throw unknownUpload(uploadUrl(id))
+      await tx.update(uploads).set({ postId, position }).where(eq(uploads.id, id))
+    }
+    await discardOf(tx, postId, ids)
+  }
+
+  async function sweep() {
+    const oldest = new Date(now().getTime() - UNUSED_KEPT_MS)
+    await db
+      .update(uploads)
+      .set(DISCARDED)
+      .where(and(isNull(uploads.postId), lt(uploads.createdAt, oldest)))
+    await removeDiscarded()
+  }
+
+  return { store, read, attach, discardOf, removeDiscarded, sweep }
+}
+
+export type Uploads = ReturnType<typeof createUploads>

@@ -1,0 +1,32 @@
+import type { Animal } from '@adoption/shared'
+import PawPrint from 'lucide-react-native/icons/paw-print'
+import { useTranslation } from 'react-i18next'
+import { usePlaceName } from '@/hooks/browse/use-regions'
+import { useAnimalWords } from '@/hooks/animal/use-animal-words'
+import { useLanguage } from '@/i18n'
+import { formatDay } from '@/i18n/dates'
+import { Facts } from './Facts'
+
+export function AnimalFacts({ animal }: { readonly animal: Animal }) {
+  const { t } = useTranslation()
+  const language = useLanguage()
+  const words = useAnimalWords(animal)
+  const region = usePlaceName(animal.regionCode)
+  const unknown = t('detail.unknown')
+
+  return (
+    <Facts
+      title={t('detail.about')}
+      icon={PawPrint}
+      facts={{
+        kind: words.kind,
+        breed: words.breed,
+        colour: words.colour || unknown,
+        neutered: t(`detail.neutered.${animal.neutered}`),
+        foundDate: formatDay(animal.foundDate, language),
+        foundPlace: animal.foundPlace || unknown,
+        region,
+      }}
+    />
+  )
+}

@@ -1,0 +1,50 @@
+import type { UseQueryResult } from '@tanstack/react-query'
+import SearchX from 'lucide-react-native/icons/search-x'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, StyleSheet } from 'react-native'
+import { ErrorMessage } from '@/components/ui/ErrorMessage'
+import { Message } from '@/components/ui/Message'
+import { Screen } from '@/components/ui/Screen'
+import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton'
+import { failureCode } from '@/lib/network/api'
+import { CARD_PHOTO_HEIGHT, spacing } from '@/theme'
+
+interface Props {
+  readonly title: string
+  readonly query: UseQueryResult
+}
+
+/** The screen of an animal that is still loading, or could not be loaded. */
+export function AnimalPending({ title, query }: Props) {
+  const { t } = useTranslation()
+
+  function content() {
+    if (!query.isError) {
+      return (
+        <Skeleton style={styles.skeleton}>
+          <SkeletonBlock height={CARD_PHOTO_HEIGHT} />
+          <SkeletonBlock height={32} width="50%" />
+          <SkeletonBlock height={CARD_PHOTO_HEIGHT} />
+        </Skeleton>
+      )
+    }
+    if (failureCode(query.error) === 'not_found') {
+      return (
+        <Message
+          icon={SearchX}
+          title={t('detail.notFound.title')}
+          text={t('detail.notFound.text')}
+        />
+      )
+    }
+    return <ErrorMessage error={query.error} onRetry={query.refetch} />
+  }
+
+  return (
+    <Screen title={title}>
+      <ScrollView tabIndex={0}>{content()}</ScrollView>
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({ skeleton: { gap: spacing.lg, padding: spacing.lg } })

@@ -1,0 +1,37 @@
+import type { Shelter } from '@adoption/shared'
+import Phone from 'lucide-react-native/icons/phone'
+import type { ComponentProps } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { Button } from '@/components/ui/Button'
+import { spacing } from '@/theme'
+import { call } from '@/components/animal/detail/actions'
+
+interface Props {
+  readonly shelter: Shelter
+  /** The button beside Call, which is alone for a shelter without a usable number. */
+  readonly beside: ComponentProps<typeof Button>
+}
+
+export function ContactButtons({ shelter: { phone }, beside }: Props) {
+  const { t } = useTranslation()
+  return (
+    <View style={styles.row}>
+      {phone !== null && (
+        <Button
+          icon={Phone}
+          label={t('detail.call')}
+          onPress={() => void call(phone)}
+          style={styles.call}
+        />
+      )}
+      <Button variant="secondary" {...beside} style={styles.beside} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  call: { flexGrow: 3, maxWidth: '100%' },
+  beside: { flexGrow: 1, maxWidth: '100%' },
+})

@@ -1,0 +1,66 @@
+import { api, type SocialProvider } from '@adoption/shared'
+import {
+  CommonActions,
+  useNavigation,
+  type NavigationProp,
+  type ParamListBase,
+} from '@react-navigation/native'
+import { useMutation, useQuery } from '@tanstack/react-query'
+import { useEffect } from 'react'
+import { currentLanguage, describeFailure, i18n } from '@/i18n'
+import { failureCode, request } from '@/lib/network/api'
+import {
+  returnTo,
+  takeVisitAfterReload,
+  visitIssuer,
+  type FinishedVisit,
+} from '@/lib/account/auth-browser'
+import { startSession } from '@/store/account/session'
+
+export const useSignInMethods = () =>
+  useQuery({
+    queryKey: ['sign-in-methods'],
+    queryFn: () => request(api.getSignInMethods, {}),
+    meta: { keep: 'never' },
+  })
+
+export const sendCode = (email: string) =>
+  request(api.sendCode, { body: { email, type: 'sign-in', language: currentLanguage() } })
+
+/** The usual wording of a limit says to wait a moment, and this one lasts an hour. */
+export const describeSendFailure = (error: unknown) =>
+  failureCode(error) === 'rate_limited' ? i18n.t('account.code.tooMany') : describeFailure(error)
+
+export const signInWithCode = (email: string, otp: string) =>
+  request(api.signInWithCode, { body: { email, otp } }).then(startSession)
+
+/** A sign-in starts from a provider's name, or goes on from a visit that reloaded the app. */
+export function useSocialSignIn() {
+  const navigation = useNavigation<NavigationProp<ParamListBase>>()
+
+  async function askIssuer(provider: SocialProvider) {
+    const started = await request(api.startSocialSignIn, { body: { provider, returnTo } })
+    return visitIssuer({ ...started, screensBelow: navigation.getState().routes.slice(0, -1) })
+  }
+
+  const signIn = useMutation({
+    async mutationFn(from: SocialProvider | FinishedVisit) {
+      const { code, verifier } = typeof from === 'string' ? await askIssuer(from) : from
+      if (!code) return
+      await startSession(await request(api.finishSocialSignIn, { body: { code, verifier } }))
+    },
+  })
+
+  const { mutate } = signIn
+  useEffect(() => {
+    const visit = takeVisitAfterReload()
+    if (!visit) return
+    navigation.dispatch(state => {
+      const routes = [...visit.screensBelow, ...state.routes.slice(-1)]
+      return CommonActions.reset({ ...state, routes, index: routes.length - 1 })
+    })
+    mutate(visit)
+  }, [mutate, navigation])
+
+  return signIn
+}

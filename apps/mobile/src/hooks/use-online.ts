@@ -1,5 +1,0 @@
-import { useStore } from 'zustand'
-import { connection, isOnline } from '@/lib/connection'
-
-/** False without a network, and also while the server cannot be reached. */
-export const useOnline = () => useStore(connection, isOnline)

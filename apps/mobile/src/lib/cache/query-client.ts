@@ -1,0 +1,44 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
+import { QueryClient } from '@tanstack/react-query'
+import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client'
+import { isTemporary } from '@/lib/network/api'
+import { snapshotCache } from './cache-snapshot'
+import { connection } from '@/lib/network/connection'
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    /** Whether the query is saved for offline use. Unset, it is while there is room. */
+    queryMeta: { keep?: 'always' | 'never' }
+  }
+}
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      staleTime: 60_000,
+      // What is collected is no longer saved either.
+      gcTime: Infinity,
+      // Offline, a call fails with an error to show, where by default it would pause for ever.
+      networkMode: 'always',
+      refetchOnReconnect: true,
+      retry: (failures, error) =>
+        failures < 1 && isTemporary(error) && connection.getState().deviceOnline,
+    },
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+})
+
+export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
+  persister: createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: 'query-cache',
+    serialize: snapshotCache,
+  }),
+  buster: '1',
+  maxAge: Infinity,
+  dehydrateOptions: {
+    shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.keep !== 'never',
+    shouldDehydrateMutation: () => false,
+  },
+}

@@ -1,0 +1,28 @@
+import Bell from 'lucide-react-native/icons/bell'
+import { useTranslation } from 'react-i18next'
+import { ScrollView } from 'react-native'
+import { MemberAlerts } from '@/components/alerts/MemberAlerts'
+import { Button } from '@/components/ui/Button'
+import { Message } from '@/components/ui/Message'
+import { Screen } from '@/components/ui/Screen'
+import { useRequireMember } from '@/hooks/account/use-require-member'
+import { useSession } from '@/store/account/session'
+
+export function AlertsScreen() {
+  const { t } = useTranslation()
+  const { restored, member } = useSession()
+  const requireMember = useRequireMember()
+
+  return (
+    <Screen title={t('common.tabs.Alerts')} tab>
+      {member && <MemberAlerts key={member.id} />}
+      {restored && !member && (
+        <ScrollView>
+          <Message icon={Bell} title={t('alerts.guest.title')} text={t('alerts.guest.text')}>
+            <Button label={t('common.signIn')} onPress={() => requireMember()} />
+          </Message>
+        </ScrollView>
+      )}
+    </Screen>
+  )
+}
