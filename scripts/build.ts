@@ -1,3 +1,3 @@
-import { buildAll } from './lib/build-all'
+import { build } from './lib/tasks'
 
-await buildAll()
+await build('all')

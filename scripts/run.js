@@ -12,6 +12,13 @@ const [task, ...args] = process.argv.slice(2)
 // pnpm runs `prepare` after its own install, which would otherwise start over.
 if (task === 'prepare' && process.env.npm_config_user_agent?.startsWith('pnpm')) process.exit()
 
+// Without npm's settings for this script, such as --global or --omit=dev, but with the user's own.
+const inherited = Object.fromEntries(
+  Object.entries(process.env).filter(
+    ([name]) => !/^npm_config_(global|omit|prefix|dry_run)$/i.test(name)
+  )
+)
+
 function install() {
   const stamp = join(root, 'node_modules/.installed')
   const lockfile = createHash('sha1')
@@ -20,17 +27,13 @@ function install() {
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === lockfile) return
 
   console.error('Installing packages (about a minute, once)...')
-  // Without npm's settings for this script, such as --global or --omit=dev, but with the user's own.
-  const inherited = Object.entries(process.env).filter(
-    ([name]) => !/^npm_config_(global|omit|prefix|dry_run)$/i.test(name)
-  )
   const { status, stdout, stderr } = spawnSync(
     `npx --yes ${PNPM} install --frozen-lockfile --prod=false`,
     {
       cwd: root,
       shell: true,
       encoding: 'utf8',
-      env: { ...Object.fromEntries(inherited), CI: 'true' },
+      env: { ...inherited, CI: 'true' },
     }
   )
   if (status !== 0) {
@@ -41,6 +44,7 @@ function install() {
 }
 
 install()
+if (task === 'install') process.exit()
 
 // Expo needs a newer Node than the server does, so the tasks run on the one that was installed.
 const bin = join(root, 'node_modules/.bin')
@@ -52,9 +56,9 @@ const child = spawn(join(root, 'node_modules/node/bin/node'), ['--import', 'tsx'
   cwd: root,
   stdio: 'inherit',
   env: {
-    ...process.env,
+    ...inherited,
     PATH: bin + delimiter + process.env.PATH,
-    STOCK_NODE: process.env.npm_node_execpath ?? process.execPath,
+    STOCK_NODE: process.env.STOCK_NODE ?? process.env.npm_node_execpath ?? process.execPath,
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
   },

@@ -1,6 +1,6 @@
 import { networkInterfaces } from 'node:os'
 import manifest from '../package.json'
-import { buildAll } from './lib/build-all'
+import { build } from './lib/tasks'
 import { runCommand, runProgram, stockNode } from './lib/run-command'
 
 const args = process.argv.slice(2)
@@ -39,5 +39,5 @@ async function startForPhone() {
   process.exit()
 }
 
-await buildAll()
+await build('all')
 await (args.includes('--phone') ? startForPhone() : runCommand(stockNode, adoption))

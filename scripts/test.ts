@@ -1,8 +1,9 @@
 import { existsSync } from 'node:fs'
 import { chromium } from '@playwright/test'
 import { launchOptions } from '../e2e/support/browser'
-import { buildAll } from './lib/build-all'
+import { realDataFolders } from './lib/real-data'
 import { runCommand, runProgram, stockNode } from './lib/run-command'
+import { build, runTasks } from './lib/tasks'
 
 const PLAYWRIGHT = '@playwright/test/cli.js'
 
@@ -15,23 +16,27 @@ async function findOrGetChromium() {
   await runProgram(PLAYWRIGHT, ['install', 'chromium'])
 }
 
+const env = realDataFolders()
+
+/** Each builds only what it needs. */
 const suites: Record<string, (args: string[]) => Promise<void>> = {
-  // On the user's own Node, which the server has to run on.
-  unit: args => runCommand(stockNode, ['node_modules/vitest/vitest.mjs', 'run', ...args]),
+  async unit(args) {
+    await build('server')
+    // On the user's own Node, which the server has to run on.
+    await runCommand(stockNode, ['node_modules/vitest/vitest.mjs', 'run', ...args], { env })
+  },
   native: args => runProgram('jest/bin/jest.js', args, { cwd: 'apps/mobile' }),
   async browser(args) {
+    await build('app')
     await findOrGetChromium()
-    await runProgram(PLAYWRIGHT, ['test', ...args], { cwd: 'e2e' })
+    await runProgram(PLAYWRIGHT, ['test', ...args], { cwd: 'e2e', env })
   },
 }
 
 const [only, ...args] = process.argv.slice(2)
-if (only !== undefined && !Object.hasOwn(suites, only)) {
+if (only === undefined) await runTasks('test')
+else if (Object.hasOwn(suites, only)) await suites[only]?.(args)
+else {
   console.error(`Usage: npm test [-- ${Object.keys(suites).join('|')} [the runner's arguments]]`)
   process.exit(1)
-}
-
-await buildAll()
-for (const [name, run] of Object.entries(suites)) {
-  if (only === undefined || only === name) await run(args)
 }

@@ -4,7 +4,7 @@ import { once } from 'node:events'
 /** The Node that the user has, where tasks themselves run on the newer one that Expo needs. */
 export const stockNode = process.env.STOCK_NODE ?? process.execPath
 
-interface Options extends Pick<SpawnOptions, 'cwd' | 'env' | 'signal'> {
+interface Options extends Pick<SpawnOptions, 'cwd' | 'env' | 'signal' | 'shell'> {
   /** Shows the output only if the command fails. */
   quiet?: boolean
 }

@@ -1,0 +1,3 @@
+import { runTasks } from './lib/tasks'
+
+await runTasks('check')
