@@ -17,9 +17,33 @@ export const statuses = [
   'other',
 ] as const
 export const otherOutcomes = ['transferred', 'released'] as const
+export const colours = [
+  'white',
+  'cream',
+  'ginger',
+  'brown',
+  'black',
+  'grey',
+  'tabby',
+  'calico',
+  'tortoiseshell',
+  'spotted',
+] as const
+export const tags = [
+  'gentle',
+  'friendly',
+  'playful',
+  'shy',
+  'mayBite',
+  'needsCare',
+  'collar',
+  'microchip',
+] as const
 
 export type Kind = (typeof kinds)[number]
 export type KindChoice = (typeof kindChoices)[number]
+export type Colour = (typeof colours)[number]
+export type Tag = (typeof tags)[number]
 export type Status = (typeof statuses)[number]
 
 const standingSchema = z.object({
