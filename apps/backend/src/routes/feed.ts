@@ -8,7 +8,7 @@ export const feedRoutes = ({
   feed: { admit, uploads, posts, comments, moderation },
 }: Services): Route[] => [
   route(api.uploadMedia, async ({ member, req, res }) => {
-    admit(member, 'uploads')
+    await admit(member, 'uploads')
     return { urls: [await uploads.store(member.id, await readUpload(req, res))] }
   }),
   rawRoute(api.getMedia, async ({ params, query, res }) =>
@@ -20,33 +20,33 @@ export const feedRoutes = ({
   route(api.listOwnPosts, ({ member, query }) => posts.ownPage(query, member.id)),
   route(api.getPost, ({ member, params }) => posts.one(params.id, member?.id)),
   route(api.createPost, async ({ member, body }) => {
-    admit(member, 'posts')
+    await admit(member, 'posts')
     return posts.one(await posts.create(member.id, body), member.id)
   }),
   route(api.editPost, async ({ member, params, body }) => {
-    admit(member, 'posts')
+    await admit(member, 'posts')
     await posts.edit(member.id, params.id, body)
     return posts.one(params.id, member.id)
   }),
   route(api.deletePost, ({ member, params }) => posts.remove(params.id, member.id)),
-  route(api.likePost, ({ member, params, body }) => {
-    admit(member, 'likes')
+  route(api.likePost, async ({ member, params, body }) => {
+    await admit(member, 'likes')
     return posts.setLiked(member.id, params.id, body.liked)
   }),
 
   route(api.listComments, ({ member, params, query }) =>
     comments.page(params.id, query, member?.id)
   ),
-  route(api.addComment, ({ member, params, body }) => {
-    admit(member, 'comments')
+  route(api.addComment, async ({ member, params, body }) => {
+    await admit(member, 'comments')
     return comments.add(member.id, params.id, body.text, body.id)
   }),
   route(api.deleteComment, ({ member, params }) =>
     comments.remove(member.id, params.id, params.commentId)
   ),
 
-  route(api.reportPost, ({ member, params, body }) => {
-    admit(member, 'reports')
+  route(api.reportPost, async ({ member, params, body }) => {
+    await admit(member, 'reports')
     return moderation.report(member.id, params.id, body.reason)
   }),
   route(api.listReports, ({ query }) => moderation.page(query)),

@@ -9,9 +9,9 @@ import {
   readPages,
   tickingClock,
 } from '../../../__tests__/support/feed'
+import { passAnHourOfLimits } from '../../../__tests__/support/limits'
 import { startTestServer } from '../../../__tests__/support/server'
 import { comments, likes } from '../../../db/schema/feed'
-import { WRITES_PER_HOUR } from '../allowance'
 
 const clock = tickingClock()
 let server, mina, joon, frozenAt
@@ -145,13 +145,13 @@ test('every write needs a nickname', async () => {
 test("a member's limit holds back that member's writes of that kind, for an hour", async () => {
   const eager = await joinFeed(server)
   const post = await mina.post()
-  for (let sent = 0; sent < WRITES_PER_HOUR.reports; sent++) {
+  for (let sent = 0; sent < 30; sent++) {
     expect((await eager.report(post)).status).toBe(204)
   }
 
   expect(failureOf(await eager.report(post))).toEqual([429, 'rate_limited'])
   expect((await eager.like(post)).status).toBe(200)
   expect((await joon.report(post)).status).toBe(204)
-  clock.skipHours(1)
+  await passAnHourOfLimits(server)
   expect((await eager.report(post)).status).toBe(204)
 })
