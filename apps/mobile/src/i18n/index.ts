@@ -1,7 +1,7 @@
 import type { Language } from '@adoption/shared'
+import { createI18n } from '@adoption/shared/i18n'
 import { getLocales } from 'expo-localization'
-import { createInstance } from 'i18next'
-import { initReactI18next, useTranslation } from 'react-i18next'
+import { setI18n, useTranslation } from 'react-i18next'
 import { failureCode } from '@/lib/network/api'
 import { catalogue } from './catalogue'
 import { markLanguage } from './mark-language'
@@ -16,16 +16,10 @@ const asLanguage = (code: string | null | undefined): Language => (code === 'ko'
 
 export const deviceLanguage = () => asLanguage(getLocales()[0].languageCode)
 
-export const i18n = createInstance()
+export const i18n = createI18n(catalogue, deviceLanguage())
+setI18n(i18n)
+markLanguage(i18n.language)
 i18n.on('languageChanged', markLanguage)
-
-void i18n.use(initReactI18next).init({
-  lng: deviceLanguage(),
-  resources: { en: { translation: catalogue('en') }, ko: { translation: catalogue('ko') } },
-  initAsync: false,
-  // Messages become React text, which is never parsed as markup.
-  interpolation: { escapeValue: false },
-})
 
 export const currentLanguage = () => asLanguage(i18n.language)
 

@@ -3,6 +3,7 @@ import { useEffect } from 'react'
 import { PushBanner } from '@/components/alerts/PushBanner'
 import { refreshInbox } from '@/hooks/alerts/use-inbox'
 import { useOnline } from '@/hooks/network/use-online'
+import { i18n } from '@/i18n'
 import { request } from '@/lib/network/api'
 import { onForeground } from '@/lib/platform/on-foreground'
 import { pushChannel } from '@/lib/alerts/channel'
@@ -38,7 +39,7 @@ function followInbox() {
 }
 
 async function registerDevice(token: string) {
-  const body = await pushChannel.register()
+  const body = await pushChannel.register(i18n.t('common.tabs.Alerts'))
   if (body && useSession.getState().token === token) await request(api.registerDevice, { body })
 }
 

@@ -1,6 +1,5 @@
 import * as Notifications from 'expo-notifications'
 import { AppState } from 'react-native'
-import { i18n } from '@/i18n'
 import { startBackgroundCheck, stopBackgroundCheck } from './background-check'
 import { localChannel } from './local-channel'
 import type { PushChannel } from './types'
@@ -14,9 +13,9 @@ function targetOf({ notification }: Notifications.NotificationResponse) {
 
 /** The local channel, with the system's notifications for when the app is not in front. */
 export const pushChannel: PushChannel = {
-  async register() {
+  async register(name) {
     await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL, {
-      name: i18n.t('common.tabs.Alerts'),
+      name,
       importance: Notifications.AndroidImportance.HIGH,
     })
     await startBackgroundCheck()

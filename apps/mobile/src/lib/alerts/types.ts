@@ -12,8 +12,11 @@ export interface Push {
 
 /** How pushes reach this device. Each `on` returns how to stop listening. */
 export interface PushChannel {
-  /** Gets ready to receive, without asking for permission. Gives the device's token, if any. */
-  register: () => Promise<DeviceToken | null>
+  /**
+   * Gets ready to receive, without asking for permission, under the name that the system's settings
+   * will show. Gives the device's token, if any.
+   */
+  register: (name: string) => Promise<DeviceToken | null>
   /** Stops receiving, and takes back what is still shown. */
   unregister: () => Promise<void>
   /** Shows a push: to `onReceive` while the app is open, and otherwise as the device can. */

@@ -1,0 +1,3 @@
+export * from './create'
+export * from './format-day'
+export * as animalMessages from './messages/animal'

@@ -1,0 +1,20 @@
+import type { Language } from '../../api/common'
+import { createI18n } from '../create'
+import * as animal from '../messages/animal'
+import * as alerts from './alerts'
+
+/** What the server says. The app never imports this folder, so its bundle holds none of it. */
+const catalogue = (language: Language) => ({
+  alerts: alerts[language],
+  animal: animal[language],
+})
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: ReturnType<typeof catalogue> }
+  }
+}
+
+const i18n = createI18n(catalogue, 'ko')
+
+export const translator = (language: Language) => i18n.getFixedT(language)
