@@ -1,7 +1,7 @@
 import type { Language } from '@adoption/shared'
+import { animalMessages as animal } from '@adoption/shared/i18n'
 import * as account from './messages/account'
 import * as alerts from './messages/alerts'
-import * as animal from './messages/animal'
 import * as browse from './messages/browse'
 import * as common from './messages/common'
 import * as detail from './messages/detail'

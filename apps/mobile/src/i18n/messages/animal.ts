@@ -1,3 +1,0 @@
-import { animalMessages } from '@adoption/shared/i18n'
-
-export const { en, ko } = animalMessages
