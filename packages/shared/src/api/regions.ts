@@ -1,12 +1,18 @@
 import { z } from 'zod'
 import type { Endpoints } from './endpoint'
 
+const pointSchema = z.object({ lat: z.number(), lng: z.number() })
+
+export type Point = z.infer<typeof pointSchema>
+
 const regionSchema = z.object({
   code: z.string(),
   name: z.string(),
   nameEn: z.string(),
   parentCode: z.string().nullable(),
   level: z.enum(['province', 'district']),
+  centre: pointSchema.nullable().describe('From the boundaries of Statistics Korea (SGIS)'),
+  neighbours: z.array(z.string()).describe("Today's regions across a border or a bridge"),
 })
 
 export type Region = z.infer<typeof regionSchema>

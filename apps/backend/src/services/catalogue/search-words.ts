@@ -1,5 +1,5 @@
 import { foldText, type AnimalFilter, type Region } from '@adoption/shared'
-import { namesOfProvince, PROVINCES } from '../regions/provinces'
+import { namesOfProvince, PROVINCES } from '@adoption/shared/places'
 import { breedInEnglish, isSpecies } from '../vocabulary/breeds'
 import { colourInEnglish } from '../vocabulary/colours'
 import { runTogether, searchText, type Entry } from './entry'

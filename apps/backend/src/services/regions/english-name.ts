@@ -1,5 +1,5 @@
+import { PROVINCES } from '@adoption/shared/places'
 import { romanize } from 'es-hangul'
-import { PROVINCES } from './provinces'
 
 const SUFFIXES = new Map([
   ['시', '-si'],

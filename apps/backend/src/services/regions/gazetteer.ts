@@ -1,10 +1,11 @@
-import type { Region, RegionList } from '@adoption/shared'
+import { createAtlas } from '@adoption/shared'
+import { PROVINCES } from '@adoption/shared/places'
 import type { RegionRow } from '../../db/schema/directory'
 import { englishName } from './english-name'
-import { PROVINCES } from './provinces'
+import { createGeography, type NamedRegion } from './geography'
 import { MOVES, RETIRED_REGIONS } from './reorganisations'
 
-const regionOf = ({ code, name, parentCode }: RegionRow): Region => ({
+const regionOf = ({ code, name, parentCode }: RegionRow): NamedRegion => ({
   code,
   name,
   nameEn: englishName(name),
@@ -12,7 +13,7 @@ const regionOf = ({ code, name, parentCode }: RegionRow): Region => ({
   level: parentCode ? 'district' : 'province',
 })
 
-const codesOf = (regions: Region[]) => regions.map(({ code }) => code)
+const codesOf = (regions: NamedRegion[]) => regions.map(({ code }) => code)
 
 /** Everything that follows from one state of the region table. */
 export function createGazetteer(stored: RegionRow[]) {
@@ -32,11 +33,11 @@ export function createGazetteer(stored: RegionRow[]) {
     return provinces.filter(province => PROVINCES.get(province.name)?.otherNames.includes(name))
   }
 
-  const districtIn = (candidates: Region[], parents: Region[], name: string) =>
+  const districtIn = (candidates: NamedRegion[], parents: NamedRegion[], name: string) =>
     candidates.find(row => row.name === name && parents.some(({ code }) => code === row.parentCode))
 
   /** Today's regions for a place that starts with its province: several if it has been split. */
-  function regionsOf(place: string): Region[] {
+  function regionsOf(place: string): NamedRegion[] {
     const [provinceName = '', districtName = ''] = place.split(' ')
     const parents = provincesCalled(provinceName)
     const district = districtIn(current, parents, districtName)
@@ -45,7 +46,7 @@ export function createGazetteer(stored: RegionRow[]) {
     return moves ? [...new Set(moves.flatMap(regionsOf))] : parents.slice(-1)
   }
 
-  function successorsOf(region: Region): Region[] {
+  function successorsOf(region: NamedRegion): NamedRegion[] {
     const parent = byCode.get(region.parentCode ?? '')
     const byName = regionsOf(parent ? `${parent.name} ${region.name}` : region.name)
     if (byName.length > 0) return byName
@@ -58,15 +59,12 @@ export function createGazetteer(stored: RegionRow[]) {
     return provinces.filter(({ code }) => heirs.some(heir => heir.parentCode === code))
   }
 
-  const former = retired.map(region => ({ ...region, successors: codesOf(successorsOf(region)) }))
-
-  function coverage(code: string) {
-    const successors = former.find(region => region.code === code)?.successors ?? []
-    const roots = [code, ...successors]
-    const inside = [...roots, ...codesOf(all.filter(row => roots.includes(row.parentCode ?? '')))]
-    const predecessors = former.filter(row => row.successors.some(next => inside.includes(next)))
-    return new Set([...inside, ...codesOf(predecessors)])
-  }
+  const situate = createGeography(all, current)
+  const atlas = createAtlas({
+    items: current.map(situate),
+    nextCursor: null,
+    former: retired.map(old => ({ ...situate(old), successors: codesOf(successorsOf(old)) })),
+  })
 
   function locate(place: string) {
     const regions = regionsOf(place)
@@ -77,15 +75,13 @@ export function createGazetteer(stored: RegionRow[]) {
     return districtIn(retired, parents, districtName) ?? parents[0]
   }
 
-  const located = new Map<string, Region | undefined>()
+  const located = new Map<string, NamedRegion | undefined>()
   return {
-    list: { items: current, nextCursor: null, former } satisfies RegionList,
-    byCode,
-    coverage: new Map(all.map(({ code }) => [code, coverage(code)])),
+    atlas,
     locate(place: string) {
       const head = place.split(' ', 2).join(' ')
       if (!located.has(head)) located.set(head, locate(head))
-      return located.get(head)
+      return atlas.find(located.get(head)?.code)
     },
   }
 }

@@ -1,12 +1,15 @@
-import type { Region, RegionList } from '@adoption/shared'
+import type { Atlas, Point, Region, RegionList } from '@adoption/shared'
+import { KOREA_BOUNDS, PROVINCES } from '@adoption/shared/places'
 import { ApiError } from '../../lib/api-error'
 import type { Context } from '../context'
 import { regions } from '../../db/schema/directory'
 import { createGazetteer } from './gazetteer'
-import { KOREA_BOUNDS, PROVINCES } from './provinces'
+import { centreOfAddress } from './geography'
 
 /** Only `reload` queries the database, so the rest may be called inside a transaction. */
 export interface Regions {
+  /** The same object until the regions change. */
+  atlas: () => Atlas
   list: () => RegionList
   /** Finds former regions too. */
   find: (code: string) => Region | undefined
@@ -16,6 +19,8 @@ export interface Regions {
   locate: (place: string) => Region | undefined
   /** The region's province, then the region itself if it is a district. */
   lineage: (code: string | null) => Region[]
+  /** The centre of the district that an address names, if it names one. */
+  centreOf: (address: string) => Point | undefined
   /** Whether the point can lie in the region's province, or in Korea when there is no region. */
   mayContain: (code: string | null, lat: number, lng: number) => boolean
   reload: () => Promise<void>
@@ -25,19 +30,18 @@ export async function createRegions({ db }: Context): Promise<Regions> {
   const load = async () => createGazetteer(await db.select().from(regions))
   let gazetteer = await load()
 
-  function lineage(code: string | null): Region[] {
-    const region = code === null ? undefined : gazetteer.byCode.get(code)
-    return region ? [...lineage(region.parentCode), region] : []
-  }
+  const lineage = (code: string | null) => gazetteer.atlas.lineage(code)
 
   return {
-    list: () => gazetteer.list,
-    find: code => gazetteer.byCode.get(code),
+    atlas: () => gazetteer.atlas,
+    list: () => gazetteer.atlas.list,
+    find: code => gazetteer.atlas.find(code),
     coveredBy(code) {
-      const codes = gazetteer.coverage.get(code)
-      if (!codes) throw new ApiError('unknown_region', `Unknown region: ${code}`)
-      return codes
+      const { find, coveredBy } = gazetteer.atlas
+      if (!find(code)) throw new ApiError('unknown_region', `Unknown region: ${code}`)
+      return coveredBy(code)
     },
+    centreOf: centreOfAddress,
     locate: place => gazetteer.locate(place),
     lineage,
     mayContain(code, lat, lng) {

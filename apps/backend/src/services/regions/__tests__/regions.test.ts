@@ -1,3 +1,4 @@
+import { createAtlas, distanceKm } from '@adoption/shared'
 import { afterAll, beforeAll, expect, test } from 'vitest'
 import { keysOf, walkAnimals } from '../../../__tests__/support/animals'
 import { startTestServer } from '../../../__tests__/support/server'
@@ -13,6 +14,22 @@ afterAll(() => server.close())
 const regionList = async () => (await server.call('GET', '/regions')).body
 const insertIn = orgNm => server.standIn.insertAnimal({ fields: { orgNm } }).noticeNo
 const foundUnder = async region => keysOf(await walkAnimals(server, { region })).sort()
+
+const namesOf = regions => regions.map(({ name }) => name).sort()
+
+async function expectWholeMap() {
+  const list = await regionList()
+  const atlas = createAtlas(list)
+  expect([...list.items, ...list.former].filter(({ centre }) => !centre)).toEqual([])
+  const districts = list.items.filter(({ level }) => level === 'district')
+  expect(namesOf(districts.filter(({ neighbours }) => neighbours.length === 0))).toEqual(['울릉군'])
+  for (const { code, centre } of districts) {
+    expect(atlas.nearestDistrict(centre).code).toBe(code)
+    for (const other of atlas.neighboursOf(code)) expect(other.neighbours).toContain(code)
+  }
+}
+
+test('every region of 2025 has a centre and its neighbours', expectWholeMap)
 
 test('a saved code covers its successors after a reorganisation', async () => {
   const gwangsan = [insertIn('광주광역시 광산구')]
@@ -35,6 +52,39 @@ test('a saved code covers its successors after a reorganisation', async () => {
   expect((await regionList()).former).toContainEqual(
     expect.objectContaining({ code: '3490000', successors: ['3501000', '3491000'] })
   )
+})
+
+test('so has every region of today', expectWholeMap)
+
+test('a former region stays where it was, and leads to the districts of its successor', async () => {
+  const atlas = createAtlas(await regionList())
+  expect(distanceKm(atlas.centreOf('6290000'), { lat: 35.16, lng: 126.85 })).toBeLessThan(10)
+  expect(namesOf(atlas.districtsOf('6290000'))).toContain('광산구')
+  expect(namesOf(atlas.successorsOf('3490000'))).toEqual(['영종구', '제물포구'])
+  expect(atlas.neighboursOf('3630000')).toEqual(atlas.neighboursOf('5825000'))
+})
+
+test('a position becomes a district, and neighbours cross provinces', async () => {
+  const atlas = createAtlas(await regionList())
+  const at = (lat, lng) => atlas.nearestDistrict({ lat, lng })?.name
+  expect([at(35.163, 129.163), at(33.25, 126.56), at(35.68, 139.69)]).toEqual([
+    '해운대구',
+    '제주특별자치도',
+    undefined,
+  ])
+  expect(namesOf(atlas.neighboursOf('5690000'))).toEqual(['공주시', '유성구', '천안시', '청주시'])
+  expect(namesOf(atlas.neighboursOf('6110000'))).toEqual(['경기도', '인천광역시'])
+})
+
+test.each([
+  ['제주특별자치도 제주시 첨단동길 1', { lat: 33.5, lng: 126.52 }],
+  ['강원도 고성군 간성읍', { lat: 38.382, lng: 128.4 }],
+  ['광주광역시 북구 본촌마을길', { lat: 35.176, lng: 126.906 }],
+  ['세종특별자치시 전동면', { lat: 36.519, lng: 127.25 }],
+  ['경상북도 군위군 군위읍', { lat: 36.161, lng: 128.66 }],
+  ['경기도 어딘가', undefined],
+])('the centre for %s is %j', (address, centre) => {
+  expect(server.services.regions.centreOf(address)).toEqual(centre)
 })
 
 test.each([
@@ -91,12 +141,12 @@ test('regions have their official English names', async () => {
 })
 
 test('an unforeseen merger is followed through the names of its districts', () => {
-  const { coverage } = createGazetteer([
+  const { atlas } = createGazetteer([
     { code: '1', name: '옛도', parentCode: null, current: false },
     { code: '11', name: '가람군', parentCode: '1', current: false },
     { code: '2', name: '새도', parentCode: null, current: true },
     { code: '21', name: '가람군', parentCode: '2', current: true },
   ])
-  expect(coverage.get('11')).toEqual(new Set(['11', '21']))
-  expect(coverage.get('1')).toEqual(new Set(['1', '11', '2', '21']))
+  expect(atlas.coveredBy('11')).toEqual(new Set(['11', '21']))
+  expect(atlas.coveredBy('1')).toEqual(new Set(['1', '11', '2', '21']))
 })
