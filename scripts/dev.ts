@@ -1,0 +1,43 @@
+import { createServer, type IncomingMessage } from 'node:http'
+import type { Socket } from 'node:net'
+import { context } from 'esbuild'
+import { createProxyServer } from 'httpxy'
+import manifest from '../package.json'
+import { runCommand, runProgram } from './lib/run-command'
+import { serverBundle } from './lib/server-bundle'
+
+const HOST = '127.0.0.1'
+const port = Number(process.env.PORT ?? 3000)
+const [serverPort, metroPort] = [port + 1, port + 2]
+const METRO_PATHS = /^\/(app|apps|assets|node_modules|packages|_expo|hot|message|symbolicate)\b/
+
+// The web app calls the address that it came from, so one address leads to both.
+const proxy = createProxyServer({})
+const routeOf = ({ url = '' }: IncomingMessage) => ({
+  target: `http://${HOST}:${METRO_PATHS.test(url) ? metroPort : serverPort}`,
+})
+createServer((req, res) => void proxy.web(req, res, routeOf(req)).catch(() => res.destroy()))
+  .on('upgrade', (req, socket: Socket, head) => {
+    proxy.ws(req, socket, routeOf(req), head).catch(() => socket.destroy())
+  })
+  .listen(port, HOST)
+
+const bundle = await context(serverBundle)
+await bundle.rebuild()
+await bundle.watch()
+
+const stop = new AbortController()
+process.on('exit', () => stop.abort())
+const { signal } = stop
+const demo = [manifest.bin.adoption, 'demo', ...process.argv.slice(2)]
+await Promise.race([
+  runCommand(process.execPath, ['--watch', '--watch-preserve-output', ...demo], {
+    signal,
+    env: { HOST, PORT: String(serverPort), PUBLIC_URL: `http://${HOST}:${port}` },
+  }),
+  runProgram('expo/bin/cli', ['start', '--port', String(metroPort)], {
+    signal,
+    cwd: 'apps/mobile',
+  }),
+])
+process.exit()
