@@ -57,12 +57,8 @@ export async function startStandIn(options: StandInOptions = {}) {
         SMTP_URL: mailbox.smtpUrl,
         ...openId.settings,
       },
-      mailbox: {
-        url: `${publicUrl}/mailbox`,
-        messages: mailbox.messages,
-        codeFor: mailbox.codeFor,
-      },
-      social: { signInAs: openId.signInAs },
+      mailbox: { url: `${publicUrl}/mailbox`, ...mailbox.controls },
+      social: openId.controls,
     }
   } catch (error) {
     await close()

@@ -3,7 +3,7 @@ import type { Services } from '../services'
 
 const HOUR_MS = 3_600_000
 
-export async function startUpkeep(context: Context, { alerts, feed, gallery }: Services) {
+export async function startUpkeep(context: Context, { accounts, alerts, feed, gallery }: Services) {
   const { jobs, log, stopping } = context
 
   /** Runs on whichever server gets to it first. */
@@ -13,6 +13,7 @@ export async function startUpkeep(context: Context, { alerts, feed, gallery }: S
     await jobs.work(queue, { pollingIntervalSeconds: 60 }, work)
   }
   await schedule('trim-inboxes', '20 4 * * *', alerts.inbox.trim)
+  await schedule('sweep-accounts', '10 * * * *', accounts.sweep)
   await schedule('sweep-uploads', '40 * * * *', feed.uploads.sweep)
 
   // A timer, since each server has a photo cache of its own.

@@ -1,4 +1,5 @@
 import { resolve } from 'node:path'
+import { emailSchema } from '@adoption/shared'
 import envPaths from 'env-paths'
 import { z } from 'zod'
 
@@ -28,10 +29,12 @@ const settingsSchema = z.object({
   RESPONSE_CACHE_MB: number.min(0).default(32),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
   MAIL_FROM: z.string().optional(),
-  AUTH_SECRET: z.string().min(32).optional(),
+  OPERATOR_NAME: z.string().optional(),
+  OPERATOR_EMAIL: emailSchema.optional(),
   OPERATOR_TOKEN: z.string().min(16).optional(),
   KAKAO_CLIENT_ID: z.string().optional(),
   KAKAO_CLIENT_SECRET: z.string().optional(),
+  KAKAO_ADMIN_KEY: z.string().optional(),
   KAKAO_ISSUER: httpUrl.default('https://kauth.kakao.com'),
   GOOGLE_CLIENT_ID: z.string().optional(),
   GOOGLE_CLIENT_SECRET: z.string().optional(),

@@ -4,7 +4,7 @@ import { dirname, join } from 'node:path'
 import type { Config } from './config'
 import { codeOf } from './causes'
 
-type Name = 'AUTH_SECRET' | 'OPERATOR_TOKEN'
+type Name = 'OPERATOR_TOKEN'
 
 export const secretFile = (dataDir: string, name: Name) => join(dataDir, name.toLowerCase())
 

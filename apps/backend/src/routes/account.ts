@@ -1,6 +1,6 @@
 import { promisify } from 'node:util'
 import { api, issuerReturnSchema } from '@adoption/shared'
-import { urlencoded } from 'express'
+import { urlencoded, type Request } from 'express'
 import { ipKeyGenerator } from 'express-rate-limit'
 import { ApiError } from '../lib/api-error'
 import type { Services } from '../services'
@@ -8,14 +8,17 @@ import { rawRoute, route, type Route } from './route'
 
 const success = { success: true } as const
 const readForm = promisify(urlencoded({ limit: '16kb' }))
+const clientOf = (req: Request) => ipKeyGenerator(req.ip ?? '')
 
-export const accountRoutes = ({ accounts }: Services): Route[] => [
+export const accountRoutes = ({ accounts, realtime }: Services): Route[] => [
   route(api.getSignInMethods, () => accounts.methods),
   route(api.sendCode, async ({ body, req }) => {
-    await accounts.email.sendCode(body.email, body.language, ipKeyGenerator(req.ip ?? ''))
+    await accounts.email.sendCode(body.email, body.language, clientOf(req))
     return success
   }),
-  route(api.signInWithCode, ({ body }) => accounts.email.signIn(body.email, body.otp)),
+  route(api.signInWithCode, ({ body, req }) =>
+    accounts.email.signIn(body.email, body.otp, clientOf(req))
+  ),
   route(api.startSocialSignIn, ({ body }) => accounts.social.start(body.provider, body.returnTo)),
   rawRoute(api.returnFromIssuer, async ({ params, query, res }) =>
     res.redirect(303, await accounts.social.wayBack(params.provider, query))
@@ -32,6 +35,10 @@ export const accountRoutes = ({ accounts }: Services): Route[] => [
     return success
   }),
   route(api.getMe, ({ member }) => accounts.profileOf(member.id)),
-  route(api.updateMe, ({ member, body }) => accounts.updateProfile(member.id, body)),
+  route(api.updateMe, async ({ member, body }) => {
+    const profile = await accounts.updateProfile(member.id, body)
+    realtime.send(member.id, 'profileChanged', profile)
+    return profile
+  }),
   route(api.deleteMe, ({ member }) => accounts.deleteAccount(member.id)),
 ]

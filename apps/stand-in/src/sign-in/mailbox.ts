@@ -2,6 +2,7 @@ import { Router } from 'express'
 import { EventEmitter, once } from 'node:events'
 import type { AddressInfo } from 'node:net'
 import type { Readable } from 'node:stream'
+import { domainToUnicode } from 'node:url'
 import { SMTPServer } from 'smtp-server'
 import { mailboxPage } from './mailbox-page'
 
@@ -12,21 +13,33 @@ export interface Message {
   to: string
   subject: string
   text: string
+  /** By lower-case name, unfolded and otherwise as sent. */
+  headers: Record<string, string>
   code?: string
   receivedAt: string
 }
+
+const refusal = (responseCode: number, text: string) =>
+  Object.assign(new Error(text), { responseCode })
 
 export async function startMailbox(now: () => Date) {
   const messages: Message[] = []
   const read = new WeakSet<Message>()
   const arrivals = new EventEmitter().setMaxListeners(0)
+  const unknown = new Set<string>()
+  let down = false
 
   async function receive(stream: Readable, recipients: string[]) {
     const { simpleParser } = await import('mailparser')
-    const { subject = '', text = '' } = await simpleParser(stream)
-    const code = /\b\d{6}\b/.exec(`${subject} ${text}`)?.[0]
+    const { subject = '', text = '', headerLines } = await simpleParser(stream)
+    const headers = Object.fromEntries(
+      headerLines.map(({ key, line }) => [key, line.replace(/^[^:]+:\s*|\r?\n/g, '')])
+    )
+    // An alert's notice number may have six digits too.
+    const isAlert = 'list-unsubscribe' in headers
+    const code = isAlert ? undefined : /\b\d{6}\b/.exec(`${subject} ${text}`)?.[0]
     for (const to of recipients) {
-      messages.unshift({ to, subject, text, code, receivedAt: now().toISOString() })
+      messages.unshift({ to, subject, text, headers, code, receivedAt: now().toISOString() })
     }
     messages.splice(KEPT_MESSAGES)
     arrivals.emit('message')
@@ -36,6 +49,9 @@ export async function startMailbox(now: () => Date) {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 1,
+    onConnect: (_session, done) => done(down ? refusal(421, 'Service not available') : undefined),
+    onRcptTo: ({ address }, _session, done) =>
+      done(unknown.has(address) ? refusal(550, `No mailbox ${address}`) : undefined),
     onData(stream, { envelope }, done) {
       const recipients = envelope.rcptTo.map(({ address }) => address.toLowerCase())
       receive(stream, recipients).then(() => done(), done)
@@ -47,7 +63,11 @@ export async function startMailbox(now: () => Date) {
 
   /** Waits for the oldest sign-in code to `address` that has not been asked for yet. */
   async function codeFor(address: string, timeoutMs = WAIT_MS) {
-    const to = address.trim().toLowerCase()
+    // smtp-server decodes a recipient's domain.
+    const to = address
+      .trim()
+      .toLowerCase()
+      .replace(/[^@]+$/, domainToUnicode)
     const signal = AbortSignal.timeout(timeoutMs)
     for (;;) {
       const message = messages.findLast(one => one.to === to && one.code && !read.has(one))
@@ -70,8 +90,13 @@ export async function startMailbox(now: () => Date) {
 
   return {
     smtpUrl: `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`,
-    messages,
-    codeFor,
+    controls: {
+      messages,
+      codeFor,
+      setDown: (isDown: boolean) => void (down = isDown),
+      /** Answers 550 to this recipient from now on. */
+      refuse: (address: string) => void unknown.add(address),
+    },
     routes,
     close: () => new Promise<void>(resolve => smtp.close(resolve)),
   }

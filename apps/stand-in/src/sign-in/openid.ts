@@ -1,10 +1,5 @@
-import { Router, type RequestHandler } from 'express'
-import type { JWK, MutableRedirectUri, MutableResponse, MutableToken } from 'oauth2-mock-server'
-
-export interface Identity {
-  subject: string
-  email?: string
-}
+import { Router } from 'express'
+import { KAKAO_ADMIN_KEY, startIssuer, type Identity, type Links } from './issuer'
 
 const DEMO_IDENTITIES: Record<string, Identity> = {
   kakao: { subject: 'kakao-demo' },
@@ -12,52 +7,13 @@ const DEMO_IDENTITIES: Record<string, Identity> = {
   apple: { subject: 'apple-demo', email: 'apple-demo@example.com' },
 }
 
-// Making an RSA key is slow, so every stand-in of a process shares one.
-let signingKey: Promise<JWK> | undefined
-
-const claimsOf = ({ subject, email }: Identity) => ({
-  sub: subject,
-  ...(email && { email, email_verified: true }),
-})
-
-async function startIssuer(url: string, whoSignsIn: () => Identity) {
-  const { JWKStore, OAuth2Issuer, OAuth2Service } = await import('oauth2-mock-server')
-  const issuer = new OAuth2Issuer()
-  issuer.url = url
-  await issuer.keys.add(await (signingKey ??= new JWKStore().generate('RS256')))
-
-  const byCode = new Map<unknown, Identity>()
-  const byAuthorization = new Map<unknown, Identity>()
-  const service = new OAuth2Service(issuer)
-
-  service.on('beforeAuthorizeRedirect', (redirect: MutableRedirectUri) => {
-    byCode.set(redirect.url.searchParams.get('code'), whoSignsIn())
-  })
-  service.on('beforeTokenSigning', (token: MutableToken, request) => {
-    const identity = byCode.get(request.body.code)
-    if (identity) Object.assign(token.payload, claimsOf(identity))
-  })
-  // The library would accept any code, any number of times.
-  service.on('beforeResponse', (response: MutableResponse, request) => {
-    const identity = byCode.get(request.body.code)
-    byCode.delete(request.body.code)
-    if (identity && response.body)
-      byAuthorization.set(`Bearer ${response.body.access_token}`, identity)
-    else Object.assign(response, { statusCode: 400, body: { error: 'invalid_grant' } })
-  })
-  service.on('beforeUserinfo', (response: MutableResponse, request) => {
-    const identity = byAuthorization.get(request.headers.authorization)
-    if (identity) response.body = claimsOf(identity)
-    else Object.assign(response, { statusCode: 401, body: { error: 'invalid_token' } })
-  })
-  return service.requestHandler
-}
-
 /** One issuer each for Kakao, Google and Apple under `baseUrl`, started on its first request. */
 export function createOpenId(baseUrl: string) {
   const routes = Router()
-  const settings: Record<string, string> = {}
+  const settings: Record<string, string> = { KAKAO_ADMIN_KEY }
+  const links: Record<string, Links> = {}
   let next: Identity | undefined
+  let down = false
 
   for (const [name, demoIdentity] of Object.entries(DEMO_IDENTITIES)) {
     const url = `${baseUrl}/${name}`
@@ -66,10 +22,12 @@ export function createOpenId(baseUrl: string) {
       next = undefined
       return identity
     }
-    let handler: ReturnType<typeof startIssuer> | undefined
-    const handle: RequestHandler = async (request, response) =>
-      (await (handler ??= startIssuer(url, whoSignsIn)))(request, response)
-    routes.use(`/${name}`, handle)
+    const options = { name, url, whoSignsIn, links: (links[name] = new Map()) }
+    let issuer: ReturnType<typeof startIssuer> | undefined
+    routes.use(`/${name}`, async (request, response, onward) => {
+      if (down) response.sendStatus(503)
+      else (await (issuer ??= startIssuer(options)))(request, response, onward)
+    })
 
     const prefix = name.toUpperCase()
     settings[`${prefix}_CLIENT_ID`] = `stand-in-${name}`
@@ -77,9 +35,11 @@ export function createOpenId(baseUrl: string) {
     settings[`${prefix}_ISSUER`] = url
   }
 
-  function signInAs(identity: Identity) {
-    next = identity
+  const controls = {
+    links,
+    signInAs: (identity: Identity) => void (next = identity),
+    setDown: (isDown: boolean) => void (down = isDown),
   }
 
-  return { routes, settings, signInAs }
+  return { routes, settings, controls }
 }

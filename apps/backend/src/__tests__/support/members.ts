@@ -17,15 +17,19 @@ export const submitCode = (server, email, otp) =>
   server.call('POST', '/auth/sign-in/email-otp', { body: { email, otp } })
 
 /**
- * Signs in through the real routes and mailbox. A member without a nickname gets a unique one,
- * unless `nickname` is null.
+ * Signs in through the real routes and mailbox. A member without a nickname gets a unique one and
+ * agrees to the terms, unless `nickname` is null or `agreed` false.
  */
-export async function signIn(server, email, { nickname, language } = {}) {
+export async function signIn(
+  server,
+  email,
+  { nickname, language, agreed = nickname !== null } = {}
+) {
   bodyOf(await requestCode(server, email))
   const code = await server.standIn.mailbox.codeFor(email)
   const { token, user } = bodyOf(await submitCode(server, email, code))
   const wanted = nickname === undefined && !user.nickname ? uniqueNickname() : nickname
-  const body = { nickname: wanted ?? undefined, language }
+  const body = { nickname: wanted ?? undefined, language, agreed: agreed || undefined }
   const profile =
     wanted || language ? bodyOf(await server.call('PATCH', '/me', { token, body })) : user
   return { token, id: profile.id, nickname: profile.nickname }

@@ -5,6 +5,7 @@ import { fileURLToPath } from 'node:url'
 import { startStandIn, type StandInOptions } from '@adoption/stand-in'
 import { readConfig } from '../../lib/config'
 import { startServer, type ServerOptions } from '../../server'
+import { withoutVendors } from './loopback'
 import { createStorage } from './storage'
 
 export const OPERATOR_TOKEN = 'operator-token-for-tests'
@@ -42,7 +43,7 @@ export const spawnCli = (args, env) =>
   })
 
 async function inProcess(settings, options) {
-  const server = await startServer(readConfig(settings), options)
+  const server = await startServer(withoutVendors(readConfig(settings)), options)
   return {
     ...server,
     call: clientOf(server.url),
@@ -51,6 +52,7 @@ async function inProcess(settings, options) {
 }
 
 async function asProcess(settings) {
+  withoutVendors(readConfig(settings))
   const child = spawnCli(['serve'], { ...settings, LOG_LEVEL: 'info' })
   const exited = once(child, 'exit')
   const output = []

@@ -1,9 +1,9 @@
-import { languages } from '@adoption/shared'
+import { languages, socialProviders } from '@adoption/shared'
 import {
   bigserial,
-  boolean,
   customType,
   index,
+  integer,
   pgTable,
   text,
   timestamp,
@@ -13,24 +13,15 @@ import {
 export const instant = (name: string) => timestamp(name, { withTimezone: true }).notNull()
 const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' })
 
-// better-auth writes these to each of its four tables.
-const record = () => ({
-  id: text('id').primaryKey(),
-  createdAt: instant('created_at').defaultNow(),
-  updatedAt: instant('updated_at').defaultNow(),
-})
-
 export const users = pgTable('users', {
-  ...record(),
-  /** Null for a social account, so that no address can ever lead into one. */
+  id: text('id').primaryKey(),
+  /** In ASCII. Null for a social account, so that no address can ever lead into one. */
   email: text('email').unique(),
   nickname: text('nickname'),
   nicknameKey: text('nickname_key').unique(),
   language: text('language', { enum: languages }).notNull().default('ko'),
-  // Only better-auth uses the rest.
-  emailVerified: boolean('email_verified').notNull().default(false),
-  name: text('name'),
-  image: text('image'),
+  createdAt: instant('created_at').defaultNow(),
+  agreedAt: timestamp('agreed_at', { withTimezone: true }),
 })
 
 export const owner = (name = 'user_id') =>
@@ -41,14 +32,12 @@ export const owner = (name = 'user_id') =>
 export const sessions = pgTable(
   'sessions',
   {
-    ...record(),
+    id: text('id').primaryKey(),
     userId: owner(),
     /** The token's digest, so that a copy of the database signs nobody in. */
     token: text('token').notNull().unique(),
+    createdAt: instant('created_at').defaultNow(),
     expiresAt: instant('expires_at'),
-    // better-auth leaves these empty, since it is never given the request.
-    ipAddress: text('ip_address'),
-    userAgent: text('user_agent'),
   },
   table => [
     index('sessions_by_user').on(table.userId),
@@ -56,47 +45,47 @@ export const sessions = pgTable(
   ]
 )
 
+const socialAccount = () => ({
+  /** Its name. A link of 0.1.0 whose issuer names no vendor keeps that address until it signs in. */
+  provider: text('provider').notNull(),
+  subject: text('subject').notNull(),
+  /** Kept only where the provider needs it to undo the link. */
+  refreshToken: text('refresh_token'),
+})
+
 export const socialLinks = pgTable(
   'social_links',
-  {
-    ...record(),
-    userId: owner(),
-    providerId: text('issuer').notNull(),
-    accountId: text('subject').notNull(),
-  },
+  { userId: owner(), ...socialAccount() },
   table => [
-    unique('social_links_identity').on(table.providerId, table.accountId),
+    unique('social_links_identity').on(table.provider, table.subject),
     index('social_links_by_user').on(table.userId),
   ]
 )
 
-/** Values that work once: mailed codes, and the steps of a social sign-in. */
-export const verifications = pgTable(
-  'verifications',
-  {
-    ...record(),
-    // Not unique: of two codes made at once, better-auth stores both and honours the later.
-    identifier: text('identifier').notNull(),
-    value: text('value').notNull(),
-    expiresAt: instant('expires_at'),
-  },
-  table => [index('verifications_by_identifier').on(table.identifier)]
+/** The links of deleted accounts, until their provider has undone them too. */
+export const pendingUnlinks = pgTable(
+  'pending_unlinks',
+  { ...socialAccount(), expiresAt: instant('expires_at') },
+  table => [unique('pending_unlinks_identity').on(table.provider, table.subject)]
 )
 
-/** One row for each recent code that has not led to a sign-in. Both keys are digests. */
-export const codeRequests = pgTable(
-  'code_requests',
-  {
-    recipient: text('recipient').notNull(),
-    client: text('client').notNull(),
-    requestedAt: instant('requested_at'),
-  },
-  table => [
-    index('code_requests_by_recipient').on(table.recipient),
-    index('code_requests_by_client').on(table.client),
-    index('code_requests_by_time').on(table.requestedAt),
-  ]
-)
+/** The last code that was mailed to each address. Both are stored as digests. */
+export const signInCodes = pgTable('sign_in_codes', {
+  key: text('key').primaryKey(),
+  code: text('code').notNull(),
+  tries: integer('tries').notNull(),
+  expiresAt: instant('expires_at'),
+})
+
+/** Social sign-ins whose browser is at the issuer, by a digest of their OAuth state. */
+export const socialAttempts = pgTable('social_attempts', {
+  key: text('key').primaryKey(),
+  provider: text('provider', { enum: socialProviders }).notNull(),
+  returnUrl: text('return_url').notNull(),
+  nonce: text('nonce').notNull(),
+  codeVerifier: text('code_verifier').notNull(),
+  expiresAt: instant('expires_at'),
+})
 
 /** Where Socket.IO's PostgreSQL adapter puts a message that is too long for NOTIFY. */
 export const socketAttachments = pgTable('socket_io_attachments', {

@@ -1,31 +1,33 @@
 import type { SignInMethods } from '@adoption/shared'
-import { eq } from 'drizzle-orm'
+import { lte } from 'drizzle-orm'
+import * as tables from '../../db/schema/account'
 import type { Context } from '../context'
-import type { Db } from '../../db/database'
-import { users } from '../../db/schema/account'
-import { createAuth } from './auth'
-import { createEmailSignIn } from './email-sign-in'
+import type { Mailer } from '../mail'
+import { createDeletion } from './deletion'
+import { createEmailSignIn } from './email'
 import { createProfiles } from './profiles'
-import { createSessions, type Member } from './sessions'
-import { createSocialSignIn } from './social-sign-in'
+import { createSessions } from './sessions'
+import { createSocialSignIn } from './social'
+import { createIssuers } from './social/issuers'
+import { createUnlinking } from './social/unlinking'
 
-export type { Member }
+export type { Member } from './sessions'
 
-/** Runs in the transaction that deletes the account; what it returns runs after the commit. */
-export type DeletionHook = (tx: Db, memberId: string) => Promise<(() => Promise<void>) | void>
+const expiring = [tables.sessions, tables.signInCodes, tables.socialAttempts, tables.pendingUnlinks]
 
-export async function createAccounts(context: Context) {
-  const { db, log } = context
-  const auth = createAuth(context)
+export function createAccounts(context: Context, { mailer }: { mailer: Mailer | null }) {
+  const { db, now } = context
   const sessions = createSessions(context)
-  const email = createEmailSignIn(context, auth, sessions)
-  const social = await createSocialSignIn(context, auth, sessions)
+  const issuers = createIssuers(context)
+  const unlinking = createUnlinking(context, issuers)
+  const deletion = createDeletion(context)
+  deletion.onDelete(unlinking.onDelete)
+
   const methods: SignInMethods = {
-    email: email.available,
-    social: social.providers,
+    email: mailer !== null,
+    social: issuers.map(({ provider }) => provider),
     mailboxUrl: context.demo?.mailboxUrl ?? null,
   }
-  const deletionHooks: DeletionHook[] = []
   const signOutListeners: ((sessionId: string) => void)[] = []
 
   async function signOut(sessionId: string) {
@@ -33,33 +35,22 @@ export async function createAccounts(context: Context) {
     for (const listener of signOutListeners) listener(sessionId)
   }
 
-  async function deleteAccount(memberId: string) {
-    const followUps = await db.transaction(async tx => {
-      // The lock holds back new rows that point to the member, which the hooks would miss.
-      await tx.select({ id: users.id }).from(users).where(eq(users.id, memberId)).for('update')
-      const results = []
-      for (const hook of deletionHooks) results.push(await hook(tx, memberId))
-      await tx.delete(users).where(eq(users.id, memberId))
-      return results
-    })
-    for (const followUp of followUps) {
-      await followUp?.().catch((err: unknown) =>
-        log.error({ err }, 'Could not clean up after a deleted account')
-      )
-    }
+  async function sweep() {
+    for (const table of expiring) await db.delete(table).where(lte(table.expiresAt, now()))
+    await unlinking.retry()
   }
 
   return {
     ...createProfiles(context),
+    ...deletion,
     methods,
-    email,
-    social,
+    email: createEmailSignIn(context, mailer, sessions),
+    social: createSocialSignIn(context, issuers, sessions),
     memberOf: sessions.memberOf,
     signOut,
-    deleteAccount,
     onSignOut: (listener: (sessionId: string) => void) => void signOutListeners.push(listener),
-    onDelete: (hook: DeletionHook) => void deletionHooks.push(hook),
+    sweep,
   }
 }
 
-export type Accounts = Awaited<ReturnType<typeof createAccounts>>
+export type Accounts = ReturnType<typeof createAccounts>

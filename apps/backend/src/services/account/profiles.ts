@@ -1,16 +1,28 @@
-import { nicknameKeyOf, type Language, type Profile } from '@adoption/shared'
-import { eq } from 'drizzle-orm'
+import { nicknameKeyOf, socialProviders, type ProfileChanges } from '@adoption/shared'
+import { eq, sql, type SQL } from 'drizzle-orm'
+import type { Db } from '../../db/database'
+import { socialLinks, users } from '../../db/schema/account'
 import { ApiError } from '../../lib/api-error'
 import type { Context } from '../context'
-import { users } from '../../db/schema/account'
+import { readableAddress } from './email/address'
 
-export const profileColumns = { id: users.id, nickname: users.nickname, language: users.language }
-
-const accountColumns = { ...profileColumns, createdAt: users.createdAt }
-
-function theAccount([account]: (Profile & { createdAt: Date })[]) {
-  if (!account) throw new ApiError('unauthorized', 'The account was deleted')
-  return { ...account, createdAt: account.createdAt.toISOString() }
+export async function readProfile(db: Db, which: SQL) {
+  const [found] = await db
+    .select({ user: users, provider: socialLinks.provider })
+    .from(users)
+    .leftJoin(socialLinks, eq(socialLinks.userId, users.id))
+    .where(which)
+  if (!found) throw new ApiError('unauthorized', 'The account was deleted')
+  const { id, nickname, language, email, agreedAt, createdAt } = found.user
+  return {
+    id,
+    nickname,
+    language,
+    email: email && readableAddress(email),
+    provider: socialProviders.find(name => name === found.provider) ?? null,
+    agreedAt: agreedAt && agreedAt.toISOString(),
+    createdAt: createdAt.toISOString(),
+  }
 }
 
 function explainClash(error: Error): never {
@@ -20,20 +32,21 @@ function explainClash(error: Error): never {
 }
 
 export function createProfiles({ db, now }: Context) {
-  return {
-    profileOf: (memberId: string) =>
-      db.select(accountColumns).from(users).where(eq(users.id, memberId)).then(theAccount),
+  const profileOf = (memberId: string) => readProfile(db, eq(users.id, memberId))
 
-    updateProfile: (memberId: string, changes: { nickname?: string; language?: Language }) =>
-      db
-        .update(users)
-        .set({
-          ...changes,
-          nicknameKey: changes.nickname && nicknameKeyOf(changes.nickname),
-          updatedAt: now(),
-        })
-        .where(eq(users.id, memberId))
-        .returning(accountColumns)
-        .then(theAccount, explainClash),
+  async function updateProfile(memberId: string, { nickname, language, agreed }: ProfileChanges) {
+    await db
+      .update(users)
+      .set({
+        nickname,
+        nicknameKey: nickname && nicknameKeyOf(nickname),
+        language,
+        agreedAt: agreed && sql`coalesce(${users.agreedAt}, ${now().toISOString()})`,
+      })
+      .where(eq(users.id, memberId))
+      .catch(explainClash)
+    return profileOf(memberId)
   }
+
+  return { profileOf, updateProfile }
 }

@@ -1,13 +1,14 @@
-import type { SignedIn } from '@adoption/shared'
-import { and, eq, gt, lte, sql } from 'drizzle-orm'
+import { randomUUID } from 'node:crypto'
+import type { Profile, SignedIn } from '@adoption/shared'
+import { and, eq, gt, sql } from 'drizzle-orm'
 import { ApiError } from '../../lib/api-error'
 import type { Context } from '../context'
 import { sessions, users } from '../../db/schema/account'
-import { digestOf } from './digest'
-import { profileColumns } from './profiles'
+import { digestOf, randomSecret } from './secrets'
+import { writeAs } from './write-as'
 
+export const SESSION_DAYS = 180
 const DAY_MS = 86_400_000
-const LIFETIME_MS = 180 * DAY_MS
 
 export interface Member {
   id: string
@@ -17,7 +18,7 @@ export interface Member {
 }
 
 export function createSessions({ db, log, now }: Context) {
-  const nextExpiry = () => new Date(now().getTime() + LIFETIME_MS)
+  const nextExpiry = () => new Date(now().getTime() + SESSION_DAYS * DAY_MS)
 
   const lookUp = db
     .select({
@@ -51,16 +52,10 @@ export function createSessions({ db, log, now }: Context) {
     return member
   }
 
-  /** Makes usable the session that better-auth has just stored under its plain token. */
-  async function activate(token: string): Promise<SignedIn> {
-    const [user] = await db
-      .update(sessions)
-      .set({ token: digestOf(token), expiresAt: nextExpiry() })
-      .from(users)
-      .where(and(eq(sessions.token, token), eq(users.id, sessions.userId)))
-      .returning(profileColumns)
-    if (!user) throw new ApiError('unauthorized', 'The account was deleted')
-    await db.delete(sessions).where(lte(sessions.expiresAt, now()))
+  async function start(user: Profile): Promise<SignedIn> {
+    const token = randomSecret()
+    const session = { id: randomUUID(), token: digestOf(token), expiresAt: nextExpiry() }
+    await writeAs(db, user.id, tx => tx.insert(sessions).values({ ...session, userId: user.id }))
     return { token, user }
   }
 
@@ -68,7 +63,7 @@ export function createSessions({ db, log, now }: Context) {
     await db.delete(sessions).where(eq(sessions.id, sessionId))
   }
 
-  return { memberOf, activate, end }
+  return { memberOf, start, end }
 }
 
 export type Sessions = ReturnType<typeof createSessions>

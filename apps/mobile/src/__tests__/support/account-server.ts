@@ -1,6 +1,13 @@
 import axios, { AxiosError } from 'axios'
 
-export const MINA = { id: 'mina', nickname: 'Mina', language: 'en' }
+export const MINA = {
+  id: 'mina',
+  nickname: 'Mina',
+  language: 'en',
+  email: 'mina@example.com',
+  provider: null,
+  agreedAt: '2027-01-02T03:04:05.000Z',
+}
 
 /**
  * Answers each `'post /path'` with its value, or with what its function returns. A string is an

@@ -4,9 +4,18 @@ import { readSecret, writeSecret } from '@/lib/platform/secret-storage'
 
 export const SESSION_KEY = 'session'
 
+const { email, provider, agreedAt } = profileSchema.shape
+
+/** A copy from an earlier release lacks these, and a later server may name another provider. */
+const memberSchema = profileSchema.extend({
+  email: email.catch(null),
+  provider: provider.catch(null),
+  agreedAt: agreedAt.catch(null),
+})
+
 const storedSchema = z.object({
   version: z.literal(1),
-  current: z.object({ token: z.string(), member: profileSchema }).nullable(),
+  current: z.object({ token: z.string(), member: memberSchema }).nullable(),
   /** Tokens that were signed out here, until the server has ended them too. */
   abandoned: z.array(z.string()),
 })

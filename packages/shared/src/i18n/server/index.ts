@@ -1,10 +1,12 @@
 import type { Language } from '../../api/common'
 import { createI18n } from '../create'
 import * as animal from '../messages/animal'
+import * as account from './account'
 import * as alerts from './alerts'
 
 /** What the server says. The app never imports this folder, so its bundle holds none of it. */
 const catalogue = (language: Language) => ({
+  account: account[language],
   alerts: alerts[language],
   animal: animal[language],
 })

@@ -1,11 +1,11 @@
 import { pino } from 'pino'
-import { afterAll, afterEach, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest'
+import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest'
+import { passAnHourOfLimits } from '../../../__tests__/support/limits'
 import { requestCode, signIn, submitCode } from '../../../__tests__/support/members'
 import { startTestServer } from '../../../__tests__/support/server'
-import { sessions, verifications } from '../../../db/schema/account'
+import { sessions, signInCodes } from '../../../db/schema/account'
 
-const HOUR_MS = 3_600_000
-const DAY_MS = 24 * HOUR_MS
+const DAY_MS = 86_400_000
 
 let server
 let clockAhead = 0
@@ -19,7 +19,6 @@ beforeAll(async () => {
     now: () => new Date(Date.now() + clockAhead),
   })
 })
-afterEach(() => vi.useRealTimers())
 afterAll(() => server.close())
 
 async function mailedCode(email, more) {
@@ -57,7 +56,7 @@ describe('a code', () => {
 
   it('expires after ten minutes', async () => {
     const code = await mailedCode('slow@example.com')
-    vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + 10 * 60_000 + 1000 })
+    clockAhead += 10 * 60_000
     expect(outcome(await submitCode(server, 'slow@example.com', code))).toBe('code_expired')
   })
 
@@ -67,6 +66,35 @@ describe('a code', () => {
     const code = await server.standIn.mailbox.codeFor('mina@example.com')
     const spaced = ` ${code.slice(0, 3)} ${code.slice(3)}`
     expect((await submitCode(server, 'ＭＩＮＡ＠example.com', spaced)).body.user.id).toBe(id)
+  })
+
+  it('signs a Hangul domain in as the same account as its ASCII form', async () => {
+    const spellings = [
+      'bori@보호소.한국',
+      'Bori@보호소.한국'.normalize('NFD'),
+      'bori@XN--ON3B27FU7V.xn--3e0b707e',
+    ]
+    const users = []
+    for (const [index, asked] of spellings.entries()) {
+      const code = await mailedCode(asked)
+      users.push((await submitCode(server, spellings.at(index - 1), code)).body.user)
+    }
+    expect(users).toMatchObject(Array(3).fill({ id: users[0].id, email: 'bori@보호소.한국' }))
+  })
+
+  it('outlives a resend that fails, and gives way to one that is sent', async () => {
+    const { mailbox } = server.standIn
+    const kept = await mailedCode('resend@example.com')
+    mailbox.setDown(true)
+    const resent = await requestCode(server, 'resend@example.com')
+    mailbox.setDown(false)
+    expect(outcome(resent)).toBe('mail_failed')
+    expect(outcome(await submitCode(server, 'resend@example.com', kept))).toBe(200)
+
+    const earlier = await mailedCode('resend@example.com')
+    const later = await mailedCode('resend@example.com')
+    expect(outcome(await submitCode(server, 'resend@example.com', earlier))).toBe('wrong_code')
+    expect(outcome(await submitCode(server, 'resend@example.com', later))).toBe(200)
   })
 
   it.each([
@@ -81,7 +109,7 @@ describe('a code', () => {
     const { db } = server.services.context
     const sent = await requestCode(server, 'secret@example.com')
     const code = await server.standIn.mailbox.codeFor('secret@example.com')
-    const waiting = await db.select().from(verifications)
+    const waiting = await db.select().from(signInCodes)
     const { token } = (await submitCode(server, 'secret@example.com', code)).body
     const seen = JSON.stringify([sent.body, logLines, waiting, await db.select().from(sessions)])
     expect(seen).not.toMatch(new RegExp(`\\b${code}\\b|${token}|secret@`))
@@ -89,9 +117,16 @@ describe('a code', () => {
 })
 
 describe('asking for codes', () => {
-  it.each(['a@example.com,b@example.com', 'a@example.com\r\nBcc: b@example.com', 'mina', ''])(
-    'refuses the address %j',
-    async email => expect(outcome(await requestCode(server, email))).toBe('invalid_request')
+  it.each([
+    'a@example.com,b@example.com',
+    'a@example.com\r\nBcc: b@example.com',
+    'mina',
+    '',
+    'a@보호소',
+    'a@xn--.kr',
+    'a@보호소.kr/x',
+  ])('refuses the address %j', async email =>
+    expect(outcome(await requestCode(server, email))).toBe('invalid_request')
   )
 
   it('stops at five unused in an hour for one address, and spares its neighbours', async () => {
@@ -102,7 +137,7 @@ describe('asking for codes', () => {
       200, 200, 200, 200, 200, 429, 429, 429,
     ])
     expect(outcome(await requestCode(server, 'neighbour@example.com'))).toBe(200)
-    clockAhead += HOUR_MS
+    await passAnHourOfLimits(server)
     expect(outcome(await requestCode(server, 'flood@example.com'))).toBe(200)
   })
 
@@ -114,7 +149,9 @@ describe('asking for codes', () => {
       )
       await Promise.all(sends)
     }
-    await expect(email.sendCode('late@example.com', 'en', 'one client')).rejects.toThrow('Too many')
+    await expect(email.sendCode('late@example.com', 'en', 'one client')).rejects.toThrow(
+      'limit of 200'
+    )
     expect(outcome(await requestCode(server, 'late@example.com'))).toBe(200)
   })
 
@@ -134,19 +171,29 @@ describe('asking for codes', () => {
   })
 
   it('reports a mail server that is down, and browsing goes on', async () => {
-    const cutOff = await startTestServer()
+    const cutOff = await startTestServer({ synced: false })
     onTestFinished(() => cutOff.close())
     await cutOff.standIn.close()
     // More often than an address may ask, since a code that was not sent neither counts nor stays.
     for (let tries = 0; tries < 6; tries++) {
       expect(outcome(await requestCode(cutOff, 'a@example.com'))).toBe('mail_failed')
     }
-    expect(await cutOff.services.context.db.$count(verifications)).toBe(0)
+    expect(await cutOff.services.context.db.$count(signInCodes)).toBe(0)
     expect(outcome(await cutOff.call('GET', '/about'))).toBe(200)
   })
 
+  it('tells a refused recipient from an outage, and logs no address', async () => {
+    server.standIn.mailbox.refuse('nobody@example.com')
+    const sending = server.services.mailer.send({ to: 'nobody@example.com', text: 'Hello' })
+    await expect(sending).rejects.toMatchObject({ code: 'mail_failed', recipientStatus: 550 })
+    expect(logLines.join()).not.toContain('nobody@')
+  })
+
   it('says so when mail is not set up', async () => {
-    const bare = await startTestServer({ env: { SMTP_URL: '', GOOGLE_CLIENT_ID: '' } })
+    const bare = await startTestServer({
+      synced: false,
+      env: { SMTP_URL: '', GOOGLE_CLIENT_ID: '' },
+    })
     onTestFinished(() => bare.close())
     expect(outcome(await requestCode(bare, 'a@example.com'))).toBe('email_not_configured')
     expect((await bare.call('GET', '/auth/methods')).body).toEqual({

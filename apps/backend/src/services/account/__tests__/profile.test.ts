@@ -1,5 +1,7 @@
+import { once } from 'node:events'
 import { afterAll, beforeAll, describe, expect, it } from 'vitest'
-import { signIn } from '../../../__tests__/support/members'
+import { joinFeed } from '../../../__tests__/support/feed'
+import { connect, signIn } from '../../../__tests__/support/members'
 import { startTestServer } from '../../../__tests__/support/server'
 
 let server
@@ -54,6 +56,25 @@ describe('nicknames', () => {
 })
 
 describe('PATCH /me', () => {
+  it("tells the member's other devices", async () => {
+    const phone = await signIn(server, 'both@example.com')
+    const tablet = await connect(server, (await signIn(server, 'both@example.com')).token)
+    const heard = once(tablet, 'profileChanged')
+    await rename(phone, 'Renamed')
+    expect(await heard).toMatchObject([{ nickname: 'Renamed', email: 'both@example.com' }])
+  })
+
+  it('records the first agreement, which no call waits for', async () => {
+    const member = await joinFeed(server, { agreed: false })
+    expect((await member.call('GET', '/me')).body.agreedAt).toBeNull()
+    expect(await member.post()).toHaveProperty('id')
+
+    const before = Date.now()
+    const { agreedAt } = (await member.call('PATCH', '/me', { agreed: true })).body
+    expect(Date.parse(agreedAt)).toBeGreaterThanOrEqual(before)
+    expect((await member.call('PATCH', '/me', { agreed: true })).body).toMatchObject({ agreedAt })
+  })
+
   it('sets the language and leaves the nickname, still taken', async () => {
     const { token, id } = await signIn(server, 'reader@example.com', { nickname: 'Reader' })
     const { body } = await server.call('PATCH', '/me', { token, body: { language: 'en' } })
@@ -61,13 +82,17 @@ describe('PATCH /me', () => {
     expect((await rename(await signIn(server, 'late@example.com'), 'reader')).status).toBe(409)
   })
 
-  it.each([{}, { nickname: 'a' }, { nickname: 'a'.repeat(13) }, { language: 'fr' }, { id: 'x' }])(
-    'refuses %j',
-    async body => {
-      const { token } = await signIn(server, 'strict@example.com')
-      expect((await server.call('PATCH', '/me', { token, body })).status).toBe(400)
-    }
-  )
+  it.each([
+    {},
+    { nickname: 'a' },
+    { nickname: 'a'.repeat(13) },
+    { language: 'fr' },
+    { id: 'x' },
+    { agreed: false },
+  ])('refuses %j', async body => {
+    const { token } = await signIn(server, 'strict@example.com')
+    expect((await server.call('PATCH', '/me', { token, body })).status).toBe(400)
+  })
 })
 
 describe('deletion', () => {

@@ -1,43 +1,18 @@
 import { APP_RETURN_URL } from '@adoption/shared'
+import { startStandIn } from '@adoption/stand-in'
 import { eq } from 'drizzle-orm'
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest'
 import { signIn } from '../../../__tests__/support/members'
 import { startTestServer } from '../../../__tests__/support/server'
+import { nextAddress, socialSteps } from '../../../__tests__/support/social'
 import { socialLinks } from '../../../db/schema/account'
 
-let server
+let server, start, finish, authorize, signInWith
 beforeAll(async () => {
-  server = await startTestServer()
+  server = await startTestServer({ synced: false })
+  ;({ start, finish, authorize, signInWith } = socialSteps(server))
 })
 afterAll(() => server.close())
-
-const start = (provider, returnTo = APP_RETURN_URL, on = server) =>
-  on.call('POST', '/auth/sign-in/social', { body: { provider, returnTo } })
-
-const finish = body => server.call('POST', '/auth/sign-in/social/finish', { body })
-
-async function nextAddress(url, init) {
-  const response = await fetch(url, { ...init, redirect: 'manual' })
-  return new URL(response.headers.get('location'))
-}
-
-/** Does what the browser does, up to the link that opens the app. */
-async function authorize(provider, identity, returnTo) {
-  const { url, verifier } = (await start(provider, returnTo)).body
-  server.standIn.social.signInAs(identity)
-  const callback = await nextAddress(url)
-  const byForm = new URL(url).searchParams.get('response_mode') === 'form_post'
-  const link = byForm
-    ? await nextAddress(callback.origin + callback.pathname, {
-        method: 'POST',
-        body: callback.searchParams,
-      })
-    : await nextAddress(callback)
-  return { link, byForm, verifier, code: link.searchParams.get('code') }
-}
-
-const signInWith = async (provider, identity) =>
-  (await finish(await authorize(provider, identity))).body
 
 describe('social sign-in', () => {
   it.each(['kakao', 'google', 'apple'])('works with %s, with no address', async provider => {
@@ -49,11 +24,13 @@ describe('social sign-in', () => {
     expect((await server.call('GET', '/me', { token })).body).toEqual({
       ...user,
       nickname: null,
+      email: null,
+      provider,
       createdAt: expect.any(String),
     })
   })
 
-  it('knows a member by issuer and subject, and never by address', async () => {
+  it('knows a member by provider and subject, and never by address', async () => {
     const email = 'same@example.com'
     const byMail = await signIn(server, email)
     const google = await signInWith('google', { subject: '7', email })
@@ -64,6 +41,19 @@ describe('social sign-in', () => {
     const moved = await signInWith('google', { subject: '7', email: 'moved@example.com' })
     expect(moved.user.id).toBe(google.user.id)
     expect((await signIn(server, email)).id).toBe(byMail.id)
+  })
+
+  it('keeps the account when the issuer changes its address', async () => {
+    const before = await startTestServer({ synced: false })
+    const moved = await startStandIn({ animals: 1 })
+    onTestFinished(() => Promise.all([before.close(), moved.close()]))
+    const { user } = await socialSteps(before).signInWith('apple', { subject: '1' })
+    await before.stop()
+    const after = await before.startAnother({ APPLE_ISSUER: moved.settings.APPLE_ISSUER })
+    const again = await socialSteps({ ...after, standIn: moved }).signInWith('apple', {
+      subject: '1',
+    })
+    expect(again.user.id).toBe(user.id)
   })
 
   it('makes one account from two first sign-ins at once', async () => {
@@ -107,16 +97,17 @@ describe('social sign-in', () => {
     const { token, user } = await signInWith('apple', { subject: 'leaver' })
     await server.call('DELETE', '/me', { token })
     const { db } = server.services.context
-    expect(await db.$count(socialLinks, eq(socialLinks.accountId, 'leaver'))).toBe(0)
+    expect(await db.$count(socialLinks, eq(socialLinks.subject, 'leaver'))).toBe(0)
     expect((await signInWith('apple', { subject: 'leaver' })).user.id).not.toBe(user.id)
   })
 
   it('fails alone when an issuer does not answer or is not set up', async () => {
     const env = { KAKAO_ISSUER: `${server.url}/no-issuer`, APPLE_CLIENT_ID: '' }
-    const partial = await startTestServer({ env })
+    const partial = await startTestServer({ env, synced: false })
     onTestFinished(() => partial.close())
-    expect((await start('kakao', APP_RETURN_URL, partial)).body.error.code).toBe('social_failed')
-    expect((await start('apple', APP_RETURN_URL, partial)).status).toBe(404)
-    expect((await start('google', APP_RETURN_URL, partial)).status).toBe(200)
+    const { start } = socialSteps(partial)
+    expect((await start('kakao')).body.error.code).toBe('social_failed')
+    expect((await start('apple')).status).toBe(404)
+    expect((await start('google')).status).toBe(200)
   })
 })

@@ -6,7 +6,7 @@ import { startTestServer } from '../../../__tests__/support/server'
 let first, second
 beforeAll(async () => {
   first = await startTestServer({ synced: false })
-  second = await first.startAnother({ AUTH_SECRET: 'a secret that the first server lacks' })
+  second = await first.startAnother()
 })
 afterAll(() => first.close())
 

@@ -1,56 +1,13 @@
 import { z } from 'zod'
-import { countCharacters, foldText } from '../rules/text'
-import { instantSchema, languages, textSchema } from './common'
-import type { Endpoints } from './endpoint'
+import { languages, textSchema } from '../common'
+import type { Endpoints } from '../endpoint'
+import { codeSchema, emailSchema, socialProviders } from './fields'
+import { profileSchema } from './profile'
 
-export const MIN_NICKNAME_LENGTH = 2
-export const MAX_NICKNAME_LENGTH = 12
-export const CODE_LENGTH = 6
 export const CODE_MINUTES = 10
-
-export const socialProviders = ['kakao', 'google', 'apple'] as const
-export type SocialProvider = (typeof socialProviders)[number]
 
 /** Where a social sign-in returns to the phone app. The web build gives its origin instead. */
 export const APP_RETURN_URL = 'adoption://sign-in'
-
-// The blank Braille pattern draws nothing either.
-const withoutInvisibles = (text: string) =>
-  text.replace(/[\p{Default_Ignorable_Code_Point}\u2800]/gu, '')
-
-/** Equal for nicknames that read the same. Going through upper case also folds "ß" and "ς". */
-export const nicknameKeyOf = (nickname: string) =>
-  foldText(foldText(withoutInvisibles(nickname)).toUpperCase())
-
-export const nicknameSchema = textSchema
-  .max(200)
-  .overwrite(text => text.replace(/\s+/g, ' '))
-  .refine(text => !/[\p{Control}\p{Bidi_Control}]/u.test(text), 'Contains a control character')
-  .refine(text => {
-    // Without its invisible joiners one emoji would count as several, so both counts matter.
-    const length = countCharacters(text)
-    const visible = Math.min(length, countCharacters(withoutInvisibles(text).trim()))
-    return visible >= MIN_NICKNAME_LENGTH && length <= MAX_NICKNAME_LENGTH
-  }, `Must be ${MIN_NICKNAME_LENGTH} to ${MAX_NICKNAME_LENGTH} characters`)
-
-const compact = (text: string) => foldText(withoutInvisibles(text)).replaceAll(' ', '')
-
-export const emailSchema = z.string().overwrite(compact).max(254).check(z.email())
-
-export const codeSchema = z
-  .string()
-  .overwrite(compact)
-  .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), `Must be ${CODE_LENGTH} digits`)
-
-export const profileSchema = z.object({
-  id: z.string(),
-  nickname: z.string().nullable().describe('Null until the member has chosen one'),
-  language: z.enum(languages).describe('The language that alerts are written in'),
-})
-
-export type Profile = z.infer<typeof profileSchema>
-
-const accountSchema = profileSchema.extend({ createdAt: instantSchema })
 
 const signedInSchema = z.object({
   token: z.string().describe('The bearer token, also for `auth.token` of the Socket.IO handshake'),
@@ -86,7 +43,7 @@ const issuerReturn = {
   status: 303,
 } as const
 
-export const accountApi = {
+export const signInApi = {
   getSignInMethods: {
     method: 'get',
     path: '/auth/methods',
@@ -153,28 +110,5 @@ export const accountApi = {
     summary: 'End this session and its sockets',
     access: 'member',
     response: successSchema,
-  },
-  getMe: {
-    method: 'get',
-    path: '/me',
-    summary: "The member's profile",
-    access: 'member',
-    response: accountSchema,
-  },
-  updateMe: {
-    method: 'patch',
-    path: '/me',
-    summary: 'Set the nickname or the language',
-    access: 'member',
-    body: z
-      .object({ nickname: nicknameSchema.optional(), language: z.enum(languages).optional() })
-      .refine(({ nickname, language }) => nickname ?? language, 'Give a nickname or a language'),
-    response: accountSchema,
-  },
-  deleteMe: {
-    method: 'delete',
-    path: '/me',
-    summary: 'Delete the account and all that belongs to it',
-    access: 'member',
   },
 } satisfies Endpoints
