@@ -7,11 +7,16 @@ import { describe, expect, onTestFinished, test } from 'vitest'
 import { readConfigWithoutKey } from '../lib/config'
 import { createLog } from '../lib/log'
 import { restoreBackup } from '../services/backup/restore'
+import { listAnimals } from './support/animals'
 import { inFeed } from './support/feed'
 import { startTestServer } from './support/server'
 import { createStorage, removeFolder, temporaryFolder } from './support/storage'
 
 const releases = join(import.meta.dirname, 'releases')
+
+/** A new release reads the stored animals again, with its own word lists. */
+const withoutReadings = (key, value) =>
+  ['breedEn', 'colourEn', 'updatedAt'].includes(key) ? undefined : value
 
 async function unpack(file, folder) {
   const archive = createReadStream(file).pipe(createBrotliDecompress()).pipe(extract())
@@ -26,7 +31,10 @@ describe.each(readdirSync(releases))('release %s', version => {
   const fileOf = name => join(releases, version, name)
 
   async function expectAsRecorded(env) {
-    const { now, token, photo, answers } = JSON.parse(await readFile(fileOf('expected.json')))
+    const { now, token, photo, answers } = JSON.parse(
+      await readFile(fileOf('expected.json')),
+      withoutReadings
+    )
     // The provider refuses this key, so no sync changes the recorded data.
     const server = await startTestServer({
       env: { ...env, PROVIDER_KEY: 'unknown' },
@@ -34,6 +42,11 @@ describe.each(readdirSync(releases))('release %s', version => {
       synced: false,
     })
     onTestFinished(() => server.close())
+    await server.services.sync.between(async () => {})
+    const { items } = await listAnimals(server)
+    expect(items.filter(animal => !animal.breedKey)).toEqual([])
+    expect(items.flatMap(animal => animal.colours)).not.toEqual([])
+
     const member = inFeed(server, { token })
     for (const [path, answer] of Object.entries(answers)) {
       expect((await member.call('GET', path)).body, path).toMatchObject(answer)

@@ -1,4 +1,4 @@
-import type { Day } from '@adoption/shared'
+import type { Day, FirstImport } from '@adoption/shared'
 import { sql } from 'drizzle-orm'
 import assert from 'node:assert'
 import type { Db } from './database'
@@ -15,6 +15,12 @@ export async function readSyncState(db: Db) {
   const [state] = await db.select().from(syncState)
   assert(state)
   return state
+}
+
+/** A first import that ended with no animal has failed too: the national list is never empty. */
+export function firstImportOf({ lastFullDay, lastGood, failure }: SyncState): FirstImport {
+  if (lastFullDay) return 'done'
+  return failure || lastGood ? 'failed' : 'running'
 }
 
 /** Every server hears it once the transaction commits. */

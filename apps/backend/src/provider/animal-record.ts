@@ -1,6 +1,6 @@
 import type { Kind, Standing } from '@adoption/shared'
-import { tokenOf, dayOf, fieldsOf, noteOf, phoneOf, textOf } from './fields'
-import { parseAge, parseWeight } from './measures'
+import { tokenOf, dayOf, fieldsOf, linesOf, noteOf, phoneOf, textOf } from './fields'
+import { parseAge } from './measures'
 
 type Fields = Record<string, unknown>
 
@@ -53,9 +53,16 @@ function photosOf(row: Fields) {
   return [...new Set(addresses)]
 }
 
+function adoptionStepsOf(row: Fields) {
+  const [text, conditions] = [linesOf(row.adptnTxt), linesOf(row.adptnConditionLimitTxt)]
+  if (!text && !conditions) return null
+  const [from, to] = [dayOf(row.adptnSDate), dayOf(row.adptnEDate)]
+  return { title: noteOf(row.adptnTitle), text, conditions, from, to }
+}
+
 function recordOf(row: Fields, providerId: string, foundDate: string, standing: Standing) {
   const { kind, breed } = kindAndBreedOf(row)
-  const [ageText, weightText] = [textOf(row.age), textOf(row.weight)]
+  const ageText = textOf(row.age)
   const { birthYear, under60Days } = parseAge(ageText, foundDate)
   return {
     providerId,
@@ -68,8 +75,7 @@ function recordOf(row: Fields, providerId: string, foundDate: string, standing: 
     ageText,
     birthYear,
     under60Days,
-    weightText,
-    weightKg: parseWeight(weightText, kind),
+    weightText: textOf(row.weight),
     foundDate,
     foundPlace: noteOf(row.happenPlace),
     noticeStart: dayOf(row.noticeSdt),
@@ -77,10 +83,12 @@ function recordOf(row: Fields, providerId: string, foundDate: string, standing: 
     status: standing.status,
     otherOutcome: standing.otherOutcome,
     specialMarks: noteOf(row.specialMark),
+    hasMicrochip: /[1-9]/.test(tokenOf(row.rfidCd)),
     vaccinations: listOf(row.vaccinationChk),
     healthChecks: listOf(row.healthChk),
     temperament: noteOf(row.sfeSoci),
     healthNotes: noteOf(row.sfeHealth),
+    adoptionSteps: adoptionStepsOf(row),
     photoSources: photosOf(row),
     shelterId: idOf(tokenOf(row.careRegNo)),
     shelterName: textOf(row.careNm),
@@ -88,19 +96,23 @@ function recordOf(row: Fields, providerId: string, foundDate: string, standing: 
     shelterPhone: phoneOf(row.careTel),
     /** The local government in charge, such as `경기도 양주시`. */
     authority: textOf(row.orgNm),
+    editedOn: dayOf(textOf(row.updTm).split(' ')[0]),
   }
 }
 
 export type AnimalRecord = ReturnType<typeof recordOf>
 
-/** Never throws. It leaves behind the keeper's name, the microchip and the cause of death. */
-export function parseAnimal(value: unknown): AnimalRecord | { malformed: string } {
+export type ParsedAnimal = AnimalRecord | { malformed: string; providerId?: string }
+
+/** Never throws. It leaves behind the keeper's name, the microchip number and the cause of death. */
+export function parseAnimal(value: unknown): ParsedAnimal {
   const row = fieldsOf(value)
   const providerId = idOf(tokenOf(row.desertionNo))
   if (!providerId) return { malformed: 'A record has no usable id' }
   const foundDate = dayOf(row.happenDt) ?? dayOf(row.noticeSdt)
-  if (!foundDate) return { malformed: `Record ${providerId} has no usable date` }
+  if (!foundDate) return { malformed: `Record ${providerId} has no usable date`, providerId }
   const standing = standingOf(row.processState)
-  if (!standing) return { malformed: `Record ${providerId} has no known status` }
-  return recordOf(row, providerId, foundDate, standing)
+  if (standing) return recordOf(row, providerId, foundDate, standing)
+  const state = textOf(textOf(row.processState).slice(0, LONGEST_ID))
+  return { malformed: `Record ${providerId} has no known status ("${state}")`, providerId }
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod'
-import { ProviderError } from './provider-error'
+import { ProviderError, TooFastError } from './provider-error'
 
 export interface Page {
   rows: unknown[]
@@ -48,6 +48,7 @@ function parseJson(text: string): unknown {
 /** The gateway words a failure as JSON, XML or plain text, under any status, 200 included. */
 function failureOf(status: number, text: string) {
   const code = /(?:returnReasonCode|resultCode)\W{1,6}(?!00)(\d{1,3})/.exec(text)?.[1]
+  if (code === '23') return new TooFastError()
   const refusal = REFUSAL_BY_CODE.get(code ?? '') ?? REFUSAL_BY_STATUS.get(status)
   if (refusal) return new ProviderError(`${refusal} (${code ? `code ${code}` : `HTTP ${status}`})`)
   if (code) return new ProviderError(`The provider answered error code ${code}`, true)

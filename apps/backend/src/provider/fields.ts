@@ -1,6 +1,7 @@
 import { daySchema, type Day } from '@adoption/shared'
 
 const LONGEST_TEXT = 2000
+const LONGEST_PASSAGE = 4000
 /** Nearly every field is, and a sync reads over a million. */
 const ALREADY_CLEAN = /^[!-~가-힣]+(?: [!-~가-힣]+)*$/
 
@@ -27,6 +28,12 @@ export const tokenOf = (value: unknown) => textOf(value).normalize('NFKC').repla
 export function noteOf(value: unknown) {
   const text = textOf(value)
   return /^[\s.,_-]*$/.test(text) ? '' : text
+}
+
+/** A long text with its line breaks, since steps are written one to a line. */
+export function linesOf(value: unknown) {
+  const lines = typeof value === 'string' ? value.slice(0, LONGEST_PASSAGE).split(/[\r\n]+/) : []
+  return lines.map(noteOf).filter(Boolean).join('\n')
 }
 
 export function dayOf(value: unknown): Day | null {

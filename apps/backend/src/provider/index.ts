@@ -4,7 +4,8 @@ import { parseAnimal } from './animal-record'
 import { fieldsOf, textOf } from './fields'
 import { ProviderError } from './provider-error'
 import { parseShelter } from './shelter-record'
-import { createTransport, PAGE_ROWS, type ProviderOptions, type Query } from './transport'
+import { createTally } from './tally'
+import { createTransport, type ProviderOptions, type Query } from './transport'
 
 const ANIMALS = '/abandonmentPublicService_v2/abandonmentPublic_v2'
 const PROVINCES = '/abandonmentPublicService_v2/sido_v2'
@@ -14,8 +15,6 @@ const SHELTERS = '/animalShelterSrvc_v2/shelterInfo_v2'
 /** The provider answers a range of over 1,095 days with success and no rows. */
 const LONGEST_RANGE_DAYS = 1000
 const MOST_PAGES = 500
-/** Its count of animals overstates, but not by so much that this share could be all of them. */
-const SUSPECT_SHARE = 0.9
 
 export interface AnimalSearch {
   /** The days of intake, both included. */
@@ -42,14 +41,17 @@ function* queriesOf({ from, to, updated }: AnimalSearch): Generator<Query> {
 export function createProvider(options: ProviderOptions) {
   const fetchPage = createTransport(options)
 
-  /** Reads on to an empty page, fetching the next one while the caller works. */
+  /** Reads up to and including an empty page, fetching the next one while the caller works. */
   async function* walk(path: string, query: Query = {}) {
     let previous: unknown[] = []
     let next = fetchPage(path, query)
     try {
       for (let pageNo = 1; ; pageNo++) {
         const page = await next
-        if (page.rows.length === 0) return
+        if (page.rows.length === 0) {
+          yield page
+          return
+        }
         if (pageNo > MOST_PAGES || isDeepStrictEqual(page.rows, previous)) {
           throw new ProviderError("The provider's pages do not end")
         }
@@ -84,18 +86,16 @@ export function createProvider(options: ProviderOptions) {
       return shelters
     },
 
-    /** Newest intake first, a page at a time. */
+    /** Newest intake first, a page at a time. Throws unless the pages add up to the whole list. */
     async *animals(search: AnimalSearch) {
       for (const query of queriesOf(search)) {
-        let [read, claimed] = [0, 0]
+        const tally = createTally()
         for await (const { rows, claimedTotal } of walk(ANIMALS, query)) {
-          read += rows.length
-          claimed = claimedTotal
-          yield rows.map(parseAnimal)
+          const page = rows.map(parseAnimal)
+          tally.add(page, claimedTotal)
+          if (page.length > 0) yield page
         }
-        if (read % PAGE_ROWS === 0 && read < claimed * SUSPECT_SHARE) {
-          throw new ProviderError(`The provider stopped after ${read} of about ${claimed} animals`)
-        }
+        tally.finish()
       }
     },
   }

@@ -1,4 +1,4 @@
-import type { Day, Kind } from '@adoption/shared'
+import { foldText, type Day, type Kind } from '@adoption/shared'
 import { tokenOf } from './fields'
 
 const OLDEST_YEARS = 30
@@ -15,10 +15,20 @@ export function parseAge(text: string, foundDate: Day) {
   return { birthYear: isCredible ? year : null, under60Days: isCredible && isInfant }
 }
 
-/** Reads `4.3(Kg)`, `1,5(Kg)` and `330g(Kg)`. A range or a slip such as `0..1` is unknown. */
+const AMOUNT = String.raw`(\d*\.\d+|\d+(?:,\d\d?)?)(k?g)?`
+const WEIGHT = new RegExp(String.raw`^${AMOUNT}(?:[~∼〜–-]${AMOUNT})?(?:\(kg\))?$`)
+const UNKNOWN = { weightKg: null, weightRange: null }
+
+const kgOf = (amount: string, unit?: string) =>
+  Number(amount.replace(',', '.')) / (unit === 'g' ? 1000 : 1)
+
+/** Reads `4.3(Kg)`, `1,5(Kg)`, `330g(Kg)` and `1~1.2(Kg)`. A slip such as `0..1` is unknown. */
 export function parseWeight(text: string, kind: Kind) {
-  const parts = /^(\d*\.\d+|\d+(?:,\d\d?)?)(k?g)?(?:\(kg\))?$/.exec(tokenOf(text).toLowerCase())
-  if (!parts?.[1]) return null
-  const kg = Number(parts[1].replace(',', '.')) / (parts[2] === 'g' ? 1000 : 1)
-  return kg > 0 && kg <= HEAVIEST_KG[kind] ? kg : null
+  // A space between digits stays: it may stand for a point, for a range or for nothing.
+  const typed = foldText(text).replace(/(?<!\d) | (?!\d)/g, '')
+  const [, low = '', lowUnit, high = low, highUnit] = WEIGHT.exec(typed) ?? []
+  const [min, max] = [kgOf(low, lowUnit ?? highUnit), kgOf(high, highUnit ?? lowUnit)]
+  if (min <= 0 || min > max || max > HEAVIEST_KG[kind]) return UNKNOWN
+  if (min === max) return { weightKg: min, weightRange: null }
+  return { weightKg: Number(((min + max) / 2).toFixed(3)), weightRange: { min, max } }
 }

@@ -8,3 +8,10 @@ export class ProviderError extends Error {
     super(message)
   }
 }
+
+/** Unlike the day's quota, this limit lifts by the next second. */
+export class TooFastError extends ProviderError {
+  constructor() {
+    super("The provider's limit of calls in one second was reached (code 23)", true)
+  }
+}

@@ -38,6 +38,10 @@ export function parseShelter(value: unknown) {
     lng: degreesOf(row.lng),
     weekdayHours: hoursOf(row.weekOprStime, row.weekOprEtime),
     weekendHours: opensAtWeekends ? hoursOf(row.weekendOprStime, row.weekendOprEtime) : null,
+    weekdayAdoptionHours: hoursOf(row.weekCellStime, row.weekCellEtime),
+    weekendAdoptionHours: opensAtWeekends
+      ? hoursOf(row.weekendCellStime, row.weekendCellEtime)
+      : null,
     closedOn,
   }
   return { id, listing }

@@ -1,11 +1,14 @@
 import { unescape } from 'node:querystring'
+import { setTimeout as sleep } from 'node:timers/promises'
 import pRetry from 'p-retry'
 import { openEnvelope, type Page } from './envelope'
-import { ProviderError } from './provider-error'
+import { ProviderError, TooFastError } from './provider-error'
 
-export const PAGE_ROWS = 1000
+const PAGE_ROWS = 1000
 const RETRIES = 2
+const RETRIES_WHEN_TOO_FAST = 4
 const FIRST_RETRY_MS = 500
+const SECOND_MS = 1000
 
 export interface ProviderOptions {
   url: string
@@ -57,10 +60,14 @@ export function createTransport(options: ProviderOptions) {
         return openEnvelope(status, text)
       },
       {
-        retries: RETRIES,
+        retries: RETRIES_WHEN_TOO_FAST,
         minTimeout: FIRST_RETRY_MS,
         signal,
-        shouldRetry: ({ error }) => error instanceof ProviderError && error.passing,
+        async shouldRetry({ error, attemptNumber }) {
+          // With the usual wait, this pause lets a whole second pass.
+          if (error instanceof TooFastError) return sleep(SECOND_MS - FIRST_RETRY_MS, true)
+          return error instanceof ProviderError && error.passing && attemptNumber <= RETRIES
+        },
       }
     )
 }

@@ -32,6 +32,24 @@ it('inserts an animal, changes its status and sets a fault, announcing each chan
   expect(onChange).toHaveBeenCalledTimes(4)
 })
 
+it("moves a notice's end, replaces photos, and withdraws a record and brings it back", async () => {
+  const { url, animals, insertAnimal, rows } = await start()
+  const { noticeNo, popfile1, popfile2 } = insertAnimal()
+  const statusOf = async photo => (await fetch(photo)).status
+  await run(url, 'notice-end', noticeNo, '2026-11-20')
+  await run(url, 'photos', noticeNo, '--keep', '1')
+  expect(animals()[0]).toMatchObject({ noticeEdt: '20261120', popfile2 })
+  expect([await statusOf(popfile1), await statusOf(animals()[0].popfile1)]).toEqual([404, 200])
+  await run(url, 'photos', noticeNo, '--count', '1', '--dead')
+  expect([await statusOf(animals()[0].popfile1), animals()[0].popfile2]).toEqual([404, undefined])
+
+  const before = await rows('animals')
+  await run(url, 'withdraw', noticeNo)
+  expect(await rows('animals')).toEqual([])
+  await run(url, 'restore', noticeNo)
+  expect(await rows('animals')).toEqual(before)
+})
+
 it('keeps its changes over a restart, given a journal', async () => {
   const folder = mkdtempSync(join(tmpdir(), 'stand-in-'))
   onTestFinished(() => rmSync(folder, { recursive: true }))
@@ -39,6 +57,7 @@ it('keeps its changes over a restart, given a journal', async () => {
   const first = await start(options)
   await run(first.url, 'insert')
   for (const at of [0, 3]) await run(first.url, 'status', first.animals()[at].noticeNo, 'adopted')
+  await run(first.url, 'withdraw', first.animals()[2].noticeNo)
 
   const second = await start(options)
   const moved = JSON.stringify(first.animals()).replaceAll(first.url, second.url)

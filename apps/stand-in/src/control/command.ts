@@ -50,15 +50,48 @@ export function standInCommand() {
       say(`Inserted ${noticeNo}: ${kindFullNm} in ${orgNm}`)
     })
 
-  standIn
-    .command('status')
-    .description("change an animal's status")
-    .argument('<notice-number>', 'as its detail screen shows it')
+  const forAnimal = (name: string, description: string) =>
+    standIn
+      .command(name)
+      .description(description)
+      .argument('<notice-number>', 'as its detail screen shows it')
+
+  forAnimal('status', "change an animal's status")
     .addArgument(new Argument('<status>', 'its new status').choices(Object.keys(PROCESS_STATES)))
     .action(async (noticeNo: string, status: string, _options: object, command: Command) => {
       await post(command, 'status', { noticeNo, status })
       say(`${noticeNo} is now marked ${status}`)
     })
+
+  forAnimal('notice-end', "extend or shorten an animal's notice")
+    .argument('<date>', 'its new last day, as YYYY-MM-DD')
+    .action(async (noticeNo: string, end: string, _options: object, command: Command) => {
+      await post(command, 'notice-end', { noticeNo, end })
+      say(`The notice of ${noticeNo} now ends on ${end}`)
+    })
+
+  forAnimal('photos', "replace an animal's photos")
+    .option('--count <photos>', 'how many new ones (default: as many as go)', Number)
+    .option('--keep <photos>', 'keep this many of its last photos', Number)
+    .option('--dead', 'give the new ones addresses that answer 404')
+    .action(async (noticeNo: string, change: object, command: Command) => {
+      await post(command, 'photos', { noticeNo, ...change })
+      say(`Replaced the photos of ${noticeNo}`)
+    })
+
+  forAnimal('withdraw', "take an animal's record off the national list").action(
+    async (noticeNo: string, _options: object, command: Command) => {
+      await post(command, 'withdraw', { noticeNo })
+      say(`${noticeNo} is no longer listed`)
+    }
+  )
+
+  forAnimal('restore', 'bring a withdrawn record back').action(
+    async (noticeNo: string, _options: object, command: Command) => {
+      await post(command, 'restore', { noticeNo })
+      say(`${noticeNo} is listed again`)
+    }
+  )
 
   standIn
     .command('fault')

@@ -10,6 +10,7 @@ const keyOf = <Key extends string>(table: Record<Key, unknown>) =>
 
 const phrase = z.string().trim().normalize().min(1)
 const status = keyOf(PROCESS_STATES)
+const photoCount = z.int().min(0).max(PHOTO_FIELDS.length)
 
 const newAnimal = z
   .strictObject({
@@ -17,7 +18,7 @@ const newAnimal = z
     region: phrase,
     breed: phrase,
     status,
-    photos: z.int().min(0).max(PHOTO_FIELDS.length),
+    photos: photoCount,
     foundDate: z.iso.date(),
     noticeStart: z.iso.date().nullable(),
     noticeEnd: z.iso.date().nullable(),
@@ -26,7 +27,14 @@ const newAnimal = z
   })
   .partial()
 
-const statusChange = z.strictObject({ noticeNo: phrase, status })
+const oneAnimal = z.strictObject({ noticeNo: phrase })
+const statusChange = oneAnimal.extend({ status })
+const noticeChange = oneAnimal.extend({ end: z.iso.date() })
+const photoChange = oneAnimal.extend({
+  count: photoCount.optional(),
+  keep: photoCount.optional(),
+  dead: z.boolean().optional(),
+})
 const faultChange = z.strictObject({ fault: faultSchema.nullable() })
 
 const refuse: ErrorRequestHandler = (error: Error, _request, response, _next) => {
@@ -44,6 +52,20 @@ export function controlRoutes(provider: ProviderControls) {
     .post('/status', ({ body }, response) => {
       const change = statusChange.parse(body)
       response.json(provider.setStatus(change.noticeNo, change.status))
+    })
+    .post('/notice-end', ({ body }, response) => {
+      const { noticeNo, end } = noticeChange.parse(body)
+      response.json(provider.setNoticeEnd(noticeNo, end))
+    })
+    .post('/photos', ({ body }, response) => {
+      const { noticeNo, ...change } = photoChange.parse(body)
+      response.json(provider.replacePhotos(noticeNo, change))
+    })
+    .post('/withdraw', ({ body }, response) => {
+      response.json(provider.removeAnimal(oneAnimal.parse(body).noticeNo))
+    })
+    .post('/restore', ({ body }, response) => {
+      response.json(provider.restoreAnimal(oneAnimal.parse(body).noticeNo))
     })
     .post('/fault', ({ body }, response) => {
       const change = faultChange.parse(body)

@@ -1,6 +1,6 @@
 import type { Day } from '@adoption/shared'
-import { compactDay, PHOTO_FIELDS, PHOTO_FOLDER, type Fields } from '../format/rows'
-import type { Random, Weighted } from './random'
+import { compactDay, PHOTO_FIELDS, PHOTO_FOLDER, type AnimalRow, type Fields } from '../format/rows'
+import { createRandom, type Random, type Weighted } from './random'
 
 // A photo's fate is written in the last digits of its name, so real names have one too.
 const DEAD = '44'
@@ -39,4 +39,24 @@ export function photoFields({ origin, found, serial, count }: PhotoSet, random?:
     fields[slot] = `${folder}/${compactDay(found)}${serial}${position}${ending}${bracket}.jpg`
   })
   return fields
+}
+
+export interface PhotoChange {
+  /** How many new photos come first. By default, as many as are not kept. */
+  count?: number
+  /** How many of the old photos stay after them, counted from the last. */
+  keep?: number
+  /** The new addresses answer 404. */
+  dead?: boolean
+}
+
+/** Every photo field of a record whose shelter has replaced its photos. */
+export function replacedPhotos(row: AnimalRow, origin: string, today: Day, change: PhotoChange) {
+  const old = PHOTO_FIELDS.flatMap(field => row[field] ?? [])
+  const kept = change.keep ? old.slice(-change.keep) : []
+  const { count = Math.max(1, old.length - kept.length), dead = false } = change
+  const serial = String(createRandom(`${row.desertionNo} ${old}`).int(1e12, 9e12))
+  const fresh = Object.values(photoFields({ origin, found: today, serial, count }))
+  const urls = [...fresh.map(url => (dead ? url?.replace(/\d\d(?=\.jpg$)/, DEAD) : url)), ...kept]
+  return Object.fromEntries(PHOTO_FIELDS.map((field, slot) => [field, urls[slot]]))
 }

@@ -1,6 +1,17 @@
 import { z } from 'zod'
-import { json, QUOTA_SPENT, text, UNAUTHORIZED, UNKNOWN_KEY, xml, type Answer } from './answers'
-import { FAULT_KINDS, FAULT_TARGETS } from '../format/choices'
+import {
+  inOrder,
+  json,
+  QUOTA_SPENT,
+  text,
+  TOO_FAST,
+  UNAUTHORIZED,
+  UNKNOWN_KEY,
+  xml,
+  type Answer,
+  type Paging,
+} from './answers'
+import { FAULT_KINDS, FAULT_TARGETS, PROCESS_STATES } from '../format/choices'
 
 export const faultSchema = z.strictObject({
   kind: z.enum(FAULT_KINDS),
@@ -26,6 +37,7 @@ export const FAULTY_ANSWERS: Partial<Record<Fault['kind'], Answer>> = {
   unknownKey: json(403, UNKNOWN_KEY),
   quotaSpent: json(403, QUOTA_SPENT),
   tooManyRequests: text(429, 'API token quota exceeded'),
+  tooFast: json(429, TOO_FAST),
   unauthorized: UNAUTHORIZED,
   notFound: text(404, 'API not found'),
   htmlPage: {
@@ -33,6 +45,15 @@ export const FAULTY_ANSWERS: Partial<Record<Fault['kind'], Answer>> = {
     type: 'text/html',
     body: '<html><body>시스템 점검 중입니다.</body></html>',
   },
+}
+
+/** The faults of the animal list that look like success, with the usual count. */
+export const FAULTY_PAGING: Partial<Record<Fault['kind'], Paging>> = {
+  shortPage: (rows, ...page) => inOrder(rows.slice(0, rows.length / 2), ...page),
+  repeatedPage: (rows, pageNo, size) =>
+    pageNo === 2 ? inOrder(rows, 1, size).reverse() : inOrder(rows, pageNo, size),
+  renamedStatus: (...page) =>
+    JSON.parse(JSON.stringify(inOrder(...page)).replaceAll(PROCESS_STATES.protecting, '입소')),
 }
 
 export function createFaults() {

@@ -2,7 +2,7 @@ import type { Request, RequestHandler, Response } from 'express'
 import { setTimeout as sleep } from 'node:timers/promises'
 import type { Query } from './animal-search'
 import { page, type Answer } from './answers'
-import { FAULTY_ANSWERS, type Faults, type Target } from './faults'
+import { FAULTY_ANSWERS, type Fault, type Faults, type Target } from './faults'
 
 export interface Call {
   target: Target
@@ -24,7 +24,7 @@ function send(response: Response, { status, type, body }: Answer, fault?: string
 export function createGateway(faults: Faults, calls: Call[]) {
   return (
       target: Target,
-      answer: (query: Query, request: Request) => Answer | Promise<Answer>
+      answer: (query: Query, request: Request, fault?: Fault['kind']) => Answer | Promise<Answer>
     ): RequestHandler =>
     async (request, response) => {
       const query = Object.fromEntries(new URL(request.url, 'http://stand-in').searchParams)
@@ -36,7 +36,7 @@ export function createGateway(faults: Faults, calls: Call[]) {
       if (fault?.kind === 'slow') await sleep(fault.delayMs, undefined, { ref: false })
       const faulty =
         fault?.kind === 'noRows' ? page([], query) : fault && FAULTY_ANSWERS[fault.kind]
-      send(response, faulty ?? (await answer(query, request)), fault?.kind)
+      send(response, faulty ?? (await answer(query, request, fault?.kind)), fault?.kind)
     }
 }
 

@@ -1,6 +1,8 @@
+import { koreaDay, type Day } from '@adoption/shared'
 import { Router } from 'express'
 import { openCaptures } from '../country/captures'
 import { createCountry, type NewAnimal, type Population } from '../country/country'
+import { replacedPhotos, type PhotoChange } from '../country/photo-names'
 import { regionLists } from '../country/regions'
 import { PROCESS_STATES, type Status } from '../format/choices'
 import { createFaults, type Fault } from './faults'
@@ -9,7 +11,7 @@ import { openJournal } from './journal'
 import { photoRoutes } from './photo-routes'
 import { createRegister } from './register'
 import { providerRoutes } from './routes'
-import type { Fields, RegionYear } from '../format/rows'
+import { compactDay, type AnimalRow, type Fields, type RegionYear } from '../format/rows'
 
 const ANIMALS_PER_EMPTY_ROW = 700
 
@@ -47,12 +49,14 @@ export function createProvider(origin: string, now: () => Date, options: Provide
 
   const journal = options.journal ? openJournal(options.journal, origin) : undefined
   if (journal) register.overlay(journal.animals)
+  for (const number of journal?.withdrawn ?? []) register.setWithdrawn(number, true)
 
-  function update(number: string, fields: Fields) {
-    const row = register.update(number, fields)
-    journal?.keep(row)
+  function kept(row: AnimalRow) {
+    journal?.keep(row, register.find(row.desertionNo).entry.withdrawn)
     return row
   }
+
+  const update = (number: string, fields: Fields) => kept(register.update(number, fields))
 
   const faults = createFaults()
   const calls: Call[] = []
@@ -79,8 +83,7 @@ export function createProvider(origin: string, now: () => Date, options: Provide
       const { row, shelter } = country.admit(animal)
       if (shelter && !shelters.includes(shelter)) shelters.push(shelter)
       register.addAnimal(row)
-      journal?.keep(row)
-      return { ...row }
+      return kept({ ...row })
     }),
     /** Serves `row` as it is, among today's intakes unless it has a `happenDt`. */
     insertRow: announced((row: unknown) => register.addMalformed(row)),
@@ -88,8 +91,15 @@ export function createProvider(origin: string, now: () => Date, options: Provide
     setStatus: announced((number: string, status: Status) =>
       update(number, { processState: PROCESS_STATES[status] })
     ),
+    setNoticeEnd: announced((number: string, end: Day) =>
+      update(number, { noticeEdt: compactDay(end) })
+    ),
+    replacePhotos: announced((number: string, change: PhotoChange = {}) =>
+      update(number, replacedPhotos(register.find(number).animal, origin, koreaDay(now()), change))
+    ),
     updateAnimal: announced(update),
-    removeAnimal: announced(register.remove),
+    removeAnimal: announced((number: string) => kept(register.setWithdrawn(number, true))),
+    restoreAnimal: announced((number: string) => kept(register.setWithdrawn(number, false))),
     setFault: announced((fault: Fault | null) => faults.set(fault)),
     useRegions: announced((next: RegionYear) => {
       regions = listsOf(next)

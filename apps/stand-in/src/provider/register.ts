@@ -14,6 +14,8 @@ export interface Entry {
   /** Absent for a malformed entry. */
   animal?: AnimalRow
   served: unknown
+  /** Left out of every answer, until it is brought back. */
+  withdrawn?: boolean
 }
 
 export interface PhotoOwner {
@@ -56,7 +58,10 @@ export function createRegister(now: () => Date) {
     return entries
   }
 
-  const newestFirst = () => oldestFirst().toReversed()
+  const newestFirst = () =>
+    oldestFirst()
+      .filter(entry => !entry.withdrawn)
+      .reverse()
   const animals = () => newestFirst().flatMap(({ animal }) => animal ?? [])
 
   function indexPhotos() {
@@ -87,11 +92,13 @@ export function createRegister(now: () => Date) {
       changed()
       return { ...animal }
     },
-    remove(number: string) {
-      const { entry } = find(number)
-      entries.splice(entries.indexOf(entry), 1)
+    setWithdrawn(number: string, withdrawn: boolean) {
+      const { entry, animal } = find(number)
+      entry.withdrawn = withdrawn
       changed()
+      return { ...animal }
     },
+    find,
     photoOwner: (name: string) => (photoOwners ??= indexPhotos()).get(name),
   }
 }

@@ -1,8 +1,8 @@
 import { koreaDay } from '@adoption/shared'
 import { Router } from 'express'
 import { searchAnimals, type Query } from './animal-search'
-import { json, page, UNAUTHORIZED, UNKNOWN_KEY, type Answer } from './answers'
-import type { Target } from './faults'
+import { json, page, UNAUTHORIZED, UNKNOWN_KEY, type Answer, type Paging } from './answers'
+import { FAULTY_PAGING, type Target } from './faults'
 import type { Gateway } from './gateway'
 import type { Register } from './register'
 import type { RegionLists, ShelterRow } from '../format/rows'
@@ -24,18 +24,19 @@ interface Holdings {
 export function providerRoutes(gateway: Gateway, { register, shelters, regions, now }: Holdings) {
   const router = Router()
 
-  function serve(path: string, target: Target, answer: (query: Query) => Answer) {
-    const withKey = (query: Query) => {
+  function serve(path: string, target: Target, answer: (query: Query, paging?: Paging) => Answer) {
+    const withKey = gateway(target, (query, _request, fault) => {
       if (!query.serviceKey) return UNAUTHORIZED
-      return query.serviceKey === PROVIDER_KEY ? answer(query) : json(403, UNKNOWN_KEY)
-    }
-    router.get(path, gateway(target, withKey))
+      if (query.serviceKey !== PROVIDER_KEY) return json(403, UNKNOWN_KEY)
+      return answer(query, fault && FAULTY_PAGING[fault])
+    })
+    router.get(path, withKey)
   }
 
-  serve(`${ANIMAL_SERVICE}/abandonmentPublic_v2`, 'animals', query => {
+  serve(`${ANIMAL_SERVICE}/abandonmentPublic_v2`, 'animals', (query, paging) => {
     const rows = searchAnimals(register.newestFirst(), query, koreaDay(now()), regions())
     // The provider's counts overstate: a little for animals, twice over for shelters.
-    return page(rows, query, Math.floor(rows.length * 1.02))
+    return page(rows, query, Math.floor(rows.length * 1.02), paging)
   })
   serve(`${SHELTER_SERVICE}/shelterInfo_v2`, 'shelters', query => {
     const rows = shelters.filter(row => !query.care_reg_no || row.careRegNo === query.care_reg_no)

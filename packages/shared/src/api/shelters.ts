@@ -7,7 +7,8 @@ const hoursSchema = z.object({ opens: z.string(), closes: z.string() }).describe
 export const closedDays = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun', 'holidays'] as const
 
 export const shelterSchema = z.object({
-  id: z.string(),
+  id: z.string().describe('Its register number with one district. A shelter may have many'),
+  placeId: z.string().default('').describe('The same for all of its register numbers'),
   name: z.string(),
   address: z.string(),
   phone: z.string().nullable().describe('Null unless it can be dialled'),
@@ -16,6 +17,8 @@ export const shelterSchema = z.object({
   regionCode: z.string().nullable(),
   weekdayHours: hoursSchema.nullable(),
   weekendHours: hoursSchema.nullable(),
+  weekdayAdoptionHours: hoursSchema.nullable().default(null),
+  weekendAdoptionHours: hoursSchema.nullable().default(null),
   closedOn: z.array(z.enum(closedDays)),
 })
 
@@ -25,7 +28,7 @@ export const shelterApi = {
   getShelter: {
     method: 'get',
     path: '/shelters/:id',
-    summary: 'One shelter',
+    summary: 'One shelter, by a register number or its `placeId`',
     access: 'public',
     params: z.object({ id: keySchema }),
     response: shelterSchema,

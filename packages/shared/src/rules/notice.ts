@@ -1,14 +1,17 @@
 import type { Animal } from '../api/animal'
 import type { AnimalFilter } from '../api/browse'
-import { addDays, daysBetween, type Day } from './day'
+import { addDays, daysBetween, koreaDay, type Day } from './day'
 
 /** The owner has this long to claim an animal, whatever the length of its notice. */
 export const CLAIM_DAYS = 10
 export const ENDS_SOON_DAYS = 3
-/** Real notices run for 0 to 18 days. One longer than this has a mistyped date. */
-const LONGEST_NOTICE_DAYS = 180
+const LATEST_START_DAYS = 180
+/** An end that lay this far ahead when it was set has a mistyped year. */
+const YEAR_DAYS = 365
+const MISSING_LISTED_DAYS = 3
 
-export type NoticeDates = Pick<Animal, 'foundDate' | 'noticeStart' | 'noticeEnd'>
+export type NoticeDates = Pick<Animal, 'foundDate' | 'noticeStart' | 'noticeEnd'> &
+  Partial<Pick<Animal, 'noticeChanges'>>
 
 export interface NoticePeriod {
   start: Day
@@ -17,46 +20,69 @@ export interface NoticePeriod {
   startEstimated: boolean
   /** The record has no usable end, so the start plus ten days stands in. */
   endEstimated: boolean
+  /** It ends on the day it starts. That is mostly an infant's, and often has no waiting period. */
+  sameDay: boolean
   adoptionOpensAfter: Day
 }
 
 export type Urgency = 'running' | 'endsSoon' | 'lastDay' | 'ended'
 
+/**
+ * What an adopter can do today: ask ahead while the owner may still claim the animal, ask now since
+ * a same-day notice often has no wait, or adopt.
+ */
+export type Adoption = 'askAhead' | 'askNow' | 'open'
+
 export interface Countdown extends NoticePeriod {
   urgency: Urgency
+  adoption: Adoption
   /** 0 on the last day and after it. */
   daysLeft: number
   /** Days since adoption opened; 0 until then. */
   daysWaiting: number
 }
 
-function isCredible(start: Day, end: Day) {
-  const length = daysBetween(start, end)
-  return length >= 0 && length <= LONGEST_NOTICE_DAYS
+function credibleEnd(start: Day, { noticeEnd: end, noticeChanges }: NoticeDates) {
+  if (end === null || end < start) return null
+  const movedAt = noticeChanges?.at(-1)?.seenAt
+  const setOn = movedAt ? koreaDay(new Date(movedAt)) : start
+  return daysBetween(setOn, end) < YEAR_DAYS ? end : null
 }
 
-function startOf({ foundDate, noticeStart, noticeEnd }: NoticeDates): Day {
-  if (noticeStart) {
-    const fitsEnd = noticeEnd !== null && isCredible(noticeStart, noticeEnd)
-    const fitsIntake = Math.abs(daysBetween(foundDate, noticeStart)) <= LONGEST_NOTICE_DAYS
-    if (fitsEnd || fitsIntake) return noticeStart
-  }
-  return foundDate
+function startOf(dates: NoticeDates): Day {
+  const { foundDate, noticeStart } = dates
+  if (noticeStart === null) return foundDate
+  const fitsIntake = Math.abs(daysBetween(foundDate, noticeStart)) <= LATEST_START_DAYS
+  return fitsIntake || credibleEnd(noticeStart, dates) ? noticeStart : foundDate
 }
 
 /** The record's own dates, with an estimate in place of one that is missing or impossible. */
 export function noticePeriod(dates: NoticeDates): NoticePeriod {
   const start = startOf(dates)
   const claimEnd = addDays(start, CLAIM_DAYS)
-  const statedEnd = dates.noticeEnd && isCredible(start, dates.noticeEnd) ? dates.noticeEnd : null
-  const end = statedEnd ?? claimEnd
+  const statedEnd = credibleEnd(start, dates)
+  // A slip in a second extension does not undo the first.
+  const end = statedEnd ?? (dates.noticeEnd && dates.noticeChanges?.at(-1)?.to) ?? claimEnd
+  const sameDay = end === start
+  const ownerHasUntil = end > claimEnd ? end : claimEnd
   return {
     start,
     end,
     startEstimated: start !== dates.noticeStart,
     endEstimated: statedEnd === null,
-    adoptionOpensAfter: end > claimEnd ? end : claimEnd,
+    sameDay,
+    adoptionOpensAfter: sameDay ? dates.foundDate : ownerHasUntil,
   }
+}
+
+/** The changes of a notice, once its record has been seen with these dates. */
+export function noticeChangesAfter(old: NoticeDates, dates: NoticeDates, seenAt: string) {
+  const { noticeChanges: earlier = [] } = old
+  if (dates.noticeEnd === null || dates.noticeEnd === old.noticeEnd) return earlier
+  const change = { seenAt, from: noticePeriod(old).end, to: dates.noticeEnd }
+  const noticeChanges = [...earlier, change]
+  const isSlip = noticePeriod({ ...dates, noticeChanges }).endEstimated
+  return isSlip || change.from === change.to ? earlier : noticeChanges
 }
 
 /** How urgent a notice is, given the days from today to its end. */
@@ -68,6 +94,11 @@ export function urgencyOf(daysToEnd: number): Urgency {
 
 export const isInCare = ({ status }: Pick<Animal, 'status'>) => status === 'protecting'
 
+function adoptionOn(today: Day, { start, sameDay, adoptionOpensAfter }: NoticePeriod): Adoption {
+  if (sameDay) return daysBetween(start, today) > CLAIM_DAYS ? 'open' : 'askNow'
+  return today > adoptionOpensAfter ? 'open' : 'askAhead'
+}
+
 /** Null for a closed animal, which shows its outcome instead. */
 export function countdown(animal: NoticeDates & Pick<Animal, 'status'>, today: Day) {
   if (!isInCare(animal)) return null
@@ -76,9 +107,20 @@ export function countdown(animal: NoticeDates & Pick<Animal, 'status'>, today: D
   return {
     ...period,
     urgency: urgencyOf(daysToEnd),
+    adoption: adoptionOn(today, period),
     daysLeft: Math.max(0, daysToEnd),
-    daysWaiting: Math.max(0, daysBetween(period.adoptionOpensAfter, today)),
+    daysWaiting: daysToEnd > 0 ? 0 : Math.max(0, daysBetween(period.adoptionOpensAfter, today)),
   } satisfies Countdown
+}
+
+/** The last day on which a record that the national list lacks is still in ours. */
+export const listedUntil = ({ missingSince }: { missingSince: Date | string | null }) =>
+  missingSince ? addDays(koreaDay(new Date(missingSince)), MISSING_LISTED_DAYS) : null
+
+/** The shelter's own steps, while the animal is in care and their dates run. */
+export function adoptionStepsOn(animal: Pick<Animal, 'adoptionSteps' | 'status'>, today: Day) {
+  const steps = isInCare(animal) ? animal.adoptionSteps : null
+  return steps && (steps.from ?? today) <= today && today <= (steps.to ?? today) ? steps : null
 }
 
 const ENDED_RANK = 10_000_000

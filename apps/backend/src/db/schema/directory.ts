@@ -11,10 +11,16 @@ export const regions = pgTable('regions', {
 
 export type RegionRow = typeof regions.$inferSelect
 
+type AdoptionHours = Pick<Shelter, 'weekdayAdoptionHours' | 'weekendAdoptionHours'>
+
+/** One that 0.1.0 stored has no adoption hours until the next full sync. */
+export type Listing = Omit<Shelter, 'id' | 'placeId' | 'regionCode' | keyof AdoptionHours> &
+  Partial<AdoptionHours>
+
 /** The provider's shelter list. Many shelters are missing from it, and known only from animals. */
 export const shelters = pgTable('shelters', {
   id: text('id').primaryKey(),
-  listing: jsonb('listing').$type<Omit<Shelter, 'id' | 'regionCode'>>().notNull(),
+  listing: jsonb('listing').$type<Listing>().notNull(),
   updatedAt: timestamp('updated_at', { withTimezone: true }).notNull(),
 })
 

@@ -1,5 +1,5 @@
 import type { SyncRun, SyncStatus } from '@adoption/shared'
-import { boolean, date, integer, jsonb, pgTable } from 'drizzle-orm/pg-core'
+import { boolean, date, integer, jsonb, pgTable, timestamp } from 'drizzle-orm/pg-core'
 
 /** One row, shared by every server. */
 export const syncState = pgTable('sync_state', {
@@ -12,6 +12,8 @@ export const syncState = pgTable('sync_state', {
   failure: jsonb('failure').$type<SyncStatus['failure']>(),
   /** Null until a first import is complete. */
   lastFullDay: date('last_full_day'),
+  /** When many stored animals first went missing at once, since the last good full sync. */
+  lossSeenAt: timestamp('loss_seen_at', { withTimezone: true }),
   callsDay: date('calls_day'),
   calls: integer('calls').notNull().default(0),
 })

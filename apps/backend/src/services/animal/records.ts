@@ -1,12 +1,13 @@
-import type { Animal, PhotoSet } from '@adoption/shared'
+import type { Animal } from '@adoption/shared'
 import { LRUCache } from 'lru-cache'
 import type { Context } from '../context'
 import { isAnyOf } from '../../db/any-of'
-import { animals, type AnimalRow } from '../../db/schema/animals'
+import { animals } from '../../db/schema/animals'
 import type { Gallery } from '../gallery'
 import type { Shelters } from '../shelter'
+import { animalOf } from './answer'
 
-/** About 12,000 animals. */
+/** About 10,000 animals. */
 const CACHE_BYTES = 16 * 2 ** 20
 const BATCH_SIZE = 250
 
@@ -15,56 +16,26 @@ const NO_PHOTOS = { imageUrls: [], imageInfo: [] }
 const encoder = new TextEncoder()
 
 /** Whole animals as the API gives them, read from the database and kept as JSON while in demand. */
-export function createRecords({ db }: Context, gallery: Gallery, shelters: Shelters) {
+export function createRecords(
+  { db }: Context,
+  gallery: Gallery,
+  shelters: Shelters,
+  countFoundWith: (animal: Animal) => number = () => 0
+) {
   const cache = new LRUCache<string, Uint8Array>({
     maxSize: CACHE_BYTES,
     sizeCalculation: json => json.length,
   })
   let drops = 0
 
-  function animalOf(row: AnimalRow, photoSet: PhotoSet): Animal {
-    const shelterUpdatedAt = shelters.updatedAt(row.shelterId) ?? row.updatedAt
-    return {
-      noticeNo: row.noticeNo,
-      displayNoticeNo: row.displayNoticeNo,
-      kind: row.kind,
-      breed: row.breed,
-      breedEn: row.breedEn,
-      colour: row.colour,
-      colourEn: row.colourEn,
-      sex: row.sex,
-      neutered: row.neutered,
-      ageText: row.ageText,
-      birthYear: row.birthYear,
-      under60Days: row.under60Days,
-      weightText: row.weightText,
-      weightKg: row.weightKg,
-      foundDate: row.foundDate,
-      foundPlace: row.foundPlace,
-      noticeStart: row.noticeStart,
-      noticeEnd: row.noticeEnd,
-      status: row.status,
-      otherOutcome: row.otherOutcome,
-      statusChanges: row.statusChanges,
-      specialMarks: row.specialMarks,
-      vaccinations: row.vaccinations,
-      healthChecks: row.healthChecks,
-      temperament: row.temperament,
-      healthNotes: row.healthNotes,
-      ...photoSet,
-      shelterId: row.shelterId,
-      shelter: shelters.describe(row.shelterId, row),
-      regionCode: row.regionCode,
-      updatedAt: new Date(Math.max(+row.updatedAt, +shelterUpdatedAt)).toISOString(),
-    }
-  }
-
   async function load(noticeNos: string[]) {
     const dropsBefore = drops
     const rows = await db.select().from(animals).where(isAnyOf(animals.noticeNo, noticeNos))
     const photoSets = await gallery.describe(rows)
     return rows.map((row, index) => {
-      const json = encoder.encode(JSON.stringify(animalOf(row, photoSets[index] ?? NO_PHOTOS)))
+      const animal = animalOf(row, photoSets[index] ?? NO_PHOTOS, shelters)
+      animal.foundWithCount = countFoundWith(animal)
+      const json = encoder.encode(JSON.stringify(animal))
       // What was read while something changed may already be stale.
       if (drops === dropsBefore) cache.set(row.noticeNo, json)
       return [row.noticeNo, json] as const

@@ -1,60 +1,46 @@
-import type { Shelter } from '@adoption/shared'
-import { desc, eq } from 'drizzle-orm'
+import { desc, eq, or } from 'drizzle-orm'
+import { LRUCache } from 'lru-cache'
+import { animals } from '../../db/schema/animals'
+import { shelters } from '../../db/schema/directory'
 import type { Context } from '../context'
-import { animals, type AnimalRow } from '../../db/schema/animals'
-import { shelters, type ShelterRow } from '../../db/schema/directory'
 import type { Regions } from '../regions'
+import { createDirectory, type Contact } from './directory'
+import { readPlaces, type Places } from './places'
 
-type Contact = Pick<AnimalRow, 'shelterName' | 'shelterAddress' | 'shelterPhone'>
+const PLACES_KEPT_MS = 60_000
 
-/** Joins what an animal's record says of its shelter with the provider's shelter list. */
 export function createShelters({ db }: Context, regions: Regions) {
-  let listed = new Map<string, ShelterRow>()
+  let directory = createDirectory(regions, [])
+  /** Only a register number with no animal needs them, and reading them scans every animal. */
+  const placesCache = new LRUCache<'all', Places>({
+    max: 1,
+    ttl: PLACES_KEPT_MS,
+    fetchMethod: () => readPlaces(db, regions),
+  })
 
-  function pinOf(listing: ShelterRow['listing'] | undefined, regionCode: string | null) {
-    const { lat = null, lng = null, address = '' } = listing ?? {}
-    const listedIn = regions.locate(address)?.code
-    // The list lags behind the records, and a shelter that has moved keeps its old point there.
-    const hasMoved = listedIn && regionCode && !overlap(listedIn, regionCode)
-    const fits = lat !== null && lng !== null && regions.mayContain(regionCode, lat, lng)
-    return fits && !hasMoved ? { lat, lng } : { lat: null, lng: null }
-  }
-
-  const overlap = (a: string, b: string) =>
-    regions.coveredBy(a).has(b) || regions.coveredBy(b).has(a)
-
-  function describe(id: string, contact?: Contact): Shelter {
-    const listing = listed.get(id)?.listing
-    const address = contact?.shelterAddress || listing?.address || ''
-    const regionCode = regions.locate(address)?.code ?? null
-    return {
-      id,
-      name: contact?.shelterName || listing?.name || '',
-      address,
-      phone: contact?.shelterPhone ?? listing?.phone ?? null,
-      ...pinOf(listing, regionCode),
-      regionCode,
-      weekdayHours: listing?.weekdayHours ?? null,
-      weekendHours: listing?.weekendHours ?? null,
-      closedOn: listing?.closedOn ?? [],
-    }
-  }
+  const describe = (id: string, contact?: Contact) => directory.join(id, contact).shelter
 
   return {
     describe,
-    updatedAt: (id: string) => listed.get(id)?.updatedAt,
+    /** When the listings behind `describe` last changed, in milliseconds. */
+    updatedAt: (id: string, contact?: Contact) => directory.join(id, contact).updatedAt,
+    /** By a register number or by the id of a place, as its latest record gives it. */
     async find(id: string) {
-      const { shelterName, shelterAddress, shelterPhone } = animals
+      const { shelterId, shelterName, shelterAddress, shelterPhone, placeId } = animals
       const [latest] = await db
-        .select({ shelterName, shelterAddress, shelterPhone })
+        .select({ shelterId, shelterName, shelterAddress, shelterPhone, placeId })
         .from(animals)
-        .where(eq(animals.shelterId, id))
-        .orderBy(desc(animals.foundDate))
+        .where(or(eq(shelterId, id), eq(placeId, id)))
+        .orderBy(desc(animals.foundDate), animals.noticeNo)
         .limit(1)
-      return latest || listed.has(id) ? describe(id, latest) : undefined
+      if (latest) return describe(latest.shelterId, latest)
+      if (!directory.has(id)) return undefined
+      const listed = describe(id)
+      const places = await placesCache.forceFetch('all')
+      return { ...listed, placeId: places.find(listed.name, listed.address) }
     },
     async reload() {
-      listed = new Map((await db.select().from(shelters)).map(row => [row.id, row]))
+      directory = createDirectory(regions, await db.select().from(shelters).orderBy(shelters.id))
     },
   }
 }

@@ -5,12 +5,14 @@ import type { Context } from '../context'
 import { syncState } from '../../db/schema/sync'
 import { createProvider, type Provider } from '../../provider'
 import { ProviderError } from '../../provider/provider-error'
-import { syncAnimals, type ChangeHook, type SyncDeps } from './animals'
+import { syncAnimals } from './animals'
 import { syncRegions, syncShelters } from './directory'
+import { rereadAnimals } from './reread'
 import { dueScope, type SyncScope } from './schedule'
 import { announce, callsOn, countCall, readSyncState, type SyncState } from '../../db/sync-state'
+import { createWriter, type ChangeHook, type SyncDeps } from './writer'
 
-export type { AnimalChanges, ChangedAnimal, ChangeHook } from './animals'
+export type { AnimalChanges, ChangedAnimal, ChangeHook } from './writer'
 
 export interface Sync {
   /**
@@ -34,6 +36,7 @@ export function createSync(context: Context, deps: SyncDeps): Sync {
   const hooks: ChangeHook[] = []
   const afterRunHooks: (() => Promise<void>)[] = []
   let progress: SyncCounts | null = null
+  let hasReread = false
   const between: Sync['between'] = work => database.exclusively('sync', work)
 
   /** Animals can do without a fresh copy of either list, so a failure is only a warning. */
@@ -48,6 +51,14 @@ export function createSync(context: Context, deps: SyncDeps): Sync {
     await syncShelters(context, provider).catch(warnOf('Shelter list'))
     await catalogue.refresh()
     return warnings
+  }
+
+  async function publish(outcome: Partial<SyncState>) {
+    await db.transaction(async tx => {
+      await tx.update(syncState).set(outcome)
+      await announce(tx)
+    })
+    await catalogue.refresh()
   }
 
   async function attempt(scope: SyncScope, state: SyncState) {
@@ -66,15 +77,14 @@ export function createSync(context: Context, deps: SyncDeps): Sync {
     })
 
     await catalogue.refresh()
+    if (!hasReread) await rereadAnimals(context, createWriter(context, deps))
+    hasReread = true
     const warnings = scope === 'full' ? await syncDirectory(provider) : []
     await syncAnimals(context, deps, { scope, state, provider, counts, hooks })
     const lastGood = { ...counts, scope, warnings, finishedAt: now().toISOString() }
     const lastFullDay = scope === 'full' && counts.read > 0 ? today : state.lastFullDay
-    await db.transaction(async tx => {
-      await tx.update(syncState).set({ lastGood, lastFullDay, failure: null })
-      await announce(tx)
-    })
-    await catalogue.refresh()
+    const loss = scope === 'full' && { lossSeenAt: null }
+    await publish({ lastGood, lastFullDay, failure: null, ...loss })
     log.info(lastGood, 'Synced with the provider')
     return lastGood
   }
@@ -87,10 +97,9 @@ export function createSync(context: Context, deps: SyncDeps): Sync {
         ? new ApiError('provider_failed', error.message)
         : new ApiError('unavailable', `The sync could not store its data: ${message}`)
     log.error({ cause: failure.message }, 'The sync failed')
-    await db
-      .update(syncState)
-      .set({ failure: { at: now().toISOString(), cause: failure.message } })
-      .catch(() => log.error('Could not record the failure of the sync'))
+    await publish({ failure: { at: now().toISOString(), cause: failure.message } }).catch(() =>
+      log.error('Could not record the failure of the sync')
+    )
     return failure
   }
 

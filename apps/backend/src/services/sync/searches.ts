@@ -23,12 +23,14 @@ export async function planSearches(db: Db, scope: SyncScope, state: SyncState, t
   const from = oldest && oldest < listedFrom ? oldest : listedFrom
   const recentFrom = addDays(today, -RECENT_DAYS)
 
-  const searches: AnimalSearch[] = [{ from: scope === 'full' ? from : recentFrom, to: today }]
+  /** The days of intake that are read in full. */
+  const span = { from: scope === 'full' ? from : recentFrom, to: today }
+  const searches: AnimalSearch[] = [span]
   if (scope === 'recent' && state.lastGood) {
     const updated = { from: addDays(koreaDay(new Date(state.lastGood.finishedAt)), -1), to: today }
     searches.push({ from, to: addDays(recentFrom, -1), updated })
   }
   /** The searches cover stored animals, so no rows at all means that the provider is unwell. */
-  const expectsRows = (stored?.newest ?? '') >= (scope === 'full' ? from : recentFrom)
-  return { searches, expectsRows }
+  const expectsRows = (stored?.newest ?? '') >= span.from
+  return { span, searches, expectsRows }
 }

@@ -1,13 +1,22 @@
 import * as fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { addDays } from '../day'
-import { countdown, endingSoonRank, isAtStage, noticePeriod } from '../notice'
+import {
+  adoptionStepsOn,
+  countdown,
+  endingSoonRank,
+  isAtStage,
+  listedUntil,
+  noticeChangesAfter,
+  noticePeriod,
+} from '../notice'
 
 const animal = (dates = {}) => ({
   status: 'protecting',
   foundDate: '2027-01-04',
   noticeStart: '2027-01-04',
   noticeEnd: '2027-01-14',
+  noticeChanges: [],
   ...dates,
 })
 
@@ -28,20 +37,97 @@ test('a closed animal has no countdown', () => {
 })
 
 test("a short notice ends on its date, but waiting counts from the owner's ten days", () => {
-  const short = animal({ noticeEnd: '2027-01-04' })
+  const short = animal({ noticeEnd: '2027-01-11' })
   expect(countdown(short, '2027-01-14')).toMatchObject({
     urgency: 'ended',
+    adoption: 'askAhead',
     adoptionOpensAfter: '2027-01-14',
     daysWaiting: 0,
   })
-  expect(countdown(short, '2027-01-16').daysWaiting).toBe(2)
+  expect(countdown(short, '2027-01-16')).toMatchObject({ adoption: 'open', daysWaiting: 2 })
 })
+
+test.each([
+  ['2027-01-04', 'askNow', 0],
+  ['2027-01-06', 'askNow', 2],
+  ['2027-01-14', 'open', 10],
+])(
+  'on %s a same-day notice has ended, with no wait since the day found',
+  (today, adoption, daysWaiting) => {
+    const infant = animal({ noticeStart: '2027-01-03', noticeEnd: '2027-01-03' })
+    expect(countdown(infant, today)).toMatchObject({
+      urgency: 'ended',
+      sameDay: true,
+      adoption,
+      daysWaiting,
+    })
+  }
+)
+
+const moved = (old, noticeEnd, day) => ({
+  ...old,
+  noticeEnd,
+  noticeChanges: noticeChangesAfter(old, { ...old, noticeEnd }, `${day}T03:00:00.000Z`),
+})
+
+test('a notice keeps running however often and however far it is extended', () => {
+  const extensions = fc.array(fc.integer({ min: 1, max: 364 }), { minLength: 1 })
+  fc.assert(
+    fc.property(extensions, steps => {
+      let record = animal()
+      for (const days of steps) {
+        const from = record.noticeEnd
+        record = moved(record, addDays(from, days), from)
+        expect(countdown(record, from)).toMatchObject({ daysLeft: days, endEstimated: false })
+        expect(record.noticeChanges.at(-1)).toMatchObject({ from, to: record.noticeEnd })
+      }
+    }),
+    { seed: 20270109 }
+  )
+})
+
+test.each(['2072-01-20', '2026-01-20'])('the slip %s is no change, and undoes none', slip => {
+  const extended = moved(animal(), '2027-01-20', '2027-01-10')
+  const mistyped = moved(extended, slip, '2027-01-11')
+  expect(noticePeriod(mistyped)).toMatchObject({ end: '2027-01-20', endEstimated: true })
+  expect(moved(mistyped, '2027-01-20', '2027-01-12')).toEqual(extended)
+})
+
+test('an end that confirms its estimate is no change', () => {
+  expect(moved(animal({ noticeEnd: null }), '2027-01-14', '2027-01-05').noticeChanges).toEqual([])
+})
+
+test("a missing record is listed for three more of Korea's days", () => {
+  expect(listedUntil({ missingSince: '2027-01-04T15:10:00.000Z' })).toBe('2027-01-08')
+  expect(listedUntil({ missingSince: null })).toBeNull()
+})
+
+test.each([
+  [{ from: '2027-01-05', to: '2027-01-05' }, 'protecting', true],
+  [{ from: null, to: null }, 'protecting', true],
+  [{ from: '2027-01-06', to: null }, 'protecting', false],
+  [{ from: null, to: '2027-01-04' }, 'protecting', false],
+  [{ from: null, to: null }, 'adopted', false],
+])(
+  'on 5 January, adoption steps for %j of an animal %s hold: %s',
+  (adoptionSteps, status, hold) => {
+    expect(adoptionStepsOn({ adoptionSteps, status }, '2027-01-05')).toBe(
+      hold ? adoptionSteps : null
+    )
+  }
+)
 
 test.each([
   [
     'a long notice',
     { noticeEnd: '2027-01-22' },
     { end: '2027-01-22', adoptionOpensAfter: '2027-01-22' },
+  ],
+  ['an end 200 days on', { noticeEnd: '2027-07-23' }, { end: '2027-07-23' }],
+  [
+    'an end in the wrong year',
+    { noticeEnd: '2028-01-14' },
+    { end: '2027-01-14', endEstimated: true },
   ],
   ['no end', { noticeEnd: null }, { end: '2027-01-14', endEstimated: true }],
   [
@@ -101,7 +187,8 @@ test('any dates give whole, non-negative counts, and a period that runs forwards
     fc.property(dates, day, (record, today) => {
       const notice = countdown(animal(record), today)
       expect(`${notice.daysLeft} ${notice.daysWaiting}`).toMatch(/^(0 \d+|\d+ 0)$/)
-      expect(notice.start <= notice.end && notice.end <= notice.adoptionOpensAfter).toBe(true)
+      expect(notice.start <= notice.end).toBe(true)
+      expect(notice.sameDay || notice.end <= notice.adoptionOpensAfter).toBe(true)
       expect(notice.endEstimated || notice.end === record.noticeEnd).toBe(true)
       expect(notice.urgency === 'ended').toBe(today > notice.end)
     }),

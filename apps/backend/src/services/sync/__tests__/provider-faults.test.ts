@@ -22,7 +22,7 @@ test.each([
   ['quotaSpent', 'quota at the provider is spent (code 22)', 1],
   ['tooManyRequests', 'quota at the provider is spent (HTTP 429)', 1],
   ['notFound', 'check PROVIDER_URL', 1],
-  ['noRows', 'stopped after 1000', 1],
+  ['noRows', 'stopped after 99', 1],
 ])('%s on the second page changes nothing, is named, and passes', async (kind, cause, tries) => {
   const { standIn, services } = server
   const before = await listAnimals(server)
@@ -43,6 +43,26 @@ test.each([
   expect(await server.sync('recent')).toMatchObject({ added: 1, statusChanged: 1 })
   expect((await getAnimal(server, noticeNo)).status).toBe('adopted')
   expect((await services.sync.status()).failure).toBeNull()
+})
+
+test.each([
+  ['shortPage', /stopped after 7\d\d of about 15\d\d animals/],
+  ['repeatedPage', /repeated 99\d animals/],
+  ['renamedStatus', /records cannot be read.*no known status \("입소"\)/],
+])('%s looks like success, and still fails and changes nothing', async (kind, cause) => {
+  const before = await listAnimals(server)
+  server.standIn.insertAnimal()
+  server.standIn.setFault({ kind })
+  await expect(server.sync()).rejects.toThrow(cause)
+  expect(await listAnimals(server)).toEqual(before)
+  server.standIn.setFault(null)
+  expect(await server.sync()).toMatchObject({ added: 1, updated: 0 })
+})
+
+test("the limit for one second is waited out, and is not the day's quota", async () => {
+  server.standIn.insertAnimal()
+  server.standIn.setFault({ kind: 'tooFast', times: 1 })
+  expect(await server.sync('recent')).toMatchObject({ added: 1 })
 })
 
 test('a provider that suddenly answers nothing closes no animal and removes no region', async () => {

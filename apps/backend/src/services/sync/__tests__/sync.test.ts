@@ -1,7 +1,10 @@
 import { addDays, koreaDay } from '@adoption/shared'
+import { eq } from 'drizzle-orm'
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest'
 import { getAnimal, keysOf, listAnimals, walkAnimals } from '../../../__tests__/support/animals'
 import { startTestServer } from '../../../__tests__/support/server'
+import { animals } from '../../../db/schema/animals'
+import { findShared } from '../../animal/share-path'
 
 const HALF_HOUR_MS = 1_800_000
 let clock = new Date('2027-03-10T03:00:00Z')
@@ -91,12 +94,89 @@ test('animals that share a number each get a key, and a corrected number keeps i
   ])
 })
 
-test('a record that vanishes from the provider stays in care', async () => {
+test('a record that vanishes keeps its status and is marked, and its return is no news', async () => {
   const { noticeNo } = server.standIn.insertAnimal()
   await server.sync()
+  changes = []
   server.standIn.removeAnimal(noticeNo)
+  await server.sync('recent')
+  expect((await getAnimal(server, noticeNo)).missingSince).toBeNull()
+
+  const since = wait(HALF_HOUR_MS).toISOString()
   await server.sync()
-  expect((await getAnimal(server, noticeNo)).status).toBe('protecting')
+  wait(HALF_HOUR_MS)
+  await server.sync()
+  expect(await getAnimal(server, noticeNo)).toMatchObject({
+    status: 'protecting',
+    missingSince: since,
+    updatedAt: since,
+  })
+
+  server.standIn.restoreAnimal(noticeNo)
+  await server.sync('recent')
+  expect((await getAnimal(server, noticeNo)).missingSince).toBeNull()
+  expect(changes).toEqual([])
+})
+
+test('a record that cannot be read for a while is not missing', async () => {
+  const { noticeNo } = server.standIn.insertAnimal()
+  await server.sync()
+  server.standIn.updateAnimal(noticeNo, { processState: '입소' })
+  expect(await server.sync()).toMatchObject({ malformed: 1, updated: 0 })
+  server.standIn.setStatus(noticeNo, 'protecting')
+})
+
+test('a notice that starts today is news, though the animal was found 42 days ago', async () => {
+  const late = server.standIn.insertAnimal({ foundDate: daysAgo(42), noticeStart: daysAgo(0) })
+  const typedLate = server.standIn.insertAnimal({ foundDate: daysAgo(5) })
+  await server.sync('recent')
+  expect(keysOf(changes[0].added)).toEqual([late.noticeNo, typedLate.noticeNo])
+})
+
+test("each move of a notice's end is recorded and passed on once", async () => {
+  const { noticeNo } = server.standIn.insertAnimal()
+  await server.sync('recent')
+  changes = []
+  const expected = []
+  for (const [from, to] of [
+    [daysAgo(-10), daysAgo(-200)],
+    [daysAgo(-200), daysAgo(-4)],
+  ]) {
+    expected.push({ seenAt: wait(HALF_HOUR_MS).toISOString(), from, to })
+    server.standIn.setNoticeEnd(noticeNo, to)
+    await server.sync('recent')
+    server.standIn.replacePhotos(noticeNo)
+    expect(await server.sync('recent')).toMatchObject({ updated: 1 })
+  }
+  expect((await getAnimal(server, noticeNo)).noticeChanges).toEqual(expected)
+  expect(changes.map(change => keysOf(change.noticeChanged))).toEqual([[noticeNo], [noticeNo]])
+})
+
+test('a record is read for its looks, and its short link leads back to it', async () => {
+  const fields = {
+    colorCd: '갈색&흰색',
+    specialMark: '순함, 3개월 추정',
+    weight: '1~1.2(Kg)',
+    rfidCd: '410100012345678',
+  }
+  const { noticeNo } = server.standIn.insertAnimal({ breed: '말티즈', fields })
+  await server.sync('recent')
+  const animal = await getAnimal(server, noticeNo)
+  expect(animal).toMatchObject({
+    breedKey: 'maltese',
+    colours: expect.arrayContaining(['white', 'brown']),
+    tags: expect.arrayContaining(['gentle', 'microchip']),
+    ageMonths: 3,
+    weightRange: { min: 1, max: 1.2 },
+    firstSeenAt: clock.toISOString(),
+    sharePath: expect.stringMatching(/^\/a\/\d{15}$/),
+  })
+  expect(keysOf(await walkAnimals(server, { size: 'small' }))).toContain(noticeNo)
+
+  const { db } = server.services.context
+  expect(await findShared(db, animal.sharePath.slice('/a/'.length))).toBe(noticeNo)
+  expect(await findShared(db, '1\0')).toBeUndefined()
+  expect(JSON.stringify(await db.select().from(animals))).not.toContain(fields.rfidCd)
 })
 
 test('malformed records are counted and stop nothing else', async () => {
@@ -131,6 +211,22 @@ test("the schedule makes a day's first sync full, skips a fresh one, and counts 
   expect(runs.map(run => run.scope)).toEqual(['full', 'full', 'recent'])
   expect(runs[1]).toEqual(runs[0])
   expect((await sync.status()).callsToday).toBe(server.standIn.calls.length)
+})
+
+test('a start corrects what an older word list read, without the provider', async () => {
+  const [misread, ...others] = await walkAnimals(server)
+  await server.services.context.db
+    .update(animals)
+    .set({ tags: ['mayBite', 'collar', 'gentle'], colours: [], weightKg: 54, placeId: '' })
+    .where(eq(animals.noticeNo, misread.noticeNo))
+  server.standIn.setFault({ kind: 'unknownKey' })
+  await server.restart()
+  await server.services.sync.between(async () => {})
+
+  const [corrected, ...untouched] = await walkAnimals(server)
+  expect(corrected).toEqual({ ...misread, updatedAt: corrected.updatedAt })
+  expect(corrected.updatedAt > misread.updatedAt).toBe(true)
+  expect(untouched).toEqual(others)
 })
 
 test('a restarted server lists the same animals', async () => {
