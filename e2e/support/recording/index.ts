@@ -1,0 +1,51 @@
+import { existsSync, readFileSync, writeFileSync } from 'node:fs'
+import { join, resolve } from 'node:path'
+import { chromium } from '@playwright/test'
+import { launchOptions, phone } from '../browser'
+import { storeAsOnPhone } from './phone-only'
+import { visitAsGuest, visitAsMember } from './visit'
+
+/** The app saves at most once a second. */
+const SAVED_WITHIN_MS = 2500
+
+const checkout = resolve(process.argv[2] ?? '.')
+const { version } = JSON.parse(readFileSync(join(checkout, 'package.json'), 'utf8'))
+const file = join(import.meta.dirname, `../../fixtures/devices-${version}.json`)
+if (existsSync(file)) {
+  console.error(`Version ${version} is already recorded, in ${file}`)
+  process.exit(1)
+}
+
+const support = name => import(join(checkout, `apps/backend/src/__tests__/support/${name}.ts`))
+const { startTestServer } = await support('server')
+const { populate } = await support('community')
+const server = await startTestServer({ standIn: { animals: 12 } })
+const browser = await chromium.launch(launchOptions)
+try {
+  const page = await browser.newPage({ ...phone, baseURL: server.url })
+  async function stored() {
+    await page.waitForTimeout(SAVED_WITHIN_MS)
+    return page.evaluate(() => Object.fromEntries(Object.entries(localStorage).sort()))
+  }
+
+  const { author, animals, post } = await populate(server)
+  await visitAsGuest(page, server)
+  const guest = await stored()
+
+  await visitAsMember(page, server, { email: 'feed1@example.com', closing: animals[2] })
+  const drafts = [
+    { photo: { uri: 'file:///cache/photo.jpg', onServer: false } },
+    { photo: { uri: post.imageUrls[0], onServer: true }, editedId: post.id },
+  ].map(({ photo, editedId }) => ({
+    slot: { memberId: author.id, editedId },
+    draft: { photos: [photo], text: '쓰다 만 이야기', linkedNoticeNo: animals[0].noticeNo },
+  }))
+  await storeAsOnPhone(page, checkout, drafts)
+
+  const recording = { recordedAt: new Date(), drafts, guest, member: await stored() }
+  writeFileSync(file, `${JSON.stringify(recording, null, 2)}\n`, { flag: 'wx' })
+  console.log(`Recorded ${file}`)
+} finally {
+  await browser.close()
+  await server.close()
+}
