@@ -4,6 +4,7 @@ import { QueryClient } from '@tanstack/react-query'
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client'
 import { isTemporary } from '@/lib/network/api'
 import { snapshotCache } from './cache-snapshot'
+import { isSaved, readSnapshot } from './saved-queries'
 import { connection } from '@/lib/network/connection'
 
 declare module '@tanstack/react-query' {
@@ -34,11 +35,12 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
     storage: AsyncStorage,
     key: 'query-cache',
     serialize: snapshotCache,
+    deserialize: readSnapshot,
   }),
   buster: '1',
   maxAge: Infinity,
   dehydrateOptions: {
-    shouldDehydrateQuery: ({ state, meta }) => state.data !== undefined && meta?.keep !== 'never',
+    shouldDehydrateQuery: ({ state, queryKey }) => state.data !== undefined && isSaved(queryKey),
     shouldDehydrateMutation: () => false,
   },
 }

@@ -1,12 +1,13 @@
 import {
+  errorAnswerSchema,
   pathOf,
   type AnswerOf,
   type Endpoint,
-  type ErrorAnswer,
   type ErrorCode,
   type RequestOf,
 } from '@adoption/shared'
 import axios, { isAxiosError, isCancel, type AxiosRequestConfig } from 'axios'
+import { conform } from './conform'
 import { connection } from './connection'
 import { serverUrl } from './server-url'
 
@@ -56,10 +57,12 @@ export async function request<E extends Endpoint>(
 ): Promise<AnswerOf<E>> {
   const { params, query, body } = input as Partial<Record<string, Record<string, unknown>>>
   try {
-    const { data } = await axios.request<AnswerOf<E>>({
+    const { data } = await axios.request<unknown>({
       method: endpoint.method,
       url: serverUrl + pathOf(endpoint, params),
       params: query,
+      // A list is sent as a repeated parameter, without brackets.
+      paramsSerializer: { indexes: null },
       data: form ?? body,
       headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) },
       timeout: TIMEOUT_MS,
@@ -69,11 +72,13 @@ export async function request<E extends Endpoint>(
       ...options,
     })
     connection.setState({ serverReachable: true })
-    return data
+    return ((endpoint.response && conform(endpoint.response, data)) ?? data) as AnswerOf<E>
   } catch (error) {
-    if (isCancel(error) || !isAxiosError<Partial<ErrorAnswer> | undefined>(error)) throw error
+    if (isCancel(error) || !isAxiosError<{ error?: { code?: unknown } } | undefined>(error))
+      throw error
     // An answer without our error body comes from a proxy, not from the server.
-    const code = error.response?.data?.error?.code
+    const answer = error.response?.data
+    const code = answer?.error?.code ? conform(errorAnswerSchema, answer)?.error.code : undefined
     connection.setState({ serverReachable: code !== undefined })
     if (code === 'unauthorized' && token) credentials?.onRefused(token)
     throw code ? new ApiFailure(code, error.response?.status) : new ApiFailure('unreachable')
