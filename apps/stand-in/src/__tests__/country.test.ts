@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest'
+import { isUprightPhoto } from '../country/photo-names'
 import { start } from './support'
 
 const withoutOrigin = ({ animals, url }) => JSON.stringify(animals()).replaceAll(url, '')
@@ -23,6 +24,9 @@ it('has the quirks of real records', async () => {
   const animals = (await start({ animals: 3000 })).animals()
   const quirks = {
     zeroLengthNotice: row => row.noticeSdt === row.noticeEdt,
+    noticeBeforeIntake: row => row.noticeSdt < row.happenDt,
+    lateNotice: row => row.noticeSdt > row.happenDt,
+    adoptionSteps: row => row.adptnTxt,
     noNoticeEnd: row => !row.noticeEdt,
     mistypedWeight: row => row.weight === '1,5(Kg)',
     skippedSlot: row => row.popfile7 && !row.popfile6,
@@ -37,6 +41,22 @@ it('has the quirks of real records', async () => {
   }
   expect(Object.keys(quirks).filter(name => !animals.some(quirks[name]))).toEqual([])
   expect(new Set(animals.map(row => row.processState)).size).toBe(7)
+})
+
+it('is about as varied as 2,000 real records', async () => {
+  const animals = (await start({ animals: 2000, days: 7 })).animals()
+  const distinct = field => new Set(animals.map(row => row[field])).size
+  const share = holds => animals.filter(holds).length / animals.length
+  expect(distinct('specialMark')).toBeGreaterThan(1300)
+  expect(distinct('colorCd')).toBeGreaterThan(150)
+  expect(distinct('kindFullNm')).toBeGreaterThan(45)
+  expect(distinct('careRegNo')).toBeGreaterThan(distinct('careNm') + 20)
+  expect(share(row => /[{|}]/.test(row.specialMark))).toBe(0)
+  expect(share(row => row.noticeSdt === row.noticeEdt)).toBeCloseTo(0.07, 1)
+  expect(share(row => isUprightPhoto(row.popfile1 ?? ''))).toBeCloseTo(0.33, 1)
+  const finds = animals.map(row => row.careRegNo + row.happenDt + row.happenPlace.trim())
+  const isAlone = find => finds.indexOf(find) === finds.lastIndexOf(find)
+  expect(share((_, at) => !isAlone(finds[at]))).toBeCloseTo(0.48, 1)
 })
 
 it('lists flawed shelters, and no number that would ring', async () => {

@@ -16,6 +16,11 @@ it.each(['dog', 'cat', 'other'])('draws different 1,200 px photos of one %s', as
   expect(first.equals(await download(popfile2))).toBe(false)
 })
 
+it('draws upright photos', async () => {
+  const { popfile1 } = (await start()).insertAnimal({ upright: true })
+  expect(await sharp(await download(popfile1)).metadata()).toMatchObject({ width: 900, height: 1200 })
+})
+
 it('draws every invented animal with no missing colour or measure', async () => {
   const animals = (await start({ animals: 400 })).animals()
   const broken = animals.filter((row, index) => /undefined|NaN/.test(drawPicture(row, index % 8)))

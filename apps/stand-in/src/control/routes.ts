@@ -19,6 +19,7 @@ const newAnimal = z
     breed: phrase,
     status,
     photos: photoCount,
+    upright: z.boolean(),
     foundDate: z.iso.date(),
     noticeStart: z.iso.date().nullable(),
     noticeEnd: z.iso.date().nullable(),

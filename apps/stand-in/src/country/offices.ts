@@ -2,7 +2,7 @@ import type { RegionYear } from '../format/rows'
 import { PROVINCES } from './provinces'
 import type { Random } from './random'
 import { districtsOf, fullName, recordedNames, type District } from './regions'
-import { inventShelters, type Shelter } from './shelters'
+import { inventSharedShelter, inventShelters, registeredBy, type Shelter } from './shelters'
 
 /** A district's animal-welfare office, which numbers its records and contracts its shelters. */
 export interface Office {
@@ -10,6 +10,8 @@ export interface Office {
   names: string[]
   main: Shelter
   clinic?: Shelter
+  /** Its contract with the shelter that serves several districts of its province. */
+  shared?: Shelter
   intakes: number
 }
 
@@ -25,6 +27,12 @@ export function createOffices(year: RegionYear, random: Random) {
     const local = offices.filter(({ district }) => district.province.dialCode === dialCode)
     return [share, local] as const
   })
+  for (const [, local] of byProvince) {
+    const shared = inventSharedShelter(random.pick(local).district, random)
+    for (const office of local.filter(() => random.chance(0.4))) {
+      office.shared = registeredBy(office.district, shared, random)
+    }
+  }
 
   /** The office that best fits a region's name, which may be old, partial or made up. */
   function nearest(region: string) {
@@ -39,8 +47,8 @@ export function createOffices(year: RegionYear, random: Random) {
   return {
     nearest,
     pick: (from: Random) => from.pick(from.weighted(byProvince)),
-    listings: offices.flatMap(({ main, clinic }) =>
-      [main.listing ?? [], clinic?.listing ?? []].flat()
+    listings: offices.flatMap(({ main, clinic, shared }) =>
+      [main.listing, clinic?.listing, shared?.listing].filter(listing => listing !== undefined)
     ),
   }
 }

@@ -5,6 +5,7 @@ import { createRandom, type Random, type Weighted } from './random'
 // A photo's fate is written in the last digits of its name, so real names have one too.
 const DEAD = '44'
 const PNG = '89'
+const UPRIGHT = '34'
 const SOUND = '10'
 
 const endsIn = (digits: string) => (name: string) =>
@@ -12,9 +13,11 @@ const endsIn = (digits: string) => (name: string) =>
 
 export const isDeadPhoto = endsIn(DEAD)
 export const isPngPhoto = endsIn(PNG)
+export const isUprightPhoto = endsIn(UPRIGHT)
 
 const ENDINGS: Weighted<string> = [
-  [95, SOUND],
+  [62, SOUND],
+  [33, UPRIGHT],
   [3, DEAD],
   [2, PNG],
 ]
@@ -25,17 +28,19 @@ export interface PhotoSet {
   /** Unique to the animal. */
   serial: string
   count: number
+  upright?: boolean
 }
 
-/** With `random`, some photos are dead, PNG or bracketed, and some slots are skipped. */
-export function photoFields({ origin, found, serial, count }: PhotoSet, random?: Random): Fields {
+/** With `random`, some photos are dead, PNG, upright or bracketed, and some slots are skipped. */
+export function photoFields(set: PhotoSet, random?: Random): Fields {
+  const { origin, found, serial, count, upright } = set
   const folder = `${origin}${PHOTO_FOLDER}/${found.slice(0, 4)}/${found.slice(5, 7)}`
   const slots = PHOTO_FIELDS.slice(0, count)
   if (count > 2 && count < 7 && random?.chance(0.2)) slots[count - 1] = 'popfile7'
   const bracket = random?.chance(0.11) ? '[1]' : ''
   const fields: Fields = {}
   slots.forEach((slot, position) => {
-    const ending = random?.weighted(ENDINGS) ?? SOUND
+    const ending = random?.weighted(ENDINGS) ?? (upright ? UPRIGHT : SOUND)
     fields[slot] = `${folder}/${compactDay(found)}${serial}${position}${ending}${bracket}.jpg`
   })
   return fields

@@ -27,7 +27,10 @@ export function createRandom(seed: string) {
     throw new Error('Nothing to pick from')
   }
 
-  return { between, int, pick, weighted, chance: (share: number) => fraction() < share }
+  /** The earlier a value comes, the likelier it is. */
+  const pickEarly = <T>(values: readonly T[]) => pick(values.slice(0, int(2, values.length + 1)))
+
+  return { between, int, pick, pickEarly, weighted, chance: (share: number) => fraction() < share }
 }
 
 export type Random = ReturnType<typeof createRandom>

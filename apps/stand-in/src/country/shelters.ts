@@ -1,4 +1,5 @@
 import { pad, type ShelterRow } from '../format/rows'
+import { inventHours } from './hours'
 import type { Random, Weighted } from './random'
 import { fullName, type District } from './regions'
 
@@ -11,19 +12,6 @@ export interface Shelter {
 
 const NAMES = '햇살 늘봄 다온 새봄 온누리 푸른숲 한울 보듬 도담 별빛 솔마루 아람'.split(' ')
 const ROADS = '느티나무길 솔바람로 은행나무길 들꽃로 버들로 달맞이길 새터로 물레방아길'.split(' ')
-
-const HOURS: ShelterRow[] = [
-  { weekOprStime: '09:00', weekOprEtime: '18:00', closeDay: '토요일+일요일' },
-  { weekOprStime: '10:00', weekOprEtime: '17:00', closeDay: '공휴일' },
-  { weekOprStime: '00:00', weekOprEtime: '24:00', closeDay: '0' },
-  {
-    weekOprStime: '09:30',
-    weekOprEtime: '18:30',
-    weekendOprStime: '10:00',
-    weekendOprEtime: '15:00',
-    closeDay: '일요일',
-  },
-]
 
 type Flaw = (shelter: Shelter) => Shelter
 
@@ -43,19 +31,22 @@ const FLAWS: Weighted<Flaw> = [
   [8, ({ contact, listing }) => masked({ contact: { ...contact, careTel: undefined }, listing })],
 ]
 
+const registerNumber = ({ code }: District, serial: number) =>
+  `3${code.slice(0, 5)}2020${pad(serial, 5)}`
+
 function invent(district: District, serial: number, type: string, random: Random): Shelter {
   const near = (degrees: number) => Number((degrees + random.between(-0.003, 0.003)).toFixed(6))
   // No Korean exchange starts with 0, so nobody's phone rings.
   const localNumber = `0${random.int(10, 99)}-${random.int(1000, 9999)}`
   const contact = {
-    careRegNo: `3${district.code.slice(0, 5)}2020${pad(serial, 5)}`,
+    careRegNo: registerNumber(district, serial),
     careNm: `${placeName(district)} ${random.pick(NAMES)}${type}`,
     careTel: `${district.province.dialCode}-${localNumber}`,
     careAddr: `${fullName(district)} ${random.pick(ROADS)} ${random.int(3, 240)}`,
   }
   const listing = {
     ...contact,
-    ...random.pick(HOURS),
+    ...inventHours(random),
     orgNm: fullName(district),
     saveTrgtAnimal: '개+고양이+기타',
     lat: near(district.lat),
@@ -75,4 +66,18 @@ export function inventShelters(district: District, random: Random) {
   const main = invent(district, 1, '동물보호센터', random)
   if (!random.chance(0.45)) return { main }
   return { main, clinic: random.weighted(FLAWS)(invent(district, 2, '동물병원', random)) }
+}
+
+export const inventSharedShelter = (district: District, random: Random) =>
+  invent(district, 3, '동물구조협회', random)
+
+/** A district registers a shared shelter under its own number, and types the address its own way. */
+export function registeredBy(district: District, shared: Shelter, random: Random): Shelter {
+  const { careAddr, careNm } = shared.contact
+  const contact = {
+    ...shared.contact,
+    careRegNo: registerNumber(district, 3),
+    careAddr: careAddr + random.pick(['', '  ', ' (본관)', ` ${careNm}`]),
+  }
+  return { contact, listing: random.chance(0.7) ? { ...shared.listing, ...contact } : undefined }
 }

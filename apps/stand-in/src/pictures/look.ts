@@ -31,16 +31,16 @@ const GINGER = '#f0a856'
 const TABBY = '#a39482'
 
 const COLOUR_WORDS: [RegExp, string][] = [
-  [/검|흑/, BLACK],
+  [/검|흑|턱시도|카오스/, BLACK],
   [/황갈|황토|삼색/, TAN],
-  [/(?<!황)갈/, '#b0744a'],
+  [/(?<!황)갈|밤|쵸콜릿|호반|카오스/, '#b0744a'],
   [/치즈|레몬/, GINGER],
-  [/노란|노랑/, '#f7d060'],
-  [/황색/, '#ebc081'],
-  [/크림|아이보리/, '#f5dfba'],
-  [/회색/, '#98a0ad'],
+  [/노/, '#f7d060'],
+  [/황(?![갈토])|금색|살구/, '#ebc081'],
+  [/크림|아이보리|베이지/, '#f5dfba'],
+  [/회|(?<!검)은색/, '#98a0ad'],
   [/고등어|줄무늬/, TABBY],
-  [/초록/, '#7cc26b'],
+  [/초/, '#7cc26b'],
   [/하늘/, '#7fbfe6'],
 ]
 
@@ -62,7 +62,7 @@ function speciesOf({ upKindCd, kindFullNm = '' }: AnimalRow): Species {
 function coatOf(colourText: string, species: Species, prefersPatches: boolean) {
   const colours = COLOUR_WORDS.filter(([word]) => word.test(colourText)).map(([, hex]) => hex)
   const isCalico = species === 'cat' && /삼색|조합/.test(colourText)
-  const hasWhite = /흰|백/.test(colourText)
+  const hasWhite = /흰|백|턱시도/.test(colourText)
   const [main = WHITE, second] = colours
 
   if (isCalico) return { coat: WHITE, light: WHITE, patches: [GINGER, BLACK] }

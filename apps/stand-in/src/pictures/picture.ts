@@ -22,8 +22,12 @@ const SHOTS: Shot[] = [
   { pose: 'lying', ground: 775, scale: 1.12, mood: 'asleep' },
 ]
 
+const WIDE = `width="${WIDTH}" height="${HEIGHT}"`
+/** As in a real upright photo, the head is in the top half, where a centre crop would cut it. */
+const UPRIGHT = `width="${HEIGHT}" height="${WIDTH}" viewBox="195 60 810 1080"`
+
 /** An SVG of the animal as its record describes it. Each position has its own pose and scene. */
-export function drawPicture(animal: AnimalRow, position: number) {
+export function drawPicture(animal: AnimalRow, position: number, upright = false) {
   const look = lookOf(animal)
   const random = createRandom(`picture ${animal.desertionNo} ${position}`)
   // The first picture is the one on the card, so the animal is awake in it.
@@ -37,5 +41,5 @@ export function drawPicture(animal: AnimalRow, position: number) {
   const subject = drawAnimal(look, shot.pose, mood, random.int(-10, 10))
   const facing = random.chance(0.5) ? flipped(subject) : subject
   const placed = moved(`translate(${WIDTH / 2} ${shot.ground}) scale(${scale})`, facing)
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}">${scene}${placed}</svg>`
+  return `<svg xmlns="http://www.w3.org/2000/svg" ${upright ? UPRIGHT : WIDE}>${scene}${placed}</svg>`
 }

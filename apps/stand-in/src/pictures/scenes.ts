@@ -15,15 +15,18 @@ import {
 
 export const WIDTH = 1200
 export const HEIGHT = 900
+/** An upright picture shows more of the floor. */
+const FLOOR_DEPTH = 600
 
 // Deep enough that a white coat stands out, and light enough for a black one.
 const TINTS = ['#f6c9b0', '#bfe0d2', '#bcd7ee', '#f5dc9c', '#d8cbec', '#f4c4c8', '#cfe2b4']
 const LEAF = '#6fae84'
+const GRASS = '#92c58c'
 
 type Scene = (tint: string, random: Random) => string
 
 const backdrop = (colour: string) => box(0, 0, WIDTH, HEIGHT, colour)
-const floor = (colour: string) => box(0, 660, WIDTH, 240, colour)
+const floor = (colour: string) => box(0, 660, WIDTH, FLOOR_DEPTH, colour)
 
 const plant = (pot: string) =>
   repeat(5, index => {
@@ -66,7 +69,8 @@ const meadow: Scene = (_tint, random) =>
     cloud(random.int(960, 1090), 330),
     ellipse(190, 720, 520, 210, '#b4d9a6'),
     ellipse(1060, 740, 560, 190, '#a5d09c'),
-    ellipse(600, 900, 1000, 240, '#92c58c'),
+    ellipse(600, 900, 1000, 240, GRASS),
+    box(0, HEIGHT, WIDTH, FLOOR_DEPTH, GRASS),
     [90, 200, 1010, 1120]
       .map(x => flower(x, random.int(690, 790), random.pick([WHITE, '#f7b3b8'])))
       .join('')

@@ -2,7 +2,7 @@ import { Router } from 'express'
 import { readdirSync } from 'node:fs'
 import { readFile } from 'node:fs/promises'
 import { join } from 'node:path'
-import { isDeadPhoto, isPngPhoto } from '../country/photo-names'
+import { isDeadPhoto, isPngPhoto, isUprightPhoto } from '../country/photo-names'
 import { createRandom } from '../country/random'
 import { text } from './answers'
 import { KINDS } from '../format/choices'
@@ -23,11 +23,11 @@ function openAlbum(folder: string) {
   }
 }
 
-async function render({ animal, position }: PhotoOwner, asPng: boolean) {
+async function render({ animal, position }: PhotoOwner, name: string) {
   // Loaded late: most stand-ins are never asked for a photo.
   const { default: sharp } = await import('sharp')
-  const picture = sharp(Buffer.from(drawPicture(animal, position)))
-  return (asPng ? picture.png() : picture.jpeg({ quality: 90 })).toBuffer()
+  const picture = sharp(Buffer.from(drawPicture(animal, position, isUprightPhoto(name))))
+  return (isPngPhoto(name) ? picture.png() : picture.jpeg({ quality: 90 })).toBuffer()
 }
 
 export function photoRoutes(gateway: Gateway, register: Register, folder?: string) {
@@ -37,7 +37,7 @@ export function photoRoutes(gateway: Gateway, register: Register, folder?: strin
     const name = String(params.name)
     const owner = register.photoOwner(name)
     if (!owner || isDeadPhoto(name)) return text(404, 'Not Found')
-    const body = await (fromAlbum?.(owner) ?? render(owner, isPngPhoto(name)))
+    const body = await (fromAlbum?.(owner) ?? render(owner, name))
     return { status: 200, type: 'application/octet-stream', body }
   })
   return Router().all(`${PHOTO_FOLDER}/:year/:month/:name`, download)
