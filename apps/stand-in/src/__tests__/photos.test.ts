@@ -18,7 +18,10 @@ it.each(['dog', 'cat', 'other'])('draws different 1,200 px photos of one %s', as
 
 it('draws upright photos', async () => {
   const { popfile1 } = (await start()).insertAnimal({ upright: true })
-  expect(await sharp(await download(popfile1)).metadata()).toMatchObject({ width: 900, height: 1200 })
+  expect(await sharp(await download(popfile1)).metadata()).toMatchObject({
+    width: 900,
+    height: 1200,
+  })
 })
 
 it('draws every invented animal with no missing colour or measure', async () => {

@@ -29,7 +29,8 @@ const OWN: Record<Kind, string> = {
   other: '사람을 피하지 않음, 먹이를 잘 먹음, {상자|이동장|케이지}에 담긴 채 발견',
 }
 
-const INFANT = phrases(`{어미 없이 발견|어미가 돌아오지 않음}, {인공 수유 필요|젖병을 잘 빪|불린 사료 먹기 시작},
+const INFANT =
+  phrases(`{어미 없이 발견|어미가 돌아오지 않음}, {인공 수유 필요|젖병을 잘 빪|불린 사료 먹기 시작},
   {아직 눈을 못 뜸|이제 막 걸음마|유치 나는 중}`)
 
 const topic = (chance: number, table: string) => ({ chance, choices: phrases(table) })

@@ -79,7 +79,10 @@ export function populate({ animals, days, inCareShare }: Population, setting: Se
     return { age, office, find, fields }
   }
 
-  function inventRow(index: number, { age, office, find, fields }: ReturnType<typeof inventIntake>) {
+  function inventRow(
+    index: number,
+    { age, office, find, fields }: ReturnType<typeof inventIntake>
+  ) {
     const found = dayAt(age)
     const inCare = isStillInCare(index, age, inCareShare, random)
     const status = inCare ? 'protecting' : random.weighted(OUTCOMES)
@@ -92,7 +95,8 @@ export function populate({ animals, days, inCareShare }: Population, setting: Se
     applyFields(row, photoFields(photos, random))
     applyFields(row, fields)
     row.updTm = updTm < rightNow ? updTm : rightNow
-    if (!isInfant(find) && random.chance(0.07)) row.rfidCd = `410000000${random.int(100_000, 999_999)}`
+    if (!isInfant(find) && random.chance(0.07))
+      row.rfidCd = `410000000${random.int(100_000, 999_999)}`
     if (status === 'deceased' || status === 'euthanised') row.endReason = '질병 악화'
     applyFields(row, inventSlips(row, random))
     return row

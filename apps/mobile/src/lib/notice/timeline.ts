@@ -22,7 +22,8 @@ export type Milestone = { day: Day } & (
 
 /** What has happened to an animal and what is to come, by date. */
 export function timeline(animal: Animal, today: Day): Milestone[] {
-  const { start, end, startEstimated, endEstimated, adoptionOpensAfter } = noticePeriod(animal)
+  const { start, end, startEstimated, endEstimated, sameDay, adoptionOpensAfter } =
+    noticePeriod(animal)
   const bound = (type: 'start' | 'end', day: Day, estimated: boolean, stated: Day | null) =>
     ({ type, day, estimated, impossible: estimated ? stated : null }) satisfies Milestone
 
@@ -37,7 +38,9 @@ export function timeline(animal: Animal, today: Day): Milestone[] {
     })),
     isInCare(animal) && { type: 'today', day: today },
     bound('end', end, endEstimated, animal.noticeEnd),
-    isInCare(animal) && adoptionOpensAfter > end && { type: 'adoption', day: adoptionOpensAfter },
+    isInCare(animal) &&
+      !sameDay &&
+      adoptionOpensAfter > end && { type: 'adoption', day: adoptionOpensAfter },
   ]
   return milestones.filter(step => step !== false).sort((a, b) => daysBetween(b.day, a.day))
 }

@@ -40,35 +40,6 @@ test('one address has one place and one pin, and nine animals in ten have a pin'
   expect(distinct(shelters, 'address', 'placeId', 'lat', 'lng').size).toBe(
     distinct(shelters, 'address').size
   )
-  console.log(
-    'ZZ',
-    distinct(shelters, 'id').size,
-    distinct(shelters, 'placeId').size,
-    shelters.filter(s => s.lat !== null).length,
-    shelters.filter(s => s.weekdayHours).length,
-    [...distinct(shelters, 'placeId')]
-      .map(p => [
-        ...distinct(
-          shelters.filter(s => s.placeId === p),
-          'name'
-        ),
-      ])
-      .filter(n => n.length > 1)
-      .join(' | '),
-    [
-      ...distinct(
-        shelters
-          .filter(s => s.lat === null && server.standIn.shelters().some(r => r.careRegNo === s.id))
-          .map(s => ({
-            ...s,
-            l: server.standIn.shelters().find(r => r.careRegNo === s.id).careAddr,
-          })),
-        'name',
-        'address',
-        'l'
-      ),
-    ]
-  )
   expect(shelters.filter(({ lat }) => lat !== null).length).toBeGreaterThan(1780)
 })
 

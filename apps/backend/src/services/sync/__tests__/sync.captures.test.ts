@@ -78,6 +78,18 @@ test('every animal in care has a valid countdown, and `endingSoon` gives each on
   expect(ends).toEqual([...running, ...ended.reverse()])
 })
 
+test('no animal with a same-day notice is said to have a wait ahead', () => {
+  const today = koreaDay(clock)
+  const sameDay = all.filter(a => a.status === 'protecting' && a.noticeStart === a.noticeEnd)
+  expect(keysOf(sameDay)).toContainEqual(expect.stringContaining('화성-2025-00664'))
+  for (const animal of sameDay) {
+    expect(countdown(animal, today)).toMatchObject({
+      adoption: 'askNow',
+      daysWaiting: daysBetween(animal.foundDate, today),
+    })
+  }
+})
+
 test('a repeated sync writes no animal, region or shelter', async () => {
   const versions = async () => {
     const { rows } = await server.services.context.db.execute(sql`

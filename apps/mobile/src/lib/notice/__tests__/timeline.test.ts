@@ -16,9 +16,14 @@ test('today falls where it belongs, and the last day is still inside the notice'
   ])
 })
 
-test('a short notice dated before intake shows when adoption opens', () => {
+test('a short notice shows when adoption opens', () => {
+  const steps = order({ noticeEnd: '2027-01-11' }, '2027-01-12')
+  expect(steps).toEqual(['found', 'start', 'end', 'today', 'adoption'])
+})
+
+test('a same-day notice, dated before intake, shows no wait', () => {
   const dates = { noticeStart: '2027-01-03', noticeEnd: '2027-01-03' }
-  expect(order(dates, '2027-01-06')).toEqual(['start', 'end', 'found', 'today', 'adoption'])
+  expect(order(dates, '2027-01-06')).toEqual(['start', 'end', 'found', 'today'])
 })
 
 test("a status change is dated by Korea's calendar", () => {
