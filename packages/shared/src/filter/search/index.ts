@@ -1,0 +1,2 @@
+export { readSearch } from './read-search'
+export { suggest } from './suggest'
