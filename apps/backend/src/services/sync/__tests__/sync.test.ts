@@ -156,6 +156,7 @@ test('a record is read for its looks, and its short link leads back to it', asyn
   const fields = {
     colorCd: '갈색&흰색',
     specialMark: '순함, 3개월 추정',
+    age: '2026(년생)',
     weight: '1~1.2(Kg)',
     rfidCd: '410100012345678',
   }
@@ -177,6 +178,13 @@ test('a record is read for its looks, and its short link leads back to it', asyn
   expect(await findShared(db, animal.sharePath.slice('/a/'.length))).toBe(noticeNo)
   expect(await findShared(db, '1\0')).toBeUndefined()
   expect(JSON.stringify(await db.select().from(animals))).not.toContain(fields.rfidCd)
+})
+
+test("the age in a mother's note is not taken for her own", async () => {
+  const fields = { age: '2021(년생)', specialMark: '생후 2개월 추정, 함께 입소' }
+  const { noticeNo } = server.standIn.insertAnimal({ fields })
+  await server.sync('recent')
+  expect((await getAnimal(server, noticeNo)).ageMonths).toBeNull()
 })
 
 test('malformed records are counted and stop nothing else', async () => {
