@@ -30,6 +30,15 @@ export const animalRoutes = ({ catalogue }: Services) => [
   rawRoute(api.listAnimals, async ({ query, req, res }) =>
     send(req, res, await catalogue.page(query, req.url))
   ),
+  rawRoute(api.listFacets, async ({ query, req, res }) =>
+    send(req, res, await catalogue.facets(query, req.url))
+  ),
+  rawRoute(api.listSuggestions, async ({ query, req, res }) =>
+    send(req, res, await catalogue.suggestions(query, req.url))
+  ),
+  route(api.nameFacetValues, ({ query }) => catalogue.names(query)),
+  route(api.countAnimals, ({ query }) => catalogue.counts(query)),
+  route(api.listRelated, ({ params }) => catalogue.related(params.noticeNo)),
   rawRoute(api.listRegions, async ({ req, res }) => send(req, res, await catalogue.regionList())),
   route(api.getAnimal, ({ params }) => catalogue.animal(params.noticeNo)),
   route(api.getShelter, ({ params }) => catalogue.shelter(params.id)),

@@ -1,5 +1,4 @@
 import type { Animal } from '../api/animal'
-import type { AnimalFilter } from '../api/browse'
 import { addDays, daysBetween, koreaDay, type Day } from './day'
 
 /** The owner has this long to claim an animal, whatever the length of its notice. */
@@ -134,8 +133,11 @@ export function endingSoonRank(daysToEnd: number, inCare: boolean) {
   return daysToEnd >= 0 ? daysToEnd : ENDED_RANK - daysToEnd
 }
 
+export const stages = ['inCare', 'onNotice', 'endsSoon', 'noticeEnded', 'closed', 'any'] as const
+export type Stage = (typeof stages)[number]
+
 /** Whether the `stage` filter takes an animal of this urgency, which is null for a closed one. */
-export function isAtStage(stage: AnimalFilter['stage'], urgency: Urgency | null) {
+export function isAtStage(stage: Stage, urgency: Urgency | null) {
   switch (stage) {
     case 'any':
       return true

@@ -1,10 +1,16 @@
 import { expect } from 'vitest'
 
-export async function listAnimals(server, query = {}) {
-  const { status, body } = await server.call('GET', `/animals?${new URLSearchParams(query)}`)
+/** The answer to a GET that must succeed. An array becomes a repeated parameter. */
+export async function ask(server, path, query = {}) {
+  const pairs = Object.entries(query).flatMap(([name, values = []]) =>
+    [values].flat().map(value => [name, value])
+  )
+  const { status, body } = await server.call('GET', `${path}?${new URLSearchParams(pairs)}`)
   expect(status, JSON.stringify(body.error)).toBe(200)
   return body
 }
+
+export const listAnimals = (server, query = {}) => ask(server, '/animals', query)
 
 /** Every page of a list. `betweenPages` is given the animals so far. */
 export async function walkAnimals(server, query = {}, betweenPages = async _animals => {}) {

@@ -7,7 +7,6 @@ import {
   statuses,
   tags,
   type Animal,
-  type Day,
 } from '@adoption/shared'
 import {
   boolean,
@@ -24,9 +23,7 @@ import {
 /** What an animal was sorted by until a revision changed it. */
 export interface FormerSortKey {
   until: number
-  foundDate: Day
-  noticeEnd: Day
-  inCare: boolean
+  [column: string]: unknown
 }
 
 /** Rows are never deleted, and a row's key never changes. */

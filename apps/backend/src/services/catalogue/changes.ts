@@ -1,15 +1,16 @@
-import type { Day } from '@adoption/shared'
-import { and, gt, gte, lte, sql, type SQL } from 'drizzle-orm'
+import { and, gt, lte, sql, type SQL } from 'drizzle-orm'
 import type { Db } from '../../db/database'
 import { animals } from '../../db/schema/animals'
 import { readSyncState } from '../../db/sync-state'
-import { entryColumns, entryOf, type Entry, type EntrySource } from './entry'
+import { listedColumns, type ListedRow } from './listed-row'
 
 const ROWS_PER_READ = 1000
 
-const fields = entryColumns.map(([field, column]) => sql`${sql.raw(`'${field}'`)}, ${column}`)
+const fields = Object.entries(listedColumns).map(
+  ([field, column]) => sql`${sql.raw(`'${field}'`)}, ${column}`
+)
 /** As one JSON value, since both drivers decode that much faster than rows of columns. */
-const sources = sql<EntrySource[] | null>`json_agg(json_build_object(${sql.join(fields, sql`,`)}))`
+const rows = sql<ListedRow[] | null>`json_agg(json_build_object(${sql.join(fields, sql`,`)}))`
 
 /** The revision at which these rows have filled one read, if they do. */
 async function endOfRead(db: Db, unread?: SQL) {
@@ -24,12 +25,15 @@ async function endOfRead(db: Db, unread?: SQL) {
 }
 
 /**
- * The animals written after a revision, up to the state of the database that it also returns.
- * It reads on until no writer is ahead, since a rewritten row moves to a later revision.
+ * Hands over the wanted animals written after a revision, up to the state of the database that it
+ * returns. It reads on until no writer is ahead, since a rewritten row moves to a later revision.
  */
-export async function readChanges(db: Db, after: number, foundFrom?: Day) {
-  const entries: Entry[] = []
-  const isWanted = foundFrom ? gte(animals.foundDate, foundFrom) : undefined
+export async function readChanges(
+  db: Db,
+  after: number,
+  isWanted: SQL | undefined,
+  take: (row: ListedRow) => void
+) {
   let head = await readSyncState(db)
   let read = after
   while (read < head.revision) {
@@ -37,12 +41,11 @@ export async function readChanges(db: Db, after: number, foundFrom?: Day) {
     const end = read + 1 < head.revision ? await endOfRead(db, isUnread) : undefined
     read = end ?? head.revision
     const [batch] = await db
-      .select({ sources })
+      .select({ rows })
       .from(animals)
       .where(and(isUnread, lte(animals.revision, read), isWanted))
-    entries.push(...(batch?.sources ?? []).map(entryOf))
+    batch?.rows?.forEach(take)
     if (read >= head.revision) head = await readSyncState(db)
   }
-  const { revision, directoryRevision, lastGood } = head
-  return { entries, revision, directoryRevision, syncedAt: lastGood?.finishedAt ?? null }
+  return head
 }

@@ -1,49 +1,33 @@
-import { koreaDay, type Animal, type api, type InputOf, type Shelter } from '@adoption/shared'
+import { koreaDay, type Animal, type AnimalFilter, type Listed } from '@adoption/shared'
 import { ApiError } from '../../lib/api-error'
+import { createRecords } from '../animal/records'
 import type { Context } from '../context'
 import type { Gallery } from '../gallery'
 import type { Regions } from '../regions'
-import { answerOf, createAnswerCache, type Answer } from './answers'
-import { decodeCursor, encodeCursor } from './cursor'
-import { createMirror } from './mirror'
-import { createRecords } from '../animal/records'
-import { search } from './search'
 import { createShelters } from '../shelter'
+import { answerOf, createAnswerCache, type Answer } from './answers'
+import { countArrivals, countValues } from './counts'
+import { matchingAmong } from './matching'
+import { createMirror } from './mirror'
+import { createNames } from './names'
+import { buildPage } from './page'
+import { relatedTo } from './related'
+import { createScenes } from './scenes'
+import type { CountQuery, DatedFilter, ListQuery, Sources } from './sources'
+import { listSuggestions } from './suggestions'
 
 export type { Answer } from './answers'
-export { LISTED_DAYS } from './mirror'
-
-type ListQuery = InputOf<typeof api.listAnimals>['query']
-
-export interface Catalogue {
-  /** Keeps the answer under the address that asked for it. */
-  page: (query: ListQuery, address: string) => Promise<Answer>
-  /** What `page` last gave for this address, while that still holds. */
-  readyPage: (address: string) => Answer | undefined
-  regionList: () => Promise<Answer>
-  animal: (noticeNo: string) => Promise<Animal & { syncedAt: string | null }>
-  shelter: (id: string) => Promise<Shelter>
-  /** The known ones among these keys, however old. Never call it inside a transaction. */
-  findMany: (noticeNos: string[]) => Promise<Map<string, Animal>>
-  /** Resolves once this server shows everything that has been committed. */
-  refresh: () => Promise<void>
-}
 
 const decoder = new TextDecoder()
-const PAGE_START = Buffer.from('{"items":[')
-const COMMA = Buffer.from(',')
-
-function pageJson(items: Uint8Array[], rest: object) {
-  const list = items.flatMap((item, index) => (index === 0 ? [item] : [COMMA, item]))
-  return Buffer.concat([PAGE_START, ...list, Buffer.from(`],${JSON.stringify(rest).slice(1)}`)])
-}
+const jsonAnswer = (body: object) => answerOf(Buffer.from(JSON.stringify(body)))
 
 export async function createCatalogue(
   context: Context,
   { regions, gallery }: { regions: Regions; gallery: Gallery }
-): Promise<Catalogue> {
+) {
   const shelters = createShelters(context, regions)
-  const records = createRecords(context, gallery, shelters)
+  const countFoundWith = (animal: Animal): number => mirror.foundWith(animal).length
+  const records = createRecords(context, gallery, shelters, countFoundWith)
   const answers = createAnswerCache(context.config.RESPONSE_CACHE_MB)
 
   function drop(noticeNo?: string) {
@@ -53,6 +37,7 @@ export async function createCatalogue(
 
   gallery.onChange(drop)
   const mirror = await createMirror(context, {
+    shelters,
     async reloadDirectory() {
       await regions.reload()
       await shelters.reload()
@@ -63,26 +48,17 @@ export async function createCatalogue(
       answers.drop()
     },
   })
-
-  async function buildPage({ cursor, limit, today: deviceDay, ...filter }: ListQuery) {
-    const after = cursor ? decodeCursor(cursor, filter.sort) : undefined
-    // The cursor may come from a server that heard of a sync sooner.
-    if (after && after.revision > mirror.state.revision) await mirror.refresh()
-    const { syncedAt } = mirror.state
-    const revision = after?.revision ?? mirror.state.revision
-    const today = after?.today ?? deviceDay ?? koreaDay(context.now())
-    const request = { filter, today, listedFrom: mirror.listedFrom(), revision, after, limit }
-    const { places, total, urgent } = search(mirror.listing, regions, request)
-
-    const last = places.length > limit ? places[limit - 1] : undefined
-    const nextCursor = last ? encodeCursor({ sort: filter.sort, today, revision, ...last }) : null
-    const noticeNos = places.slice(0, limit).map(place => place.noticeNo)
-    const found = await records.read(noticeNos)
-    const items = noticeNos.flatMap(noticeNo => found.get(noticeNo) ?? [])
-    return answerOf(pageJson(items, { nextCursor, total, urgent, syncedAt }), noticeNos)
-  }
+  const names = createNames(regions, shelters, mirror.shelterNames)
+  const sceneOf = createScenes(context, regions, [mirror.listing])
+  const sources: Sources = { mirror, records, names, sceneOf }
 
   const keyOf = (address: string) => koreaDay(context.now()) + address
+
+  /** Checks the filter, and keeps the answer under the address that asked for it. */
+  const kept =
+    <Query extends AnimalFilter>(build: (query: Query) => Answer | Promise<Answer>) =>
+    (query: Query, address: string) =>
+      answers.get(keyOf(address), () => names.check(query).then(() => build(query)))
 
   async function findMany(noticeNos: string[]) {
     const found = await records.read(noticeNos)
@@ -91,23 +67,50 @@ export async function createCatalogue(
     )
   }
 
+  async function findOne(noticeNo: string) {
+    const animal = (await findMany([noticeNo])).get(noticeNo)
+    if (!animal) throw new ApiError('not_found', `No animal has the notice number ${noticeNo}`)
+    return animal
+  }
+
   return {
-    page: (query, address) => answers.get(keyOf(address), () => buildPage(query)),
-    readyPage: address => answers.ready(keyOf(address)),
-    regionList: () =>
-      answers.get('regions', async () => answerOf(Buffer.from(JSON.stringify(regions.list())))),
-    async animal(noticeNo) {
+    page: kept((query: ListQuery) => buildPage(sources, query)),
+    facets: kept((query: DatedFilter) => jsonAnswer(countValues(sources, query))),
+    suggestions: kept((query: DatedFilter) => jsonAnswer(listSuggestions(sources, query))),
+    /** What was last answered to this address, while that still holds. */
+    readyPage: (address: string) => answers.ready(keyOf(address)),
+    regionList: () => answers.get('regions', async () => jsonAnswer(regions.list())),
+    counts: (query: CountQuery) => names.check(query).then(() => countArrivals(sources, query)),
+    names: names.nameAll,
+    /** Rejects a filter with an unknown region, breed or shelter. Never call it in a transaction. */
+    check: names.check,
+    /** Gives those of these animals that a filter would list. It may be called in a transaction. */
+    matching: <A extends Listed>(animals: A[]) =>
+      matchingAmong(animals, batch => createScenes(context, regions, [batch, mirror.listing])),
+    async animal(noticeNo: string) {
       const { syncedAt } = mirror.state
-      const animal = (await findMany([noticeNo])).get(noticeNo)
-      if (!animal) throw new ApiError('not_found', `No animal has the notice number ${noticeNo}`)
-      return { ...animal, syncedAt }
+      return { ...(await findOne(noticeNo)), syncedAt }
     },
-    async shelter(id) {
+    async related(noticeNo: string) {
+      const { foundWith, similar } = relatedTo(sources, await findOne(noticeNo))
+      const found = await findMany([...foundWith, ...similar])
+      const whole = (noticeNos: string[]) => noticeNos.flatMap(key => found.get(key) ?? [])
+      return { foundWith: whole(foundWith), similar: whole(similar) }
+    },
+    async shelter(id: string) {
       const shelter = await shelters.find(id)
       if (!shelter) throw new ApiError('not_found', `No shelter has the id ${id}`)
       return shelter
     },
+    freshness() {
+      const { revision, directoryRevision, syncedAt, firstImport } = mirror.state
+      return { edition: `${revision}.${directoryRevision}`, syncedAt, firstImport }
+    },
+    /** The known ones among these keys, however old. Never call it inside a transaction. */
     findMany,
+    /** Resolves once this server shows everything that has been committed. */
     refresh: mirror.refresh,
   }
 }
+
+export type Catalogue = Awaited<ReturnType<typeof createCatalogue>>

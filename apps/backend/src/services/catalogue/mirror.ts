@@ -1,41 +1,94 @@
-import { addDays, koreaDay } from '@adoption/shared'
+import { addDays, koreaDay, LISTED_DAYS } from '@adoption/shared'
+import { and, gt, gte, or } from 'drizzle-orm'
+import { isDeepStrictEqual } from 'node:util'
 import pLimit from 'p-limit'
+import { isAnyOf } from '../../db/any-of'
+import { animals } from '../../db/schema/animals'
+import {
+  CATALOGUE_CHANNEL,
+  createSyncState,
+  firstImportOf,
+  readSyncState,
+  type SyncState,
+} from '../../db/sync-state'
 import type { Context } from '../context'
-import { CATALOGUE_CHANNEL, createSyncState } from '../../db/sync-state'
+import type { Shelters } from '../shelter'
 import { readChanges } from './changes'
-import { dayNumber } from './entry'
-import { createListing } from './listing'
+import { createGroups, groupKeyOf } from './found-together'
+import { readRow } from './listed-row'
+import { createListing, type Entry } from './listing'
+import { foundBefore } from './listing/intake'
+import { createShelterBook } from './shelter-book'
 
-/** Older records that still say "in care" are mostly ones that nobody closed. */
-export const LISTED_DAYS = 180
 const RETRY_MS = 2000
 
 interface Dependants {
+  shelters: Shelters
   reloadDirectory: () => Promise<void>
   /** Called as the mirror moves on, with the animals that changed. */
-  onChange: (noticeNos: string[]) => void
+  onChange: (noticeNos: Iterable<string>) => void
 }
 
+const stateOf = (head: SyncState) => ({
+  revision: head.revision,
+  directoryRevision: head.directoryRevision,
+  syncedAt: head.lastGood?.finishedAt ?? null,
+  firstImport: firstImportOf(head),
+})
+
 /** This server's copy of the listed animals, which follows the syncs of every server. */
-export async function createMirror(context: Context, { reloadDirectory, onChange }: Dependants) {
+export async function createMirror(context: Context, dependants: Dependants) {
   const { database, db, log, now, stopping } = context
-  const listing = createListing()
-  const state = { revision: 0, directoryRevision: 0, syncedAt: null as string | null }
+  const [listing, groups] = [createListing(), createGroups()]
+  const book = createShelterBook(dependants.shelters)
+  const changedShelters = new Set<string>()
   const listedFrom = () => addDays(koreaDay(now()), -LISTED_DAYS)
   const queue = pLimit(1)
   let queued: Promise<void> | undefined
 
+  await createSyncState(db)
+  const state = { ...stateOf(await readSyncState(db)), revision: 0, directoryRevision: 0 }
+
+  async function readEntries() {
+    const isRecent = gte(animals.foundDate, listedFrom())
+    const isOutdated = or(
+      gt(animals.revision, state.revision),
+      and(isRecent, isAnyOf(animals.shelterId, [...changedShelters]))
+    )
+    const after = changedShelters.size > 0 ? 0 : state.revision
+    const entries: [Entry, groupKey: string | null][] = []
+    const head = await readChanges(db, after, state.revision === 0 ? isRecent : isOutdated, row => {
+      const { animal, history } = readRow(row, book.shelterOf)
+      entries.push([listing.entryOf(animal, history), groupKeyOf(animal)])
+    })
+    return { entries, head }
+  }
+
   async function catchUp() {
-    const from = state.revision === 0 ? listedFrom() : undefined
-    const { entries, ...head } = await readChanges(db, state.revision, from)
-    if (head.directoryRevision !== state.directoryRevision) await reloadDirectory()
-    const hasSynced = head.syncedAt !== state.syncedAt
-    const hasChanged = hasSynced || head.revision !== state.revision
+    const { directoryRevision } = await readSyncState(db)
+    if (directoryRevision !== state.directoryRevision) {
+      await dependants.reloadDirectory()
+      for (const id of book.revise()) changedShelters.add(id)
+    }
+    const { entries, head } = await readEntries()
+    const next = { ...stateOf(head), directoryRevision }
+    if (isDeepStrictEqual(next, state)) return
+
     // Nothing is awaited from here on, so a request sees all of a revision or none of it.
-    entries.forEach(listing.put)
-    if (hasSynced) listing.dropFoundBefore(dayNumber(listedFrom()))
-    Object.assign(state, head)
-    if (hasChanged) onChange(entries.map(entry => entry.noticeNo))
+    const changed = new Set<string>()
+    const regroup = (noticeNo: string, key: string | null) =>
+      [noticeNo, ...groups.move(noticeNo, key)].forEach(each => changed.add(each))
+    for (const [entry, groupKey] of entries) {
+      listing.put(entry)
+      regroup(entry.label.noticeNo, groupKey)
+    }
+    for (const noticeNo of foundBefore(listing, listedFrom())) {
+      listing.remove(noticeNo)
+      regroup(noticeNo, null)
+    }
+    changedShelters.clear()
+    Object.assign(state, next)
+    dependants.onChange(changed)
   }
 
   /** Resolves once the mirror shows everything committed before the call. */
@@ -54,8 +107,15 @@ export async function createMirror(context: Context, { reloadDirectory, onChange
     })
   }
 
-  await createSyncState(db)
   await database.listen(CATALOGUE_CHANNEL, follow)
   await refresh()
-  return { listing, state: state as Readonly<typeof state>, listedFrom, refresh }
+  return {
+    listing,
+    foundWith: groups.foundWith,
+    shelterNames: book.names,
+    state: state as Readonly<typeof state>,
+    refresh,
+  }
 }
+
+export type Mirror = Awaited<ReturnType<typeof createMirror>>

@@ -1,5 +1,6 @@
 import type { Atlas, Point, Region, RegionList } from '@adoption/shared'
 import { KOREA_BOUNDS, PROVINCES } from '@adoption/shared/places'
+import { isDeepStrictEqual } from 'node:util'
 import { ApiError } from '../../lib/api-error'
 import type { Context } from '../context'
 import { regions } from '../../db/schema/directory'
@@ -27,8 +28,9 @@ export interface Regions {
 }
 
 export async function createRegions({ db }: Context): Promise<Regions> {
-  const load = async () => createGazetteer(await db.select().from(regions))
-  let gazetteer = await load()
+  const load = () => db.select().from(regions).orderBy(regions.code)
+  let rows = await load()
+  let gazetteer = createGazetteer(rows)
 
   const lineage = (code: string | null) => gazetteer.atlas.lineage(code)
 
@@ -50,7 +52,9 @@ export async function createRegions({ db }: Context): Promise<Regions> {
       return lat >= south && lat <= north && lng >= west && lng <= east
     },
     async reload() {
-      gazetteer = await load()
+      const latest = await load()
+      if (!isDeepStrictEqual(latest, rows)) gazetteer = createGazetteer(latest)
+      rows = latest
     },
   }
 }

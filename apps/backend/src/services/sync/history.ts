@@ -1,6 +1,6 @@
-import { isInCare, noticeChangesAfter, noticePeriod } from '@adoption/shared'
-import { isDeepStrictEqual } from 'node:util'
+import { noticeChangesAfter } from '@adoption/shared'
 import type { AnimalRow } from '../../db/schema/animals'
+import { formerValues } from '../catalogue/listed-row'
 
 /** Far more than can happen while someone pages through a list. */
 const SORT_KEYS_KEPT = 8
@@ -24,12 +24,6 @@ export const firstRow = (noticeNo: string, state: AnimalState, revision: number,
   ...newHistory(noticeNo, revision, at),
 })
 
-const sortKeyOf = (row: AnimalRow) => ({
-  foundDate: row.foundDate,
-  noticeEnd: noticePeriod(row).end,
-  inCare: isInCare(row),
-})
-
 export function revisedRow(old: AnimalRow, state: AnimalState, revision: number, at: Date) {
   const { status, otherOutcome } = state
   const seenAt = at.toISOString()
@@ -40,8 +34,9 @@ export function revisedRow(old: AnimalRow, state: AnimalState, revision: number,
     row.statusChanges = [...old.statusChanges, { status, otherOutcome, seenAt }]
   }
   row.noticeChanges = noticeChangesAfter(old, row, seenAt)
-  if (!isDeepStrictEqual(sortKeyOf(old), sortKeyOf(row))) {
-    const former = { until: revision, ...sortKeyOf(old) }
+  const values = formerValues(old, row)
+  if (values) {
+    const former = { until: revision, ...values }
     row.formerSortKeys = [...old.formerSortKeys, former].slice(-SORT_KEYS_KEPT)
   }
   return row

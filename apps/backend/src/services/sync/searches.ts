@@ -1,9 +1,8 @@
-import { addDays, koreaDay, type Day } from '@adoption/shared'
+import { addDays, LISTED_DAYS, koreaDay, type Day } from '@adoption/shared'
 import { eq, max, min, sql } from 'drizzle-orm'
 import type { Db } from '../../db/database'
 import { animals } from '../../db/schema/animals'
 import type { AnimalSearch } from '../../provider'
-import { LISTED_DAYS } from '../catalogue'
 import type { SyncState } from '../../db/sync-state'
 import type { SyncScope } from './schedule'
 

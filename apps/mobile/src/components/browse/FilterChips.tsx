@@ -9,7 +9,7 @@ import { Tappable } from '@/components/ui/Tappable'
 import { Text } from '@/components/ui/Text'
 import { TextButton } from '@/components/ui/TextButton'
 import { useFilterLabels } from '@/hooks/browse/use-filter-labels'
-import { NO_FILTER } from '@/lib/browse/filter'
+import { activeFields, NO_FILTER } from '@/lib/browse/filter'
 import { makeStyles, radius, spacing, TOUCH_TARGET, useLargeText } from '@/theme'
 
 const FIELDS = ['region', 'kind', 'stage', 'sex', 'age', 'size', 'neutered'] as const
@@ -27,7 +27,7 @@ export function FilterChips({ filter, onChange, onOpen }: Props) {
   const styles = useStyles()
   const largeText = useLargeText()
   const labels = useFilterLabels(filter)
-  const chosen = FIELDS.filter(field => filter[field] !== NO_FILTER[field])
+  const chosen = FIELDS.filter(field => activeFields(filter).includes(field))
   const roomForKinds =
     !largeText &&
     chosen.length <= 1 &&

@@ -30,7 +30,7 @@ export function NoResults({ filter, onChange }: Props) {
   function describe({ field, filter: wider }: (typeof searches)[number]) {
     if (field === 'stage' && wider.stage === 'any') return t('browse.empty.closed', { count })
     if (field !== 'region') return t('browse.empty.without', { label: labels[field], count })
-    const province = findRegion(regions, wider.region)
+    const province = findRegion(regions, wider.region[0])
     const place = province ? regionName(province, language) : t('browse.empty.korea')
     return t('browse.empty.across', { place, count })
   }

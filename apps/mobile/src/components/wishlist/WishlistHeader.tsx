@@ -1,4 +1,4 @@
-import { isInCare, sorts, type Animal, type AnimalFilter } from '@adoption/shared'
+import { isInCare, type Animal, type AnimalFilter } from '@adoption/shared'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup'
@@ -7,6 +7,8 @@ import { TextButton } from '@/components/ui/TextButton'
 import { removeWithUndo } from '@/store/wishlist/undo'
 import { spacing, TOUCH_TARGET } from '@/theme'
 import { WaitingSign } from './WaitingSign'
+
+const SORTS = ['newest', 'endingSoon'] as const
 
 interface Props {
   readonly animals: Animal[]
@@ -27,7 +29,7 @@ export function WishlistHeader({ animals, changedCount, waitingCount, sort, onSo
       <ChoiceGroup
         hideLabel
         label={t('wishlist.sortBy')}
-        choices={sorts.map(value => ({ value, label: t(`wishlist.sort.${value}`) }))}
+        choices={SORTS.map(value => ({ value, label: t(`wishlist.sort.${value}`) }))}
         value={sort}
         onChange={onSort}
       />

@@ -6,7 +6,9 @@ import { usePlaceName } from './use-regions'
 /** What each field of a filter is called on its chip. */
 export function useFilterLabels(filter: AnimalFilter): Record<NarrowingField, string> {
   const { t } = useTranslation()
-  const { region, kind, q, stage, sex, age, size, neutered } = filter
+  const { kind, q, stage } = filter
+  const [[region], [sex], [age]] = [filter.region, filter.sex, filter.age]
+  const [[size], [neutered]] = [filter.size, filter.neutered]
   const place = usePlaceName(region ?? null)
   return {
     region: region ? place || t('detail.fact.region') : t('browse.allRegions'),

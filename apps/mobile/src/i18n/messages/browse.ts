@@ -44,7 +44,7 @@ export const en = {
   reset: 'Reset',
   apply: 'Apply',
   applyTotal: 'Apply · {{total}}',
-  sort: { newest: 'Newest', endingSoon: 'Notice ending soonest' },
+  sort: { newest: 'Newest', endingSoon: 'Notice ending soonest', nearest: 'Nearest', longestWaiting: 'Longest waiting', bestMatch: 'Best match' },
   stage: {
     inCare: 'In care',
     onNotice: 'On notice',
@@ -54,11 +54,12 @@ export const en = {
     any: 'In care or closed',
   },
   age: {
+    baby: 'Under 6 months',
     young: 'Up to about 1 year',
     adult: 'About 2 to 7 years',
     senior: 'About 8 years or more',
   },
-  size: { small: 'Under 10 kg', medium: '10 to 25 kg', large: '25 kg or more' },
+  size: { tiny: 'Under 5 kg', small: 'Under 10 kg', medium: '10 to 25 kg', large: '25 kg or more' },
   neutered: { Y: 'Neutered', N: 'Not neutered', U: 'Neutering unknown' },
 }
 
@@ -108,7 +109,7 @@ export const ko: typeof en = {
   reset: '초기화',
   apply: '적용',
   applyTotal: '적용 · {{total}}',
-  sort: { newest: '최신순', endingSoon: '마감 임박순' },
+  sort: { newest: '최신순', endingSoon: '마감 임박순', nearest: '가까운 순', longestWaiting: '오래 기다린 순', bestMatch: '비슷한 순' },
   stage: {
     inCare: '보호 중',
     onNotice: '공고 중',
@@ -117,7 +118,7 @@ export const ko: typeof en = {
     closed: '보호 종료',
     any: '보호 종료 포함',
   },
-  age: { young: '약 1살 이하', adult: '약 2~7살', senior: '약 8살 이상' },
-  size: { small: '10kg 미만', medium: '10~25kg', large: '25kg 이상' },
+  age: { baby: '6개월 미만', young: '약 1살 이하', adult: '약 2~7살', senior: '약 8살 이상' },
+  size: { tiny: '5kg 미만', small: '10kg 미만', medium: '10~25kg', large: '25kg 이상' },
   neutered: { Y: '중성화함', N: '중성화 안 함', U: '중성화 미상' },
 }

@@ -16,10 +16,11 @@ export const useSavedSearch = create<SavedSearch>()(
     storage: createJSONStorage(() => AsyncStorage),
     skipHydration: true,
     // A filter that the server would refuse must not come back at every launch.
-    merge: (stored, fresh) =>
-      animalFilterSchema.safeParse((stored as SavedSearch | undefined)?.filter).success
-        ? (stored as SavedSearch)
-        : fresh,
+    merge(stored, fresh) {
+      const saved = stored as SavedSearch | undefined
+      const { data: filter } = animalFilterSchema.safeParse(saved?.filter)
+      return saved && filter ? { ...saved, filter } : fresh
+    },
   })
 )
 

@@ -50,18 +50,25 @@ test.each(sorts)('%s repeats and skips no animal while syncs move them about', a
     found: fc.integer({ min: -25, max: 0 }),
     length: fc.nat(18),
     status: fc.constantFrom('protecting', 'adopted'),
+    fields: fc.record({
+      sexCd: fc.constantFrom('M', 'F', 'Q'),
+      colorCd: fc.constantFrom('흰색', '갈색'),
+      careAddr: fc.constantFrom('서울특별시 중구 1', '부산광역시 중구 1'),
+    }),
   })
   const rounds = fc.sample(fc.array(edit, { minLength: 20, maxLength: 20 }), {
     seed: 1,
     numRuns: 9,
   })
-  const query = { sort, stage: 'any', limit: 25 }
+  const looks = sort === 'bestMatch' && { sex: 'F', colour: 'white' }
+  const query = { sort, stage: 'any', near: '6110000', limit: 40, ...looks }
   const before = keysOf(await walkAnimals(server, query))
 
   const walked = await walkAnimals(server, query, async () => {
-    for (const { index, found, length, status } of rounds.pop()) {
+    for (const { index, found, length, status, fields } of rounds.pop()) {
       const [happenDt, noticeEdt] = [providerDay(found), providerDay(found + length)]
       server.standIn.updateAnimal(before[index], { happenDt, noticeSdt: happenDt, noticeEdt })
+      server.standIn.updateAnimal(before[index], fields)
       server.standIn.setStatus(before[index], status)
     }
     server.standIn.insertAnimal({ foundDate: inDays(-10) })

@@ -3,7 +3,6 @@ import {
   neuterStates,
   sexes,
   sizes,
-  sorts,
   stages,
   type AnimalFilter,
 } from '@adoption/shared'
@@ -38,18 +37,19 @@ export function FilterSheet({ filter, onApply, onClose }: Props) {
   const moreCount = MORE_FIELDS.filter(field => active.includes(field)).length
   const [moreOpen, setMoreOpen] = useState(moreCount > 0)
 
-  function choice<Field extends 'sort' | (typeof MORE_FIELDS)[number]>(
-    field: Field,
-    values: readonly NonNullable<AnimalFilter[Field]>[],
-    labelOf: (value: NonNullable<AnimalFilter[Field]>) => string
+  function choice<Value extends string>(
+    field: 'sort' | (typeof MORE_FIELDS)[number],
+    values: readonly Value[],
+    labelOf: (value: Value) => string
   ) {
-    const any = NO_FILTER[field] === undefined ? [{ value: undefined, label: t('browse.any') }] : []
+    const isFacet = Array.isArray(draft[field])
+    const any = isFacet ? [{ value: undefined, label: t('browse.any') }] : []
     return (
-      <ChoiceGroup<AnimalFilter[Field] | undefined>
-        label={t(`browse.field.${field as 'sort'}`)}
+      <ChoiceGroup<string | undefined>
+        label={t(`browse.field.${field}`)}
         choices={[...any, ...values.map(value => ({ value, label: labelOf(value) }))]}
-        value={draft[field]}
-        onChange={value => setChoices({ ...draft, [field]: value })}
+        value={[draft[field]].flat()[0]}
+        onChange={value => setChoices({ ...draft, [field]: isFacet ? [value ?? []].flat() : value })}
       />
     )
   }
@@ -75,8 +75,8 @@ export function FilterSheet({ filter, onApply, onClose }: Props) {
         </>
       }
     >
-      <RegionKindPicker value={draft} onChange={chosen => setChoices({ ...draft, ...chosen })} />
-      {choice('sort', sorts, sort => t(`browse.sort.${sort}`))}
+      <RegionKindPicker value={{ region: draft.region[0], kind: draft.kind }} onChange={({ region, kind }) => setChoices({ ...draft, kind, region: region ? [region] : [] })} />
+      {choice('sort', ['newest', 'endingSoon'], sort => t(`browse.sort.${sort}`))}
       <Disclosure
         label={t('browse.more')}
         summary={moreCount ? String(moreCount) : undefined}

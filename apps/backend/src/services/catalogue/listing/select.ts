@@ -1,0 +1,42 @@
+import type { Condition, Scene } from '@adoption/shared/filter'
+import type { Listing } from '.'
+import { keepWhere, unionOf, type Rows } from './rows'
+
+/** The rows for which every condition holds, as the shared matcher would judge them. */
+export function select(
+  listing: Listing,
+  scene: Scene,
+  conditions: Condition[],
+  among = listing.rows
+) {
+  const { texts } = listing
+
+  /** Each condition reads only the rows that those before it left undecided. */
+  const keepNone = (rows: Rows, parts: Condition[]) =>
+    parts.reduce((left, part) => left.difference(narrow(left.clone(), part)), rows)
+
+  function narrow(rows: Rows, condition: Condition): Rows {
+    switch (condition.type) {
+      case 'has': {
+        const { under } = listing.postingsOf(condition.dimension, scene)
+        return rows.intersection(unionOf(condition.values.map(under)))
+      }
+      case 'where': {
+        const column = listing.columnOf(condition.trait)
+        const accepts = column.tabulate(condition.accepts)
+        return keepWhere(rows, row => accepts(column.codeAt(row)))
+      }
+      case 'ownText':
+        rows.intersection(unionOf(condition.patterns.map(pattern => texts.sift(rows, pattern))))
+        return keepWhere(rows, row => condition.expression.test(texts.at(row)))
+      case 'all':
+        return condition.of.reduce(narrow, rows)
+      case 'any':
+        return rows.difference(keepNone(rows.clone(), condition.of))
+      case 'none':
+        return keepNone(rows, condition.of)
+    }
+  }
+
+  return conditions.reduce(narrow, among.clone())
+}

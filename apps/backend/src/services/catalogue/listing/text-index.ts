@@ -1,0 +1,40 @@
+import { Rows } from './rows'
+
+const BUCKETS = 251
+
+/** Where each letter of a text falls, and each pair of letters. */
+function forEachBucket(text: string, visit: (bucket: number) => void) {
+  for (let at = 0; at < text.length; at++) {
+    const letter = text.charCodeAt(at)
+    visit(letter % BUCKETS)
+    if (at > 0) visit((31 * text.charCodeAt(at - 1) + letter) % BUCKETS)
+  }
+}
+
+/** What any match must contain. A reading's patterns hold only literals and classes of letters. */
+const literalsOf = (pattern: string) => pattern.split(/\\.|\[.*?\]/)
+
+/** Each row's own text, with a sieve that spares a search from reading most of them. */
+export function createTextIndex() {
+  const texts: string[] = []
+  const buckets = Array.from({ length: BUCKETS }, () => new Rows())
+  const at = (row: number) => texts[row] ?? ''
+
+  return {
+    at,
+    set(row: number, text: string) {
+      if (text === at(row)) return
+      forEachBucket(at(row), bucket => buckets[bucket]?.remove(row))
+      forEachBucket(text, bucket => buckets[bucket]?.add(row))
+      texts[row] = text
+    },
+    /** Those of the rows that the pattern may match. */
+    sift(rows: Rows, pattern: string) {
+      const needed = new Set<number>()
+      for (const literal of literalsOf(pattern)) forEachBucket(literal, it => needed.add(it))
+      return buckets
+        .filter((_, bucket) => needed.has(bucket))
+        .reduce((left, bucket) => left.intersection(bucket), rows.clone())
+    },
+  }
+}

@@ -1,0 +1,73 @@
+import type { Dimension, Scene, Trait } from './dimension'
+import { byKind, facetNames, facets, type FacetName } from './facets'
+import type { AnimalFilter } from './schema'
+import type { Reading, Term } from './search/reading'
+import { byListing, byStage } from './standing'
+import { readLiterally, sharedTexts } from './texts'
+import { dayNumber, foundDayOf, kmFrom, whereaboutsOf } from './traits'
+
+/** What a filter asks, as data: the matcher tries it on an animal, and the server on its index. */
+export type Condition =
+  | { type: 'has'; dimension: Dimension; values: readonly string[] }
+  | { type: 'where'; trait: Trait; accepts(trait: unknown): boolean }
+  | { type: 'ownText'; patterns: string[]; expression: RegExp }
+  | { type: 'all' | 'any' | 'none'; of: Condition[] }
+
+export type Conditions = Partial<Record<keyof AnimalFilter | 'listed', Condition>>
+
+const has = (dimension: Dimension, values: readonly string[]): Condition => ({
+  type: 'has',
+  dimension,
+  values,
+})
+
+export const where = <T>(trait: Trait<T>, accepts: (trait: T) => boolean): Condition => ({
+  type: 'where',
+  trait,
+  accepts,
+})
+
+function meaningsOf({ text: patterns = [], kind, ...chosen }: Term): Condition[] {
+  const meanings = Object.entries(chosen).map(([name, values]) =>
+    has(facets[name as keyof typeof chosen], values)
+  )
+  if (kind) meanings.push(has(byKind, kind))
+  if (patterns.length === 0) return meanings
+  const expression = new RegExp(patterns.join('|'))
+  const inSharedText = sharedTexts.map(trait => where(trait, text => expression.test(text)))
+  return [...meanings, ...inSharedText, { type: 'ownText', patterns, expression }]
+}
+
+const conditionOfText = ({ terms, without }: Reading): Condition => ({
+  type: 'all',
+  of: [
+    ...terms.map((term): Condition => ({ type: 'any', of: meaningsOf(term) })),
+    { type: 'none', of: meaningsOf(without) },
+  ],
+})
+
+/** The chosen facets that order the list and exclude nothing from it. */
+export const rankingFacets = (filter: AnimalFilter): FacetName[] =>
+  filter.sort === 'bestMatch'
+    ? facetNames.filter(name => facets[name].guessed && filter[name].length > 0)
+    : []
+
+/** All must hold. Each goes by its parameter's name, so that a count can leave its own out. */
+export function conditionsOf(filter: AnimalFilter, { atlas, reading }: Scene) {
+  const { kind, stage, q, near, withinKm, foundFrom } = filter
+  const ranking = rankingFacets(filter)
+  const conditions: Conditions = {}
+  if (kind !== 'all') conditions.kind = has(byKind, [kind])
+  for (const name of facetNames) {
+    if (filter[name].length === 0 || ranking.includes(name)) continue
+    conditions[name] = has(facets[name], filter[name])
+  }
+  conditions.listed = has(byListing, ['listed'])
+  conditions.stage = has(byStage, [stage])
+  if (foundFrom) conditions.foundFrom = where(foundDayOf, day => day >= dayNumber(foundFrom))
+  if (withinKm) {
+    conditions.withinKm = where(whereaboutsOf, at => (kmFrom(near, at, atlas) ?? Infinity) <= withinKm)
+  }
+  if (q) conditions.q = conditionOfText(reading ?? readLiterally(q))
+  return conditions
+}
