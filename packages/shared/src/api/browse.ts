@@ -16,8 +16,8 @@ const listQuerySchema = datedFilterSchema.safeExtend(pageQuerySchema.shape)
 const animalPageSchema = pageOf(animalSchema).extend({
   total: z.int(),
   urgent: z
-    .object({ endsSoon: z.int(), noticeEnded: z.int() })
-    .describe('The totals of this filter at those two stages'),
+    .object({ endsSoon: z.int(), noticeEnded: z.int(), adoptable: z.int().default(0) })
+    .describe('The totals of this filter at those stages'),
   reading: readingSchema.nullable().default(null).describe('How `q` was understood'),
   syncedAt: syncedAtSchema,
 })

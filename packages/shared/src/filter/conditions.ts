@@ -66,7 +66,10 @@ export function conditionsOf(filter: AnimalFilter, { atlas, reading }: Scene) {
   conditions.stage = has(byStage, [stage])
   if (foundFrom) conditions.foundFrom = where(foundDayOf, day => day >= dayNumber(foundFrom))
   if (withinKm) {
-    conditions.withinKm = where(whereaboutsOf, at => (kmFrom(near, at, atlas) ?? Infinity) <= withinKm)
+    conditions.withinKm = where(
+      whereaboutsOf,
+      at => (kmFrom(near, at, atlas) ?? Infinity) <= withinKm
+    )
   }
   if (q) conditions.q = conditionOfText(reading ?? readLiterally(q))
   return conditions

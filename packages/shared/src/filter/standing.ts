@@ -5,14 +5,16 @@ import { dayNumber, foundDayOf, noticeDaysOf, type NoticeDays } from './traits'
 /** Older records that still say "in care" are mostly ones that nobody closed. */
 export const LISTED_DAYS = 180
 
+export function stagesOn(day: number, { inCare, sameDay, ends, waitsFrom }: NoticeDays) {
+  const urgency = inCare ? urgencyOf(ends - day) : null
+  return stages.filter(stage => isAtStage(stage, urgency, sameDay || day > waitsFrom))
+}
+
 export const byStage: Dimension<NoticeDays, Stage> = {
   values: stages,
   trait: noticeDaysOf,
   follows: ({ today }) => today,
-  valuesOf({ inCare, ends }, { today }) {
-    const urgency = inCare ? urgencyOf(ends - dayNumber(today)) : null
-    return stages.filter(stage => isAtStage(stage, urgency))
-  },
+  valuesOf: (notice, { today }) => stagesOn(dayNumber(today), notice),
 }
 
 function lastListedDayOf(animal: Listed) {

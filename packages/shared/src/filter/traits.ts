@@ -13,9 +13,10 @@ export const foundDayOf = (animal: Listed) => dayNumber(animal.foundDate)
 export const firstSeenOf = ({ firstSeenAt }: Listed) => (firstSeenAt ? Date.parse(firstSeenAt) : 0)
 
 export function noticeDaysOf(animal: Listed) {
-  const { end, adoptionOpensAfter } = noticePeriod(animal)
+  const { end, sameDay, adoptionOpensAfter } = noticePeriod(animal)
   return {
     inCare: isInCare(animal),
+    sameDay,
     found: foundDayOf(animal),
     ends: dayNumber(end),
     waitsFrom: dayNumber(adoptionOpensAfter),

@@ -133,11 +133,19 @@ export function endingSoonRank(daysToEnd: number, inCare: boolean) {
   return daysToEnd >= 0 ? daysToEnd : ENDED_RANK - daysToEnd
 }
 
-export const stages = ['inCare', 'onNotice', 'endsSoon', 'noticeEnded', 'closed', 'any'] as const
+export const stages = [
+  'inCare',
+  'onNotice',
+  'endsSoon',
+  'noticeEnded',
+  'adoptable',
+  'closed',
+  'any',
+] as const
 export type Stage = (typeof stages)[number]
 
 /** Whether the `stage` filter takes an animal of this urgency, which is null for a closed one. */
-export function isAtStage(stage: Stage, urgency: Urgency | null) {
+export function isAtStage(stage: Stage, urgency: Urgency | null, waitIsOver = false) {
   switch (stage) {
     case 'any':
       return true
@@ -151,5 +159,7 @@ export function isAtStage(stage: Stage, urgency: Urgency | null) {
       return urgency === 'endsSoon' || urgency === 'lastDay'
     case 'noticeEnded':
       return urgency === 'ended'
+    case 'adoptable':
+      return urgency !== null && waitIsOver
   }
 }

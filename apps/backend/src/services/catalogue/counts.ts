@@ -1,8 +1,9 @@
-import { isAtStage, listCounts, urgencyOf, type FacetCounts } from '@adoption/shared'
+import { listCounts, type FacetCounts } from '@adoption/shared'
 import {
   conditionsOf,
   dayNumber,
   noticeDaysOf,
+  stagesOn,
   where,
   type NoticeDays,
 } from '@adoption/shared/filter'
@@ -35,9 +36,9 @@ export function countArrivals({ mirror: { listing }, sceneOf }: Sources, query: 
   const today = dayNumber(scene.today)
   const days = Math.max(1, Math.min(AVERAGED_DAYS, today - firstFoundDay(listing) + 1))
   /** Judged at the stage that it arrived in, whatever has become of it. */
-  const wasNews = ({ found, ends, inCare }: NoticeDays) =>
-    found > today - days &&
-    (query.stage === 'closed' ? !inCare : isAtStage(query.stage, urgencyOf(ends - found)))
+  const wasNews = (notice: NoticeDays) =>
+    notice.found > today - days &&
+    stagesOn(notice.found, { ...notice, inCare: true }).includes(query.stage)
   const arrivals = select(listing, scene, [where(noticeDaysOf, wasNews)], alike).size()
 
   return {

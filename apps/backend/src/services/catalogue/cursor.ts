@@ -17,7 +17,9 @@ const cursorSchema = z
 export type Cursor = z.output<typeof cursorSchema>
 
 export const encodeCursor = ({ sort, today, revision, rank, firstSeen, noticeNo }: Cursor) =>
-  Buffer.from(JSON.stringify([sort, today, revision, rank, firstSeen, noticeNo])).toString('base64url')
+  Buffer.from(JSON.stringify([sort, today, revision, rank, firstSeen, noticeNo])).toString(
+    'base64url'
+  )
 
 export function decodeCursor(text: string, sort: AnimalFilter['sort']) {
   let cursor: Cursor

@@ -10,7 +10,8 @@ const NO_PLACE = /^(미상|불명|없음|모름|기타|(유기)?(동물|견)?(�
 export function groupKeyOf({ shelter, foundDate, foundPlace, kind }: Listed) {
   const place = lettersOf(foundPlace)
   const [name, spot] = [lettersOf(shelter.name), place.replace(/(내|안|입소|접수)$/, '')]
-  if (NO_PLACE.test(spot) || name.endsWith(spot) || place === lettersOf(shelter.address)) return null
+  if (NO_PLACE.test(spot) || name.endsWith(spot) || place === lettersOf(shelter.address))
+    return null
   // A digest takes a third of the memory.
   return hash('md5', [shelter.placeId, foundDate, kind, place].join(), 'binary')
 }

@@ -28,6 +28,7 @@ export async function buildPage({ mirror, records, sceneOf }: Sources, query: Li
   const urgent = {
     endsSoon: rows.intersection_size(under('endsSoon')),
     noticeEnded: rows.intersection_size(under('noticeEnded')),
+    adoptable: rows.intersection_size(under('adoptable')),
   }
   const total = rows.intersection(under(query.stage)).size()
   const positions = firstOf(listing, rows, scoresOf(query, scene), limit + 1, after)

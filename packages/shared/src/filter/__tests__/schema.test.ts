@@ -44,7 +44,9 @@ test("a link may carry blanks and other sites' parameters, but no wrong value", 
 
 test('searches have one key when they take the same animals', () => {
   const keyOf = given => searchKey(parse(given))
-  expect(keyOf({ q: 'White  Poodle', near: '1', sort: 'nearest' })).toBe(keyOf({ q: 'poodle white' }))
+  expect(keyOf({ q: 'White  Poodle', near: '1', sort: 'nearest' })).toBe(
+    keyOf({ q: 'poodle white' })
+  )
   expect(keyOf({ sex: 'F', sort: 'bestMatch' })).toBe(keyOf({}))
   expect(keyOf({ sex: 'F' })).not.toBe(keyOf({}))
   expect(keyOf({ near: '1', withinKm: 40 })).not.toBe(keyOf({ near: '2', withinKm: 40 }))

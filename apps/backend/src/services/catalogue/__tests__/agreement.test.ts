@@ -14,7 +14,16 @@ import { ask, keysOf, listAnimals, walkAnimals } from '../../../__tests__/suppor
 import { startTestServer } from '../../../__tests__/support/server'
 
 const SEARCHES = [
-  ...['흰색 강아지', 'black cat', '서울 경기', '입질 없는', '말ㅌ', '공원', '보호센터', '버스 정류ㅈ'],
+  ...[
+    '흰색 강아지',
+    'black cat',
+    '서울 경기',
+    '입질 없는',
+    '말ㅌ',
+    '공원',
+    '보호센터',
+    '버스 정류ㅈ',
+  ],
   ...['2027', '-0', '1', '앞', '(', '학교앞 순함', '없는말'],
 ]
 
@@ -46,10 +55,15 @@ async function survey(seed) {
     days: [-120, -30, -3].map(inDays),
   })
   const queries = fc.tuple(filters, fc.constantFrom(-1, 0, 1).map(inDays))
-  return { animals, atlas: createAtlas(regions), queries: fc.sample(queries, { seed, numRuns: 50 }) }
+  return {
+    animals,
+    atlas: createAtlas(regions),
+    queries: fc.sample(queries, { seed, numRuns: 50 }),
+  }
 }
 
-const withoutNames = body => JSON.parse(JSON.stringify(body, (key, it) => (/^name/.test(key) ? undefined : it)))
+const withoutNames = body =>
+  JSON.parse(JSON.stringify(body, (key, it) => (/^name/.test(key) ? undefined : it)))
 
 async function expectAgreement(seed) {
   const { animals, atlas, queries } = await survey(seed)
@@ -61,7 +75,10 @@ async function expectAgreement(seed) {
     const scene = { today, koreaToday: inDays(0), atlas, reading }
     const expected = keysOf(sortAnimals(animals.filter(matcherOf(filter, scene)), filter, scene))
     const hint = JSON.stringify(query)
-    expect([total, keysOf(await walkAnimals(server, query))], hint).toEqual([expected.length, expected])
+    expect([total, keysOf(await walkAnimals(server, query))], hint).toEqual([
+      expected.length,
+      expected,
+    ])
     expect(withoutNames(await ask(server, '/facets', query)), hint).toEqual(
       countFacets(animals, filter, scene)
     )

@@ -41,8 +41,14 @@ test.each([-1, 0, 1])(
   "stages agree with the badges on a device %i days from Korea's",
   async days => {
     const today = addDays(koreaDay(now), days)
-    const at = stage => all.filter(a => isAtStage(stage, countdown(a, today)?.urgency ?? null))
-    const urgent = { endsSoon: at('endsSoon').length, noticeEnded: at('noticeEnded').length }
+    const isAt = (stage, notice) =>
+      isAtStage(stage, notice?.urgency ?? null, notice?.adoption !== 'askAhead')
+    const at = stage => all.filter(a => isAt(stage, countdown(a, today)))
+    const urgent = {
+      endsSoon: at('endsSoon').length,
+      noticeEnded: at('noticeEnded').length,
+      adoptable: at('adoptable').length,
+    }
     for (const stage of stages) {
       expect(keysOf(await walkAnimals(server, { stage, today }))).toEqual(keysOf(at(stage)))
       const total = at(stage).length

@@ -14,7 +14,13 @@ const listed = async query => keysOf((await listAnimals(server, query)).items).m
 const matched = async query => (await listed(query)).sort()
 
 function admit(name, region, daysAgo, { fields, ...more } = {}) {
-  const usual = { colorCd: '갈색', sexCd: 'M', weight: '12(Kg)', age: '2022(년생)', specialMark: '.' }
+  const usual = {
+    colorCd: '갈색',
+    sexCd: 'M',
+    weight: '12(Kg)',
+    age: '2022(년생)',
+    specialMark: '.',
+  }
   keys[name] = server.standIn.insertAnimal({
     kind: 'dog',
     breed: '믹스견',
@@ -130,7 +136,10 @@ test.each([
 test('a pin that moves takes its animals along, though their records stay the same', async () => {
   const { shelterId } = await getAnimal(server, keys.maltese)
   const row = server.standIn.shelters().find(({ careRegNo }) => careRegNo === shelterId)
-  for (const [lat, names] of [[37.497, ['maltese']], [37.47, []]]) {
+  for (const [lat, names] of [
+    [37.497, ['maltese']],
+    [37.47, []],
+  ]) {
     Object.assign(row, { lat, lng: 127.054 })
     await server.sync()
     expect(await listed({ near: GANGNAM, withinKm: 1 })).toEqual(names)

@@ -27,7 +27,9 @@ test('animals of one shelter, day, place and type were found together', async ()
   const [first, second] = [admit('도산공원 입구'), admit('도산공원입구.', { status: 'adopted' })]
   admit('도산공원 입구', { kind: 'other' })
   admit('도산공원 입구', { foundDate: '2027-03-08' })
-  admit('도산공원 입구', { fields: { careRegNo: '2', careNm: '쉼터', careAddr: '경기도 양주시 2' } })
+  admit('도산공원 입구', {
+    fields: { careRegNo: '2', careNm: '쉼터', careAddr: '경기도 양주시 2' },
+  })
   await server.sync()
   const { foundWith, similar } = await relatedTo(first)
   expect([keysOf(foundWith), await countOf(first)]).toEqual([[second], 1])

@@ -87,7 +87,11 @@ export function createListing() {
     const key = dimension.follows?.(scene) ?? 'always'
     const known = kept.get(key)
     if (known) return known
-    const made = createPostings(columnOf(dimension.trait), it => dimension.valuesOf(it, scene), rows)
+    const made = createPostings(
+      columnOf(dimension.trait),
+      it => dimension.valuesOf(it, scene),
+      rows
+    )
     postings.set(dimension, kept.set(key, made))
     return made
   }

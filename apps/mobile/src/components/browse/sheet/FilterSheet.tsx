@@ -1,11 +1,4 @@
-import {
-  ageGroups,
-  neuterStates,
-  sexes,
-  sizes,
-  stages,
-  type AnimalFilter,
-} from '@adoption/shared'
+import { ageGroups, neuterStates, sexes, sizes, stages, type AnimalFilter } from '@adoption/shared'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -49,7 +42,9 @@ export function FilterSheet({ filter, onApply, onClose }: Props) {
         label={t(`browse.field.${field}`)}
         choices={[...any, ...values.map(value => ({ value, label: labelOf(value) }))]}
         value={[draft[field]].flat()[0]}
-        onChange={value => setChoices({ ...draft, [field]: isFacet ? [value ?? []].flat() : value })}
+        onChange={value =>
+          setChoices({ ...draft, [field]: isFacet ? [value ?? []].flat() : value })
+        }
       />
     )
   }
@@ -75,7 +70,12 @@ export function FilterSheet({ filter, onApply, onClose }: Props) {
         </>
       }
     >
-      <RegionKindPicker value={{ region: draft.region[0], kind: draft.kind }} onChange={({ region, kind }) => setChoices({ ...draft, kind, region: region ? [region] : [] })} />
+      <RegionKindPicker
+        value={{ region: draft.region[0], kind: draft.kind }}
+        onChange={({ region, kind }) =>
+          setChoices({ ...draft, kind, region: region ? [region] : [] })
+        }
+      />
       {choice('sort', ['newest', 'endingSoon'], sort => t(`browse.sort.${sort}`))}
       <Disclosure
         label={t('browse.more')}
