@@ -12,7 +12,7 @@ export const DOG_BREEDS = `
   Maltese: 말티즈, 몰티즈, 마르티스, 말티; Bichon Frise: 비숑 프리제, 비숑, bichon, bichon frisé
   Poodle: 푸들; Toy Poodle: 토이 푸들; Miniature Poodle: 미니어쳐 푸들, 미니어처 푸들, 미니 푸들, mini poodle
   Medium Poodle: 미디엄 푸들; Standard Poodle: 스탠다드 푸들, 스탠더드 푸들, 스탠푸
-  Pomeranian: 포메라니안, 포메라니언, 포메리안, 포메, pom; Chihuahua: 치와와; Shih Tzu: 시츄, 시추, 시쮸, 시쥬
+  Pomeranian: 포메라니안, 포메라니언, 포메리안, 포메, pom; Chihuahua: 치와와, chiwawa; Shih Tzu: 시츄, 시추, 시쮸, 시쥬
   Pekingese: 페키니즈, 페키, peke; Pug: 퍼그; Papillon: 빠삐용, 파피용, 파피욘; Phalene: 팔렌
   Japanese Chin: 재패니즈 친, 제페니즈칭, 제페니스 친; Lhasa Apso: 라사 압소; Bolognese: 볼로네즈
   Havanese: 허배너스, 하바니즈; Coton de Tulear: 꼬똥 드 뚤레아, 꼬똥 드 툴레아, 코통 드 튈레아르, 꼬똥

@@ -1,5 +1,5 @@
 const ADVERBS = `매우 너무 아주 엄청 무척 정말 굉장히 상당히 많이 약간 조금 다소 살짝 비교적 전혀 거의 별로
-  크게 딱히 특별히 따로 아직 제대로 좀 잘 참 넘`
+  크게 딱히 특별히 따로 아직 제대로 하나도 1도 좀 잘 참 넘`
 
 const alternatives = (list: string) => list.trim().replace(/\s+/g, '|')
 

@@ -32,35 +32,61 @@ function begunText(word: string): Term {
   return isHangul(last) ? { text: continuationsOf(last).map(rest => head + rest) } : textTerm(word)
 }
 
-/** The likeliest reading of a word that the lexicon lacks. */
-export function guess(typed: string, clues: Clues): Piece[] {
-  const { lexicon, isLast } = clues
-  const isText = clues.occurs(typed)
-  const text = isLast && !isText ? begunText(typed) : textTerm(typed)
-  const unknown = (...terms: Term[]) => [
-    { typed, terms: [either([...terms, text])], isUnknown: true },
-  ]
+function asText(typed: string, { isLast, occurs }: Clues, others: Term[] = []): Piece[] {
+  const text = isLast && !occurs(typed) ? begunText(typed) : textTerm(typed)
+  return [{ typed, terms: [either([...others, text])], isUnknown: true }]
+}
 
+function asBegun(typed: string, clues: Clues) {
   const completions = completionsOf(typed, clues)
   const outlines = completions.flatMap(outlineOf)
-  if (outlines.length > 0) return unknown(...outlines)
-  if (completions.length > 0 && !isText) return [{ typed, terms: [] }]
-
-  const meant = nearestTo(typed, lexicon.values())
-  // A word in the notes is no slip, unless it is a breed's long name: shelters misspell those too.
-  if (isText && !(meant?.terms[0]?.breed && typed.length > 2)) return unknown()
-
+  if (outlines.length > 0) return asText(typed, clues, outlines)
+  if (!clues.isLast || clues.occurs(typed)) return undefined
+  if (completions.length > 0) return [{ typed, terms: [] }]
   // The first key of the next word joins the syllable before it: 새끽, on the way to 새끼고양이.
-  const lessOneKey = isLast && isHangul(typed) ? removeLastCharacter(typed) : ''
-  const finished = lessOneKey.length > 1 && splitsOf(lexicon, lessOneKey)[lessOneKey.length]
-  if (finished) return finished
+  const lessOneKey = isHangul(typed) ? removeLastCharacter(typed) : ''
+  const isJoined = lessOneKey.length === typed.length && typed.length > 1
+  return isJoined ? splitsOf(clues.lexicon, lessOneKey)[typed.length] : undefined
+}
 
-  if (meant && outlineOf(meant).length > 0) {
-    const terms = isText ? meant.terms.map(term => either([term, text])) : meant.terms
-    return [{ ...meant, terms, typed, meant: meant.name }]
+function asSlip(typed: string, { lexicon, occurs }: Clues): Piece[] | undefined {
+  const meant = nearestTo(typed, lexicon.values())
+  if (!meant || outlineOf(meant).length === 0) return undefined
+  // A whole syllable more is the start of another word.
+  if (isHangul(typed) && typed.startsWith(meant.spelling)) return undefined
+  const piece = { ...meant, typed, meant: meant.name }
+  if (!occurs(typed)) return [piece]
+  // A word in the notes is no slip, unless it is a breed's long name: shelters misspell those too.
+  const [term] = meant.terms
+  const isBreed = term?.breed && !term.text && typed.length > 2
+  return isBreed ? [{ ...piece, terms: [either([term, textTerm(typed)])] }] : undefined
+}
+
+/** Known words run together with one that is not: `검은고양ㅇ`, `흰색말티스`, `서울공원`. */
+function asCompound(typed: string, clues: Clues) {
+  const cuts = splitsOf(clues.lexicon, typed).flatMap((head = [], at) =>
+    at > 1 ? { head, rest: typed.slice(at) } : []
+  )
+  for (const { head, rest } of cuts) {
+    const tail = asBegun(rest, clues) ?? asSlip(rest, clues)
+    if (tail) return [...head, ...tail]
   }
+  const cut = cuts.pop()
+  return cut && [...cut.head, ...asText(cut.rest, clues)]
+}
 
-  const splits = splitsOf(lexicon, typed)
-  const known = splits.length - 1
-  return known > 1 ? [...(splits[known] ?? []), ...guess(typed.slice(known), clues)] : unknown()
+/** The likeliest reading of a word that the lexicon lacks. */
+export const guess = (typed: string, clues: Clues): Piece[] =>
+  asBegun(typed, clues) ??
+  asSlip(typed, clues) ??
+  (clues.occurs(typed) ? undefined : asCompound(typed, clues)) ??
+  asText(typed, clues)
+
+/** After other words, 고양 is as likely to become 고양이, a cat, as to be the city. */
+export function keepOpen(pieces: Piece[], clues: Clues) {
+  const [others, last] = [pieces.slice(0, -1), pieces.at(-1)]
+  if (!last?.places || last.terms.length > 0 || others.every(({ places }) => places)) return pieces
+  const completions = completionsOf(last.typed, clues)
+  if (completions.every(({ places }) => places)) return pieces
+  return [...others, { typed: last.typed, terms: [either(completions.flatMap(outlineOf))] }]
 }

@@ -5,18 +5,14 @@ import {
   combineCharacter,
   removeLastCharacter,
 } from 'es-hangul'
+import { remembered } from './remembered'
 
 export const isHangul = (word: string) => /[가-힣ㄱ-ㅎ]/.test(word)
 
-const keysByCharacter = new Map<string, string>()
+const keysOfSyllable = remembered(disassemble)
 
 /** The keys that type a word. 맕, on the way to 말티즈, is ㅁㅏㄹㅌ. */
-export const keysOf = (word: string) =>
-  word.replace(/[가-힣]/g, character => {
-    const keys = keysByCharacter.get(character) ?? disassemble(character)
-    keysByCharacter.set(character, keys)
-    return keys
-  })
+export const keysOf = (word: string) => word.replace(/[가-힣]/g, keysOfSyllable)
 
 /** The syllables that begin with the same keys. Unicode lists them side by side. */
 function syllablesFrom(begun: string) {

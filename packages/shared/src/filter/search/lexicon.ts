@@ -68,6 +68,8 @@ export function splitsOf(lexicon: Lexicon, word: string) {
     for (let end = start + 1; head && end <= word.length; end++) {
       const typed = word.slice(start, end)
       const entry = end === word.length ? lookUp(lexicon, typed) : lexicon.get(typed)
+      // The "an" of a mistyped "goldan" is no word.
+      if (typed !== word && /^[a-z]{1,2}$/.test(typed)) continue
       if (entry && head.length < (splits[end]?.length ?? Infinity)) {
         splits[end] = [...head, { ...entry, typed }]
       }

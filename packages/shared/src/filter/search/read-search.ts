@@ -33,7 +33,7 @@ export function readSearch(
   text: string,
   { regions, occurs }: { regions: RegionList } & Pick<Clues, 'occurs'>
 ): Reading {
-  const pieces = piecesOf(tokensOf(text), { lexicon: lexiconFor(regions), occurs })
+  const pieces = piecesOf(tokensOf(text), lexiconFor(regions), occurs)
   const saysSomething = ({ terms, places }: Piece) => terms.length > 0 || places
   if (!pieces.some(saysSomething)) {
     const typed = foldText(text).replace(/[ ,|]/g, '')

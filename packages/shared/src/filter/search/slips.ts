@@ -23,7 +23,7 @@ function slipsBetween(typed: string, known: string) {
 export function nearestTo<Known extends { keys: string }>(word: string, known: Iterable<Known>) {
   const typed = soundOf(keysOf(word))
   if (typed.length < (isHangul(word) ? 5 : 4) || /[\dㄱ-ㅎ]/.test(word)) return undefined
-  let allowed = typed.length < 8 ? 1 : 2
+  let allowed = typed.length < (isHangul(word) ? 10 : 8) ? 1 : 2
   let nearest: Known | undefined
   for (const candidate of known) {
     if (Math.abs(candidate.keys.length - typed.length) > allowed) continue

@@ -68,5 +68,5 @@ export const EVERYDAY_WORDS = [
   ),
   meaning(`a, an, the, and, with, in, near, from, that, is, has, wearing, colour, color, coloured,
     colored, coat, fur, size, sized, breed, 색, 색깔, 털, 무늬, 크기, 성격, 그리고, 근처, 지역, 있는, 있음,
-    많은, 많음, 착용, 완료, 된`),
+    많은, 많음, 착용, 완료, 된, 입양, 찾아요, adopt, for adoption`),
 ].flat()
