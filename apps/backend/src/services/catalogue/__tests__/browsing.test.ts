@@ -87,7 +87,7 @@ describe('search', () => {
   })
 
   test.each([
-    ['black cat', a => a.kind === 'cat' && /black/i.test(a.colourEn)],
+    ['black cat', a => a.kind === 'cat' && a.colours.includes('black')],
     ['dog', a => a.kind === 'dog'],
     ['강아지', a => a.kind === 'dog'],
     ['진돗개', a => a.breed === '진도견'],
@@ -105,7 +105,7 @@ describe('search', () => {
     ['collies', a => /Collie/.test(a.breedEn)],
     ['잡종', a => /^Mixed.breed/.test(a.breedEn)],
     ['돼지', a => a.breedEn === 'Pig'],
-    ['하얀색', a => /white/i.test(a.colourEn)],
+    ['하얀색', a => a.colours.includes('white')],
     ['부산시', a => a.noticeNo.startsWith('부산')],
     ['전라북도', a => a.noticeNo.startsWith('전북')],
     ['대구', a => a.noticeNo.startsWith('대구')],
