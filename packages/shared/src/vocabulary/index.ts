@@ -1,3 +1,3 @@
-export { breedByKey, breedOf, findBreed, type Breed } from './breeds'
+export { breedByKey, breedOf, findBreed } from './breeds'
 export { anyOf, runTogether } from './glossary'
 export { SHADES, type Shade } from './shades'

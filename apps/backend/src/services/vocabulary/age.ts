@@ -24,7 +24,7 @@ const SPAN = new RegExp(
 )
 
 /** A span is also how long it strayed, was kept or has been pregnant, or is a date. */
-const OTHER_BEFORE = /(?:임신|[가-힣]지|최근|\d월|보호|입원|출산|배회) ?약? ?$/
+const OTHER_BEFORE = /(?:임신|[한된온본은간진] ?지|최근|\d월|보호|입원|출산|배회) ?약? ?$/
 const OTHER_AFTER =
   /^ ?반? ?(?:정도|가량|쯤|여|이상|넘게)? ?(?:째|간(?!식)|동안|전(?![후신체])|후(?!지)|뒤|부터|까지|에|마다|배회|떠돌|돌아|돌보|돌봄|보호|임보|임시|방치|치료|입원|데리|밥을? ?[주줌])/
 const AGE_BEFORE = /(?:생후|태어난 ?지) ?약? ?$/

@@ -13,6 +13,4 @@ const read = remembered(text => {
   return { en: en && /인듯|추정/.test(text) ? `${en} (probably)` : en }
 })
 
-export const isSpecies = (word: string) => findBreed(word)?.kind === 'other'
-
 export const breedInEnglish = (breed: string) => read(breed).en ?? null

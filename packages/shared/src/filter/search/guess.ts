@@ -1,6 +1,7 @@
 import { removeLastCharacter } from 'es-hangul'
-import { continuationsOf, isHangul, keysOf } from './hangul'
-import { splitsOf, type Entry, type Lexicon, type Piece } from './lexicon'
+import { completionsOf, outlineOf } from './completions'
+import { continuationsOf, isHangul } from './hangul'
+import { splitsOf, type Lexicon, type Piece } from './lexicon'
 import type { Term } from './reading'
 import { nearestTo } from './slips'
 import { either, literal, textTerm } from './terms'
@@ -13,20 +14,6 @@ export interface Clues {
   isLast: boolean
 }
 
-function completionsOf(word: string, { lexicon, isLast }: Clues) {
-  if (/^\d+$/.test(word) || (!isLast && word.length < (isHangul(word) ? 2 : 3))) return []
-  const keys = keysOf(word)
-  return [...lexicon.values()].filter(entry =>
-    isLast ? entry.keys.startsWith(keys) : entry.terms[0]?.breed && entry.spelling.startsWith(word)
-  )
-}
-
-/** Terms of which one holds for every animal that the word would find. */
-const outlineOf = ({ terms, places }: Entry): Term[] => [
-  ...terms.slice(0, 1),
-  ...(places ? [{ region: places.map(({ code }) => code) }] : []),
-]
-
 function begunText(word: string): Term {
   const [head, last] = [literal(word.slice(0, -1)), word.slice(-1)]
   return isHangul(last) ? { text: continuationsOf(last).map(rest => head + rest) } : textTerm(word)
@@ -38,7 +25,7 @@ function asText(typed: string, { isLast, occurs }: Clues, others: Term[] = []): 
 }
 
 function asBegun(typed: string, clues: Clues) {
-  const completions = completionsOf(typed, clues)
+  const completions = completionsOf(typed, clues.lexicon, clues.isLast)
   const outlines = completions.flatMap(outlineOf)
   if (outlines.length > 0) return asText(typed, clues, outlines)
   if (!clues.isLast || clues.occurs(typed)) return undefined
@@ -81,12 +68,3 @@ export const guess = (typed: string, clues: Clues): Piece[] =>
   asSlip(typed, clues) ??
   (clues.occurs(typed) ? undefined : asCompound(typed, clues)) ??
   asText(typed, clues)
-
-/** After other words, 고양 is as likely to become 고양이, a cat, as to be the city. */
-export function keepOpen(pieces: Piece[], clues: Clues) {
-  const [others, last] = [pieces.slice(0, -1), pieces.at(-1)]
-  if (!last?.places || last.terms.length > 0 || others.every(({ places }) => places)) return pieces
-  const completions = completionsOf(last.typed, clues)
-  if (completions.every(({ places }) => places)) return pieces
-  return [...others, { typed: last.typed, terms: [either(completions.flatMap(outlineOf))] }]
-}

@@ -36,7 +36,7 @@ export function lexiconOf(words: Word[]): Lexicon {
 }
 
 const ENDINGS = [
-  ...'에서 이랑 에 의 은 는 이 가 을 를 과 와 랑 만 도 들 인'
+  ...'에서 이랑 에 의 은 는 이 가 을 를 과 와 랑 만 도 들'
     .split(' ')
     .map(particle => [particle, '']),
   ['s', ''],

@@ -1,4 +1,5 @@
-import { guess, keepOpen, type Clues } from './guess'
+import { keepOpen } from './completions'
+import { guess, type Clues } from './guess'
 import { lookUp, splitsOf, type Lexicon, type Piece } from './lexicon'
 import { remembered } from './remembered'
 
@@ -19,5 +20,5 @@ function cut(tokens: string[], clues: Clues): Piece[] {
 /** Cuts a search into its meanings, wherever its spaces fall: `golden retriever`, `검은고양이`. */
 export function piecesOf(tokens: string[], lexicon: Lexicon, occurs: Clues['occurs']) {
   const clues = { lexicon, occurs: remembered(occurs), isLast: true }
-  return keepOpen(cut(tokens, clues), clues)
+  return keepOpen(cut(tokens, clues), lexicon)
 }

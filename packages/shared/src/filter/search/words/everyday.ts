@@ -19,9 +19,13 @@ export const EVERYDAY_WORDS = [
   ),
   meaning('other animals, 기타 동물, 기타 축종', { kind: ['other'] }),
   meaning('puppy, pup, baby dog, 아기 강아지, 애기 강아지, 자견, 퍼피, 개린이', dog, young),
-  meaning('kitten, baby cat, 아기 고양이, 애기 고양이, 아기 냥이, 자묘, 아깽이', cat, young),
+  meaning(
+    'kitten, baby cat, 아기 고양이, 애기 고양이, 아기 냥이, 아기냥, 자묘, 아깽이',
+    cat,
+    young
+  ),
   meaning('young, 새끼, 어린', young),
-  meaning('baby, 아기, 애기, 꼬물이', { age: ['baby'] }),
+  meaning('baby, under 6 months, 아기, 애기, 꼬물이, 6개월 미만', { age: ['baby'] }),
   meaning('adult, 어른, 성체', { age: ['adult'] }),
   meaning('성견', dog, { age: ['adult'] }),
   meaning('성묘', cat, { age: ['adult'] }),
@@ -34,7 +38,7 @@ export const EVERYDAY_WORDS = [
   }),
   meaning('small, little, under 10 kg, 소형, 작은, 10kg 미만, 10kg 이하', { size: ['small'] }),
   meaning('중소형', { size: ['small', 'medium'] }),
-  meaning('medium, midsize, 중형, 중간', { size: ['medium'] }),
+  meaning('medium, midsize, 중형, 중간 크기', { size: ['medium'] }),
   meaning('중대형', { size: ['medium', 'large'] }),
   meaning('large, big, 대형, 큰', { size: ['large'] }),
 
@@ -43,7 +47,8 @@ export const EVERYDAY_WORDS = [
   meaning('neutered, spayed, 중성화', { neutered: ['Y'] }),
 
   meaning('백구, 흰둥이', dog, colour('white')),
-  meaning('황구, 누렁이', dog, colour('ginger')),
+  meaning('golden dog, 황구, 누렁이', dog, colour('ginger')),
+  meaning('golden puppy', dog, young, colour('ginger')),
   meaning('흑구, 검둥이, 검둥개', dog, colour('black')),
   meaning('호구', dog, colour('tabby')),
   meaning('재구', dog, colour('grey')),
