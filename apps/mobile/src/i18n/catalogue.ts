@@ -1,5 +1,4 @@
 import type { Language } from '@adoption/shared'
-import { animalMessages as animal } from '@adoption/shared/i18n'
 import * as account from './messages/account'
 import * as alerts from './messages/alerts'
 import * as browse from './messages/browse'
@@ -11,10 +10,10 @@ import * as gallery from './messages/gallery'
 import * as notice from './messages/notice'
 import * as wishlist from './messages/wishlist'
 
+/** The app's own messages. */
 export const catalogue = (language: Language) => ({
   account: account[language],
   alerts: alerts[language],
-  animal: animal[language],
   browse: browse[language],
   common: common[language],
   detail: detail[language],

@@ -1,14 +1,19 @@
 import type { Language } from '@adoption/shared'
-import { createI18n } from '@adoption/shared/i18n'
+import { animalMessages, createI18n } from '@adoption/shared/i18n'
 import { getLocales } from 'expo-localization'
 import { setI18n, useTranslation } from 'react-i18next'
 import { failureCode } from '@/lib/network/api'
 import { catalogue } from './catalogue'
 import { markLanguage } from './mark-language'
 
+const messages = (language: Language) => ({
+  ...catalogue(language),
+  animal: animalMessages[language],
+})
+
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: ReturnType<typeof catalogue> }
+    resources: { translation: ReturnType<typeof messages> }
   }
 }
 
@@ -16,7 +21,7 @@ const asLanguage = (code: string | null | undefined): Language => (code === 'ko'
 
 export const deviceLanguage = () => asLanguage(getLocales()[0].languageCode)
 
-export const i18n = createI18n(catalogue, deviceLanguage())
+export const i18n = createI18n(messages, deviceLanguage())
 setI18n(i18n)
 markLanguage(i18n.language)
 i18n.on('languageChanged', markLanguage)
