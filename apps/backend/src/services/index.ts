@@ -19,7 +19,7 @@ export async function createServices(context: Context) {
   const accounts = createAccounts(context, { mailer })
   const realtime = createRealtime(context, { accounts })
   const wishlist = createWishlist(context, { catalogue, realtime, sync })
-  const alerts = createAlerts(context, { accounts, realtime, regions, sync })
+  const alerts = createAlerts(context, { catalogue, mailer, realtime, regions, sync })
   const feed = createFeed(context, { accounts, catalogue })
   return {
     context,

@@ -1,26 +1,42 @@
 import { z } from 'zod'
-import { kindChoices } from './animal'
+import { animalFilterSchema } from '../filter/schema'
+import { animalSchema, kindChoices } from './animal'
 import { instantSchema, keySchema, pageOf, pageQuerySchema } from './common'
 import type { Endpoints } from './endpoint'
 
 export const MAX_SUBSCRIPTIONS = 10
 const MAX_DEVICE_TOKEN_LENGTH = 1024
 
-export const notificationTypes = ['newInRegion', 'statusChanged', 'noticeEnding'] as const
+/** Never add one: the app of 0.1.0 crashes on a type that it does not know. Add a reason. */
+const notificationTypes = ['newInRegion', 'statusChanged', 'noticeEnding'] as const
+export const alertReasons = ['arrived', 'statusChanged', 'noticeExtended', 'noticeShortened', 'noticeEnding'] as const
 export const devicePlatforms = ['ios', 'android'] as const
 
-const idParams = z.object({ id: z.uuid() })
+export type AlertReason = (typeof alertReasons)[number]
 
-const newSubscriptionSchema = z.object({
-  regionCode: keySchema,
-  kind: z.enum(kindChoices).default('all'),
-})
+const idParams = z.object({ id: z.uuid() })
+const tokenParams = z.object({ token: keySchema })
+
+// A mistyped parameter would otherwise alert to every animal.
+const searchSchema = animalFilterSchema.strict()
+
+const newSubscriptionSchema = z
+  .object({
+    filter: searchSchema.optional().describe("The list's parameters"),
+    regionCode: keySchema.optional().describe('In place of `filter`, a search of one region'),
+    kind: z.enum(kindChoices).optional().describe('Goes with `regionCode`; `all` by default'),
+  })
+  .refine(
+    ({ filter, regionCode, kind }) => (filter ? !regionCode && !kind : regionCode),
+    'Expected either filter, or regionCode with an optional kind'
+  )
 
 export type NewSubscription = z.infer<typeof newSubscriptionSchema>
 
 const subscriptionSchema = z.object({
   id: z.uuid(),
-  regionCode: z.string(),
+  filter: animalFilterSchema,
+  regionCode: z.string().describe("The filter's first region, or its `near`, or empty"),
   kind: z.enum(kindChoices),
   active: z.boolean(),
   createdAt: instantSchema,
@@ -28,8 +44,19 @@ const subscriptionSchema = z.object({
 
 export type Subscription = z.infer<typeof subscriptionSchema>
 
-const prefsSchema = z.object({
+const switchesSchema = z.object({
   interestedAlerts: z.boolean().describe('Alerts about animals on the wishlist; on by default'),
+  mailAlerts: z.boolean().describe('Every alert by mail too; off by default'),
+})
+
+const prefsChangeSchema = switchesSchema
+  .partial()
+  .refine(change => Object.keys(change).length > 0, 'Expected interestedAlerts or mailAlerts')
+
+export type AlertPrefsChange = z.infer<typeof prefsChangeSchema>
+
+const prefsSchema = switchesSchema.extend({
+  mailAvailable: z.boolean().describe('The member signs in by e-mail, and the server sends mail'),
 })
 
 export type AlertPrefs = z.infer<typeof prefsSchema>
@@ -37,6 +64,7 @@ export type AlertPrefs = z.infer<typeof prefsSchema>
 const notificationSchema = z.object({
   id: z.uuid(),
   type: z.enum(notificationTypes),
+  reason: z.enum(alertReasons).describe('Finer than `type`. A later release may add more'),
   noticeNo: z.string(),
   title: z.string(),
   body: z.string(),
@@ -45,6 +73,12 @@ const notificationSchema = z.object({
 })
 
 export type Notification = z.infer<typeof notificationSchema>
+
+const inboxItemSchema = notificationSchema.extend({
+  animal: animalSchema.optional().describe('As it is now. Only a copy saved by 0.1.0 lacks it'),
+})
+
+export type InboxItem = z.infer<typeof inboxItemSchema>
 
 const deviceTokenSchema = z.object({
   token: z
@@ -61,23 +95,32 @@ export const alertApi = {
   listSubscriptions: {
     method: 'get',
     path: '/subscriptions',
-    summary: "The member's region alerts, oldest first",
+    summary: "The member's alerts, oldest first",
     access: 'member',
     response: pageOf(subscriptionSchema),
   },
   subscribe: {
     method: 'post',
     path: '/subscriptions',
-    summary: `Add a region alert. A duplicate, or one more than ${MAX_SUBSCRIPTIONS}, is a conflict`,
+    summary: `Add an alert of the new animals that a search would list. A duplicate, or one more than ${MAX_SUBSCRIPTIONS}, is a conflict`,
     access: 'member',
     body: newSubscriptionSchema,
     response: subscriptionSchema,
     status: 201,
   },
+  editSubscription: {
+    method: 'put',
+    path: '/subscriptions/:id',
+    summary: "Replace an alert's search. A duplicate is a conflict",
+    access: 'member',
+    params: idParams,
+    body: z.object({ filter: searchSchema }),
+    response: subscriptionSchema,
+  },
   unsubscribe: {
     method: 'delete',
     path: '/subscriptions/:id',
-    summary: 'Remove a region alert',
+    summary: 'Remove an alert',
     access: 'member',
     params: idParams,
   },
@@ -93,8 +136,24 @@ export const alertApi = {
     path: '/alert-prefs',
     summary: 'Change the alert preferences',
     access: 'member',
-    body: prefsSchema,
+    body: prefsChangeSchema,
     response: prefsSchema,
+  },
+  askToStopAlertMail: {
+    method: 'get',
+    path: '/unsubscribe/:token',
+    summary: "The page behind a mail's unsubscribe link. It changes nothing, as scanners open links",
+    access: 'public',
+    params: tokenParams,
+    produces: 'text/html',
+  },
+  stopAlertMail: {
+    method: 'post',
+    path: '/unsubscribe/:token',
+    summary: "Turn alerts by mail off, from that page or by a mail program's one click (RFC 8058)",
+    access: 'public',
+    params: tokenParams,
+    produces: 'text/html',
   },
   listNotifications: {
     method: 'get',
@@ -102,7 +161,7 @@ export const alertApi = {
     summary: 'A page of the inbox, newest first',
     access: 'member',
     query: pageQuerySchema,
-    response: pageOf(notificationSchema).extend({
+    response: pageOf(inboxItemSchema).extend({
       unread: z.int().describe('In the whole inbox'),
     }),
   },

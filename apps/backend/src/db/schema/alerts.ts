@@ -1,12 +1,13 @@
-import { devicePlatforms, kindChoices, notificationTypes } from '@adoption/shared'
+import { alertReasons, devicePlatforms, type AnimalFilter, type Language, type Notification } from '@adoption/shared'
 import {
   boolean,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
+  serial,
   text,
-  unique,
   uuid,
 } from 'drizzle-orm/pg-core'
 import { instant, owner, sessions } from './account'
@@ -16,21 +17,22 @@ export const subscriptions = pgTable(
   {
     id: uuid('id').primaryKey().defaultRandom(),
     userId: owner(),
-    regionCode: text('region_code').notNull(),
-    kind: text('kind', { enum: kindChoices }).notNull(),
+    /** It lacks the facets that were added since it was stored. */
+    filter: jsonb('filter').$type<Partial<AnimalFilter>>().notNull(),
     active: boolean('active').notNull().default(true),
     createdAt: instant('created_at'),
   },
-  table => [
-    unique('subscriptions_once').on(table.userId, table.regionCode, table.kind),
-    index('subscriptions_by_region').on(table.regionCode),
-  ]
+  table => [index('subscriptions_by_user').on(table.userId)]
 )
 
 /** A member with no row has the defaults. */
 export const alertPrefs = pgTable('alert_prefs', {
   userId: owner().primaryKey(),
-  interestedAlerts: boolean('interested_alerts').notNull(),
+  interestedAlerts: boolean('interested_alerts').notNull().default(true),
+  /** The last round that needs no mail. Null while the member wants none at all. */
+  mailedThrough: integer('mailed_through'),
+  /** Turns mail off, and can do nothing else. */
+  unsubscribeToken: uuid('unsubscribe_token').notNull().unique().defaultRandom(),
 })
 
 /** A session is one signed-in device, so it holds one token and takes it along when it ends. */
@@ -44,29 +46,49 @@ export const deviceTokens = pgTable('device_tokens', {
   updatedAt: instant('updated_at'),
 })
 
-/** One row: the round that new notifications join. Every earlier round is complete. */
-export const openRound = pgTable('open_alert_round', {
-  only: boolean('only_row').primaryKey().default(true),
-  number: integer('number').notNull().default(1),
+/** What a sync has stored and members have yet to be told. It commits with the change itself. */
+export const pendingNews = pgTable(
+  'pending_news',
+  {
+    noticeNo: text('notice_no').notNull(),
+    change: text('change', { enum: ['added', 'noticeChanged', 'statusChanged'] }).notNull(),
+  },
+  table => [primaryKey({ columns: [table.noticeNo, table.change] })]
+)
+
+export type Wording = Record<Language, Pick<Notification, 'title' | 'body'>>
+
+/** One thing that happened to one animal, stored once however many members are told. */
+export const news = pgTable('news', {
+  number: serial('number').primaryKey(),
+  id: uuid('id').notNull().unique(),
+  reason: text('reason', { enum: alertReasons }).notNull(),
+  noticeNo: text('notice_no').notNull(),
+  wording: jsonb('wording').$type<Wording>().notNull(),
+  sentAt: instant('sent_at'),
 })
 
+/** All that one sync had for one member, as numbers of news: a row for each push or mail. */
 export const notifications = pgTable(
   'notifications',
   {
-    /** No foreign key, whose checks were 40% of a fan-out. Writers and deleters lock the member. */
-    userId: text('user_id').notNull(),
-    id: uuid('id').notNull().defaultRandom(),
+    userId: owner(),
+    /** The number of the last news of that sync. */
     round: integer('round').notNull(),
-    type: text('type', { enum: notificationTypes }).notNull(),
-    noticeNo: text('notice_no').notNull(),
-    title: text('title').notNull(),
-    body: text('body').notNull(),
-    sentAt: instant('sent_at'),
-    read: boolean('read').notNull().default(false),
+    news: integer('news').array().notNull(),
+    unread: integer('unread').array().notNull(),
   },
-  // Each index slows a fan-out, and an inbox is small enough to sort when it is read.
-  table => [primaryKey({ columns: [table.userId, table.round, table.id] })]
+  table => [
+    primaryKey({ columns: [table.userId, table.round] }),
+    index('notifications_by_round').on(table.round, table.userId),
+  ]
 )
+
+/** A round that the dispatcher has yet to take in full, and the last member whose push it took. */
+export const unpushedRounds = pgTable('unpushed_rounds', {
+  round: integer('round').primaryKey(),
+  pushedThrough: text('pushed_through').notNull().default(''),
+})
 
 /** Who has been told that a notice is ending. The inbox cannot say, since it is trimmed. */
 export const noticeReminders = pgTable(

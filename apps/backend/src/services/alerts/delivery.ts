@@ -1,127 +1,69 @@
-import type { Notification } from '@adoption/shared'
-import { and, eq, exists, sql } from 'drizzle-orm'
+import { eq } from 'drizzle-orm'
+import { notifications } from '../../db/schema/alerts'
+import type { Catalogue } from '../catalogue'
 import type { Context } from '../context'
-import { isAnyOf } from '../../db/any-of'
-import type { Db } from '../../db/database'
-import { sessions } from '../../db/schema/account'
-import { deviceTokens, notifications, openRound } from '../../db/schema/alerts'
+import type { Mailer } from '../mail'
 import type { Realtime } from '../realtime'
 import type { Sync } from '../sync'
-import { addressPushes, withoutVendor, type Dispatcher } from './dispatch'
-import { toNotification } from './inbox'
-import { createQueue } from './queue'
+import { mailRounds } from './mail/send'
+import type { Publisher } from './publisher'
+import { pushRounds, withoutVendor, type Dispatcher } from './push'
+import { ROUND_CHANNEL } from './round'
+import { readUnread } from './unread'
+import { createWorker } from './worker'
 
-const ROUND_CLOSED = 'alert_round_closed'
-const MEMBERS_PER_JOB = 1000
-
-interface Round {
-  round: number
+export interface DeliveryDeps {
+  catalogue: Catalogue
+  mailer: Mailer | null
+  realtime: Realtime
+  sync: Sync
 }
 
-interface Share extends Round {
-  memberIds: string[]
-}
-
-/**
- * A sync commits in batches, but its alerts must arrive as one. So notifications join the open
- * round, and a job closes that round once the sync is over. Each server then tells the devices
- * connected to it, while further jobs hand the round to the dispatcher in shares.
- */
-export function createDelivery(context: Context, realtime: Realtime, sync: Sync) {
-  const { database, db, log, now } = context
+/** Publishes a round after each sync. Sockets, pushes and mail then carry it, each at its own pace. */
+export function createDelivery(context: Context, deps: DeliveryDeps, publisher: Publisher) {
+  const { database, db, log } = context
+  const { catalogue, mailer, realtime, sync } = deps
   let dispatch = withoutVendor(log)
 
-  async function read({ round, memberIds }: Share) {
-    const rows = await db
-      .select()
-      .from(notifications)
-      .where(and(isAnyOf(notifications.userId, memberIds), eq(notifications.round, round)))
-    const inboxes = new Map<string, Notification[]>()
-    for (const row of rows) {
-      const inbox = inboxes.get(row.userId) ?? []
-      inbox.push(toNotification(row))
-      inboxes.set(row.userId, inbox)
-    }
-    return inboxes
+  const channels = [
+    createWorker(context, 'push alerts', () =>
+      database.exclusively('push-alerts', () => pushRounds(context, pushes => dispatch(pushes)))
+    ),
+    createWorker(context, 'mail alerts', async () => {
+      if (mailer) await database.exclusively('mail-alerts', () => mailRounds(context, mailer, catalogue))
+    }),
+  ]
+
+  async function publish() {
+    await publisher.publish()
+    for (const channel of channels) channel.wake()
   }
 
+  const recovery = createWorker(context, 'publish the alerts of an earlier sync', async () => {
+    if (await publisher.hasNotes()) await sync.between(publish)
+  })
+
   async function tellConnected(round: number) {
-    const memberIds = realtime.membersHere()
-    if (memberIds.length === 0) return
-    for (const [memberId, inbox] of await read({ round, memberIds })) {
+    const inboxes = await readUnread(db, realtime.membersHere(), eq(notifications.round, round))
+    for (const [memberId, inbox] of inboxes) {
       for (const notification of inbox) realtime.sendHere(memberId, 'notification', notification)
     }
   }
 
-  /** Does nothing for a round that is already closed. */
-  async function close(tx: Db, round: number) {
-    const closed = await tx
-      .update(openRound)
-      .set({ number: round + 1 })
-      .where(eq(openRound.number, round))
-      .returning()
-    if (closed.length === 0) return
-    await closedRounds.add(tx, { round })
-    await tx.execute(sql`select pg_notify(${ROUND_CLOSED}, ${String(round)})`)
-  }
-
-  async function shareOut(tx: Db, round: number) {
-    const theirs = and(eq(notifications.userId, sessions.userId), eq(notifications.round, round))
-    const members = await tx
-      .selectDistinct({ id: sessions.userId })
-      .from(deviceTokens)
-      .innerJoin(sessions, eq(sessions.id, deviceTokens.sessionId))
-      .where(exists(tx.select().from(notifications).where(theirs)))
-    while (members.length > 0) {
-      const memberIds = members.splice(0, MEMBERS_PER_JOB).map(({ id }) => id)
-      await shares.add(tx, { round, memberIds })
-    }
-  }
-
-  const shares = createQueue(context, 'dispatch-alerts', async (share: Share) => {
-    const pushes = await addressPushes(db, await read(share), now())
-    if (pushes.length > 0) await dispatch(pushes)
-  })
-
-  const closedRounds = createQueue(context, 'share-out-alerts', async ({ round }: Round) => {
-    await db.transaction(tx => shareOut(tx, round))
-    shares.wake()
-  })
-
-  const openRounds = createQueue(context, 'close-alert-round', async ({ round }: Round) => {
-    await sync.between(() => db.transaction(tx => close(tx, round)))
-    closedRounds.wake()
-  })
-
-  /** The round for notifications written in this transaction, whose delivery commits with them. */
-  async function joinRound(tx: Db) {
-    const [open] = await tx
-      .insert(openRound)
-      .values({})
-      .onConflictDoUpdate({ target: openRound.only, set: { number: sql`${openRound.number}` } })
-      .returning()
-    if (!open) throw new Error('There is no open round of alerts')
-    await openRounds.add(tx, { round: open.number })
-    return open.number
-  }
+  sync.onChanges(publisher.note)
+  // Reminders follow a sync too, so that none goes out for an animal that has just found a home.
+  sync.afterRun(publish)
 
   return {
-    joinRound,
-
-    /** Spares the worker its wait for the next poll. */
-    wake: openRounds.wake,
-
     async start() {
-      await database.listen(ROUND_CLOSED, round => {
+      await database.listen(ROUND_CHANNEL, round => {
         // No round means a lost connection, after which the devices reconnect and catch up.
         if (!round) return
         tellConnected(Number(round)).catch((err: unknown) =>
           log.error({ err }, 'Could not tell connected devices of their alerts')
         )
       })
-      for (const queue of [shares, closedRounds, openRounds]) await queue.start()
-      // A crash may have taken the job that was to close the round, which would wait to expire.
-      await db.transaction(joinRound)
+      for (const worker of [recovery, ...channels]) worker.start()
     },
 
     setDispatcher(dispatcher: Dispatcher) {
@@ -129,5 +71,3 @@ export function createDelivery(context: Context, realtime: Realtime, sync: Sync)
     },
   }
 }
-
-export type Delivery = ReturnType<typeof createDelivery>

@@ -1,29 +1,19 @@
 import type { Context } from '../context'
-import type { Accounts } from '../account'
-import type { Realtime } from '../realtime'
 import type { Regions } from '../regions'
-import type { Sync } from '../sync'
-import { createDelivery } from './delivery'
+import { createDelivery, type DeliveryDeps } from './delivery'
+import { createDevices } from './devices'
 import { createInbox } from './inbox'
-import { createSettings } from './settings'
-import { createTriggers } from './triggers'
+import { createUnsubscribing } from './mail/unsubscribe'
+import { createPrefs } from './prefs'
+import { createPublisher } from './publisher'
+import { createSubscriptions } from './subscriptions'
+import { trimInboxes } from './trim'
 
-interface AlertDeps {
-  accounts: Accounts
-  realtime: Realtime
-  regions: Regions
-  sync: Sync
-}
-
-export function createAlerts(context: Context, { accounts, realtime, regions, sync }: AlertDeps) {
-  const delivery = createDelivery(context, realtime, sync)
-  const triggers = createTriggers(context, regions, delivery)
-  const inbox = createInbox(context)
-
-  accounts.onDelete(inbox.erase)
-  sync.onChanges(triggers.alertOfChanges)
-  // A reminder follows a sync, so that none goes out for an animal that has just found a home.
-  sync.afterRun(() => triggers.remindOfEndingNotices().finally(delivery.wake))
-
-  return { settings: createSettings(context, regions), inbox, delivery }
-}
+export const createAlerts = (context: Context, deps: DeliveryDeps & { regions: Regions }) => ({
+  subscriptions: createSubscriptions(context, deps.catalogue),
+  prefs: createPrefs(context, deps.mailer),
+  devices: createDevices(context),
+  unsubscribing: createUnsubscribing(context),
+  inbox: { ...createInbox(context, deps.catalogue), trim: () => trimInboxes(context) },
+  delivery: createDelivery(context, deps, createPublisher(context, deps)),
+})

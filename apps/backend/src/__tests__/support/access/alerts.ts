@@ -1,6 +1,7 @@
-import { notifications } from '../../../db/schema/alerts'
+import { alertPrefs } from '../../../db/schema/alerts'
+import { storeRound } from '../../../services/alerts/round'
 import { created } from '../feed'
-import { asParams, asSecret, members, ownerOnly } from './callers'
+import { anyone, asParams, asSecret, members, ownerOnly } from './callers'
 
 async function subscription({ owner, animal, round }) {
   const body = { regionCode: animal.regionCode, kind: ['all', 'dog', 'cat', 'other'][round] }
@@ -8,12 +9,20 @@ async function subscription({ owner, animal, round }) {
 }
 
 async function notification({ server, owner, animal: { noticeNo } }) {
-  const words = { title: 'Adopted', body: '', sentAt: new Date() }
-  const [row] = await server.services.context.db
-    .insert(notifications)
-    .values({ ...words, userId: owner.id, round: 0, type: 'statusChanged', noticeNo })
-    .returning()
-  return row
+  const words = { title: 'Adopted', body: '' }
+  const stories = [{ reason: 'statusChanged', noticeNo, wording: { en: words, ko: words } }]
+  const audience = new Map([[owner.id, [0]]])
+  await storeRound(server.services.context.db, { stories, audience }, new Date())
+  return (await owner.call('GET', '/notifications')).body.items[0]
+}
+
+async function unsubscribeLink({ server, owner }) {
+  const set = { unsubscribeToken: crypto.randomUUID() }
+  await server.services.context.db
+    .insert(alertPrefs)
+    .values({ userId: owner.id, ...set })
+    .onConflictDoUpdate({ target: alertPrefs.userId, set })
+  return { params: { token: set.unsubscribeToken } }
 }
 
 export const alertAccess = {
@@ -22,9 +31,15 @@ export const alertAccess = {
     members(201),
     ({ animal }) => ({ body: { regionCode: animal.regionCode } }),
   ],
+  'PUT /subscriptions/:id': [
+    ownerOnly(200, 404),
+    async scene => ({ ...(await asParams(subscription)(scene)), body: { filter: { tag: ['shy'] } } }),
+  ],
   'DELETE /subscriptions/:id': [ownerOnly(204, 404), asParams(subscription)],
   'GET /alert-prefs': [members(200)],
   'PATCH /alert-prefs': [members(200), () => ({ body: { interestedAlerts: false } })],
+  'GET /unsubscribe/:token': [anyone(200), unsubscribeLink],
+  'POST /unsubscribe/:token': [anyone(200), unsubscribeLink],
   'GET /notifications': [members(200), asSecret(notification)],
   'GET /notifications/news': [members(200), asSecret(notification)],
   'POST /notifications/:id/read': [ownerOnly(204, 404), asParams(notification)],

@@ -36,6 +36,7 @@ test('a sync of several batches is one push, and the inbox is then trimmed', asy
   expect(numbersOf(inbox)).toEqual(numbersOf(animals))
   await server.services.alerts.inbox.trim()
   expect(await member.inbox()).toEqual(inbox.slice(0, 500))
+  expect((await member.news()).count).toBe(500)
 })
 
 test('news is what is unread since the last that a device announced', async () => {
@@ -77,6 +78,30 @@ test('a push that the vendor refused is handed over again', async () => {
   await expect.poll(() => attempts, PATIENTLY).toHaveLength(2)
   expect(attempts[1]).toEqual(attempts[0])
   expect(await member.inbox()).toHaveLength(1)
+})
+
+test('a refusal late in a large round repeats only its own share', async () => {
+  const { database } = server.services.context
+  const { id } = await subscriber(server, '울산광역시')
+  await database.executeSql(
+    `with members as (insert into users (id) select 'many' || n from generate_series(1, 1200) n returning id),
+      searches as (insert into subscriptions (user_id, filter, created_at)
+        select members.id, filter, now() from members, subscriptions where user_id = $1),
+      signed_in as (insert into sessions (id, user_id, token, expires_at)
+        select id, id, id, now() + interval '1 day' from members)
+    insert into device_tokens (token, session_id, platform, updated_at)
+    select id, id, 'ios', now() from members`,
+    [id]
+  )
+  const [taken, attempts] = [[], []]
+  server.services.alerts.delivery.setDispatcher(async pushes => {
+    if (attempts.push(pushes.length) === 2) throw new Error('The vendor is down')
+    taken.push(...pushes.map(({ devices }) => devices[0].token))
+  })
+  admit(1, '울산광역시 남구')
+  await server.sync()
+  await expect.poll(() => attempts, PATIENTLY).toEqual([1000, 201, 201])
+  expect(new Set(taken).size).toBe(1201)
 })
 
 test('notifications go after 90 days', async () => {

@@ -33,6 +33,50 @@ test('a region alert is added, listed and removed', async () => {
   expect(outcomes([await member.subscribe('0000000', 'cat')])).toEqual(['unknown_region'])
 })
 
+test('the same search is a duplicate in any order, and in the form of a region alert', async () => {
+  const member = await newMember(server)
+  const add = filter => member.call('POST', '/subscriptions', { filter })
+  const added = await add({ colour: ['white', 'black'], q: 'Small poodle', near: seoul, withinKm: 40 })
+  expect(added.body).toMatchObject({ filter: { colour: ['black', 'white'] }, regionCode: seoul, kind: 'all' })
+  await member.subscribe(seoul, 'cat')
+
+  const repeats = [
+    await add({ withinKm: 40, near: seoul, q: 'poodle  small', colour: ['black', 'white', 'black'] }),
+    await add({ region: [seoul], kind: 'cat', sort: 'endingSoon', tag: [] }),
+  ]
+  expect(outcomes(repeats)).toEqual(['subscription_exists', 'subscription_exists'])
+})
+
+test('a search that makes no sense is refused with its cause', async () => {
+  const member = await newMember(server)
+  for (const [body, cause] of [
+    [{}, 'regionCode'],
+    [{ filter: {}, regionCode: seoul }, 'either'],
+    [{ filter: { kinds: 'cat' } }, 'kinds'],
+    [{ filter: { colour: ['mauve'] } }, 'colour'],
+    [{ filter: { withinKm: 40 } }, 'near'],
+    [{ filter: { region: ['0000000'] } }, '0000000'],
+    [{ filter: { breed: ['unicorn'] } }, 'unicorn'],
+  ]) {
+    expect(await member.call('POST', '/subscriptions', body)).toMatchObject({
+      status: 400,
+      body: { error: { message: expect.stringContaining(cause) } },
+    })
+  }
+})
+
+test("an alert's search is replaced, unless another alert has the new one", async () => {
+  const member = await newMember(server)
+  const { id } = (await member.subscribe(seoul, 'dog')).body
+  await member.subscribe(seoul, 'other')
+  const edit = kind => member.call('PUT', `/subscriptions/${id}`, { filter: { region: [seoul], kind } })
+  expect(outcomes([await edit('cat'), await edit('cat'), await edit('other')])).toEqual([200, 200, 'subscription_exists'])
+
+  server.standIn.insertAnimal({ kind: 'dog' })
+  const { noticeNo } = await admit({ kind: 'cat' })
+  expect(await member.inbox()).toMatchObject([{ noticeNo }])
+})
+
 test('simultaneous requests make no duplicate', async () => {
   const member = await newMember(server)
   const answers = await Promise.all([1, 2, 3].map(() => member.subscribe(seoul, 'dog')))
@@ -53,8 +97,9 @@ test('simultaneous requests do not pass the limit', async () => {
 test('interested-animal alerts are on until they are switched off', async () => {
   const [member, other] = [await newMember(server), await newMember(server)]
   await member.call('PATCH', '/alert-prefs', { interestedAlerts: false })
-  expect((await member.call('GET', '/alert-prefs')).body).toEqual({ interestedAlerts: false })
-  expect((await other.call('GET', '/alert-prefs')).body).toEqual({ interestedAlerts: true })
+  expect((await member.call('GET', '/alert-prefs')).body).toMatchObject({ interestedAlerts: false })
+  expect((await other.call('GET', '/alert-prefs')).body).toEqual({ interestedAlerts: true, mailAlerts: false, mailAvailable: true })
+  expect((await member.call('PATCH', '/alert-prefs', {})).status).toBe(400)
 })
 
 test('a device token follows the last sign-in, is replaced by a new one, and goes at sign-out', async () => {

@@ -5,6 +5,7 @@ import { startTestServer } from '../../../__tests__/support/server'
 
 const FIRST_DAY = koreaDay(new Date())
 const day = offset => addDays(FIRST_DAY, offset)
+const LOOKS = { colorCd: '흰색', weight: '3(Kg)', age: '2020(년생)', specialMark: '순함' }
 let server, clock
 
 async function syncAt(offset, time) {
@@ -12,7 +13,7 @@ async function syncAt(offset, time) {
   await server.sync()
 }
 
-const admit = animal => server.standIn.insertAnimal({ breed: '푸들', ...animal })
+const admit = animal => server.standIn.insertAnimal({ breed: '푸들', fields: LOOKS, ...animal })
 
 beforeAll(async () => {
   clock = new Date(`${FIRST_DAY}T12:00+09:00`)
@@ -49,20 +50,26 @@ describe('newInRegion', () => {
     await server.sync('recent')
 
     expect(await members[0].inbox()).toMatchObject([
-      { type: 'newInRegion', noticeNo, title: 'New dog in Gangnam-gu, Seoul', read: false },
+      { type: 'newInRegion', noticeNo, title: 'White Poodle, 3 kg', body: expect.stringContaining('New dog in Gangnam-gu, Seoul'), read: false, animal: { displayNoticeNo: noticeNo, imageUrls: expect.any(Array) } },
     ])
     expect(await members[1].inbox()).toMatchObject([
-      { title: '서울특별시 강남구에 새 강아지 공고', body: expect.stringContaining('푸들') },
+      { title: '흰색 푸들, 3kg', body: '서울특별시 강남구에 새 강아지 공고가 올라왔어요.' },
     ])
   })
 
   test("keeps a shelter's text as text", async () => {
     const member = await newMember(server, { language: 'ko' })
     await member.subscribe(await regionCode(server, '서울특별시'), 'all')
-    const breed = `$1 '); "\\ {a}`
-    admit({ breed })
+    const species = [`$1 '); "\\ {a}`, '{{news}} $&', '$t(animal)']
+    const animals = species.map(breed => admit({ kind: 'other', breed }))
     await server.sync()
-    expect((await member.inbox())[0].body).toContain(breed)
+    for (const animal of animals) {
+      await member.heart(animal)
+      server.standIn.setStatus(animal.noticeNo, 'adopted')
+    }
+    await server.sync()
+    const titles = (await member.inbox()).map(({ title }) => title)
+    for (const text of species) expect(titles.filter(title => title.includes(text))).toHaveLength(2)
   })
 })
 
@@ -87,16 +94,42 @@ describe('statusChanged', () => {
 
     const inbox = await watcher.inbox()
     expect(inbox.map(({ title }) => title)).toEqual([
-      'Sad news: Poodle',
-      'Released: Poodle',
-      'Back in care: Poodle',
-      'Adopted: Poodle',
+      'Sad news: White Poodle, 3 kg',
+      'Released: White Poodle, 3 kg',
+      'Back in care: White Poodle, 3 kg',
+      'Adopted: White Poodle, 3 kg',
     ])
     expect(inbox[0]).toMatchObject({
       type: 'statusChanged',
       body: 'We are sorry. An animal on your wishlist has passed away.',
     })
     expect([await muted.inbox(), await other.inbox()]).toEqual([[], []])
+  })
+})
+
+describe('a notice whose end has moved', () => {
+  const inKorean = offset => day(offset).replace(/.+-0?(\d+)-0?(\d+)/, '$1월 $2일')
+
+  test('is one alert to those who watch it, of a type that the app of 0.1.0 knows', async () => {
+    const animal = admit({ noticeEnd: day(9) })
+    await syncAt(0, '12:30')
+    const [watcher, muted] = [await newMember(server, { language: 'ko' }), await newMember(server)]
+    await watcher.heart(animal)
+    await muted.heart(animal)
+    await muted.call('PATCH', '/alert-prefs', { interestedAlerts: false })
+
+    // The last end is near enough for a reminder, which would say the same again.
+    for (const end of [20, 20, 2, 2]) {
+      server.standIn.setNoticeEnd(animal.noticeNo, day(end))
+      await server.sync()
+    }
+
+    const moved = (from, to) => expect.stringMatching(`${inKorean(from)}에서 .*${inKorean(to)}로`)
+    expect(await watcher.inbox()).toMatchObject([
+      { type: 'statusChanged', reason: 'noticeShortened', title: '공고 단축: 흰색 푸들, 3kg', body: moved(20, 2) },
+      { type: 'statusChanged', reason: 'noticeExtended', title: '공고 연장: 흰색 푸들, 3kg', body: moved(9, 20) },
+    ])
+    expect(await muted.inbox()).toEqual([])
   })
 })
 

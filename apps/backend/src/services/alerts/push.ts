@@ -4,7 +4,11 @@ import type { Logger } from 'pino'
 import { isAnyOf } from '../../db/any-of'
 import type { Db } from '../../db/database'
 import { sessions } from '../../db/schema/account'
-import { deviceTokens } from '../../db/schema/alerts'
+import { deviceTokens, notifications, unpushedRounds } from '../../db/schema/alerts'
+import type { Context } from '../context'
+import { readUnread } from './unread'
+
+const MEMBERS_AT_ONCE = 1000
 
 /** What one sync has for one member. However many notifications, it is one push. */
 interface Push {
@@ -24,7 +28,7 @@ export const withoutVendor =
     log.debug({ pushes: pushes.length }, 'No push vendor: devices will fetch these themselves')
 
 /** The pushes for those of these members who have a signed-in device. */
-export async function addressPushes(db: Db, inboxes: Map<string, Notification[]>, now: Date) {
+async function addressPushes(db: Db, inboxes: Map<string, Notification[]>, now: Date) {
   const rows = await db
     .select({ userId: sessions.userId, token: deviceTokens.token, platform: deviceTokens.platform })
     .from(deviceTokens)
@@ -37,4 +41,27 @@ export async function addressPushes(db: Db, inboxes: Map<string, Notification[]>
     pushes.set(userId, push)
   }
   return [...pushes.values()]
+}
+
+/** Hands every waiting round to the dispatcher, a share of its members at a time. */
+export async function pushRounds({ db, now, stopping }: Context, dispatch: Dispatcher) {
+  while (!stopping.aborted) {
+    const [next] = await db.select().from(unpushedRounds).orderBy(unpushedRounds.round).limit(1)
+    if (!next) return
+    const inRound = eq(notifications.round, next.round)
+    const share = await db
+      .select({ id: notifications.userId })
+      .from(notifications)
+      .where(and(inRound, gt(notifications.userId, next.pushedThrough)))
+      .orderBy(notifications.userId)
+      .limit(MEMBERS_AT_ONCE)
+    const memberIds = share.map(({ id }) => id)
+    const pushes = await addressPushes(db, await readUnread(db, memberIds, inRound), now())
+    if (pushes.length > 0) await dispatch(pushes)
+
+    const waiting = eq(unpushedRounds.round, next.round)
+    const pushedThrough = memberIds[MEMBERS_AT_ONCE - 1]
+    if (pushedThrough) await db.update(unpushedRounds).set({ pushedThrough }).where(waiting)
+    else await db.delete(unpushedRounds).where(waiting)
+  }
 }

@@ -1,0 +1,33 @@
+import type { Notification } from '@adoption/shared'
+import { and, eq, type SQL } from 'drizzle-orm'
+import { isAnyOf } from '../../db/any-of'
+import type { Db } from '../../db/database'
+import { users } from '../../db/schema/account'
+import { notifications } from '../../db/schema/alerts'
+import { readNews, toNotification } from './notification'
+
+const { userId, round, unread } = notifications
+
+/** What each of these members has yet to read from some rounds, in their language, round by round. */
+export async function readUnread(db: Db, memberIds: string[], rounds: SQL) {
+  const rows = await db
+    .select({ userId, unread, language: users.language })
+    .from(notifications)
+    .innerJoin(users, eq(users.id, userId))
+    .where(and(isAnyOf(userId, memberIds), rounds))
+    .orderBy(round)
+  const stored = await readNews(db, [...new Set(rows.flatMap(row => row.unread))])
+  const worded = new Map(
+    stored.map(news => [
+      news.number,
+      { en: toNotification(news, 'en', false), ko: toNotification(news, 'ko', false) },
+    ])
+  )
+
+  const inboxes = new Map<string, Notification[]>()
+  for (const row of rows) {
+    const items = row.unread.flatMap(number => worded.get(number)?.[row.language] ?? [])
+    if (items.length > 0) inboxes.set(row.userId, inboxes.get(row.userId)?.concat(items) ?? items)
+  }
+  return inboxes
+}
