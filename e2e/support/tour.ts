@@ -77,8 +77,10 @@ export async function tourScreens(page, server, language, stopAt) {
   await stop('wishlist', cards(page).first())
   await openTab(page, common.tabs.Alerts)
   await stop('alerts', button(alerts.inbox.markAllRead))
-  await press(alerts.regions.add)
-  await stop('new-alert', heading(alerts.regions.new))
+  await page.getByRole('radio', { name: alerts.section.settings }).click()
+  await stop('my-alerts', heading(alerts.searches.title))
+  await press(alerts.searches.new)
+  await stop('new-alert', heading(alerts.searches.new))
   await close()
 
   await openTab(page, common.tabs.Feed)

@@ -8,7 +8,10 @@ export function alertRoutes({ alerts }: Services) {
   const { subscriptions, prefs, devices, inbox, unsubscribing } = alerts
 
   async function sendUnsubscribePage(res: Response, token: string) {
-    const page = await unsubscribing.page(token, res.req.acceptsLanguages('ko', 'en') === 'ko' ? 'ko' : 'en')
+    const page = await unsubscribing.page(
+      token,
+      res.req.acceptsLanguages('ko', 'en') === 'ko' ? 'ko' : 'en'
+    )
     sendPage(res.status(page.status).set('Cache-Control', 'no-store'), page.language, page)
   }
 

@@ -30,6 +30,8 @@ const icons = {
   Profile: UserRound,
 }
 const BAR_HEIGHT = 60
+/** Left alone, a badge is no wider than its icon, which cuts "99+" short. */
+const WIDE_BADGE = { minWidth: 40, end: -24 }
 
 export function TabNavigator() {
   const { t } = useTranslation()
@@ -68,7 +70,11 @@ export function TabNavigator() {
         tabBarAllowFontScaling: false,
         tabBarStyle: { height: BAR_HEIGHT + bottom },
         tabBarLabelStyle: { fontFamily: 'System', fontSize: 12, lineHeight: 16, fontWeight: '600' },
-        tabBarBadgeStyle: { backgroundColor: colors.brand, color: colors.onBrand },
+        tabBarBadgeStyle: {
+          backgroundColor: colors.brand,
+          color: colors.onBrand,
+          ...(unread > 99 && WIDE_BADGE),
+        },
       })}
     >
       <Tab.Screen name="Animals" component={AnimalListScreen} />

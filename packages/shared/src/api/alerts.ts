@@ -9,7 +9,13 @@ const MAX_DEVICE_TOKEN_LENGTH = 1024
 
 /** Never add one: the app of 0.1.0 crashes on a type that it does not know. Add a reason. */
 const notificationTypes = ['newInRegion', 'statusChanged', 'noticeEnding'] as const
-export const alertReasons = ['arrived', 'statusChanged', 'noticeExtended', 'noticeShortened', 'noticeEnding'] as const
+export const alertReasons = [
+  'arrived',
+  'statusChanged',
+  'noticeExtended',
+  'noticeShortened',
+  'noticeEnding',
+] as const
 export const devicePlatforms = ['ios', 'android'] as const
 
 export type AlertReason = (typeof alertReasons)[number]
@@ -142,7 +148,8 @@ export const alertApi = {
   askToStopAlertMail: {
     method: 'get',
     path: '/unsubscribe/:token',
-    summary: "The page behind a mail's unsubscribe link. It changes nothing, as scanners open links",
+    summary:
+      "The page behind a mail's unsubscribe link. It changes nothing, as scanners open links",
     access: 'public',
     params: tokenParams,
     produces: 'text/html',

@@ -1,4 +1,10 @@
-import { alertReasons, devicePlatforms, type AnimalFilter, type Language, type Notification } from '@adoption/shared'
+import {
+  alertReasons,
+  devicePlatforms,
+  type AnimalFilter,
+  type Language,
+  type Notification,
+} from '@adoption/shared'
 import {
   boolean,
   index,

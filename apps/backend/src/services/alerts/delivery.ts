@@ -30,7 +30,8 @@ export function createDelivery(context: Context, deps: DeliveryDeps, publisher: 
       database.exclusively('push-alerts', () => pushRounds(context, pushes => dispatch(pushes)))
     ),
     createWorker(context, 'mail alerts', async () => {
-      if (mailer) await database.exclusively('mail-alerts', () => mailRounds(context, mailer, catalogue))
+      if (mailer)
+        await database.exclusively('mail-alerts', () => mailRounds(context, mailer, catalogue))
     }),
   ]
 

@@ -11,7 +11,11 @@ export const holding = <Result>(
   work: (tx: Db) => Promise<Result>
 ) =>
   db.transaction(async tx => {
-    const held = await tx.select({ id: table.id }).from(table).where(eq(table.id, id)).for('no key update')
+    const held = await tx
+      .select({ id: table.id })
+      .from(table)
+      .where(eq(table.id, id))
+      .for('no key update')
     if (held.length === 0) throw new ApiError('unauthorized', 'The session has ended')
     return work(tx)
   })

@@ -35,7 +35,12 @@ export function createPublisher({ db, now }: Context, { catalogue, regions }: De
       pending.filter(each => each.change === change).map(each => each.noticeNo)
 
     function addStory(reason: AlertReason, animal: Animal) {
-      const wording = wordingOf({ reason, animal, place: regions.lineage(animal.regionCode), today })
+      const wording = wordingOf({
+        reason,
+        animal,
+        place: regions.lineage(animal.regionCode),
+        today,
+      })
       return round.stories.push({ reason, noticeNo: animal.noticeNo, wording }) - 1
     }
 

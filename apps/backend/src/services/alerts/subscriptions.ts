@@ -42,7 +42,8 @@ function refuseDuplicate(filter: AnimalFilter, others: Subscription[]) {
   }
 }
 
-const one = (userId: string, id: string) => and(eq(subscriptions.userId, userId), eq(subscriptions.id, id))
+const one = (userId: string, id: string) =>
+  and(eq(subscriptions.userId, userId), eq(subscriptions.id, id))
 
 export const createSubscriptions = ({ db, now }: Context, catalogue: Catalogue) => ({
   of: (userId: string) => read(db, userId),
@@ -65,7 +66,11 @@ export const createSubscriptions = ({ db, now }: Context, catalogue: Catalogue) 
   async edit(userId: string, id: string, filter: AnimalFilter) {
     await catalogue.check(filter)
     return holding(db, users, userId, async tx => {
-      const [row] = await tx.update(subscriptions).set({ filter }).where(one(userId, id)).returning()
+      const [row] = await tx
+        .update(subscriptions)
+        .set({ filter })
+        .where(one(userId, id))
+        .returning()
       if (!row) throw new ApiError('not_found', 'No such alert')
       const others = (await read(tx, userId)).filter(other => other.id !== row.id)
       refuseDuplicate(filter, others)

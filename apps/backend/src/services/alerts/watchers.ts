@@ -17,5 +17,7 @@ export const findWatched = (db: Db, noticeNos: string[], only?: SQL): Promise<Wa
     .select({ noticeNo, memberIds: sql<string[]>`json_agg(${userId})` })
     .from(wishlistItems)
     .leftJoin(alertPrefs, eq(alertPrefs.userId, userId))
-    .where(and(isAnyOf(noticeNo, noticeNos), sql`${alertPrefs.interestedAlerts} is not false`, only))
+    .where(
+      and(isAnyOf(noticeNo, noticeNos), sql`${alertPrefs.interestedAlerts} is not false`, only)
+    )
     .groupBy(noticeNo)

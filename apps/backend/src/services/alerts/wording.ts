@@ -27,14 +27,20 @@ const outcomeOf = ({ status, otherOutcome }: Animal) =>
 function word({ reason, animal, place, today }: Facts, language: Language) {
   const t = translator(language)
   const title = animalTitle(animal, t, language, today)
-  const about = (news: string, body: string) => ({ title: t('alerts.about', { news, title }), body })
+  const about = (news: string, body: string) => ({
+    title: t('alerts.about', { news, title }),
+    body,
+  })
   // A date, since "in 2 days" would be wrong by the time that it is read again.
   const date = (day: Day) => formatDay(day, language, today)
 
   switch (reason) {
     case 'arrived': {
       const found = { place: placeName(place, language) || animal.shelter.name }
-      return { title, body: t(`alerts.arrived.${isInCare(animal) ? animal.kind : 'closed'}`, found) }
+      return {
+        title,
+        body: t(`alerts.arrived.${isInCare(animal) ? animal.kind : 'closed'}`, found),
+      }
     }
     case 'statusChanged': {
       const key = `alerts.outcome.${outcomeOf(animal)}` as const

@@ -1,71 +1,72 @@
-import type { Notification } from '@adoption/shared'
-import Inbox from 'lucide-react-native/icons/inbox'
+import { MAX_SUBSCRIPTIONS, NO_FILTER } from '@adoption/shared'
+import { useFocusEffect } from '@react-navigation/native'
+import Plus from 'lucide-react-native/icons/plus'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, View } from 'react-native'
-import { ErrorMessage } from '@/components/ui/ErrorMessage'
-import { Message } from '@/components/ui/Message'
-import { PagedList } from '@/components/ui/PagedList'
-import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton'
+import { StyleSheet, View } from 'react-native'
+import { Button } from '@/components/ui/Button'
+import { ChoiceGroup } from '@/components/ui/ChoiceGroup'
+import { IconButton } from '@/components/ui/IconButton'
+import { Screen } from '@/components/ui/Screen'
 import { useAlertSettings } from '@/hooks/alerts/use-alert-settings'
-import { useInbox } from '@/hooks/alerts/use-inbox'
+import type { AlertDraft } from '@/hooks/alerts/use-subscriptions'
+import { useOnline } from '@/hooks/network/use-online'
+import { sections, showSection, useSection } from '@/store/alerts/section'
+import { showToast } from '@/store/ui/toast'
 import { spacing } from '@/theme'
-import { InboxHeading } from './InboxHeading'
-import { InterestedSwitch } from './InterestedSwitch'
-import { NotificationRow } from './NotificationRow'
-import { PermissionBanner } from './PermissionBanner'
-import { RegionAlerts } from './RegionAlerts'
+import { AlertSettings } from './AlertSettings'
+import { AlertSheet } from './AlertSheet'
+import { Inbox } from './Inbox'
 
-const renderItem = ({ item }: { item: Notification }) => <NotificationRow notification={item} />
-
-const Loading = ({ height }: { readonly height: number }) => (
-  <Skeleton>
-    <SkeletonBlock height={height} />
-  </Skeleton>
-)
+// Whoever comes back to the tab comes for its news.
+const leaveSettingsOnBlur = () => () => useSection.setState({ section: 'inbox' })
 
 export function MemberAlerts() {
   const { t } = useTranslation()
-  const settings = useAlertSettings()
-  const inbox = useInbox()
-  const reload = () => Promise.all([settings.refetch(), inbox.refetch()])
+  const { section, visit } = useSection()
+  const total = useAlertSettings().data?.subscriptions.length ?? 0
+  const [draft, setDraft] = useState<AlertDraft>()
+  useFocusEffect(leaveSettingsOnBlur)
 
-  if (settings.isLoadingError) {
-    return (
-      <ScrollView>
-        <ErrorMessage error={settings.error} onRetry={reload} />
-      </ScrollView>
-    )
+  const add = {
+    label: t('alerts.searches.new'),
+    disabled: !useOnline(),
+    onPress() {
+      if (total < MAX_SUBSCRIPTIONS) return setDraft({ filter: NO_FILTER })
+      showSection('settings')
+      showToast(t('errors.subscription_limit'))
+    },
   }
 
-  const header = (
-    <View style={styles.header}>
-      <PermissionBanner />
-      {settings.data ? (
-        <>
-          <RegionAlerts subscriptions={settings.data.subscriptions} />
-          <InterestedSwitch saved={settings.data.interestedAlerts} />
-        </>
-      ) : (
-        <Loading height={260} />
-      )}
-      <InboxHeading />
-    </View>
-  )
-
   return (
-    <PagedList
-      query={inbox}
-      renderItem={renderItem}
-      ListHeaderComponent={header}
-      reloadHeader={settings.refetch}
-      loading={<Loading height={96} />}
-      empty={<Message icon={Inbox} title={t('alerts.inbox.empty')} text={t('alerts.inbox.hint')} />}
-      contentContainerStyle={styles.content}
-    />
+    <Screen
+      tab
+      title={t('common.tabs.Alerts')}
+      actions={<IconButton icon={Plus} disc="brand" color="onBrand" {...add} />}
+    >
+      <View style={styles.sections}>
+        <ChoiceGroup
+          hideLabel
+          label={t('common.tabs.Alerts')}
+          choices={sections.map(value => ({ value, label: t(`alerts.section.${value}`) }))}
+          value={section}
+          onChange={showSection}
+        />
+      </View>
+      {section === 'inbox' ? (
+        <Inbox key={visit}>
+          {total === 0 && (
+            <Button variant="secondary" {...add} label={t('alerts.searches.first')} />
+          )}
+        </Inbox>
+      ) : (
+        <AlertSettings onEdit={setDraft} />
+      )}
+      {draft && <AlertSheet {...draft} onClose={() => setDraft(undefined)} />}
+    </Screen>
   )
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  header: { gap: spacing.md, paddingBottom: spacing.xs },
+  sections: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 })

@@ -1,40 +1,38 @@
-import type { Notification } from '@adoption/shared'
-import Clock from 'lucide-react-native/icons/clock'
-import Heart from 'lucide-react-native/icons/heart'
-import MapPin from 'lucide-react-native/icons/map-pin'
+import type { InboxItem } from '@adoption/shared'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Badge } from '@/components/ui/Badge'
-import { Icon } from '@/components/ui/Icon'
 import { Tappable } from '@/components/ui/Tappable'
 import { Text } from '@/components/ui/Text'
 import { useLanguage } from '@/i18n'
 import { formatAgo } from '@/i18n/dates'
 import { openAlert } from '@/hooks/alerts/open-alert'
-import { cardSurface, makeStyles, radius, spacing } from '@/theme'
+import { cardSurface, makeStyles, spacing, useLargeText } from '@/theme'
+import { AlertPhoto } from './AlertPhoto'
 
-const icons = { newInRegion: MapPin, statusChanged: Heart, noticeEnding: Clock }
-
-export function NotificationRow({ notification }: { readonly notification: Notification }) {
+/** The server words it, so it shows alerts of kinds that this release does not know. */
+export function NotificationRow({ notification }: { readonly notification: InboxItem }) {
   const { t } = useTranslation()
   const styles = useStyles()
   const language = useLanguage()
-  const { type, title, body, sentAt, read } = notification
+  const largeText = useLargeText()
+  const { animal, noticeNo, title, body, sentAt, read } = notification
 
   return (
     <Tappable
       testID="notification"
       shrink={0.02}
-      style={styles.row}
+      style={[styles.row, largeText && styles.stacked]}
       onPress={() => openAlert(notification)}
     >
-      <View style={[styles.disc, !read && styles.unreadDisc]}>
-        <Icon icon={icons[type]} color={read ? 'textSecondary' : 'brandText'} />
-      </View>
-      <View style={styles.words}>
+      <AlertPhoto animal={animal} />
+      <View style={[styles.words, !largeText && styles.beside]}>
         <Text variant={read ? 'body' : 'bodyStrong'}>{title}</Text>
         <Text variant="small" color="textSecondary">
           {body}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {animal?.displayNoticeNo ?? noticeNo}
         </Text>
         <View style={styles.footer}>
           {!read && <Badge label={t('alerts.inbox.unread')} fill="brandTint" ink="brandText" />}
@@ -51,13 +49,12 @@ const useStyles = makeStyles(colors => ({
   row: {
     ...cardSurface(colors),
     flexDirection: 'row',
-    alignItems: 'flex-start',
     gap: spacing.md,
     marginBottom: spacing.sm,
     padding: spacing.md,
   },
-  disc: { padding: spacing.sm, borderRadius: radius.round, backgroundColor: colors.muted },
-  unreadDisc: { backgroundColor: colors.brandTint },
-  words: { flex: 1, gap: spacing.xs },
+  stacked: { flexDirection: 'column' },
+  words: { gap: spacing.xs },
+  beside: { flex: 1 },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
 }))

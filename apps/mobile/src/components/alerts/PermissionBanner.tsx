@@ -44,6 +44,7 @@ const useStyles = makeStyles(colors => ({
   banner: {
     flexDirection: 'row',
     gap: spacing.md,
+    marginBottom: spacing.md,
     padding: spacing.lg,
     paddingBottom: spacing.xs,
     borderRadius: radius.card,

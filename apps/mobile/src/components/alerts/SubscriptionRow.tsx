@@ -1,44 +1,59 @@
 import type { Subscription } from '@adoption/shared'
-import MapPin from 'lucide-react-native/icons/map-pin'
+import Pencil from 'lucide-react-native/icons/pencil'
 import X from 'lucide-react-native/icons/x'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { Icon } from '@/components/ui/Icon'
+import { View } from 'react-native'
 import { IconButton } from '@/components/ui/IconButton'
 import { Text } from '@/components/ui/Text'
-import { useUnsubscribe } from '@/hooks/alerts/use-alert-settings'
-import { usePlaceName } from '@/hooks/browse/use-regions'
+import { useSearchName } from '@/hooks/alerts/use-search-name'
+import { useRemoveSubscription } from '@/hooks/alerts/use-subscriptions'
 import { useOnline } from '@/hooks/network/use-online'
-import { spacing } from '@/theme'
+import { makeStyles, spacing } from '@/theme'
 
-export function SubscriptionRow({ subscription }: { readonly subscription: Subscription }) {
+interface Props {
+  readonly subscription: Subscription
+  readonly onEdit: () => void
+}
+
+export function SubscriptionRow({ subscription, onEdit }: Props) {
   const { t } = useTranslation()
-  const online = useOnline()
-  const unsubscribe = useUnsubscribe()
-  const place = usePlaceName(subscription.regionCode) || subscription.regionCode
-  const kind = t(`alerts.regions.kind.${subscription.kind}`)
+  const styles = useStyles()
+  const removing = useRemoveSubscription()
+  const name = useSearchName(subscription.filter)
+  const disabled = !useOnline() || removing.isPending
 
   return (
     <View role="listitem" style={styles.row}>
-      <Icon icon={MapPin} color="brandText" />
-      <View style={styles.words}>
-        <Text variant="bodyStrong">{place}</Text>
-        <Text variant="small" color="textSecondary">
-          {kind}
-        </Text>
-      </View>
+      <Text variant="bodyStrong" style={styles.name}>
+        {name}
+      </Text>
+      <IconButton
+        icon={Pencil}
+        color="textSecondary"
+        label={t('alerts.searches.edit', { name })}
+        disabled={disabled}
+        onPress={onEdit}
+      />
       <IconButton
         icon={X}
         color="textSecondary"
-        label={t('alerts.regions.remove', { place, kind })}
-        disabled={!online || unsubscribe.isPending}
-        onPress={() => unsubscribe.mutate(subscription.id)}
+        label={t('alerts.searches.remove', { name })}
+        disabled={disabled}
+        onPress={() => removing.mutate(subscription)}
+        style={styles.last}
       />
     </View>
   )
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginRight: -spacing.sm },
-  words: { flex: 1 },
-})
+const useStyles = makeStyles(colors => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: spacing.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  name: { flex: 1 },
+  last: { marginRight: -spacing.sm },
+}))

@@ -2,6 +2,7 @@ import { StackActions } from '@react-navigation/native'
 import { markRead } from './use-inbox'
 import type { PushTarget } from '@/lib/alerts/types'
 import { restoreSession } from '@/store/account/session'
+import { showSection } from '@/store/alerts/section'
 import { navigationRef } from '@/lib/navigation/ref'
 
 function openAnimal(noticeNo: string) {
@@ -13,7 +14,10 @@ function openAnimal(noticeNo: string) {
 }
 
 export function openAlert(target: PushTarget) {
-  if (!target) return navigationRef.navigate('Tabs', { screen: 'Alerts' }, { pop: true })
+  if (!target) {
+    showSection('inbox')
+    return navigationRef.navigate('Tabs', { screen: 'Alerts' }, { pop: true })
+  }
   openAnimal(target.noticeNo)
   // Offline it stays unread, which the inbox shows.
   restoreSession()

@@ -1,18 +1,27 @@
-import { api, type AlertPrefs, type NewSubscription } from '@adoption/shared'
+import { api, NO_FILTER, type AlertPrefsChange, type Subscription } from '@adoption/shared'
 import { useMutation, useQuery } from '@tanstack/react-query'
-import { failureCode, request } from '@/lib/network/api'
 import { queryClient } from '@/lib/cache/query-client'
+import { request } from '@/lib/network/api'
+import { useMember } from '@/store/account/session'
 import { ensurePermission } from '@/store/alerts/permission'
 import { showFailure } from '@/store/ui/toast'
 
 const queryKey = ['member', 'alert-settings']
 
-const refreshAlertSettings = () => queryClient.invalidateQueries({ queryKey })
+export const refreshAlertSettings = () => queryClient.invalidateQueries({ queryKey })
+
+/** An alert that 0.1.0 saved has its search only in `regionCode` and `kind`. */
+function withItsSearch(alert: Subscription): Subscription {
+  const { filter, regionCode, kind } = alert
+  if (!regionCode || filter.region.length > 0 || filter.near) return alert
+  return { ...alert, filter: { ...NO_FILTER, region: [regionCode], kind } }
+}
 
 export const useAlertSettings = () =>
   useQuery({
     queryKey,
-    // Another device may have changed them, and nothing says so.
+    enabled: useMember() !== null,
+    // Another device or a mail's link may have changed them, and nothing says so.
     staleTime: 0,
     async queryFn() {
       const [{ items }, prefs] = await Promise.all([
@@ -21,29 +30,15 @@ export const useAlertSettings = () =>
       ])
       return { subscriptions: items, ...prefs }
     },
-  })
-
-export const useSubscribe = () =>
-  useMutation({
-    mutationFn: (body: NewSubscription) => request(api.subscribe, { body }),
-    onSuccess: () => void ensurePermission(),
-    onSettled: refreshAlertSettings,
-  })
-
-export const useUnsubscribe = () =>
-  useMutation({
-    mutationFn: (id: string) => request(api.unsubscribe, { params: { id } }),
-    // Another device may have removed it first, which is as good.
-    onError: error => void (failureCode(error) === 'not_found' || showFailure(error)),
-    onSettled: refreshAlertSettings,
+    select: settings => ({ ...settings, subscriptions: settings.subscriptions.map(withItsSearch) }),
   })
 
 export const useSetAlertPrefs = () =>
   useMutation({
-    // Quick flips of the switch reach the server in order.
+    // Quick flips of a switch reach the server in order.
     scope: { id: 'alert-prefs' },
-    mutationFn: (body: AlertPrefs) => request(api.setAlertPrefs, { body }),
-    onSuccess: ({ interestedAlerts }) => void (interestedAlerts && ensurePermission()),
+    mutationFn: (body: AlertPrefsChange) => request(api.setAlertPrefs, { body }),
+    onSuccess: (_prefs, { interestedAlerts }) => void (interestedAlerts && ensurePermission()),
     onError: showFailure,
     onSettled: refreshAlertSettings,
   })

@@ -18,7 +18,8 @@ export const en: Record<FailureCode, string> = {
   nickname_taken: 'That nickname is taken.',
   wishlist_full: 'Your wishlist is full. Remove an animal to add another.',
   subscription_exists: 'You already have this alert.',
-  subscription_limit: 'You have reached the limit of region alerts. Remove one to add another.',
+  subscription_limit:
+    'You have 10 alerts, which is the limit. Remove one under My alerts to add another.',
   too_large: 'That is too large to send.',
   too_many_pixels: 'That photo has too many pixels.',
   not_an_image: 'That file is not a photo that we can read.',
@@ -48,7 +49,8 @@ export const ko: typeof en = {
   nickname_taken: '이미 사용 중인 닉네임이에요.',
   wishlist_full: '관심 동물이 가득 찼어요. 하나를 지우고 추가해 주세요.',
   subscription_exists: '이미 등록한 알림이에요.',
-  subscription_limit: '지역 알림을 더 추가할 수 없어요. 하나를 지우고 추가해 주세요.',
+  subscription_limit:
+    '알림은 10개까지 등록할 수 있어요. 알림 설정에서 하나를 지우고 추가해 주세요.',
   too_large: '용량이 너무 커서 보낼 수 없어요.',
   too_many_pixels: '사진의 해상도가 너무 높아요.',
   not_an_image: '읽을 수 없는 사진 파일이에요.',

@@ -56,7 +56,13 @@ const permissions = {
 }
 const setPermission = name => Notifications.getPermissionsAsync.mockResolvedValue(permissions[name])
 
-const alert = id => ({ id, noticeNo: `notice-${id}`, title: `Title ${id}`, body: `Body ${id}` })
+const alert = id => ({
+  id,
+  noticeNo: `notice-${id}`,
+  title: `Title ${id}`,
+  body: `Body ${id}`,
+  sentAt: new Date().toISOString(),
+})
 let inbox, writes
 
 function answer({ method, url, params, data }) {
@@ -138,6 +144,7 @@ test('turning an alert on asks once; a refusal shows the way to the settings', a
   setPermission('unasked')
   Notifications.requestPermissionsAsync.mockImplementation(async () => setPermission('refused'))
   await launch()
+  await fireEvent.press(await screen.findByRole('radio', { name: 'My alerts' }))
   const turnOn = async () =>
     fireEvent(await screen.findByLabelText('Interested-animal alerts'), 'valueChange', true)
 

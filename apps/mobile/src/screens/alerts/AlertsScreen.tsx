@@ -13,10 +13,10 @@ export function AlertsScreen() {
   const { restored, member } = useSession()
   const requireMember = useRequireMember()
 
+  if (member) return <MemberAlerts key={member.id} />
   return (
     <Screen title={t('common.tabs.Alerts')} tab>
-      {member && <MemberAlerts key={member.id} />}
-      {restored && !member && (
+      {restored && (
         <ScrollView>
           <Message icon={Bell} title={t('alerts.guest.title')} text={t('alerts.guest.text')}>
             <Button label={t('common.signIn')} onPress={() => requireMember()} />

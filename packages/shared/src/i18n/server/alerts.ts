@@ -38,7 +38,8 @@ export const en = {
     one: 'New alert: {{title}}',
     several: '{{total}} new alerts: {{title}}, and more',
     more: 'And {{others}} more in your inbox:\n{{url}}',
-    footer: 'You asked Animal Adoption for alerts by e-mail. To stop them, with no sign-in:\n{{url}}',
+    footer:
+      'You asked Animal Adoption for alerts by e-mail. To stop them, with no sign-in:\n{{url}}',
     credit: 'Animal data: 국가동물보호정보시스템 (National Animal Protection Information System)',
   },
   unsubscribe: {
@@ -83,7 +84,10 @@ export const ko: typeof en = {
     news: '공고 마감 임박',
     body: '공고가 {{end}}에 끝나요. 지금 보호소에 입양을 문의해 보세요.',
   },
-  noticeExtended: { news: '공고 연장', body: '공고 마감일이 {{formerEnd}}에서 {{end}}로 늦춰졌어요.' },
+  noticeExtended: {
+    news: '공고 연장',
+    body: '공고 마감일이 {{formerEnd}}에서 {{end}}로 늦춰졌어요.',
+  },
   noticeShortened: {
     news: '공고 단축',
     body: '공고 마감일이 {{formerEnd}}에서 {{end}}로 앞당겨졌어요. 지금 보호소에 입양을 문의해 보세요.',
@@ -93,7 +97,8 @@ export const ko: typeof en = {
     one: '새 알림: {{title}}',
     several: '새 알림 {{total}}건: {{title}} 등',
     more: '나머지 {{others}}건은 받은 알림에서 볼 수 있어요.\n{{url}}',
-    footer: '동물 입양 앱에서 신청하신 이메일 알림이에요. 아래 링크에서 로그인 없이 수신을 거부할 수 있어요.\n{{url}}',
+    footer:
+      '동물 입양 앱에서 신청하신 이메일 알림이에요. 아래 링크에서 로그인 없이 수신을 거부할 수 있어요.\n{{url}}',
     credit: '동물 정보 출처: 국가동물보호정보시스템',
   },
   unsubscribe: {

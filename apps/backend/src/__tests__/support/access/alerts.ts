@@ -33,7 +33,10 @@ export const alertAccess = {
   ],
   'PUT /subscriptions/:id': [
     ownerOnly(200, 404),
-    async scene => ({ ...(await asParams(subscription)(scene)), body: { filter: { tag: ['shy'] } } }),
+    async scene => ({
+      ...(await asParams(subscription)(scene)),
+      body: { filter: { tag: ['shy'] } },
+    }),
   ],
   'DELETE /subscriptions/:id': [ownerOnly(204, 404), asParams(subscription)],
   'GET /alert-prefs': [members(200)],

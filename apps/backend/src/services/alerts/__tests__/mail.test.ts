@@ -29,7 +29,9 @@ async function reader() {
 }
 
 const lettersTo = ({ email }) =>
-  server.standIn.mailbox.messages.filter(({ to, headers }) => to === email && headers['list-unsubscribe'])
+  server.standIn.mailbox.messages.filter(
+    ({ to, headers }) => to === email && headers['list-unsubscribe']
+  )
 
 async function latestOf(count, member) {
   await expect.poll(() => lettersTo(member), PATIENTLY).toHaveLength(count)
@@ -45,9 +47,15 @@ async function admit(count = 1, animal = {}) {
 const numbersIn = ({ text }) => text.match(/^서울-.+$/gm).sort()
 
 test('mail is off until it is asked for, and then one sync is one message', async () => {
-  const [member, silent] = [await subscriber(server, '서울특별시'), await subscriber(server, '서울특별시')]
+  const [member, silent] = [
+    await subscriber(server, '서울특별시'),
+    await subscriber(server, '서울특별시'),
+  ]
   await admit()
-  expect((await setMail(member, true)).body).toMatchObject({ mailAlerts: true, interestedAlerts: true })
+  expect((await setMail(member, true)).body).toMatchObject({
+    mailAlerts: true,
+    interestedAlerts: true,
+  })
 
   const first = await admit(3, { breed: '푸들' })
   const letter = await latestOf(1, member)
@@ -161,6 +169,9 @@ test('mail is refused to a member with no address, and on a server that sends no
 
   await server.stop()
   const { call } = await server.startAnother({ SMTP_URL: undefined })
-  const { body } = await call('PATCH', '/alert-prefs', { token: member.token, body: { mailAlerts: true } })
+  const { body } = await call('PATCH', '/alert-prefs', {
+    token: member.token,
+    body: { mailAlerts: true },
+  })
   expect(body.error.code).toBe('email_not_configured')
 })

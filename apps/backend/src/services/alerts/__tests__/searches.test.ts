@@ -42,21 +42,26 @@ test('a member is alerted, once, to exactly the new animals that one of their se
     await member.call('POST', '/notifications/read')
   }
 
-  const holds = fc.asyncProperty(fc.tuple(...members.map(() => ownSearches)), likes, async (searches, rows) => {
-    for (const [index, member] of members.entries()) await subscribeAnew(member, searches[index])
-    const arrived = rows.map(({ desertionNo, noticeNo, happenDt, noticeSdt, noticeEdt, updTm, ...fields }) =>
-      server.standIn.insertAnimal({ fields })
-    )
-    await server.sync('recent')
+  const holds = fc.asyncProperty(
+    fc.tuple(...members.map(() => ownSearches)),
+    likes,
+    async (searches, rows) => {
+      for (const [index, member] of members.entries()) await subscribeAnew(member, searches[index])
+      const arrived = rows.map(
+        ({ desertionNo, noticeNo, happenDt, noticeSdt, noticeEdt, updTm, ...fields }) =>
+          server.standIn.insertAnimal({ fields })
+      )
+      await server.sync('recent')
 
-    for (const [index, member] of members.entries()) {
-      const shown = new Set(numbersOf((await Promise.all(searches[index].map(listed))).flat()))
-      const expected = numbersOf(arrived).filter(noticeNo => shown.has(noticeNo))
-      expect(numbersOf((await member.inbox()).filter(({ read }) => !read))).toEqual(expected)
-      told.yes += expected.length
-      told.no += arrived.length - expected.length
+      for (const [index, member] of members.entries()) {
+        const shown = new Set(numbersOf((await Promise.all(searches[index].map(listed))).flat()))
+        const expected = numbersOf(arrived).filter(noticeNo => shown.has(noticeNo))
+        expect(numbersOf((await member.inbox()).filter(({ read }) => !read))).toEqual(expected)
+        told.yes += expected.length
+        told.no += arrived.length - expected.length
+      }
     }
-  })
+  )
   await fc.assert(holds, { seed: 19, numRuns: 20, endOnFailure: true })
   expect(Math.min(told.yes, told.no)).toBeGreaterThan(50)
 })

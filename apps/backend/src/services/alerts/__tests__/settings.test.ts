@@ -36,12 +36,26 @@ test('a region alert is added, listed and removed', async () => {
 test('the same search is a duplicate in any order, and in the form of a region alert', async () => {
   const member = await newMember(server)
   const add = filter => member.call('POST', '/subscriptions', { filter })
-  const added = await add({ colour: ['white', 'black'], q: 'Small poodle', near: seoul, withinKm: 40 })
-  expect(added.body).toMatchObject({ filter: { colour: ['black', 'white'] }, regionCode: seoul, kind: 'all' })
+  const added = await add({
+    colour: ['white', 'black'],
+    q: 'Small poodle',
+    near: seoul,
+    withinKm: 40,
+  })
+  expect(added.body).toMatchObject({
+    filter: { colour: ['black', 'white'] },
+    regionCode: seoul,
+    kind: 'all',
+  })
   await member.subscribe(seoul, 'cat')
 
   const repeats = [
-    await add({ withinKm: 40, near: seoul, q: 'poodle  small', colour: ['black', 'white', 'black'] }),
+    await add({
+      withinKm: 40,
+      near: seoul,
+      q: 'poodle  small',
+      colour: ['black', 'white', 'black'],
+    }),
     await add({ region: [seoul], kind: 'cat', sort: 'endingSoon', tag: [] }),
   ]
   expect(outcomes(repeats)).toEqual(['subscription_exists', 'subscription_exists'])
@@ -69,8 +83,13 @@ test("an alert's search is replaced, unless another alert has the new one", asyn
   const member = await newMember(server)
   const { id } = (await member.subscribe(seoul, 'dog')).body
   await member.subscribe(seoul, 'other')
-  const edit = kind => member.call('PUT', `/subscriptions/${id}`, { filter: { region: [seoul], kind } })
-  expect(outcomes([await edit('cat'), await edit('cat'), await edit('other')])).toEqual([200, 200, 'subscription_exists'])
+  const edit = kind =>
+    member.call('PUT', `/subscriptions/${id}`, { filter: { region: [seoul], kind } })
+  expect(outcomes([await edit('cat'), await edit('cat'), await edit('other')])).toEqual([
+    200,
+    200,
+    'subscription_exists',
+  ])
 
   server.standIn.insertAnimal({ kind: 'dog' })
   const { noticeNo } = await admit({ kind: 'cat' })
@@ -98,7 +117,11 @@ test('interested-animal alerts are on until they are switched off', async () => 
   const [member, other] = [await newMember(server), await newMember(server)]
   await member.call('PATCH', '/alert-prefs', { interestedAlerts: false })
   expect((await member.call('GET', '/alert-prefs')).body).toMatchObject({ interestedAlerts: false })
-  expect((await other.call('GET', '/alert-prefs')).body).toEqual({ interestedAlerts: true, mailAlerts: false, mailAvailable: true })
+  expect((await other.call('GET', '/alert-prefs')).body).toEqual({
+    interestedAlerts: true,
+    mailAlerts: false,
+    mailAvailable: true,
+  })
   expect((await member.call('PATCH', '/alert-prefs', {})).status).toBe(400)
 })
 

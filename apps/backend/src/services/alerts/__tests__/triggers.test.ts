@@ -50,7 +50,14 @@ describe('newInRegion', () => {
     await server.sync('recent')
 
     expect(await members[0].inbox()).toMatchObject([
-      { type: 'newInRegion', noticeNo, title: 'White Poodle, 3 kg', body: expect.stringContaining('New dog in Gangnam-gu, Seoul'), read: false, animal: { displayNoticeNo: noticeNo, imageUrls: expect.any(Array) } },
+      {
+        type: 'newInRegion',
+        noticeNo,
+        title: 'White Poodle, 3 kg',
+        body: expect.stringContaining('New dog in Gangnam-gu, Seoul'),
+        read: false,
+        animal: { displayNoticeNo: noticeNo, imageUrls: expect.any(Array) },
+      },
     ])
     expect(await members[1].inbox()).toMatchObject([
       { title: '흰색 푸들, 3kg', body: '서울특별시 강남구에 새 강아지 공고가 올라왔어요.' },
@@ -126,8 +133,18 @@ describe('a notice whose end has moved', () => {
 
     const moved = (from, to) => expect.stringMatching(`${inKorean(from)}에서 .*${inKorean(to)}로`)
     expect(await watcher.inbox()).toMatchObject([
-      { type: 'statusChanged', reason: 'noticeShortened', title: '공고 단축: 흰색 푸들, 3kg', body: moved(20, 2) },
-      { type: 'statusChanged', reason: 'noticeExtended', title: '공고 연장: 흰색 푸들, 3kg', body: moved(9, 20) },
+      {
+        type: 'statusChanged',
+        reason: 'noticeShortened',
+        title: '공고 단축: 흰색 푸들, 3kg',
+        body: moved(20, 2),
+      },
+      {
+        type: 'statusChanged',
+        reason: 'noticeExtended',
+        title: '공고 연장: 흰색 푸들, 3kg',
+        body: moved(9, 20),
+      },
     ])
     expect(await muted.inbox()).toEqual([])
   })

@@ -33,8 +33,13 @@ export function letterOf({ language, listed, total, publicUrl, unsubscribeUrl }:
     paragraphs.push(t('alerts.mail.more', { others: total - listed.length, url }))
   }
   return {
-    subject: total > 1 ? t('alerts.mail.several', { total, title }) : t('alerts.mail.one', { title }),
-    text: [...paragraphs, t('alerts.mail.credit'), t('alerts.mail.footer', { url: unsubscribeUrl })].join('\n\n'),
+    subject:
+      total > 1 ? t('alerts.mail.several', { total, title }) : t('alerts.mail.one', { title }),
+    text: [
+      ...paragraphs,
+      t('alerts.mail.credit'),
+      t('alerts.mail.footer', { url: unsubscribeUrl }),
+    ].join('\n\n'),
     headers: {
       'List-Unsubscribe': `<${unsubscribeUrl}>`,
       'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',

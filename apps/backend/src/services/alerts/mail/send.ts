@@ -54,7 +54,10 @@ export async function mailRounds(context: Context, mailer: Mailer, catalogue: Ca
   const due = await db
     .select({ id: userId, through: max(notifications.round).mapWith(Number) })
     .from(alertPrefs)
-    .innerJoin(notifications, and(eq(notifications.userId, userId), gt(notifications.round, mailedThrough)))
+    .innerJoin(
+      notifications,
+      and(eq(notifications.userId, userId), gt(notifications.round, mailedThrough))
+    )
     .groupBy(userId)
     .orderBy(sql`random()`)
 

@@ -7,40 +7,35 @@ import { markAllRead } from '@/hooks/alerts/use-inbox'
 import { useUnreadCount } from '@/hooks/alerts/use-unread-count'
 import { useOnline } from '@/hooks/network/use-online'
 import { showFailure } from '@/store/ui/toast'
-import { spacing, TOUCH_TARGET } from '@/theme'
+import { spacing } from '@/theme'
 
-export function InboxHeading() {
+export function UnreadLine() {
   const { t } = useTranslation()
   const online = useOnline()
   const unread = useUnreadCount()
-  const clear = useMutation({
-    mutationFn: markAllRead,
-    onError: showFailure,
-  })
+  const clear = useMutation({ mutationFn: markAllRead, onError: showFailure })
 
+  if (unread === 0) return null
   return (
-    <View style={styles.heading}>
-      <Text variant="heading" level={2}>
-        {t('alerts.inbox.title')}
+    <View style={styles.line}>
+      <Text variant="small" color="textSecondary">
+        {t('alerts.inbox.unreadTotal', { unread })}
       </Text>
-      {unread > 0 && (
-        <TextButton
-          label={t('alerts.inbox.markAllRead')}
-          disabled={!online || clear.isPending}
-          onPress={() => clear.mutate()}
-        />
-      )}
+      <TextButton
+        label={t('alerts.inbox.markAllRead')}
+        disabled={!online || clear.isPending}
+        onPress={() => clear.mutate()}
+      />
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  heading: {
+  line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.lg,
-    minHeight: TOUCH_TARGET,
   },
 })

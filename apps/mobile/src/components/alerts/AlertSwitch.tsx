@@ -1,3 +1,4 @@
+import type { AlertPrefs, AlertPrefsChange } from '@adoption/shared'
 import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet, Switch } from 'react-native'
 import { Card } from '@/components/ui/Card'
@@ -6,13 +7,18 @@ import { useSetAlertPrefs } from '@/hooks/alerts/use-alert-settings'
 import { useOnline } from '@/hooks/network/use-online'
 import { spacing, useColors } from '@/theme'
 
-export function InterestedSwitch({ saved }: { readonly saved: boolean }) {
+interface Props {
+  readonly name: keyof AlertPrefsChange
+  readonly prefs: AlertPrefs
+}
+
+export function AlertSwitch({ name, prefs }: Props) {
   const { t } = useTranslation()
   const { brand, outline, onScrim } = useColors()
   const online = useOnline()
   const setPrefs = useSetAlertPrefs()
-  const on = setPrefs.isPending ? setPrefs.variables.interestedAlerts : saved
-  const flip = () => setPrefs.mutate({ interestedAlerts: !on })
+  const on = setPrefs.isPending ? setPrefs.variables[name] : prefs[name]
+  const flip = () => setPrefs.mutate({ [name]: !on })
   // The second is the web's name for the colour while on.
   const thumb = { thumbColor: onScrim, activeThumbColor: onScrim }
 
@@ -25,15 +31,15 @@ export function InterestedSwitch({ saved }: { readonly saved: boolean }) {
         onPress={online ? flip : undefined}
         style={styles.words}
       >
-        <Text variant="bodyStrong">{t('alerts.interested.title')}</Text>
+        <Text variant="bodyStrong">{t(`alerts.${name}.title`)}</Text>
         <Text variant="small" color="textSecondary">
-          {t('alerts.interested.text')}
+          {t(`alerts.${name}.text`)}
         </Text>
       </Pressable>
       <Switch
         {...thumb}
         // A phone's switch takes no `aria-label`.
-        accessibilityLabel={t('alerts.interested.title')}
+        accessibilityLabel={t(`alerts.${name}.title`)}
         value={on}
         disabled={!online}
         trackColor={{ true: brand, false: outline }}
