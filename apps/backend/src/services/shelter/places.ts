@@ -10,6 +10,8 @@ const ID_LENGTH = 12
 /** Each district registers a shelter under a number of its own. This tells which are one place. */
 export function createPlaces(regions: Regions) {
   const byMark = new Map<string, string>()
+  /** A few hundred spellings cover every animal. */
+  const bySpelling = new Map<string, string>()
 
   const idOf = (marks: string[]) =>
     marks.map(mark => byMark.get(mark)).find(Boolean) ??
@@ -19,9 +21,13 @@ export function createPlaces(regions: Regions) {
     find: (name: string, address: string) => idOf(identityOf(regions, name, address).marks),
     /** As `find`, and from now on the place is also known by this name and this address. */
     enter(name: string, address: string, knownId?: string) {
+      const spelling = `${name}\n${address}`
+      const entered = bySpelling.get(spelling)
+      if (entered) return entered
       const { marks } = identityOf(regions, name, address)
       const id = knownId ?? idOf(marks)
       for (const mark of marks) if (!byMark.has(mark)) byMark.set(mark, id)
+      bySpelling.set(spelling, id)
       return id
     },
   }

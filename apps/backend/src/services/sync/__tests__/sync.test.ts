@@ -36,6 +36,7 @@ test('the first import announces nothing, even after a sync that found no animal
 })
 
 test('a new intake is announced and listed first, and an old record that turns up is not', async () => {
+  wait(HALF_HOUR_MS)
   const fresh = server.standIn.insertAnimal()
   server.standIn.insertAnimal({ foundDate: daysAgo(100) })
   expect(await server.sync()).toMatchObject({ added: 2, updated: 0 })
