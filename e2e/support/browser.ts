@@ -1,6 +1,7 @@
 import which from 'which'
 
-const onPath = ['chromium', 'chromium-browser', 'google-chrome']
+// The headless shell is the same engine without a window's parts, and takes less time.
+const onPath = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
   .map(name => which.sync(name, { nothrow: true }))
   .find(path => path !== null)
 
