@@ -9,8 +9,7 @@ const LATEST_START_DAYS = 180
 const YEAR_DAYS = 365
 const MISSING_LISTED_DAYS = 3
 
-export type NoticeDates = Pick<Animal, 'foundDate' | 'noticeStart' | 'noticeEnd'> &
-  Partial<Pick<Animal, 'noticeChanges'>>
+export type NoticeDates = Pick<Animal, 'foundDate' | 'noticeStart' | 'noticeEnd' | 'noticeChanges'>
 
 export interface NoticePeriod {
   start: Day
@@ -43,7 +42,7 @@ export interface Countdown extends NoticePeriod {
 
 function credibleEnd(start: Day, { noticeEnd: end, noticeChanges }: NoticeDates) {
   if (end === null || end < start) return null
-  const movedAt = noticeChanges?.at(-1)?.seenAt
+  const movedAt = noticeChanges.at(-1)?.seenAt
   const setOn = movedAt ? koreaDay(new Date(movedAt)) : start
   return daysBetween(setOn, end) < YEAR_DAYS ? end : null
 }
@@ -61,7 +60,7 @@ export function noticePeriod(dates: NoticeDates): NoticePeriod {
   const claimEnd = addDays(start, CLAIM_DAYS)
   const statedEnd = credibleEnd(start, dates)
   // A slip in a second extension does not undo the first.
-  const end = statedEnd ?? (dates.noticeEnd && dates.noticeChanges?.at(-1)?.to) ?? claimEnd
+  const end = statedEnd ?? (dates.noticeEnd && dates.noticeChanges.at(-1)?.to) ?? claimEnd
   const sameDay = end === start
   const ownerHasUntil = end > claimEnd ? end : claimEnd
   return {
@@ -76,7 +75,7 @@ export function noticePeriod(dates: NoticeDates): NoticePeriod {
 
 /** The changes of a notice, once its record has been seen with these dates. */
 export function noticeChangesAfter(old: NoticeDates, dates: NoticeDates, seenAt: string) {
-  const { noticeChanges: earlier = [] } = old
+  const earlier = old.noticeChanges
   if (dates.noticeEnd === null || dates.noticeEnd === old.noticeEnd) return earlier
   const change = { seenAt, from: noticePeriod(old).end, to: dates.noticeEnd }
   const noticeChanges = [...earlier, change]

@@ -12,8 +12,6 @@ import type { SyncScope } from './schedule'
 import { planSearches } from './searches'
 import { createWriter, type ChangeHook, type SyncDeps } from './writer'
 
-export { BATCH_SIZE } from './writer'
-
 const MALFORMED_LOGGED = 20
 
 interface Run {

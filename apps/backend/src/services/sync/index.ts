@@ -12,7 +12,7 @@ import { dueScope, type SyncScope } from './schedule'
 import { announce, callsOn, countCall, readSyncState, type SyncState } from '../../db/sync-state'
 import { createWriter, type ChangeHook, type SyncDeps } from './writer'
 
-export type { AnimalChanges, ChangedAnimal, ChangeHook } from './writer'
+export type { AnimalChanges, ChangeHook } from './writer'
 
 export interface Sync {
   /**

@@ -12,14 +12,12 @@ import { storeAnimals } from './store'
 /** The embedded database holds up every other query while it writes a batch. */
 export const BATCH_SIZE = { embedded: 200, postgres: 1000 }
 
-export type ChangedAnimal = AnimalRow
-
 export interface AnimalChanges {
   /** Seen for the first time, with a notice that has just been published. */
-  added: ChangedAnimal[]
-  statusChanged: ChangedAnimal[]
+  added: AnimalRow[]
+  statusChanged: AnimalRow[]
   /** In care, with a new last entry in `noticeChanges`. */
-  noticeChanged: ChangedAnimal[]
+  noticeChanged: AnimalRow[]
 }
 
 /**
