@@ -29,12 +29,11 @@ test('the list and its details survive one offline launch after another', async 
     await expect(page.getByText(/Last updated .* ago/)).toBeVisible()
     await cards(page).first().click()
     await expect(page.getByText(first.displayNoticeNo)).toBeVisible()
-    // The cache must be written again after the failed calls, as that is what used to empty it.
-    await page.waitForFunction(since => {
-      const { timestamp, clientState } = JSON.parse(localStorage.getItem('query-cache'))
-      const list = clientState.queries.find(({ queryKey }) => queryKey[0] === 'animals')
-      return timestamp > since && list.state.errorUpdatedAt > since
-    }, launch)
+    // The cache must be written again after the failed calls, which must not empty it.
+    await page.waitForFunction(
+      since => JSON.parse(localStorage.getItem('query-cache')).timestamp > since,
+      launch
+    )
   }
 })
 
@@ -56,20 +55,28 @@ test('a relaunch shows the saved list, and then what is new, however soon it com
   await expect(page.getByText(`${total + 1} animals`)).toBeVisible()
 })
 
-test('a saved list that cannot be drawn gives Retry, which fetches it afresh', async ({
+test('saved animals that lack a field still show, and undrawable ones give Retry', async ({
   page,
   server,
 }) => {
   const [first] = (await server.call('GET', '/animals')).body.items
   await page.goto('/')
   await cacheSaved(page, first.noticeNo)
-  await page.goto('/about')
-  await page.evaluate(() => {
-    const saved = localStorage.getItem('query-cache')
-    localStorage.setItem('query-cache', saved.replaceAll('"imageUrls"', '"lost"'))
-  })
+  async function relaunchWith(text, replacement) {
+    await page.goto('/app/metadata.json')
+    await page.evaluate(
+      edit => (localStorage['animals.front'] = localStorage['animals.front'].replaceAll(...edit)),
+      [text, replacement]
+    )
+    await page.goto('/app/')
+  }
 
-  await page.goto('/')
+  await blockApi(page)
+  await relaunchWith('"imageUrls"', '"lost"')
+  await expect(cards(page).first()).toBeVisible()
+
+  await page.unrouteAll()
+  await relaunchWith('"foundDate":"', '"foundDate":"never')
   await button(page, 'Retry').click()
   await expect(cards(page).first()).toBeVisible()
 })
@@ -92,13 +99,32 @@ test("a Wi-Fi sign-in page is not taken for the server's answer", async ({ page 
   await expect(page.getByText(/The server cannot be reached/)).toBeVisible()
 })
 
-test('a filter chosen offline leads back to the saved list', async ({ page, context }) => {
+test('offline, any search is answered from the saved animals, and Detail says how old it is', async ({
+  page,
+  server,
+  context,
+}) => {
+  await addAnimal(server, { kind: 'dog', breed: '페키니즈' })
+  const readerLoaded = page.waitForResponse(async response => {
+    const isScript = response.request().resourceType() === 'script'
+    return isScript && /["'.]readSearch["'=]/.test(await response.text())
+  })
   await page.goto('/')
   await expect(cards(page).first()).toBeVisible()
+  await readerLoaded
   await context.setOffline(true)
-  await button(page, 'Sort: Newest').click()
-  await button(page, 'Show the saved list').click()
-  await expect(cards(page).first()).toBeVisible()
+
+  await page.getByRole('searchbox').fill('pekingeze')
+  await expect(page.getByText(/^Offline: 1 of \d+ saved animals$/)).toBeVisible()
+  await cards(page).click()
+  await expect(page.getByText('Last updated 1 minute ago.')).toBeInViewport()
+  await button(page, 'Back').click()
+
+  await page.getByRole('searchbox').fill('zzzz')
+  await expect(page.getByText('No saved animal matches')).toBeVisible()
+  await context.setOffline(false)
+  await expect(page.getByText('No animals match')).toBeVisible()
+  await expect(page.getByRole('searchbox')).toHaveValue('zzzz')
 })
 
 test('scrolling a cached list does not cancel its refresh, which asks for one page', async ({

@@ -46,9 +46,12 @@ export async function blockApi(page) {
   await page.routeWebSocket(/socket\.io/, socket => socket.close())
 }
 
-/** Waits until the saved query cache holds this text. */
+/** Waits until this text is saved for the next launch's first screen, or in the query cache. */
 export const cacheSaved = (page, text) =>
-  page.waitForFunction(wanted => localStorage.getItem('query-cache')?.includes(wanted), text)
+  page.waitForFunction(
+    wanted => ['animals.front', 'query-cache'].some(key => localStorage[key]?.includes(wanted)),
+    text
+  )
 
 export async function expectAccessible(page) {
   const { violations } = await new AxeBuilder({ page }).analyze()

@@ -7,10 +7,12 @@ import { ToastHost } from '@/components/ui/ToastHost'
 import { onForeground } from './lib/platform/on-foreground'
 import { watchConnection } from './lib/network/watch-connection'
 import { RootNavigator } from '@/navigation/RootNavigator'
+import { AnimalEffects } from '@/providers/AnimalEffects'
 import { CrashBoundary } from '@/providers/CrashBoundary'
 import { QueryProvider } from '@/providers/QueryProvider'
 import { RestoreGate } from '@/providers/RestoreGate'
 import { WishlistEffects } from '@/providers/WishlistEffects'
+import { keepChecking } from './store/animal/keep-checking'
 import { applyLanguage } from './store/device/preferences'
 import { keepTodayCurrent } from './store/device/today'
 import { useColors } from '@/theme'
@@ -19,6 +21,7 @@ export function App() {
   const colors = useColors()
   useEffect(() => watchConnection(), [])
   useEffect(() => keepTodayCurrent(), [])
+  useEffect(() => keepChecking(), [])
   useEffect(() => onForeground(applyLanguage), [])
 
   return (
@@ -31,6 +34,7 @@ export function App() {
             <CrashBoundary>
               <RootNavigator />
             </CrashBoundary>
+            <AnimalEffects />
           </RestoreGate>
           <ToastHost />
           <ConfirmationHost />

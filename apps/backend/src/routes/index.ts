@@ -4,6 +4,7 @@ import { accountRoutes } from './account'
 import { alertRoutes } from './alerts'
 import { animalRoutes } from './animals'
 import { feedRoutes } from './feed'
+import { freshnessRoutes } from './freshness'
 import { operatorRoutes } from './operator'
 import { galleryRoutes } from './gallery'
 import type { Route } from './route'
@@ -11,6 +12,7 @@ import { wishlistRoutes } from './wishlist'
 
 export const allRoutes = (services: Services): Route[] => [
   ...animalRoutes(services),
+  ...freshnessRoutes(services),
   ...galleryRoutes(services),
   ...aboutRoutes(services.context),
   ...accountRoutes(services),

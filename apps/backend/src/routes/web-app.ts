@@ -12,6 +12,16 @@ function setHeaders(res: ServerResponse, file: string) {
   )
 }
 
+/** A messenger may cut a link in the middle of an escape. It names no file, and the app says so. */
+function isCutShort(path: string) {
+  try {
+    decodeURIComponent(path)
+    return false
+  } catch {
+    return true
+  }
+}
+
 export function webAppRouter() {
   const files = serveCompressed(webAppFolder, {
     enableBrotli: true,
@@ -20,8 +30,8 @@ export function webAppRouter() {
   })
   return Router()
     .get('/', (_req, res) => res.redirect('/app/'))
-    .use('/app', files)
-    .get('/app/*screen', (req, res, next) => {
+    .use('/app', (req, res, next) => (isCutShort(req.path) ? next() : files(req, res, next)))
+    .get(/^\/app\//, (req, res, next) => {
       // A missing script must fail as such, not arrive as a page.
       if (HASHED_NAME.test(req.path)) return next()
       setHeaders(res, 'index.html')

@@ -7,6 +7,7 @@ import * as detail from './messages/detail'
 import * as errors from './messages/errors'
 import * as feed from './messages/feed'
 import * as gallery from './messages/gallery'
+import * as list from './messages/list'
 import * as notice from './messages/notice'
 import * as wishlist from './messages/wishlist'
 
@@ -20,6 +21,7 @@ export const catalogue = (language: Language) => ({
   errors: errors[language],
   feed: feed[language],
   gallery: gallery[language],
+  list: list[language],
   notice: notice[language],
   wishlist: wishlist[language],
 })

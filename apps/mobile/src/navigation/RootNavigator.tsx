@@ -29,6 +29,7 @@ const PostDetail = onDemand(
 const ComposePost = onDemand(
   async () => (await import('@/screens/feed/ComposePostScreen')).ComposePostScreen
 )
+const NotFound = onDemand(async () => (await import('@/screens/NotFoundScreen')).NotFoundScreen)
 
 const Stack = createNativeStackNavigator<RootRoutes>()
 const PRELOAD_AFTER_MS = 1500
@@ -89,6 +90,7 @@ export function RootNavigator() {
         <Stack.Screen name="Nickname" component={Nickname} />
         <Stack.Screen name="PostDetail" component={PostDetail} />
         <Stack.Screen name="ComposePost" component={ComposePost} />
+        <Stack.Screen name="NotFound" component={NotFound} />
       </Stack.Navigator>
       <NavigatingEffects />
     </NavigationContainer>

@@ -1,10 +1,14 @@
-import type { LinkingOptions } from '@react-navigation/native'
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native'
 import { createURL } from 'expo-linking'
 import { serverUrl } from '@/lib/network/server-url'
 import type { RootRoutes } from '@/lib/navigation/routes'
 
 export const linking: LinkingOptions<RootRoutes> = {
   prefixes: [createURL('/'), 'adoption://', serverUrl],
+  // Not a `*` screen, which matches no link that is cut in the middle of an escape.
+  getStateFromPath: (path, config) =>
+    getStateFromPath(path, config) ??
+    (/^\/?app\//.test(path) ? getStateFromPath('app/not-found', config) : undefined),
   config: {
     path: 'app',
     // A link opens above the tabs, so that Back has somewhere to go.
@@ -22,6 +26,7 @@ export const linking: LinkingOptions<RootRoutes> = {
       AnimalDetail: 'animals/:noticeNo',
       ShelterMap: 'animals/:noticeNo/map',
       PhotoViewer: 'photos',
+      NotFound: 'not-found',
       SignIn: 'sign-in',
       Nickname: 'nickname',
       PostDetail: 'posts/:postId',

@@ -3,6 +3,12 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary'
 import { ScrollView, StyleSheet } from 'react-native'
 import { ErrorMessage } from '@/components/ui/ErrorMessage'
 import { queryClient } from '@/lib/cache/query-client'
+import { forgetAnimals } from '@/store/animal/storage/save'
+
+function emptyCache() {
+  queryClient.clear()
+  forgetAnimals()
+}
 
 function Crashed({ error, resetErrorBoundary }: FallbackProps) {
   return (
@@ -18,7 +24,7 @@ function Crashed({ error, resetErrorBoundary }: FallbackProps) {
  */
 export function CrashBoundary({ children }: { readonly children: ReactNode }) {
   return (
-    <ErrorBoundary FallbackComponent={Crashed} onReset={() => queryClient.clear()}>
+    <ErrorBoundary FallbackComponent={Crashed} onReset={emptyCache}>
       {children}
     </ErrorBoundary>
   )

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactNode } from 'react'
 import { usePreferences } from '@/store/device/preferences'
 import { useSavedSearch } from '@/store/browse/saved-search'
 import { restoreSession } from '@/store/account/session'
+import { restoreFirstScreen } from '@/store/animal/storage/restore'
 
 /** Holds the first screen until the device's storage is read, so it opens as it was left. */
 export function RestoreGate({ children }: { readonly children: ReactNode }) {
@@ -12,6 +13,7 @@ export function RestoreGate({ children }: { readonly children: ReactNode }) {
   useEffect(() => {
     void Promise.all([
       restoreSession(),
+      restoreFirstScreen(),
       usePreferences.persist.rehydrate(),
       useSavedSearch.persist.rehydrate(),
     ]).then(() => setRestored(true))

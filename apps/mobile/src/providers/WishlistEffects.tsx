@@ -1,5 +1,4 @@
 import { useEffect } from 'react'
-import { showEverywhere } from '@/hooks/animal/animal-cache'
 import { onOnlineChange } from '@/lib/network/connection'
 import { onForeground } from '@/lib/platform/on-foreground'
 import { onForeignWrite } from '@/lib/platform/on-foreign-write'
@@ -7,7 +6,6 @@ import { onMemberEvent, onSocketConnect } from '@/lib/network/socket'
 import { onAccountDeleted, useSession } from '@/store/account/session'
 import { wishlist } from '@/store/wishlist'
 import { localSlot } from '@/store/wishlist/engine/format'
-import { onAnimalsLookedUp } from '@/store/wishlist/transport'
 
 function followSession() {
   const { restored, member, token } = useSession.getState()
@@ -22,8 +20,6 @@ export function WishlistEffects() {
       useSession.subscribe(followSession),
       onAccountDeleted(wishlist.forget),
       onMemberEvent('wishlistChanged', wishlist.receiveUpdate),
-      onMemberEvent('wishlistStatusChanged', ({ animals }) => showEverywhere(animals)),
-      onAnimalsLookedUp(showEverywhere),
       onSocketConnect(wishlist.reconnected),
       onForeground(wishlist.reconnected),
       onOnlineChange(online => online && wishlist.reconnected()),

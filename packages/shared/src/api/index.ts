@@ -4,6 +4,7 @@ import { alertApi } from './alerts'
 import { animalApi } from './animal'
 import { browseApi } from './browse'
 import { feedApi } from './feed'
+import { freshnessApi } from './freshness'
 import { operatorApi } from './operator'
 import { galleryApi } from './gallery'
 import { regionApi } from './regions'
@@ -13,6 +14,7 @@ import { wishlistApi } from './wishlist'
 export const api = {
   ...browseApi,
   ...animalApi,
+  ...freshnessApi,
   ...galleryApi,
   ...regionApi,
   ...shelterApi,

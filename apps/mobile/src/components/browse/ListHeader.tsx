@@ -4,7 +4,6 @@ import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { StaleNotice } from '@/components/animal/StaleNotice'
 import { UrgentShortcuts } from './UrgentShortcuts'
 import { Text } from '@/components/ui/Text'
 import { TextButton } from '@/components/ui/TextButton'
@@ -16,26 +15,16 @@ interface Props {
   readonly filter: AnimalFilter
   readonly loading: boolean
   readonly total: number | undefined
-  readonly syncedAt: string | null
   readonly urgent: AnimalPage['urgent'] | undefined
   readonly onChange: (change: Partial<AnimalFilter>) => void
   readonly onOpenFilters: () => void
 }
 
-export function ListHeader({
-  filter,
-  loading,
-  total,
-  syncedAt,
-  urgent,
-  onChange,
-  onOpenFilters,
-}: Props) {
+export function ListHeader({ filter, loading, total, urgent, onChange, onOpenFilters }: Props) {
   const { t } = useTranslation()
   const sort = t(`browse.sort.${filter.sort}`)
   return (
     <View style={styles.header}>
-      <StaleNotice syncedAt={syncedAt} />
       <FilterChips filter={filter} onChange={onChange} onOpen={onOpenFilters} />
       {(urgent || loading) && filter.stage === 'inCare' && (
         <UrgentShortcuts counts={urgent} onChoose={onChange} />

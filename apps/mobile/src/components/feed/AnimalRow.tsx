@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/Icon'
 import { Tappable, type TappableProps } from '@/components/ui/Tappable'
 import { Text } from '@/components/ui/Text'
 import { useAnimalWords } from '@/hooks/animal/use-animal-words'
+import { useCurrent } from '@/hooks/animal/use-copies'
 import { photosOf } from '@/lib/gallery/photos'
 import { makeStyles, radius, spacing, TOUCH_TARGET } from '@/theme'
 
@@ -14,7 +15,8 @@ interface Props extends TappableProps {
   readonly animal: Animal
 }
 
-export function AnimalRow({ animal, style, ...props }: Props) {
+export function AnimalRow({ animal: linked, style, ...props }: Props) {
+  const [animal = linked] = useCurrent([linked])
   const styles = useStyles()
   const { breed, status } = useAnimalWords(animal)
   const photo = photosOf(animal)[animal.coverIndex ?? 0]

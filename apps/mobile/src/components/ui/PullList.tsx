@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list'
-import { useState, type Ref } from 'react'
-import { PullControl } from './PullControl'
+import type { Ref } from 'react'
+import { usePullControl } from './use-pull-control'
 
 export interface PullListProps<Item> extends Omit<
   FlashListProps<Item>,
@@ -15,19 +15,13 @@ const NOT_HELD = { disabled: true }
 
 /** A recycling list that reloads when pulled down. */
 export function PullList<Item>({ onPull, ...props }: PullListProps<Item>) {
-  const [refreshing, setRefreshing] = useState(false)
-
-  function refresh() {
-    setRefreshing(true)
-    void onPull().finally(() => setRefreshing(false))
-  }
-
+  const pullControl = usePullControl(onPull)
   return (
     <FlashList
       // Left on, it holds the scroll position and so hides what is new at the top.
       maintainVisibleContentPosition={NOT_HELD}
       keyboardShouldPersistTaps="handled"
-      refreshControl={<PullControl refreshing={refreshing} onRefresh={refresh} />}
+      refreshControl={pullControl}
       {...props}
     />
   )

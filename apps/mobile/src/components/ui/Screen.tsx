@@ -9,6 +9,7 @@ import { makeStyles, readingColumn, spacing, TOUCH_TARGET, useLargeText } from '
 import { IconButton } from './IconButton'
 import { OfflineBanner } from './OfflineBanner'
 import { Text } from './Text'
+import { ToastClearance } from './ToastClearance'
 
 interface Props {
   readonly title: string
@@ -66,7 +67,7 @@ export function Screen({ title, tab, wide, actions, footer, children }: Props) {
       <View style={[styles.content, column, !footer && homeBar]}>{children}</View>
       {footer ? (
         <View style={[styles.footer, homeBar]}>
-          <View style={[styles.footerContent, readingColumn]}>{footer}</View>
+          <ToastClearance style={[styles.footerContent, readingColumn]}>{footer}</ToastClearance>
         </View>
       ) : null}
     </KeyboardAvoidingView>

@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useBackCloses } from '@/hooks/ui/use-back-closes'
 import { makeStyles, radius, readingColumn, spacing, useLargeText } from '@/theme'
 import { IconButton } from './IconButton'
 import { Overlay, type OverlayProps } from './Overlay'
@@ -14,16 +15,19 @@ import { Text } from './Text'
 interface Props extends OverlayProps {
   /** Its share of the window. Sized by its content, the sheet can open as a sliver. */
   readonly height?: `${number}%`
+  /** Stays in view between the title and the content. */
+  readonly pinned?: ReactNode
   readonly footer?: ReactNode
 }
 
 /** A bottom sheet, open while mounted. */
-export function Sheet({ title, onClose, height = '88%', footer, children }: Props) {
+export function Sheet({ title, onClose, height = '88%', pinned, footer, children }: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
   const largeText = useLargeText()
   const reducedMotion = useReducedMotion()
   const { top, bottom } = useSafeAreaInsets()
+  useBackCloses(onClose)
 
   return (
     <Overlay title={title} onClose={onClose}>
@@ -54,7 +58,13 @@ export function Sheet({ title, onClose, height = '88%', footer, children }: Prop
               </Text>
               <IconButton icon={X} label={t('common.close')} onPress={onClose} />
             </View>
-            <BottomSheetScrollView tabIndex={0} contentContainerStyle={styles.content}>
+            {pinned}
+            <BottomSheetScrollView
+              keyboardShouldPersistTaps="handled"
+              automaticallyAdjustKeyboardInsets
+              tabIndex={0}
+              contentContainerStyle={styles.content}
+            >
               {children}
             </BottomSheetScrollView>
             {footer ? <View style={styles.footer}>{footer}</View> : null}

@@ -1,14 +1,14 @@
 import { useEffect } from 'react'
 import { KeyboardAvoidingView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { hideToast, useToast } from '@/store/ui/toast'
+import { hideToast, useFooterHeight, useToast } from '@/store/ui/toast'
 import { makeStyles, radius, readingColumn, spacing, TOUCH_TARGET } from '@/theme'
 import { Tappable } from './Tappable'
 import { Text } from './Text'
 
 const SHOWN_MS = 4000
 const SHOWN_WITH_ACTION_MS = 7000
-const CLEAR_OF_TAB_BAR = 76
+const TAB_BAR_HEIGHT = 60
 
 /** Always mounted, since it must know of a keyboard that opened before the toast. */
 export function ToastHost() {
@@ -24,6 +24,7 @@ export function ToastHost() {
 function CurrentToast() {
   const styles = useStyles()
   const { toast } = useToast()
+  const marginBottom = Math.max(TAB_BAR_HEIGHT, useFooterHeight()) + spacing.lg
 
   useEffect(() => {
     if (!toast) return
@@ -34,7 +35,7 @@ function CurrentToast() {
   if (!toast) return null
   const { message, action } = toast
   return (
-    <View role="alert" style={styles.toast}>
+    <View role="alert" style={[styles.toast, { marginBottom }]}>
       <Text variant="small" color="page" style={styles.message}>
         {message}
       </Text>
@@ -68,7 +69,6 @@ const useStyles = makeStyles(colors => ({
     ...readingColumn,
     flexDirection: 'row',
     alignItems: 'center',
-    marginBottom: CLEAR_OF_TAB_BAR,
     borderRadius: radius.control,
     backgroundColor: colors.text,
   },

@@ -21,7 +21,6 @@ export const useSignInMethods = () =>
   useQuery({
     queryKey: ['sign-in-methods'],
     queryFn: () => request(api.getSignInMethods, {}),
-    meta: { keep: 'never' },
   })
 
 export const sendCode = (email: string) =>

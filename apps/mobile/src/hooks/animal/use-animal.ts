@@ -1,23 +1,25 @@
+import { api } from '@adoption/shared'
 import { useQuery } from '@tanstack/react-query'
-import { useMemo } from 'react'
-import { savedAnimal, useWishlistLoaded } from '@/store/wishlist'
-import { animalQuery, listedCopies } from './animal-cache'
+import { request } from '@/lib/network/api'
+import { keepAnimals } from '@/store/animal/copies'
+import { noticeSync } from '@/store/animal/freshness'
+import { useFollowed } from './use-copies'
 
-/** The newest copy on the device at once, also offline, and then the server's. */
+/** The device's copy at once, also offline. `query` asks the server for it as the screen opens. */
 export function useAnimal(noticeNo: string) {
-  const query = useQuery(animalQuery(noticeNo))
-  const { data, isFetchedAfterMount, isSuccess } = query
-  const confirmed = isFetchedAfterMount && isSuccess
-  const wishlistLoaded = useWishlistLoaded()
-
-  const animal = useMemo(() => {
-    if (confirmed) return data
-    const saved = wishlistLoaded ? savedAnimal(noticeNo) : undefined
-    const copies = [data, ...listedCopies(noticeNo), saved && { ...saved, syncedAt: null }]
-    return copies
-      .filter(copy => copy !== undefined)
-      .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt))[0]
-  }, [confirmed, data, noticeNo, wishlistLoaded])
-
-  return { animal, query }
+  const query = useQuery({
+    queryKey: ['animal', noticeNo],
+    staleTime: 0,
+    refetchOnWindowFocus: false,
+    async queryFn({ signal }) {
+      const params = { noticeNo }
+      const { syncedAt, ...animal } = await request(api.getAnimal, { params }, { signal })
+      keepAnimals([animal], syncedAt)
+      noticeSync(syncedAt)
+      return animal.noticeNo
+    },
+  })
+  // A link may spell the key otherwise than the server does.
+  const [copy] = useFollowed([query.data ?? noticeNo])
+  return { animal: copy?.animal, syncedAt: copy?.syncedAt ?? null, query }
 }

@@ -1,5 +1,6 @@
-import { api, placeName } from '@adoption/shared'
+import { api, createAtlas, placeName } from '@adoption/shared'
 import { useQuery } from '@tanstack/react-query'
+import { useMemo } from 'react'
 import { useLanguage } from '@/i18n'
 import { request } from '@/lib/network/api'
 import { regionPath } from '@/lib/browse/regions'
@@ -14,6 +15,11 @@ export const useRegions = () =>
     staleTime: ({ state }) => (state.data?.items.length ? HOUR_MS : 0),
     meta: { keep: 'always' },
   })
+
+export function useAtlas() {
+  const { data } = useRegions()
+  return useMemo(() => createAtlas(data), [data])
+}
 
 /** A region with its province, or nothing while it is unknown. */
 export function usePlaceName(code: string | null) {

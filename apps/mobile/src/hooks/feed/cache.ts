@@ -1,4 +1,4 @@
-import { api, type Animal, type Comment, type Post } from '@adoption/shared'
+import { api, type Comment, type Post } from '@adoption/shared'
 import {
   infiniteQueryOptions,
   queryOptions,
@@ -28,15 +28,12 @@ const listQuery = (name: 'listPosts' | 'listOwnPosts') =>
 
 export const postLists = { feed: listQuery('listPosts'), own: listQuery('listOwnPosts') }
 
-const OPENED_POSTS = ['member', 'post']
-
 /** It lives only while a screen shows it, so it is never older than a list's copy. */
 export const postQuery = (id: string) =>
   queryOptions({
-    queryKey: [...OPENED_POSTS, id],
+    queryKey: ['member', 'post', id],
     queryFn: ({ signal }) => request(api.getPost, { params: { id } }, { signal }),
     gcTime: 0,
-    meta: { keep: 'never' },
   })
 
 export const commentsQuery = (id: string) =>
@@ -88,15 +85,6 @@ export const updateListed = (id: string, fields: Partial<Post>) =>
 
 export const updatePost = (id: string, fields: Partial<Post>) =>
   revisePost(id, post => ({ ...post, ...fields }))
-
-export function updateLinkedAnimals(newest: (held: Animal) => Animal) {
-  const linkOf = ({ linkedAnimal }: Post) => linkedAnimal && newest(linkedAnimal)
-  const opened = queryClient
-    .getQueriesData<Post>({ queryKey: OPENED_POSTS })
-    .flatMap(([, post]) => post ?? [])
-  const outdated = [...listedPosts(), ...opened].filter(post => linkOf(post) !== post.linkedAnimal)
-  for (const { id } of outdated) revisePost(id, post => ({ ...post, linkedAnimal: linkOf(post) }))
-}
 
 export function listPost(post: Post) {
   for (const key of listKeys) {

@@ -1,10 +1,11 @@
-import type { AnimalFilter } from '@adoption/shared'
+import { createAtlas, NO_FILTER, sortAnimals, type AnimalFilter } from '@adoption/shared'
 import { useNavigationState } from '@react-navigation/native'
 import { useEffect, useMemo, useSyncExternalStore } from 'react'
 import { AppState } from 'react-native'
-import { byEndingSoon } from '@/lib/browse/animal-list'
+import { useCopies } from '@/store/animal/copies'
 import { useToday } from '@/store/device/today'
 import { wishlist } from '@/store/wishlist'
+import { markSeen, refreshWishlist } from '@/store/wishlist/animals'
 import { hasChanged, latestFirst } from '@/store/wishlist/core/copies'
 import { queueOf } from '@/store/wishlist/core/lists'
 
@@ -12,13 +13,13 @@ const ignoreChanges = () => () => {}
 
 /** Refreshes when a visit starts, and counts the changes as seen when it ends. */
 function visit() {
-  void wishlist.refresh()
+  void refreshWishlist()
   const appState = AppState.addEventListener('change', state => {
-    if (state === 'background') wishlist.markSeen()
+    if (state === 'background') markSeen()
   })
   return () => {
     appState.remove()
-    wishlist.markSeen()
+    markSeen()
   }
 }
 
@@ -30,18 +31,25 @@ export function useWishlistTab(sort: AnimalFilter['sort']) {
   // Behind another tab the list rests, so that a tap there renders nothing but hearts.
   const { subscribe, getState } = wishlist.store
   const state = useSyncExternalStore(chosen ? subscribe : ignoreChanges, getState)
-  const { hearts, copies, lists, loaded, failure } = state
+  const copies = useSyncExternalStore(
+    chosen ? useCopies.subscribe : ignoreChanges,
+    useCopies.getState
+  )
+  const { hearts, lists, loaded, failure } = state
   const today = useToday()
 
+  const animals = useMemo(() => {
+    const byAddition = latestFirst(hearts, copies)
+    if (sort === 'newest') return byAddition
+    return sortAnimals(byAddition, { ...NO_FILTER, sort }, { today, atlas: createAtlas() })
+  }, [hearts, copies, sort, today])
+
   return {
-    animals: useMemo(() => {
-      const animals = latestFirst(hearts, copies)
-      return sort === 'endingSoon' ? byEndingSoon(animals, today) : animals
-    }, [hearts, copies, sort, today]),
+    animals,
     changedCount: [...copies.values()].filter(hasChanged).length,
     waitingCount: lists.account ? queueOf(lists).length + lists.local.guest.length : 0,
     /** False while the list, or some animal on it, has yet to reach this device. */
-    complete: loaded && lists.account?.confirmed !== null && copies.size === hearts.size,
+    complete: loaded && lists.account?.confirmed !== null && animals.length === hearts.size,
     failure,
   }
 }

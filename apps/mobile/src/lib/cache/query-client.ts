@@ -9,8 +9,8 @@ import { connection } from '@/lib/network/connection'
 
 declare module '@tanstack/react-query' {
   interface Register {
-    /** Whether the query is saved for offline use. Unset, it is while there is room. */
-    queryMeta: { keep?: 'always' | 'never' }
+    /** Unset, one of the saved queries is kept while there is room. */
+    queryMeta: { keep?: 'always' }
   }
 }
 

@@ -10,8 +10,7 @@ const pagesOf = (page: z.ZodType) => z.object({ pages: z.array(page) })
 const schemas: Record<string, z.ZodType> = {
   about: api.getAbout.response,
   regions: api.listRegions.response,
-  animal: api.getAnimal.response,
-  animals: pagesOf(api.listAnimals.response),
+  'value-name': api.nameFacetValues.response.shape.breed.element,
   'member-cache-owner': z.string().nullable(),
   listPosts: pagesOf(api.listPosts.response),
   listOwnPosts: pagesOf(api.listOwnPosts.response),

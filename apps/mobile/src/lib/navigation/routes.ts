@@ -15,6 +15,7 @@ export type RootRoutes = {
   ShelterMap: { noticeNo: string }
   /** Those of the screen that opened it, which is where a reload on the web leads. */
   PhotoViewer: { noticeNo?: string; postId?: string } | undefined
+  NotFound: undefined
   SignIn: undefined
   Nickname: undefined
   PostDetail: { postId: string }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next'
-import { ScrollView } from 'react-native'
 import { ProfileHeader } from '@/components/account/ProfileHeader'
 import { OwnPosts } from '@/components/feed/OwnPosts'
 import { Screen } from '@/components/ui/Screen'
+import { TabScroll } from '@/components/ui/TabScroll'
 import { useMember } from '@/store/account/session'
 
 export function ProfileScreen() {
@@ -11,7 +11,7 @@ export function ProfileScreen() {
   const header = <ProfileHeader />
   return (
     <Screen title={t('account.profile')} tab>
-      {member ? <OwnPosts header={header} /> : <ScrollView>{header}</ScrollView>}
+      {member ? <OwnPosts header={header} /> : <TabScroll>{header}</TabScroll>}
     </Screen>
   )
 }

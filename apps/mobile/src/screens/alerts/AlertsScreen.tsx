@@ -1,10 +1,10 @@
 import Bell from 'lucide-react-native/icons/bell'
 import { useTranslation } from 'react-i18next'
-import { ScrollView } from 'react-native'
 import { MemberAlerts } from '@/components/alerts/MemberAlerts'
 import { Button } from '@/components/ui/Button'
 import { Message } from '@/components/ui/Message'
 import { Screen } from '@/components/ui/Screen'
+import { TabScroll } from '@/components/ui/TabScroll'
 import { useRequireMember } from '@/hooks/account/use-require-member'
 import { useSession } from '@/store/account/session'
 
@@ -17,11 +17,11 @@ export function AlertsScreen() {
   return (
     <Screen title={t('common.tabs.Alerts')} tab>
       {restored && (
-        <ScrollView>
+        <TabScroll>
           <Message icon={Bell} title={t('alerts.guest.title')} text={t('alerts.guest.text')}>
             <Button label={t('common.signIn')} onPress={() => requireMember()} />
           </Message>
-        </ScrollView>
+        </TabScroll>
       )}
     </Screen>
   )

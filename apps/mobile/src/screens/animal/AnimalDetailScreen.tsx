@@ -1,3 +1,4 @@
+import type { Animal } from '@adoption/shared'
 import MapIcon from 'lucide-react-native/icons/map'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -22,36 +23,42 @@ import { Text } from '@/components/ui/Text'
 import { HeartButton } from '@/components/wishlist/HeartButton'
 import { useAnimal } from '@/hooks/animal/use-animal'
 import { useAnimalWords } from '@/hooks/animal/use-animal-words'
+import { useOnline } from '@/hooks/network/use-online'
 import { useLanguage } from '@/i18n'
 import { formatAgo } from '@/i18n/dates'
 import type { ScreenProps } from '@/lib/navigation/routes'
+import { showFailure } from '@/store/ui/toast'
 import { spacing, useLargeText } from '@/theme'
 
 export function AnimalDetailScreen({ route, navigation }: ScreenProps<'AnimalDetail'>) {
   const { t } = useTranslation()
-  const { animal, query } = useAnimal(route.params.noticeNo)
+  const { animal, syncedAt, query } = useAnimal(route.params.noticeNo)
   if (!animal) return <AnimalPending title={t('detail.title')} query={query} />
   return (
     // A link can give this screen another animal, which starts at its top.
     <Detail
       key={animal.noticeNo}
       animal={animal}
+      syncedAt={syncedAt}
+      onPull={() => query.refetch({ throwOnError: true }).catch(showFailure)}
       onOpenMap={() => navigation.navigate('ShelterMap', route.params)}
     />
   )
 }
 
 interface Props {
-  readonly animal: NonNullable<ReturnType<typeof useAnimal>['animal']>
+  readonly animal: Animal
+  readonly syncedAt: string | null
+  readonly onPull: () => Promise<unknown>
   readonly onOpenMap: () => void
 }
 
-function Detail({ animal, onOpenMap }: Props) {
+function Detail({ animal, syncedAt, onPull, onOpenMap }: Props) {
   const { t } = useTranslation()
   const language = useLanguage()
   const { breed } = useAnimalWords(animal)
   const largeText = useLargeText()
-  const { syncedAt } = animal
+  const online = useOnline()
   const advice = <Advice animal={animal} />
 
   return (
@@ -75,6 +82,7 @@ function Detail({ animal, onOpenMap }: Props) {
       }
     >
       <DetailLayout
+        onPull={onPull}
         photos={<PhotoCarousel photos={animal} kind={animal.kind} />}
         belowPhotos={
           <>
@@ -83,7 +91,10 @@ function Detail({ animal, onOpenMap }: Props) {
               <StatusBadge standing={animal} large />
               <SampleDataBadge />
             </View>
-            <StaleNotice syncedAt={syncedAt} />
+            <StaleNotice
+              syncedAt={online ? syncedAt : (syncedAt ?? animal.updatedAt)}
+              always={!online}
+            />
             <KeyFacts animal={animal} />
             <AnimalFacts animal={animal} />
           </>

@@ -16,13 +16,14 @@ import { useWishlistTab } from '@/hooks/wishlist/use-wishlist-tab'
 import { i18n } from '@/i18n'
 import { showFailure } from '@/store/ui/toast'
 import { wishlist } from '@/store/wishlist'
+import { refreshWishlist } from '@/store/wishlist/animals'
 import { removeWithUndo } from '@/store/wishlist/undo'
 
 const renderCard = (animal: Animal) => <WishlistCard animal={animal} />
 const removeCard = (animal: Animal) => removeWithUndo([animal], i18n.t('wishlist.removed'))
 
 async function reload() {
-  await wishlist.refresh()
+  await refreshWishlist()
   const { failure } = wishlist.store.getState()
   if (failure) showFailure(failure)
 }
@@ -36,7 +37,7 @@ export function WishlistScreen() {
   useScrollToTop(list)
 
   function footer() {
-    if (!complete && failure) return <ErrorMessage error={failure} onRetry={wishlist.refresh} />
+    if (!complete && failure) return <ErrorMessage error={failure} onRetry={refreshWishlist} />
     if (!complete) return <AnimalGridSkeleton rows={animals.length > 0 ? 1 : 2} />
     if (animals.length > 0) return null
     return (

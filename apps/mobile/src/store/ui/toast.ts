@@ -9,6 +9,9 @@ interface Toast {
 
 export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }))
 
+/** That of the screen in front, which a toast keeps clear of. */
+export const useFooterHeight = create(() => 0)
+
 /** A short message at the foot of the screen. It replaces the one before. */
 export function showToast(message: string, action?: Toast['action']) {
   useToast.setState({ toast: { message, action } })

@@ -1,15 +1,15 @@
-import type { Animal } from '@adoption/shared'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { useMemo } from 'react'
 import { useStore } from 'zustand'
 import { i18n } from '@/i18n'
+import { keepNewer, useCopies } from '@/store/animal/copies'
 import { showToast } from '@/store/ui/toast'
 import { hasChanged, latestFirst } from './core/copies'
-import { createWishlist } from './engine'
+import { createWishlist, type Addition } from './engine'
 import type { WishlistState } from './engine/store'
 import { transport } from './transport'
 
-export const wishlist = createWishlist({
+const engine = createWishlist({
   storage: AsyncStorage,
   transport,
   clock: {
@@ -22,6 +22,14 @@ export const wishlist = createWishlist({
   report: problem => showToast(i18n.t(`wishlist.problems.${problem}`)),
 })
 
+export const wishlist = {
+  ...engine,
+  add(additions: Addition[]) {
+    keepNewer(additions.map(({ animal }) => animal))
+    engine.add(additions)
+  },
+}
+
 const useWishlist = <Slice>(select: (state: WishlistState) => Slice) =>
   useStore(wishlist.store, select)
 
@@ -30,18 +38,11 @@ export const useIsHearted = (noticeNo: string) => useWishlist(({ hearts }) => he
 export const useHasHearts = () => useWishlist(({ hearts }) => hearts.size > 0)
 
 export const useHasChanged = (noticeNo: string) =>
-  useWishlist(({ copies }) => hasChanged(copies.get(noticeNo)))
+  useCopies(copies => hasChanged(copies.get(noticeNo)))
 
 /** The wishlist's animals, latest added first, also offline. */
 export function useWishlistAnimals() {
   const hearts = useWishlist(state => state.hearts)
-  const copies = useWishlist(state => state.copies)
+  const copies = useCopies()
   return useMemo(() => latestFirst(hearts, copies), [hearts, copies])
 }
-
-/** The wishlist's own copy of an animal, for opening it offline. */
-export const savedAnimal = (noticeNo: string): Animal | undefined =>
-  wishlist.store.getState().copies.get(noticeNo)?.animal
-
-/** `savedAnimal` finds nothing until this is true. */
-export const useWishlistLoaded = () => useWishlist(state => state.loaded)

@@ -1,6 +1,5 @@
-import { api, type Animal, type ErrorCode } from '@adoption/shared'
+import { api, type ErrorCode } from '@adoption/shared'
 import { failureCode, request } from '@/lib/network/api'
-import { createListeners } from '@/lib/platform/listeners'
 import { Refusal, type Transport } from './engine/ports'
 
 // A refused token is not among them: the change waits for its member to sign in again.
@@ -10,11 +9,6 @@ function rethrow(error: unknown): never {
   const code = REFUSALS.find(refusal => refusal === failureCode(error))
   throw code ? new Refusal(code) : error
 }
-
-const lookedUp = createListeners<[Animal[]]>()
-
-/** Hears of the hearted animals that a refresh found changed. Returns how to stop. */
-export const onAnimalsLookedUp = lookedUp.add
 
 export const transport: Transport = {
   list: caller => request(api.getWishlist, {}, caller),
@@ -34,11 +28,5 @@ export const transport: Transport = {
       addedAt: change.addedAt ?? undefined,
     }))
     return request(api.mergeWishlist, { body: { items } }, caller).catch(rethrow)
-  },
-
-  async lookUp(items) {
-    const { items: animals } = await request(api.lookUpAnimals, { body: { items } })
-    lookedUp.tell(animals)
-    return animals
   },
 }

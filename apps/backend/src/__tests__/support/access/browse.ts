@@ -1,6 +1,7 @@
 import { animal, anyone } from './callers'
 
 export const browseAccess = {
+  'GET /freshness': [anyone(200)],
   'GET /regions': [anyone(200)],
   'GET /animals': [anyone(200)],
   'GET /animals/:noticeNo': [anyone(200), animal],

@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query'
 import SearchX from 'lucide-react-native/icons/search-x'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
+import { BrowseButton } from '@/components/animal/BrowseButton'
 import { ErrorMessage } from '@/components/ui/ErrorMessage'
 import { Message } from '@/components/ui/Message'
 import { Screen } from '@/components/ui/Screen'
@@ -30,11 +31,9 @@ export function AnimalPending({ title, query }: Props) {
     }
     if (failureCode(query.error) === 'not_found') {
       return (
-        <Message
-          icon={SearchX}
-          title={t('detail.notFound.title')}
-          text={t('detail.notFound.text')}
-        />
+        <Message icon={SearchX} title={t('detail.notFound.title')} text={t('detail.notFound.text')}>
+          <BrowseButton />
+        </Message>
       )
     }
     return <ErrorMessage error={query.error} onRetry={query.refetch} />

@@ -7,7 +7,10 @@ import { anAnimal } from '@/__tests__/support/animal'
 import { renderInApp } from '@/__tests__/support/render'
 import { ToastHost } from '@/components/ui/ToastHost'
 import { WishlistScreen } from '@/screens/wishlist/WishlistScreen'
+import { keepAnimals } from '@/store/animal/copies'
+import { restoreRest } from '@/store/animal/storage/restore'
 import { wishlist } from '@/store/wishlist'
+import { followHearted } from '@/store/wishlist/animals'
 import { HeartButton } from '../HeartButton'
 
 jest.mock('expo-haptics', () => ({
@@ -25,6 +28,11 @@ const dog = anAnimal({ noticeNo: 'dog', breedEn: 'Jindo' })
 const cat = anAnimal({ noticeNo: 'cat', breedEn: 'Persian' })
 const hearts = () => wishlist.store.getState().hearts
 const button = name => screen.getByRole('button', { name })
+
+beforeAll(async () => {
+  await restoreRest()
+  followHearted(() => {})
+})
 
 beforeEach(async () => {
   wishlist.setSession(null)
@@ -68,7 +76,7 @@ test("a screen reader's action removes a card, and Undo puts it back with its da
   expect(hearts().get('dog')).toBe(addedAt)
 
   const adopted = { ...dog, status: 'adopted', updatedAt: '2027-02-01T00:00:00.000Z' }
-  await act(() => wishlist.receiveAnimals([adopted]))
+  await act(() => keepAnimals([adopted]))
   expect(button(/Jindo.*Adopted/)).toBeOnTheScreen()
   expect(screen.getByText('Changed since your last visit')).toBeOnTheScreen()
 })

@@ -4,9 +4,11 @@ import Constants from 'expo-constants'
 import { openURL } from 'expo-linking'
 import { Platform, Share } from 'react-native'
 import { Marker } from 'react-native-maps'
+import { answerCalls } from '@/__tests__/support/account-server'
 import { anAnimal } from '@/__tests__/support/animal'
 import { renderInApp } from '@/__tests__/support/render'
 import { queryClient } from '@/lib/cache/query-client'
+import { keepAnimals } from '@/store/animal/copies'
 import { useToast } from '@/store/ui/toast'
 import { AnimalDetailScreen } from '../../animal/AnimalDetailScreen'
 import { ShelterMapScreen } from '../ShelterMapScreen'
@@ -24,7 +26,8 @@ async function open(Screen, shelter) {
   const animal = anAnimal({ shelter })
   queryClient.setDefaultOptions({ queries: { enabled: false, gcTime: Infinity } })
   queryClient.setQueryData(['about'], { publicUrl: 'https://pets.example' })
-  queryClient.setQueryData(['animal', animal.noticeNo], { ...animal, syncedAt: null })
+  keepAnimals([animal])
+  answerCalls({})
   await renderInApp(<Screen route={{ params: { noticeNo: animal.noticeNo } }} />)
   return animal
 }

@@ -1,38 +1,20 @@
-import { type Animal, type Status } from '@adoption/shared'
+import type { Copies, Copy } from '@/store/animal/copies'
 import type { Hearts } from './lists'
 
-/** A hearted animal as this device last heard of it, which is what shows offline. */
-export interface Copy {
-  animal: Animal
-  /** Its status when the user hearted it or last left the Wishlist tab. */
-  seenStatus: Status
-}
+export const hasChanged = (copy?: Copy) =>
+  copy?.seenStatus !== undefined && copy.seenStatus !== copy.animal.status
 
-export type Copies = ReadonlyMap<string, Copy>
-
-export const hasChanged = (copy?: Copy) => copy?.animal.status !== copy?.seenStatus
-
-/** Takes the animals that are newer than the copies held. */
-export function withAnimals(copies: Copies, animals: Animal[]): Copies {
-  const newer = animals.flatMap(animal => {
-    const held = copies.get(animal.noticeNo)
-    if (held && held.animal.updatedAt >= animal.updatedAt) return []
-    return [[animal.noticeNo, { animal, seenStatus: held?.seenStatus ?? animal.status }] as const]
+/**
+ * The copies whose `seenStatus` is due to change: a new heart's starts and a removed one's goes.
+ * With `again`, every heart's starts afresh.
+ */
+export const seenAnew = (copies: Copies, hearts: Hearts, again: boolean) =>
+  [...copies.values()].flatMap(copy => {
+    const { noticeNo, status } = copy.animal
+    const seen = again ? status : (copy.seenStatus ?? status)
+    const seenStatus = hearts.has(noticeNo) ? seen : undefined
+    return seenStatus === copy.seenStatus ? [] : { ...copy, seenStatus }
   })
-  return newer.length > 0 ? new Map([...copies, ...newer]) : copies
-}
-
-export function withAllSeen(copies: Copies): Copies {
-  const seen = [...copies.values()]
-    .filter(hasChanged)
-    .map(({ animal }) => [animal.noticeNo, { animal, seenStatus: animal.status }] as const)
-  return seen.length > 0 ? new Map([...copies, ...seen]) : copies
-}
-
-export function onlyHearted(copies: Copies, hearts: Hearts): Copies {
-  const kept = [...copies].filter(([noticeNo]) => hearts.has(noticeNo))
-  return kept.length < copies.size ? new Map(kept) : copies
-}
 
 const ascending = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0)
 

@@ -1,12 +1,8 @@
-import { animalSchema, instantSchema, statuses } from '@adoption/shared'
+import { instantSchema } from '@adoption/shared'
 import { z } from 'zod'
-import type { Copy } from '../core/copies'
 import type { Account, Local } from '../core/lists'
 
 const VERSION = 1
-
-/** Android reads no entry over 2 MB, and a tap should rewrite few animals besides its own. */
-const SHARDS = 32
 
 /** One entry of the device's storage. */
 export interface Slot<Value> {
@@ -28,7 +24,6 @@ function slot<Value>(name: string, value: z.ZodType<Value>): Slot<Value> {
 const entry = z.object({ noticeNo: z.string(), addedAt: instantSchema.nullable() })
 const changes = z.array(entry.extend({ sequence: z.int() }))
 const revision = z.object({ revision: z.int(), entries: z.array(entry) })
-const copies = z.array(z.object({ animal: animalSchema, seenStatus: z.enum(statuses) }))
 
 export const localSlot = slot<Local>(
   'local',
@@ -49,13 +44,3 @@ export const accountSlot = slot<Account | null>(
     })
     .nullable()
 )
-
-export const shardSlot = (shard: number) => slot<Copy[]>(`animals.${shard}`, copies)
-
-export const shardSlots = Array.from({ length: SHARDS }, (_, shard) => shardSlot(shard))
-
-export function shardOf(noticeNo: string) {
-  let hash = 0
-  for (const character of noticeNo) hash = (hash * 131 + character.charCodeAt(0)) % 65_521
-  return hash % SHARDS
-}

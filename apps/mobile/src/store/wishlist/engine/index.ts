@@ -1,8 +1,6 @@
 import { MAX_WISHLIST_ITEMS, type Animal, type WishlistUpdate } from '@adoption/shared'
 import { withUpdate } from '../core/confirmed'
-import { withAllSeen, withAnimals } from '../core/copies'
 import { withConfirmed, withMember, withQueue, withTaps } from '../core/lists'
-import { createAnimalSync } from './animal-sync'
 import { startMemberSync } from './member-sync'
 import { createPersistence } from './persistence'
 import type { Ports } from './ports'
@@ -25,7 +23,6 @@ export function createWishlist(ports: Ports) {
   const { clock, report } = ports
   const store = createWishlistStore()
   const persistence = createPersistence(store, ports, () => memberSync?.wake())
-  const animalSync = createAnimalSync(store, ports)
   let memberSync: ReturnType<typeof startMemberSync> | undefined
   /** Undefined until the app knows who is signed in. */
   let session: Session | undefined
@@ -52,14 +49,9 @@ export function createWishlist(ports: Ports) {
   async function load(first: Session) {
     const stored = await persistence.load()
     persistence.resume(stored)
-    store.update(() => ({
-      ...stored,
-      lists: withMember(stored.lists, first?.memberId),
-      loaded: true,
-    }))
+    store.update(() => ({ lists: withMember(stored, first?.memberId), loaded: true }))
     follow(first)
     for (const action of beforeLoad.splice(0)) action()
-    void animalSync.refresh()
   }
 
   const loader = createWorker(
@@ -79,7 +71,7 @@ export function createWishlist(ports: Ports) {
   /** Sends what waits and fetches what was missed. Resolves when done, or when that has failed. */
   async function refresh() {
     store.update(() => ({ failure: null }))
-    await Promise.all([loader.hurry(), memberSync?.refresh(), animalSync.refresh()])
+    await Promise.all([loader.hurry(), memberSync?.refresh()])
   }
 
   async function catchUp() {
@@ -112,11 +104,7 @@ export function createWishlist(ports: Ports) {
         noticeNo: animal.noticeNo,
         addedAt,
       }))
-      const animals = fitting.map(({ animal }) => animal)
-      store.update(({ lists, copies }) => ({
-        lists: withTaps(lists, taps, now),
-        copies: withAnimals(copies, animals),
-      }))
+      store.update(({ lists }) => ({ lists: withTaps(lists, taps, now) }))
       hurry()
     }),
 
@@ -131,19 +119,10 @@ export function createWishlist(ports: Ports) {
       store.update(({ lists }) => ({ lists: withQueue(lists, memberId, []) }))
     ),
 
-    markSeen: () => store.update(({ copies }) => ({ copies: withAllSeen(copies) })),
-
     receiveUpdate: (update: WishlistUpdate) =>
       store.update(({ lists }) => ({
         lists: withConfirmed(lists, confirmed => withUpdate(confirmed, update)),
       })),
-
-    receiveAnimals(animals: Animal[]) {
-      const { hearts, copies } = store.getState()
-      const hearted = animals.filter(({ noticeNo }) => hearts.has(noticeNo))
-      const newest = withAnimals(copies, hearted)
-      if (newest !== copies) store.update(() => ({ copies: newest }))
-    },
 
     reread: persistence.reread,
 

@@ -1,4 +1,4 @@
-import type { Animal, ErrorCode, WishlistSnapshot, WishlistUpdate } from '@adoption/shared'
+import type { ErrorCode, WishlistSnapshot, WishlistUpdate } from '@adoption/shared'
 import type { Change } from '../core/lists'
 
 interface KeyValueStorage {
@@ -30,7 +30,6 @@ export interface Transport {
   list: (caller: Caller) => Promise<WishlistSnapshot>
   send: (caller: Caller, device: string, change: Change) => Promise<WishlistUpdate>
   merge: (caller: Caller, device: string, changes: Change[]) => Promise<WishlistSnapshot>
-  lookUp: (items: { noticeNo: string; updatedAt?: string }[]) => Promise<Animal[]>
 }
 
 /** What the user is told. */

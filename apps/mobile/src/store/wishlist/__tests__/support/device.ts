@@ -85,9 +85,7 @@ export function createDevice({ stored = {}, onCall } = {}) {
         setItem: onDisk('write', (key, value) => void disk.set(key, value)),
         removeItem: onDisk('write', key => void disk.delete(key)),
       },
-      transport: Object.fromEntries(
-        ['list', 'send', 'merge', 'lookUp'].map(kind => [kind, hold(kind)])
-      ),
+      transport: Object.fromEntries(['list', 'send', 'merge'].map(kind => [kind, hold(kind)])),
       clock: {
         now: () => device.time,
         after(ms, callback) {

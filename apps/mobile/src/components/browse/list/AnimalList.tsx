@@ -1,0 +1,80 @@
+import type { Animal, AnimalFilter } from '@adoption/shared'
+import { useScrollToTop } from '@react-navigation/native'
+import type { FlashListRef } from '@shopify/flash-list'
+import { useCallback, useMemo, useRef, type ReactElement, type ReactNode } from 'react'
+import { StyleSheet, View, type ScrollViewProps } from 'react-native'
+import { AnimalCard } from '@/components/animal/AnimalCard'
+import { AnimalGrid } from '@/components/animal/AnimalGrid'
+import { useAnimals } from '@/hooks/browse/use-animals'
+import type { ListState } from '@/store/animal/list'
+import { showFailure } from '@/store/ui/toast'
+import { ListEnd } from './ListEnd'
+import { ListNotes } from './ListNotes'
+import { NewAnimalsButton } from './NewAnimalsButton'
+import { useKeptPlace } from './use-kept-place'
+
+interface Props extends Pick<ScrollViewProps, 'onScroll'> {
+  readonly filter: AnimalFilter
+  readonly header?: (state: ListState) => ReactNode
+  /** For a filter that truly has no animals. */
+  readonly empty: ReactElement
+  readonly renderCard?: (animal: Animal) => ReactElement
+}
+
+const GAP = 'gap '
+
+const plainCard = (animal: Animal) => <AnimalCard animal={animal} />
+
+/** The animals of a filter, kept current and in place, online or not. */
+export function AnimalList({ filter, header, empty, renderCard = plainCard, onScroll }: Props) {
+  const { list, state } = useAnimals(filter)
+  const grid = useRef<FlashListRef<Animal>>(null)
+  const { gaps, ...place } = useKeptPlace(grid, list)
+  useScrollToTop(grid)
+
+  const cells = useMemo(() => {
+    const fillers = state.animals.slice(0, gaps)
+    return [...fillers.map((animal, at) => ({ ...animal, noticeNo: GAP + at })), ...state.animals]
+  }, [state.animals, gaps])
+  const renderCell = useCallback(
+    (animal: Animal) => (animal.noticeNo.startsWith(GAP) ? <View /> : renderCard(animal)),
+    [renderCard]
+  )
+
+  async function reload() {
+    await list.reload()
+    const { error } = list.store.getState()
+    if (error) showFailure(error)
+  }
+
+  return (
+    <View style={styles.list}>
+      <AnimalGrid
+        ref={grid}
+        data={cells}
+        renderCard={renderCell}
+        onPull={reload}
+        onScroll={event => {
+          place.onScroll(event)
+          onScroll?.(event)
+        }}
+        onCommitLayoutEffect={place.onCommitLayoutEffect}
+        onEndReachedThreshold={3}
+        onEndReached={() => state.hasMore && void list.loadMore()}
+        ListHeaderComponent={
+          <>
+            {header?.(state)}
+            <ListNotes state={state} />
+          </>
+        }
+        ListFooterComponent={<ListEnd state={state} empty={empty} onRetry={list.loadMore} />}
+      />
+      <NewAnimalsButton
+        count={state.waiting}
+        onPress={() => grid.current?.scrollToOffset({ offset: 0, animated: false })}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({ list: { flex: 1 } })

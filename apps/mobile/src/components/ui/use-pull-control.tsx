@@ -1,0 +1,14 @@
+import { useState } from 'react'
+import { PullControl } from './PullControl'
+
+/** A scroll view's `refreshControl`, whose spinner turns until `onPull` settles. */
+export function usePullControl(onPull: () => Promise<unknown>) {
+  const [refreshing, setRefreshing] = useState(false)
+
+  function refresh() {
+    setRefreshing(true)
+    void onPull().finally(() => setRefreshing(false))
+  }
+
+  return <PullControl refreshing={refreshing} onRefresh={refresh} />
+}

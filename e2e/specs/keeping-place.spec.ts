@@ -1,0 +1,87 @@
+import { cacheSaved, cards, expect, test } from '../support/fixtures'
+import { setVisibility } from '../support/lifecycle'
+import { button } from '../support/locators'
+
+test.use({ serverOptions: { standIn: { animals: 0 } } })
+
+/** Each is known by its weight, which its card shows. */
+async function addWeighing(server, from, to) {
+  for (let kg = from; kg <= to; kg++) {
+    server.standIn.insertAnimal({ kind: 'dog', photos: 0, fields: { weight: `${kg / 2}(Kg)` } })
+  }
+  await server.sync()
+  return (await server.call('GET', '/animals?limit=100')).body.items
+}
+
+/** The cards in the window, in reading order. */
+const inView = page =>
+  cards(page).evaluateAll(elements =>
+    elements
+      .map(card => {
+        const { x, y, bottom } = card.getBoundingClientRect()
+        const kg = Number(/([\d.]+)\s?kg/.exec(card.innerText)[1])
+        return { kg, x: Math.round(x), y: Math.round(y), shows: bottom > 200 && y < 750 }
+      })
+      .filter(card => card.shows)
+      .sort((a, b) => a.y - b.y || a.x - b.x)
+  )
+
+/** Gives the cards as they came into view. */
+async function scrollTo(page, { weightKg }) {
+  const passed = []
+  let before = []
+  await expect(cards(page).first()).toBeVisible()
+  await page.mouse.move(200, 500)
+  await expect(async () => {
+    const weights = (await inView(page)).map(card => card.kg)
+    passed.push(...weights.filter(kg => !before.includes(kg)))
+    if (weights.length > 0) before = weights
+    if (passed.includes(weightKg)) return
+    await page.mouse.wheel(0, 400)
+    await page.evaluate(() => new Promise(requestAnimationFrame))
+    throw new Error(`Not yet at ${weightKg} kg`)
+  }).toPass({ intervals: [30] })
+  return passed
+}
+
+test('a sync leaves the cards in view where they are, and new animals wait at the top', async ({
+  page,
+  server,
+}) => {
+  const listed = await addWeighing(server, 1, 64)
+  await page.goto('/')
+  await scrollTo(page, listed[30])
+  await setVisibility(page, 'hidden')
+  const closed = [2, 9, 15, 38, 50].map(index => listed[index])
+  for (const { noticeNo } of closed) server.standIn.setStatus(noticeNo, 'adopted')
+  const [newest] = await addWeighing(server, 65, 76)
+  const before = await inView(page)
+
+  await setVisibility(page, 'visible')
+  await expect(button(page, '12 new')).toBeVisible()
+  await expect.poll(() => inView(page)).toEqual(before)
+
+  const remaining = listed.filter(animal => !closed.includes(animal)).map(it => it.weightKg)
+  expect(await scrollTo(page, listed.at(-1))).toEqual(
+    remaining.slice(remaining.indexOf(before[0].kg))
+  )
+
+  await button(page, '12 new').click()
+  await expect(page.getByText('71 animals')).toBeInViewport()
+  await expect.poll(async () => (await inView(page))[0]?.kg).toBe(newest.weightKg)
+  await expect(button(page, '12 new')).toBeHidden()
+})
+
+test('a relaunch keeps every saved card until all that replaces them has come', async ({
+  page,
+  server,
+}) => {
+  const listed = await addWeighing(server, 1, 45)
+  await page.goto('/')
+  await scrollTo(page, listed[40])
+  await cacheSaved(page, listed.at(-1).noticeNo)
+
+  await page.route('**/animals?*', () => {})
+  await page.reload()
+  expect(await scrollTo(page, listed.at(-1))).toEqual(listed.map(animal => animal.weightKg))
+})
