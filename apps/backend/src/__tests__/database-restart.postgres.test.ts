@@ -1,25 +1,12 @@
 import { once } from 'node:events'
-import { connect as connectTo, createServer } from 'node:net'
-import { pipeline } from 'node:stream'
 import { expect, onTestFinished, test } from 'vitest'
 import { failureOf, joinFeed } from './support/feed'
 import { connect } from './support/members'
+import { openRelay } from './support/relay'
 import { OPERATOR_TOKEN, startTestServer } from './support/server'
 
 const patiently = { timeout: 40_000 }
 const operator = { token: OPERATOR_TOKEN }
-
-/** A way to the database that can be shut, since other tests are using PostgreSQL itself. */
-async function openRelay(databaseUrl) {
-  const url = new URL(databaseUrl)
-  const target = { host: url.hostname, port: Number(url.port || 5432) }
-  const relay = createServer(socket => pipeline(socket, connectTo(target), socket, () => {}))
-  const open = port => once(relay.listen(port, '127.0.0.1'), 'listening')
-  await open(0)
-  const { port } = relay.address()
-  url.host = `127.0.0.1:${port}`
-  return { url: url.href, shut: () => relay.close(), reopen: () => open(port) }
-}
 
 test('a server outlives a restart of its database in mid-sync, and catches up unaided', async () => {
   const other = await startTestServer()
@@ -27,7 +14,7 @@ test('a server outlives a restart of its database in mid-sync, and catches up un
   const { standIn } = other
   const member = await joinFeed(other)
   const relay = await openRelay(other.settings.DATABASE_URL)
-  onTestFinished(relay.shut)
+  onTestFinished(relay.close)
   const server = await other.spawnAnother({ DATABASE_URL: `${relay.url}?application_name=relayed` })
   const total = async () => (await server.call('GET', '/animals?stage=any')).body.total
   const socket = await connect(server, member.token)

@@ -3,6 +3,10 @@ import { resolve } from 'node:path'
 import { standInCommand } from '@adoption/stand-in/command'
 import { InvalidArgumentError, program } from 'commander'
 import { version } from '../../../../package.json'
+import { describeFailure } from './failure'
+
+// All that any command writes is its owner's alone.
+process.umask(0o077)
 
 function wholeNumber(text: string) {
   if (!/^\d+$/.test(text)) throw new InvalidArgumentError('Expected a whole number.')
@@ -73,7 +77,7 @@ reports
 
 program.addCommand(standInCommand())
 
-await program.parseAsync().catch((error: Error) => {
-  console.error(error.message)
+await program.parseAsync().catch((error: unknown) => {
+  console.error(describeFailure(error))
   process.exit(1)
 })

@@ -4,8 +4,8 @@ import { dirname } from 'node:path'
 import { pipeline } from 'node:stream/promises'
 import { api } from '@adoption/shared'
 import { readConfigWithoutKey } from '../lib/config'
-import { rootCause } from '../lib/causes'
 import { createLog } from '../lib/log'
+import { describeFailure } from './failure'
 import { streamAsOperator } from './operator-client'
 
 export async function backUp(file: string) {
@@ -17,6 +17,8 @@ export async function backUp(file: string) {
     const archive = await streamAsOperator(api.getBackup, {})
     await pipeline(archive, createWriteStream(draft, { mode: 0o600, flush: true }))
     await rename(draft, file)
+  } catch (error) {
+    throw new Error(`Could not write ${file}. ${describeFailure(error)}`)
   } finally {
     await rm(draft, { force: true })
   }
@@ -28,9 +30,7 @@ export async function restore(file: string, { replace }: { replace?: boolean }) 
   const { restoreBackup } = await import('../services/backup/restore')
   const config = readConfigWithoutKey(process.env)
   const options = { replace, log: createLog('error') }
-  const { createdAt, uploads } = await restoreBackup(file, config, options).catch(error => {
-    throw rootCause(error)
-  })
+  const { createdAt, uploads } = await restoreBackup(file, config, options)
   console.log(
     `Restored the backup of ${createdAt}, with ${uploads} uploaded files, into ${config.DATA_DIR}`
   )

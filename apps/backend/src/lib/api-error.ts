@@ -9,3 +9,5 @@ export class ApiError extends Error {
     super(message)
   }
 }
+
+export const shuttingDown = () => new ApiError('unavailable', 'The server is shutting down')

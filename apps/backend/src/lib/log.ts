@@ -1,4 +1,4 @@
-import { pino, type DestinationStream } from 'pino'
+import { destination as openDestination, pino, type DestinationStream } from 'pino'
 import { codeOf, rootCause } from './causes'
 import type { Config } from './config'
 
@@ -14,5 +14,11 @@ function describe(error: unknown) {
   }
 }
 
-export const createLog = (level: Config['LOG_LEVEL'], destination?: DestinationStream) =>
+/** It may lead to a file on a full disk. Lines then wait, up to a limit, and the server goes on. */
+const standardOutput = () => openDestination({ sync: true, maxLength: 2 ** 20 }).on('error', () => {})
+
+export const createLog = (
+  level: Config['LOG_LEVEL'],
+  destination: DestinationStream = standardOutput()
+) =>
   pino({ level, base: null, serializers: { err: describe } }, destination)

@@ -6,3 +6,5 @@ const folder = (path: string) => fileURLToPath(new URL(path, backend))
 
 export const migrationsFolder = folder('migrations')
 export const webAppFolder = folder('../../dist/web')
+/** Always the built file, since a thread cannot start from TypeScript. */
+export const databaseThreadFile = folder('dist/database-thread.js')

@@ -2,11 +2,10 @@ import { errorStatuses, type ErrorAnswer } from '@adoption/shared'
 import type { ErrorRequestHandler } from 'express'
 import type { Logger } from 'pino'
 import { ApiError } from '../lib/api-error'
-import { codeOf, rootCause } from '../lib/causes'
+import { codeOf, isDiskFull, rootCause } from '../lib/causes'
 
-const DISK_FULL = /^(ENOSPC|EDQUOT|53100)$/
 /** The socket's errors, and PostgreSQL's classes for a lost connection, overload and shutdown. */
-const DATABASE_DOWN = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|08...|53300|57P0.)$/
+const DATABASE_DOWN = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN|08...|53300|57P0.)$/
 /** node-postgres gives these no code. */
 const CONNECTION_LOST =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/
@@ -22,8 +21,9 @@ function explain(error: unknown): ApiError {
   if (status < 500) return new ApiError('invalid_request', (error as Error).message)
 
   const cause = rootCause(error)
+  if (cause instanceof ApiError) return cause
   const code = String(codeOf(cause))
-  if (DISK_FULL.test(code)) return new ApiError('storage_full', "The server's disk is full")
+  if (isDiskFull(cause)) return new ApiError('storage_full', "The server's disk is full")
   if (DATABASE_DOWN.test(code) || (cause instanceof Error && CONNECTION_LOST.test(cause.message))) {
     return new ApiError('unavailable', 'The database is not answering')
   }

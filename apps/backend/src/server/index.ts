@@ -1,39 +1,45 @@
 import type { AddressInfo } from 'node:net'
 import express from 'express'
-import PgBoss from 'pg-boss'
 import { mountApp } from './app'
 import { localUrl, type Config } from '../lib/config'
 import type { Context } from '../services/context'
 import { openDatabase } from '../db/open'
-import { lockFolder } from '../lib/folder-lock'
+import { claimDataFolder } from '../lib/data-folder'
 import { listen } from './http'
 import { startJobs } from '../jobs'
 import { createLog } from '../lib/log'
 import { createServices } from '../services'
+import { settleUploads } from '../services/backup/unsettled'
+import { startJobQueue } from './job-queue'
 
 /** How long requests and jobs in flight get to finish. */
-const GRACE_MS = 10_000
+export const GRACE_MS = 10_000
 
-export type ServerOptions = Partial<Pick<Context, 'now' | 'demo' | 'log'>>
+/** Aborting `stopping` gives up a start that waits for another server. */
+export type ServerOptions = Partial<Pick<Context, 'now' | 'demo' | 'log' | 'stopping'>>
 
 export async function startServer(config: Config, options: ServerOptions = {}) {
   const { now = () => new Date(), log = createLog(config.LOG_LEVEL), demo } = options
   const shutdown = new AbortController()
+  const stopping = shutdown.signal
+  options.stopping?.addEventListener('abort', () => shutdown.abort())
   const steps: (() => Promise<unknown>)[] = []
   /** Undoes the start, last step first. */
   async function close() {
     shutdown.abort()
-    for (const undo of steps.splice(0).reverse()) await undo()
+    for (const undo of steps.splice(0).reverse()) {
+      await undo().catch(err => log.warn({ err }, 'A step of stopping failed'))
+    }
   }
 
   try {
-    steps.push(await lockFolder(config.DATA_DIR, { shared: config.DATABASE_URL !== undefined }))
-    const database = await openDatabase(config, log)
+    const shared = config.DATABASE_URL !== undefined
+    steps.push(await claimDataFolder(config.DATA_DIR, { shared, log }))
+    const database = await openDatabase(config, log, stopping)
     steps.push(database.close)
-    const jobs = new PgBoss({ db: database }).on('error', err =>
-      log.error({ err }, 'The job queue failed')
-    )
-    await jobs.start()
+    await settleUploads(database.db, config.DATA_DIR)
+    // pg-boss makes a table for each queue, and two servers that do so at once deadlock.
+    const jobs = await database.exclusively('queues', () => startJobQueue(database, log))
     steps.push(() => jobs.stop({ timeout: GRACE_MS }))
     const app = express()
     const http = await listen(app, config)
@@ -50,7 +56,7 @@ export async function startServer(config: Config, options: ServerOptions = {}) {
       now,
       demo,
       publicUrl,
-      stopping: shutdown.signal,
+      stopping,
     }
     const services = await createServices(context)
     mountApp(app, services)
@@ -58,7 +64,7 @@ export async function startServer(config: Config, options: ServerOptions = {}) {
     services.realtime.attach(http.server)
     // Sockets never turn idle, so they close alongside the drain.
     steps.push(() => Promise.all([services.realtime.close(), http.drain(GRACE_MS)]))
-    await startJobs(context, services)
+    await database.exclusively('queues', () => startJobs(context, services))
     return { url, services, close }
   } catch (error) {
     await close()

@@ -4,7 +4,7 @@ import { cp, mkdtemp, readFile, rename, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import pg from 'pg'
-import { openEmbedded } from '../../db/embedded'
+import { openDatabase } from '../../db/open'
 import { createLog } from '../../lib/log'
 import { migrationsFolder } from '../../lib/paths'
 
@@ -17,13 +17,14 @@ async function embeddedTemplate() {
   const journal = await readFile(join(migrationsFolder, 'meta/_journal.json'))
   const template = join(
     tmpdir(),
-    `adoption-template-${createHash('sha1').update(journal).digest('hex')}`
+    `adoption-empty-${createHash('sha1').update(journal).digest('hex')}`
   )
   if (!existsSync(join(template, 'PG_VERSION'))) {
     const draft = await temporaryFolder()
-    await (await openEmbedded(draft, createLog('error'))).close()
+    await (await openDatabase({ DATA_DIR: draft }, createLog('error'))).close()
     // Another worker may have been quicker.
-    await rename(draft, template).catch(() => removeFolder(draft))
+    await rename(join(draft, 'database'), template).catch(() => {})
+    await removeFolder(draft)
   }
   return template
 }

@@ -1,7 +1,7 @@
 import { readdir } from 'node:fs/promises'
 import { join, relative, sep } from 'node:path'
 import { z } from 'zod'
-import { codeOf } from '../../lib/causes'
+import { ignoreMissing } from '../../lib/causes'
 
 // A backup is a gzipped tar of the manifest, then batches of rows, then the uploads.
 export const MANIFEST = 'manifest.json'
@@ -18,11 +18,6 @@ export const manifestSchema = z.object({
 })
 
 export type Manifest = z.infer<typeof manifestSchema>
-
-export function ignoreMissing(error: unknown) {
-  if (codeOf(error) !== 'ENOENT') throw error
-  return undefined
-}
 
 /** The uploads' paths from the data folder, which are also their names in a backup. */
 export async function listUploads(dataDir: string) {

@@ -1,56 +1,27 @@
-import { createReadStream } from 'node:fs'
-import { mkdir, rm, writeFile } from 'node:fs/promises'
-import { dirname, join } from 'node:path'
-import type { Writable } from 'node:stream'
-import { buffer } from 'node:stream/consumers'
-import { pipeline } from 'node:stream/promises'
-import { createGunzip, gunzipSync } from 'node:zlib'
+import { readFile } from 'node:fs/promises'
+import { join } from 'node:path'
+import { gunzipSync } from 'node:zlib'
 import type { Logger } from 'pino'
-import { extract } from 'tar-stream'
-import type { Config } from '../../lib/config'
 import type { Db } from '../../db/database'
-import { hasOtherServers, holdsData, loadTables } from '../../db/dump'
+import { loadTables } from '../../db/dump/load'
+import { holdsData } from '../../db/dump/own-objects'
 import { openDatabase } from '../../db/open'
-import { lockFolder } from '../../lib/folder-lock'
-import { BATCH_ENTRY, listUploads, MANIFEST, manifestSchema, UPLOAD_ENTRY } from './layout'
-
-async function* entriesOf(file: string) {
-  const archive = extract()
-  const reading = pipeline(createReadStream(file), createGunzip(), archive as unknown as Writable)
-  // A failure also ends the loop below, which then throws it.
-  reading.catch(() => {})
-  for await (const entry of archive) {
-    yield { name: entry.header.name, content: await buffer(entry as AsyncIterable<Buffer>) }
-  }
-  await reading
-}
-
-/** Reads the whole file, so that a cut or damaged one is refused before anything changes. */
-async function inspect(file: string) {
-  try {
-    const uploads = new Set<string>()
-    let manifest
-    for await (const { name, content } of entriesOf(file)) {
-      if (name === MANIFEST) manifest = manifestSchema.parse(JSON.parse(content.toString()))
-      else if (UPLOAD_ENTRY.test(name)) uploads.add(name)
-      else if (!BATCH_ENTRY.test(name)) throw new Error(`it holds ${JSON.stringify(name)}`)
-    }
-    if (!manifest) throw new Error('it has no manifest')
-    return { manifest, uploads }
-  } catch (error) {
-    throw new Error(`Could not read ${file} as a backup: ${(error as Error).message}`)
-  }
-}
+import { hasOtherServers } from '../../db/postgres/sessions'
+import { ignoreMissing } from '../../lib/causes'
+import type { Config } from '../../lib/config'
+import { claimDataFolder } from '../../lib/data-folder'
+import { BATCH_ENTRY, listUploads, UPLOAD_ENTRY } from './layout'
+import { entriesOf, inspect } from './read'
+import { listAsUnsettled, settleUploads, writeWhole } from './unsettled'
 
 /** Writes the uploads out on the way, so that they are in place when the rows are committed. */
 async function* unpack(file: string, dataDir: string) {
   for await (const { name, content } of entriesOf(file)) {
     const table = BATCH_ENTRY.exec(name)?.[1]
     if (table) yield { table, json: gunzipSync(content).toString() }
-    if (UPLOAD_ENTRY.test(name)) {
-      await mkdir(dirname(join(dataDir, name)), { recursive: true })
-      await writeFile(join(dataDir, name), content, { flush: true })
-    }
+    if (!UPLOAD_ENTRY.test(name)) continue
+    const present = await readFile(join(dataDir, name)).catch(ignoreMissing)
+    if (!present?.equals(content)) await writeWhole(join(dataDir, name), content)
   }
 }
 
@@ -63,27 +34,35 @@ async function refuseIfInUse(db: Db, replace: boolean) {
   }
 }
 
+const without = (names: Set<string>, others: Set<string>) =>
+  [...names].filter(name => !others.has(name))
+
 export async function restoreBackup(
   file: string,
   config: Pick<Config, 'DATA_DIR' | 'DATABASE_URL'>,
   { replace = false, log }: { replace?: boolean; log: Logger }
 ) {
-  const unlock = await lockFolder(config.DATA_DIR, { shared: false })
+  const { DATA_DIR } = config
+  const release = await claimDataFolder(DATA_DIR, { shared: false, log })
+  let database
   try {
     const { manifest, uploads } = await inspect(file)
     if (manifest.sampleData)
       throw new Error(
         "This backup holds a demo's invented animals, which must not reach a real server."
       )
-    const { db, close } = await openDatabase(config, log)
+    database = await openDatabase(config, log)
+    const { db } = database
     await refuseIfInUse(db, replace)
-      .then(() => loadTables(db, manifest, unpack(file, config.DATA_DIR)))
-      .finally(close)
-    for (const name of replace ? await listUploads(config.DATA_DIR) : []) {
-      if (!uploads.has(name)) await rm(join(config.DATA_DIR, name))
-    }
+    await settleUploads(db, DATA_DIR)
+
+    const present = new Set(await listUploads(DATA_DIR))
+    const replaced = replace ? without(present, uploads) : []
+    await listAsUnsettled(DATA_DIR, [...without(uploads, present), ...replaced])
+    await loadTables(db, manifest, unpack(file, DATA_DIR)).finally(() => settleUploads(db, DATA_DIR))
     return { createdAt: manifest.createdAt, uploads: uploads.size }
   } finally {
-    await unlock()
+    await database?.close()
+    await release()
   }
 }

@@ -6,15 +6,16 @@ import { promisify } from 'node:util'
 import { createGzip, gzip } from 'node:zlib'
 import { pack } from 'tar-stream'
 import type { Context } from '../context'
-import { dumpTables } from '../../db/dump'
-import { batchEntry, ignoreMissing, listUploads, MANIFEST, type Manifest } from './layout'
+import { dumpTables } from '../../db/dump/read'
+import { ignoreMissing } from '../../lib/causes'
+import { batchEntry, listUploads, MANIFEST, type Manifest } from './layout'
 
 const compress = promisify(gzip)
 
-export async function writeBackup({ db, config, now, demo }: Context, destination: Writable) {
+export async function writeBackup({ database, config, now, demo }: Context, destination: Writable) {
   // Held in memory, compressed, so that a slow download does not keep the database busy.
   const batches = new Map<string, Buffer>()
-  const info = await dumpTables(db, async ({ table, json }) => {
+  const info = await dumpTables(database, async ({ table, json }) => {
     batches.set(batchEntry(table, batches.size), await compress(json, { level: 3 }))
   })
   const manifest: Manifest = { createdAt: now().toISOString(), sampleData: Boolean(demo), ...info }

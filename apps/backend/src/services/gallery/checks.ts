@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises'
 import { api, pathOf, type PhotoInfo, type PhotoSet } from '@adoption/shared'
 import { and, eq, lte, sql } from 'drizzle-orm'
 import type { Context } from '../context'
@@ -7,6 +8,7 @@ import { photoChecks } from '../../db/schema/gallery'
 import { photoIdOf, type PhotoAddress } from './address'
 
 const CHANNEL = 'photo_changes'
+const RECORD_WAIT_MS = 1000
 
 interface PhotoOwner {
   noticeNo: string
@@ -28,10 +30,21 @@ function photoSetOf({ noticeNo, photoSources }: PhotoOwner, findings?: Findings)
 }
 
 /** What is known of each photo, shared by every server through the database. */
-export async function createChecks({ db, database, now }: Context) {
+export async function createChecks({ db, database, log, now }: Context) {
   const listeners: ((noticeNo?: string) => void)[] = []
   const tell = (noticeNo?: string) => listeners.forEach(listener => listener(noticeNo))
   await database.listen(CHANNEL, tell)
+
+    async function store(address: PhotoAddress, info: PhotoInfo | null) {
+      const check = { info, checkedAt: now() }
+      await db
+        .insert(photoChecks)
+        .values({ ...address, ...check })
+        .onConflictDoUpdate({ target: [photoChecks.noticeNo, photoChecks.photoId], set: check })
+      // This server must not wait for its own notification to come back.
+      tell(address.noticeNo)
+      await db.execute(sql`select pg_notify(${CHANNEL}, ${address.noticeNo})`)
+    }
 
   return {
     /** One set for each animal, in order. */
@@ -70,15 +83,12 @@ export async function createChecks({ db, database, now }: Context) {
       return row && source ? { source, check: row.check } : undefined
     },
 
+    /** A photo is served even when the database has no room for this, or is being backed up. */
     async record(address: PhotoAddress, info: PhotoInfo | null) {
-      const check = { info, checkedAt: now() }
-      await db
-        .insert(photoChecks)
-        .values({ ...address, ...check })
-        .onConflictDoUpdate({ target: [photoChecks.noticeNo, photoChecks.photoId], set: check })
-      // This server must not wait for its own notification to come back.
-      tell(address.noticeNo)
-      await db.execute(sql`select pg_notify(${CHANNEL}, ${address.noticeNo})`)
+      await Promise.race([
+        store(address, info).catch(err => log.warn({ err }, "Could not store a photo's details")),
+        sleep(RECORD_WAIT_MS, undefined, { ref: false }),
+      ])
     },
 
     async forgetUpTo(time: Date) {

@@ -1,8 +1,8 @@
 import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises'
 import { dirname, join } from 'node:path'
-import { codeOf } from '../../lib/causes'
+import { ignoreMissing } from '../../lib/causes'
 
-async function syncFolder(folder: string) {
+export async function syncFolder(folder: string) {
   // Windows cannot sync a folder.
   if (process.platform === 'win32') return
   const handle = await open(folder)
@@ -19,9 +19,7 @@ export function createUploadFiles(dataDir: string) {
   return {
     /** Undefined when it is gone, as it may be a moment after its row was read. */
     read: (id: string, width: number) =>
-      readFile(join(folderOf(id), nameOf(width))).catch((error: unknown) => {
-        if (codeOf(error) !== 'ENOENT') throw error
-      }),
+      readFile(join(folderOf(id), nameOf(width))).catch(ignoreMissing),
 
     /** The folder appears whole or not at all, and is on the disk when this resolves. */
     async write(id: string, widths: Map<number, Buffer>) {
