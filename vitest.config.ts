@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url'
 import { configDefaults, defineConfig } from 'vitest/config'
+import { canMountDisks } from './apps/backend/src/__tests__/support/small-disk.ts'
 
 const { CAPTURES_DIR, TEST_DATABASE_URL } = process.env
 
@@ -12,6 +13,7 @@ export default defineConfig({
       '**/*.native.*',
       ...(CAPTURES_DIR ? [] : ['**/*.captures.*']),
       ...(TEST_DATABASE_URL ? [] : ['**/*.postgres.*']),
+      ...(canMountDisks() ? [] : ['**/*.mount.*']),
     ],
     testTimeout: 120_000,
     hookTimeout: 120_000,

@@ -1,6 +1,8 @@
+import { api, pathOf } from '@adoption/shared'
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest'
-import { failureOf } from './support/feed'
-import { startTestServer } from './support/server'
+import { operate } from './support/cli'
+import { failureOf, joinFeed } from './support/feed'
+import { OPERATOR_TOKEN, startTestServer } from './support/server'
 
 describe('any request', () => {
   let server
@@ -39,6 +41,20 @@ describe('any request', () => {
     const { error } = (await server.call('POST', '/animals/lookup', { body })).body
     expect(error.message).toMatch(/^items/)
     expect(error.message.length).toBeLessThan(1000)
+  })
+
+  test('with an unknown query parameter is told its name, unless links lead there', async () => {
+    const member = await joinFeed(server)
+    const tolerant = []
+    for (const endpoint of Object.values(api)) {
+      const token = endpoint.access === 'operator' ? OPERATOR_TOKEN : member.token
+      const path = `${pathOf(endpoint)}?kinds=cat`
+      const { status, body } = await server.call(endpoint.method.toUpperCase(), path, { token })
+      if (body.error?.message === 'kinds: Unknown query parameter') expect(status).toBe(400)
+      else tolerant.push(endpoint)
+    }
+    expect(tolerant).toEqual(expect.arrayContaining([api.getAnimalPhoto, api.returnFromIssuer]))
+    for (const { path, produces } of tolerant) expect(produces, path).toMatch(/html|image/)
   })
 
   test('to an address that cannot be decoded is refused', async () => {
@@ -102,6 +118,19 @@ describe('the rate limit', () => {
     const server = await limitedServer({ TRUSTED_PROXIES: '1' })
     const addresses = ['2001:db8::1', '2001:db8::2', '2001:db8::3', '2001:db8:1::1']
     expect(await statusesFor(server, addresses)).toEqual([200, 200, 429, 200])
+  })
+
+  test('neither counts nor stops health checks and the operator', async () => {
+    const server = await limitedServer()
+    const statusOf = async (path, token) => (await server.call('GET', path, { token })).status
+    const statuses = []
+    for (let round = 0; round < 4; round++) {
+      expect([await statusOf('/healthz'), await statusOf('/readyz')]).toEqual([200, 200])
+      expect(await statusOf('/operator/status', OPERATOR_TOKEN)).toBe(200)
+      statuses.push(await statusOf('/operator/status', 'a-guess'))
+    }
+    expect(statuses).toEqual([401, 401, 429, 429])
+    expect(await operate(server, ['reports'])).toMatchObject({ code: 0 })
   })
 
   test('gives photos ten times as much, apart from the calls', async () => {

@@ -1,11 +1,15 @@
 import { once } from 'node:events'
+import { mkdir } from 'node:fs/promises'
 import { request } from 'node:http'
+import { join } from 'node:path'
 import { json } from 'node:stream/consumers'
 import { afterEach, expect, test, vi } from 'vitest'
 import { runCli } from './support/cli'
 import { joinFeed } from './support/feed'
 import { connect } from './support/members'
+import { openToOthers } from './support/modes'
 import { OPERATOR_TOKEN, startTestServer } from './support/server'
+import { storedData } from './support/stored-data'
 
 const operator = { token: OPERATOR_TOKEN }
 const eventually = check => vi.waitFor(check, { timeout: 40_000, interval: 20 })
@@ -29,16 +33,19 @@ test('kill -9 during a sync loses nothing acknowledged, and the next start finis
   const member = await joinFeed(server)
   const [animal] = (await server.call('GET', '/animals')).body.items
   await server.stop()
-  for (let count = 0; count < 2500; count++) standIn.insertAnimal()
+  for (let count = 0; count < 4000; count++) standIn.insertAnimal()
 
   const doomed = await server.spawnAnother()
   const path = `/wishlist/${encodeURIComponent(animal.noticeNo)}`
   expect((await doomed.call('PUT', path, member)).status).toBe(200)
   await eventually(async () => {
     const { progress } = (await doomed.call('GET', '/operator/status', operator)).body
-    expect(progress?.read).toBeGreaterThan(0)
+    expect(progress?.added).toBeGreaterThan(0)
   })
   await doomed.kill()
+  const { length: stored } = (await storedData(server.settings)).tables.animals
+  expect(stored).toBeGreaterThan(60)
+  expect(stored).toBeLessThan(standIn.animals().length)
 
   const revived = await server.spawnAnother()
   await eventually(async () => {
@@ -84,4 +91,17 @@ test('a port in use is named', async () => {
   await expect(server.startAnother({ PORT })).rejects.toThrow(`PORT: ${PORT} is in use`)
   await server.restart()
   expect((await server.call('GET', '/healthz')).status).toBe(200)
+})
+
+test("all that the server writes is its owner's alone, in a folder that someone else made", async () => {
+  server = await startTestServer({ synced: false })
+  const DATA_DIR = join(server.settings.DATA_DIR, 'made-by-hand')
+  await mkdir(DATA_DIR, { mode: 0o755 })
+  const child = await server.spawnAnother({ DATA_DIR, DATABASE_URL: undefined })
+  await child.call('POST', '/operator/sync', operator)
+  await (await joinFeed(child)).post()
+  const { items } = (await child.call('GET', '/animals?limit=3')).body
+  for (const url of items.flatMap(({ imageUrls }) => imageUrls)) await child.call('GET', url)
+  await child.kill('SIGTERM')
+  expect(await openToOthers(DATA_DIR)).toEqual([])
 })

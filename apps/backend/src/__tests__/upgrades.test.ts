@@ -1,14 +1,17 @@
+import { spawnSync } from 'node:child_process'
 import { createReadStream, readdirSync } from 'node:fs'
 import { mkdir, readFile, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { createBrotliDecompress } from 'node:zlib'
 import { extract } from 'tar-stream'
 import { describe, expect, onTestFinished, test } from 'vitest'
+import manifest from '../../../../package.json'
 import { readConfigWithoutKey } from '../lib/config'
 import { createLog } from '../lib/log'
 import { restoreBackup } from '../services/backup/restore'
 import { listAnimals } from './support/animals'
 import { inFeed } from './support/feed'
+import { openToOthers } from './support/modes'
 import { startTestServer } from './support/server'
 import { createStorage, removeFolder, temporaryFolder } from './support/storage'
 
@@ -55,11 +58,14 @@ describe.each(readdirSync(releases))('release %s', version => {
     expect(await member.post({ text: 'After the upgrade' })).toHaveProperty('id')
   }
 
-  test('its data folder opens', async () => {
+  test('its data folder opens, and is closed to other users', async () => {
     const folder = await temporaryFolder()
     onTestFinished(() => removeFolder(folder))
     await unpack(fileOf('data.tar.br'), folder)
+    const left = await openToOthers(folder)
     await expectAsRecorded({ DATA_DIR: folder, DATABASE_URL: undefined })
+    expect(left).toContain('database/PG_VERSION')
+    expect((await openToOthers(folder)).filter(name => left.includes(name))).toEqual([])
   })
 
   test('its backup is restored', async () => {
@@ -69,4 +75,11 @@ describe.each(readdirSync(releases))('release %s', version => {
     await restoreBackup(fileOf('backup.tar.gz'), readConfigWithoutKey(settings), { log })
     await expectAsRecorded(settings)
   })
+})
+
+test('this release is recorded, and cannot be recorded again', () => {
+  expect(readdirSync(releases)).toContain(manifest.version)
+  const recorder = join(import.meta.dirname, 'support/record-storage.ts')
+  const outcome = spawnSync(process.execPath, ['--import', 'tsx', recorder], { encoding: 'utf8' })
+  expect(outcome).toMatchObject({ status: 1, stderr: expect.stringContaining('already recorded') })
 })

@@ -15,10 +15,10 @@ function describe(error: unknown) {
 }
 
 /** It may lead to a file on a full disk. Lines then wait, up to a limit, and the server goes on. */
-const standardOutput = () => openDestination({ sync: true, maxLength: 2 ** 20 }).on('error', () => {})
+const standardOutput = () =>
+  openDestination({ sync: true, maxLength: 2 ** 20 }).on('error', () => {})
 
 export const createLog = (
   level: Config['LOG_LEVEL'],
   destination: DestinationStream = standardOutput()
-) =>
-  pino({ level, base: null, serializers: { err: describe } }, destination)
+) => pino({ level, base: null, serializers: { err: describe } }, destination)

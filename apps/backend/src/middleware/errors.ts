@@ -5,7 +5,8 @@ import { ApiError } from '../lib/api-error'
 import { codeOf, isDiskFull, rootCause } from '../lib/causes'
 
 /** The socket's errors, and PostgreSQL's classes for a lost connection, overload and shutdown. */
-const DATABASE_DOWN = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN|08...|53300|57P0.)$/
+const DATABASE_DOWN =
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN|08...|53300|57P0.)$/
 /** node-postgres gives these no code. */
 const CONNECTION_LOST =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/

@@ -1,7 +1,10 @@
+import { api } from '@adoption/shared'
 import type { RequestHandler } from 'express'
 import { rateLimit } from 'express-rate-limit'
 import { ApiError } from '../lib/api-error'
+import type { IsOperator } from './authorize'
 
+const HEALTH_CHECKS = [api.checkAlive.path, api.checkReady.path]
 /** Scrolling asks for many more pictures than pages, so files have a larger allowance of their own. */
 const FILES = /^\/(app|photos|media)\//
 const FILES_PER_CALL = 10
@@ -18,8 +21,12 @@ const limiter = (limit: number) =>
     },
   })
 
-export function limitClients(perMinute: number): RequestHandler {
+/** The operator and the health checks may share an address with the public, as behind a proxy. */
+export function limitClients(perMinute: number, isOperator: IsOperator): RequestHandler {
   const [calls, files] = [limiter(perMinute), limiter(FILES_PER_CALL * perMinute)]
-  return (req, res, next) =>
-    (req.method === 'GET' && FILES.test(req.url) ? files : calls)(req, res, next)
+  return (req, res, next) => {
+    const reads = req.method === 'GET' || req.method === 'HEAD'
+    if ((reads && HEALTH_CHECKS.includes(req.url)) || isOperator(req)) return next()
+    return (reads && FILES.test(req.url) ? files : calls)(req, res, next)
+  }
 }

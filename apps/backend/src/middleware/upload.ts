@@ -6,6 +6,8 @@ import { ApiError } from '../lib/api-error'
 
 const FIELD = api.uploadMedia.upload
 const FORM_OVERHEAD_BYTES = 16 * 1024
+/** A phone that has lost its network must not keep its place in the queue. */
+const MAX_PAUSE_MS = 30_000
 
 const limits = { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 5, fieldSize: 1024 }
 const readForm = promisify(multer({ limits }).single(FIELD))
@@ -19,10 +21,14 @@ export async function readUpload(req: Request, res: Response) {
   if (Number(req.headers['content-length']) > MAX_UPLOAD_BYTES + FORM_OVERHEAD_BYTES) {
     throw tooLarge()
   }
+  // multer would wait for ever for a request that has already gone.
+  if (req.destroyed) throw badForm('The upload was cut off')
+  req.setTimeout(MAX_PAUSE_MS)
   await readForm(req, res).catch((error: Error) => {
     const overLimit = error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE'
     throw overLimit ? tooLarge() : badForm(error.message)
   })
+  req.setTimeout(0)
   if (!req.file) throw badForm('No file')
   return req.file.buffer
 }

@@ -1,20 +1,12 @@
 import { api } from '@adoption/shared'
-import { readUpload } from '../middleware/upload'
 import type { Services } from '../services'
-import { rawRoute, route, type Route } from './route'
-import { sendImage } from './send-image'
+import { route, type Route } from './route'
+import { uploadRoutes } from './uploads'
 
 export const feedRoutes = ({
   feed: { admit, uploads, posts, comments, moderation },
 }: Services): Route[] => [
-  route(api.uploadMedia, async ({ member, req, res }) => {
-    await admit(member, 'uploads')
-    return { urls: [await uploads.store(member.id, await readUpload(req, res))] }
-  }),
-  rawRoute(api.getMedia, async ({ params, query, res }) =>
-    // A proxy would go on serving it after its post is hidden or deleted.
-    sendImage(res, await uploads.read(params.id, query.w), 'private')
-  ),
+  ...uploadRoutes({ admit, uploads }),
 
   route(api.listPosts, ({ member, query }) => posts.page(query, member?.id)),
   route(api.listOwnPosts, ({ member, query }) => posts.ownPage(query, member.id)),

@@ -1,7 +1,7 @@
 import type { AnswerOf, Endpoint, InputOf } from '@adoption/shared'
 import { Router, type Request, type Response } from 'express'
-import { ApiError } from '../lib/api-error'
 import type { Member } from '../services/account'
+import { parseInput } from './input'
 
 type Caller<E extends Endpoint> = E['access'] extends 'member'
   ? { member: Member }
@@ -29,29 +29,6 @@ export function route<E extends Endpoint>(
     if (endpoint.response) call.res.status(endpoint.status ?? 200).json(body)
     else call.res.status(204).end()
   })
-}
-
-const MAX_CAUSES = 5
-
-function parseInput(endpoint: Endpoint, req: Request) {
-  // A blank parameter, as in `?region=&kind=dog`, counts as one left out.
-  const query = Object.fromEntries(Object.entries(req.query).filter(([, value]) => value !== ''))
-  const given = { params: req.params, query, body: req.body as unknown }
-  if (endpoint.body && given.body === undefined) {
-    throw new ApiError('invalid_request', 'body: Send it as Content-Type: application/json')
-  }
-  const input: Record<string, unknown> = {}
-  for (const part of ['params', 'query', 'body'] as const) {
-    const result = endpoint[part]?.safeParse(given[part])
-    if (result?.error) {
-      const causes = result.error.issues
-        .slice(0, MAX_CAUSES)
-        .map(({ path, message }) => `${path.join('.') || part}: ${message}`)
-      throw new ApiError('invalid_request', causes.join('; '))
-    }
-    input[part] = result?.data
-  }
-  return input
 }
 
 /** `authorize` throws unless the request has the access that its endpoint asks for. */

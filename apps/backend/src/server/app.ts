@@ -1,7 +1,7 @@
 import compression from 'compression'
 import express, { type Express } from 'express'
 import { ApiError } from '../lib/api-error'
-import { createAuthorizer } from '../middleware/authorize'
+import { createAuthorizer, recogniseOperator } from '../middleware/authorize'
 import { answerErrors } from '../middleware/errors'
 import { dataHeaders, pageHeaders, requestId } from '../middleware/headers'
 import { limitClients } from '../middleware/rate-limit'
@@ -14,14 +14,15 @@ import type { Services } from '../services'
 
 export function mountApp(app: Express, services: Services) {
   const { config, log } = services.context
-  const authorize = createAuthorizer(services.accounts, secretOf(config, 'OPERATOR_TOKEN'))
+  const isOperator = recogniseOperator(secretOf(config, 'OPERATOR_TOKEN'))
+  const authorize = createAuthorizer(services.accounts, isOperator)
 
   app
     .disable('x-powered-by')
     .set('trust proxy', config.TRUSTED_PROXIES)
     .use(requestId)
     .use(dataHeaders)
-    .use(limitClients(config.RATE_LIMIT_PER_MINUTE))
+    .use(limitClients(config.RATE_LIMIT_PER_MINUTE, isOperator))
     .use(sendReadyPages(services))
     .use(compression())
     .use(express.json({ limit: '1mb' }))

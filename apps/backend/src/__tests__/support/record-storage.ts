@@ -1,5 +1,5 @@
-import { createWriteStream } from 'node:fs'
-import { mkdir, readdir, readFile, stat, writeFile } from 'node:fs/promises'
+import { createWriteStream, existsSync } from 'node:fs'
+import { copyFile, mkdir, readdir, readFile, stat, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { pipeline } from 'node:stream/promises'
 import { constants, createBrotliCompress } from 'node:zlib'
@@ -8,6 +8,7 @@ import { version } from '../../../../../package.json'
 import { populate } from './community'
 import { OPERATOR_TOKEN, startTestServer } from './server'
 
+const OPENAPI_FILE = new URL('../../../../../docs/openapi.json', import.meta.url)
 const MEMBER_PATHS = ['/me', '/wishlist', '/subscriptions', '/notifications', '/posts']
 
 async function saveFolder(folder, file) {
@@ -24,7 +25,10 @@ async function saveFolder(folder, file) {
 }
 
 const release = join(import.meta.dirname, '../releases', version)
-await mkdir(release, { recursive: true })
+if (existsSync(release)) {
+  console.error(`Release ${version} is already recorded. Raise the version in package.json first.`)
+  process.exit(1)
+}
 const server = await startTestServer({ standIn: { animals: 20 }, postgresUrl: null })
 const { author, animals, post } = await populate(server)
 
@@ -34,6 +38,8 @@ for (const path of [...MEMBER_PATHS, `/posts/${post.id}/comments`, animalPath]) 
   answers[path] = (await author.call('GET', path)).body
 }
 const expected = { now: new Date(), token: author.token, photo: post.imageUrls[0], answers }
+await mkdir(release)
+await copyFile(OPENAPI_FILE, join(release, 'openapi.json'))
 await writeFile(join(release, 'expected.json'), JSON.stringify(expected))
 
 const backup = await server.call('GET', '/operator/backup', { token: OPERATOR_TOKEN })

@@ -68,7 +68,7 @@ async function asProcess(settings) {
     child.kill(signal)
     return exited
   }
-  return { url, output, call: clientOf(url), kill, close: kill }
+  return { url, child, output, call: clientOf(url), kill, close: kill }
 }
 
 interface TestServerOptions extends ServerOptions {

@@ -59,7 +59,9 @@ export async function restoreBackup(
     const present = new Set(await listUploads(DATA_DIR))
     const replaced = replace ? without(present, uploads) : []
     await listAsUnsettled(DATA_DIR, [...without(uploads, present), ...replaced])
-    await loadTables(db, manifest, unpack(file, DATA_DIR)).finally(() => settleUploads(db, DATA_DIR))
+    await loadTables(db, manifest, unpack(file, DATA_DIR)).finally(() =>
+      settleUploads(db, DATA_DIR)
+    )
     return { createdAt: manifest.createdAt, uploads: uploads.size }
   } finally {
     await database?.close()

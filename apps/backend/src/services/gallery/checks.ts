@@ -35,16 +35,16 @@ export async function createChecks({ db, database, log, now }: Context) {
   const tell = (noticeNo?: string) => listeners.forEach(listener => listener(noticeNo))
   await database.listen(CHANNEL, tell)
 
-    async function store(address: PhotoAddress, info: PhotoInfo | null) {
-      const check = { info, checkedAt: now() }
-      await db
-        .insert(photoChecks)
-        .values({ ...address, ...check })
-        .onConflictDoUpdate({ target: [photoChecks.noticeNo, photoChecks.photoId], set: check })
-      // This server must not wait for its own notification to come back.
-      tell(address.noticeNo)
-      await db.execute(sql`select pg_notify(${CHANNEL}, ${address.noticeNo})`)
-    }
+  async function store(address: PhotoAddress, info: PhotoInfo | null) {
+    const check = { info, checkedAt: now() }
+    await db
+      .insert(photoChecks)
+      .values({ ...address, ...check })
+      .onConflictDoUpdate({ target: [photoChecks.noticeNo, photoChecks.photoId], set: check })
+    // This server must not wait for its own notification to come back.
+    tell(address.noticeNo)
+    await db.execute(sql`select pg_notify(${CHANNEL}, ${address.noticeNo})`)
+  }
 
   return {
     /** One set for each animal, in order. */

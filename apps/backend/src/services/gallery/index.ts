@@ -14,7 +14,7 @@ export async function createGallery(context: Context) {
   const checks = await createChecks(context)
   const fetchOriginal = createOriginals(context, checks)
   const demand = createDemand()
-  const cache = await openDiskCache({
+  const cache = openDiskCache({
     folder: join(config.DATA_DIR, 'photo-cache'),
     maxBytes: Math.ceil(config.PHOTO_CACHE_MB * 2 ** 20),
     lifetimeMs: CACHE_LIFETIME_MS,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { api, pathOf } from '@adoption/shared'
 import { and, eq, inArray, isNotNull, isNull, lt, notInArray, or, sql } from 'drizzle-orm'
+import pLimit from 'p-limit'
 import { z } from 'zod'
 import { ApiError } from '../../lib/api-error'
 import type { Context } from '../context'
@@ -27,6 +28,8 @@ function idOf(url: string) {
 
 export function createUploads({ db, config, log, now }: Context) {
   const files = createUploadFiles(config.DATA_DIR)
+  // One at a time, so that animals' photos do not wait for the encoder behind a queue of uploads.
+  const inTurn = pLimit(1)
 
   async function removeAll(ids: string[]) {
     for (const id of ids) await files.remove(id)
@@ -51,7 +54,7 @@ export function createUploads({ db, config, log, now }: Context) {
 
   /** Answers the photo's address. */
   async function store(ownerId: string, bytes: Buffer) {
-    const { info, widths } = await encodeUpload(bytes)
+    const { info, widths } = await inTurn(encodeUpload, bytes)
     const id = randomUUID()
     await writeAs(db, ownerId, tx =>
       tx.insert(uploads).values({ ...info, id, ownerId, createdAt: now() })

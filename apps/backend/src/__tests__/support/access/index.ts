@@ -31,5 +31,6 @@ export async function sendAs(server, route, token, call) {
     },
     body: form ?? JSON.stringify(body),
   })
-  return { status: response.status, text: await response.text() }
+  const type = response.headers.get('content-type')
+  return { status: response.status, type, text: await response.text() }
 }

@@ -1,20 +1,12 @@
-import { readdir, rm, stat, writeFile } from 'node:fs/promises'
-import { join } from 'node:path'
+import { readdir, rm, writeFile } from 'node:fs/promises'
 import { expect, test, vi } from 'vitest'
 import { answering, jpeg, readAnimal } from '../../../__tests__/support/photo-host'
 import { CACHE_LIFETIME_MS } from '../limits'
 import { withPhotoServer } from './setup'
 
 const world = withPhotoServer({ PHOTO_CACHE_MB: '1' })
-const { get, addPhoto } = world
+const { get, addPhoto, folder, bytesOnDisk } = world
 const photo = await jpeg()
-
-const folder = () => join(world.server.settings.DATA_DIR, 'photo-cache')
-
-async function bytesOnDisk() {
-  const files = await Promise.all((await readdir(folder())).map(name => stat(join(folder(), name))))
-  return files.reduce((sum, { size }) => sum + size, 0)
-}
 
 test('fifty requests at once make one fetch for all widths', async () => {
   const { path, source } = await addPhoto(photo)

@@ -1,3 +1,5 @@
+import { readdir, stat } from 'node:fs/promises'
+import { join } from 'node:path'
 import { afterAll, beforeAll } from 'vitest'
 import { addAnimalWith, startPhotoHost } from '../../../__tests__/support/photo-host'
 import { startTestServer } from '../../../__tests__/support/server'
@@ -8,6 +10,12 @@ export function withPhotoServer(env) {
   const world = {
     advance: milliseconds => (ahead += milliseconds),
     get: path => world.server.call('GET', path),
+    folder: () => join(world.server.settings.DATA_DIR, 'photo-cache'),
+    async bytesOnDisk() {
+      const names = await readdir(world.folder())
+      const files = await Promise.all(names.map(name => stat(join(world.folder(), name))))
+      return files.reduce((sum, { size }) => sum + size, 0)
+    },
     /** Gives the file's address at the host, its animal, and its path on the server. */
     async addPhoto(file, name) {
       const source = world.host.put(file, name)

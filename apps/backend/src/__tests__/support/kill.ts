@@ -1,0 +1,18 @@
+import { once } from 'node:events'
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises'
+
+/** For the signal to arrive, and for a system call that was under way to end. */
+const FREEZE_MS = 50
+
+/** `kill -9` at a moment when `isMidway` holds, as is checked while the process stands frozen. */
+export async function killWhile(child, isMidway) {
+  while (child.exitCode === null) {
+    await nextTurn()
+    if (!isMidway()) continue
+    child.kill('SIGSTOP')
+    await sleep(FREEZE_MS)
+    if (isMidway()) return void (await Promise.all([once(child, 'exit'), child.kill('SIGKILL')]))
+    child.kill('SIGCONT')
+  }
+  throw new Error('The process ended before it was caught midway')
+}
