@@ -5,12 +5,13 @@ import { ipKeyGenerator } from 'express-rate-limit'
 import { ApiError } from '../lib/api-error'
 import type { Services } from '../services'
 import { rawRoute, route, type Route } from './route'
+import { servicePageRoutes } from './service-pages'
 
 const success = { success: true } as const
 const readForm = promisify(urlencoded({ limit: '16kb' }))
 const clientOf = (req: Request) => ipKeyGenerator(req.ip ?? '')
 
-export const accountRoutes = ({ accounts, realtime }: Services): Route[] => [
+export const accountRoutes = ({ accounts, context, realtime }: Services): Route[] => [
   route(api.getSignInMethods, () => accounts.methods),
   route(api.sendCode, async ({ body, req }) => {
     await accounts.email.sendCode(body.email, body.language, clientOf(req))
@@ -40,5 +41,7 @@ export const accountRoutes = ({ accounts, realtime }: Services): Route[] => [
     realtime.send(member.id, 'profileChanged', profile)
     return profile
   }),
+  route(api.exportMe, ({ member }) => accounts.exportData(member.id)),
   route(api.deleteMe, ({ member }) => accounts.deleteAccount(member.id)),
+  ...servicePageRoutes(context),
 ]

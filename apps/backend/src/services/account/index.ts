@@ -5,6 +5,7 @@ import type { Context } from '../context'
 import type { Mailer } from '../mail'
 import { createDeletion } from './deletion'
 import { createEmailSignIn } from './email'
+import { createExport } from './export'
 import { createProfiles } from './profiles'
 import { createSessions } from './sessions'
 import { createSocialSignIn } from './social'
@@ -44,6 +45,7 @@ export function createAccounts(context: Context, { mailer }: { mailer: Mailer | 
     ...createProfiles(context),
     ...deletion,
     methods,
+    exportData: createExport(context),
     email: createEmailSignIn(context, mailer, sessions),
     social: createSocialSignIn(context, issuers, sessions),
     memberOf: sessions.memberOf,

@@ -53,6 +53,18 @@ export const profileApi = {
     body: changesSchema,
     response: accountSchema,
   },
+  exportMe: {
+    method: 'get',
+    path: '/me/export',
+    summary: 'All that is stored about the member, but for the secrets that sign them in',
+    access: 'member',
+    response: z.object({
+      exportedAt: instantSchema,
+      data: z
+        .record(z.string(), z.array(z.record(z.string(), z.unknown())))
+        .describe('The stored records, by the kinds that /privacy lists'),
+    }),
+  },
   deleteMe: {
     method: 'delete',
     path: '/me',

@@ -50,5 +50,9 @@ export const accountAccess = {
   'POST /auth/sign-out': [members(200)],
   'GET /me': [members(200), ({ owner }) => ({ secret: owner.id })],
   'PATCH /me': [members(200), ({ owner }) => ({ body: { language: 'en' }, secret: owner.id })],
+  'GET /me/export': [members(200), ({ owner }) => ({ secret: owner.id })],
   'DELETE /me': [members(204)],
+  'GET /terms': [anyone(200)],
+  'GET /privacy': [anyone(200)],
+  'GET /help': [anyone(200)],
 }
