@@ -17,13 +17,21 @@ export async function saveNickname(page, nickname) {
   await button(page, 'Save').click()
 }
 
+export async function agreeToTerms(page) {
+  await page.getByRole('checkbox', { name: 'I am 14 or older' }).check()
+  await page.getByRole('checkbox', { name: 'I agree' }).check()
+}
+
 /** Goes through the open Sign-in screen, and through Nickname for a new member. */
 export async function completeSignIn(page, server, email, { nickname = uniqueNickname() } = {}) {
   await askForCode(page, email)
   const answered = page.waitForResponse('**/auth/sign-in/email-otp')
   await enterCode(page, await server.standIn.mailbox.codeFor(email))
   const { token, user } = await (await answered).json()
-  if (!user.nickname) await saveNickname(page, nickname)
+  if (!user.agreedAt) {
+    await agreeToTerms(page)
+    await saveNickname(page, user.nickname ?? nickname)
+  }
   await expect(field(page, 'Code').or(field(page, 'Nickname'))).toBeHidden()
   return { token, id: user.id, nickname: user.nickname ?? nickname }
 }

@@ -1,22 +1,22 @@
 import { useEffect, useLayoutEffect } from 'react'
 import { useOnline } from '@/hooks/network/use-online'
 import { i18n, useLanguage } from '@/i18n'
-import { claimMemberCache, refillMemberCache } from '@/lib/cache/member-cache'
+import { claimMemberCache, refillMemberCache, refreshMemberCache } from '@/lib/cache/member-cache'
 import { onForeground } from '@/lib/platform/on-foreground'
 import { onForeignWrite } from '@/lib/platform/on-foreign-write'
-import { keepSocketOpen } from '@/lib/network/socket'
+import { keepSocketOpen, onMemberEvent, onSocketConnect } from '@/lib/network/socket'
+import { wasEndedDuringVisit } from '@/lib/account/auth-browser'
 import { SESSION_KEY } from '@/lib/account/stored-session'
 import { navigationRef } from '@/lib/navigation/ref'
 import { forgetDraftsOf } from '@/store/feed/kept-drafts'
+import { refreshProfile, updateProfile } from '@/store/account/profile'
 import {
   followOtherWindow,
   onAccountDeleted,
   onMemberChange,
-  refreshProfile,
   refuseToken,
   restoreSession,
   sendSignOuts,
-  updateProfile,
   useSession,
 } from '@/store/account/session'
 import { showToast } from '@/store/ui/toast'
@@ -54,15 +54,35 @@ function followSessionWithSocket() {
 const catchUp = () =>
   void restoreSession().then(() => Promise.allSettled([sendSignOuts(), refreshProfile()]))
 
+function useProfileOfOtherDevices() {
+  useEffect(() => onMemberEvent('profileChanged', catchUp), [])
+  useEffect(() => onSocketConnect(catchUp), [])
+  useEffect(
+    () =>
+      useSession.subscribe(({ member }, { member: before }) => {
+        // Posts and comments already on screen carry the old nickname.
+        const renamed = before?.nickname && member?.id === before.id && member.nickname !== before.nickname
+        if (renamed) void refreshMemberCache()
+      }),
+    []
+  )
+}
+
+function tidyAfterDeletion(memberId: string) {
+  showToast(i18n.t('account.deletion.done'))
+  void forgetDraftsOf(memberId)
+}
+
 export function AccountEffects() {
   const { member, refused } = useSession()
   const online = useOnline()
   const language = useLanguage()
 
   useMemberDataKeptApart()
+  useProfileOfOtherDevices()
   useEffect(() => followSessionWithSocket(), [])
   useEffect(() => onForeground(catchUp), [])
-  useEffect(() => onAccountDeleted(id => void forgetDraftsOf(id)), [])
+  useEffect(() => onAccountDeleted(tidyAfterDeletion), [])
   useEffect(() => onForeignWrite(SESSION_KEY, () => void followOtherWindow()), [])
   useEffect(() => {
     if (online) catchUp()
@@ -80,6 +100,10 @@ export function AccountEffects() {
     showToast(i18n.t('account.sessionEnded'))
     navigationRef.navigate('SignIn')
   }, [refused])
+
+  useEffect(() => {
+    void wasEndedDuringVisit().then(ended => ended && navigationRef.navigate('SignIn'))
+  }, [])
 
   return null
 }

@@ -6,7 +6,8 @@ import { Button } from '@/components/ui/Button'
 import { TextButton } from '@/components/ui/TextButton'
 import { useOnline } from '@/hooks/network/use-online'
 import { confirm } from '@/store/ui/confirmation'
-import { deleteAccount, signOut } from '@/store/account/session'
+import { deleteAccount } from '@/store/account/deletion'
+import { signOut, useSession } from '@/store/account/session'
 import { showFailure, showToast } from '@/store/ui/toast'
 import { spacing } from '@/theme'
 
@@ -15,8 +16,10 @@ export function AccountActions() {
   const online = useOnline()
   const deletion = useMutation({
     mutationFn: deleteAccount,
-    onSuccess: () => showToast(t('account.deletion.done')),
-    onError: showFailure,
+    onError: error =>
+      useSession.getState().deletion === 'unanswered'
+        ? showToast(t('account.deletion.unanswered'))
+        : showFailure(error),
   })
 
   async function askToDelete() {

@@ -16,7 +16,7 @@ interface Props extends ComponentProps<typeof TextField> {
   readonly onSubmit: (value: string) => Promise<unknown>
 }
 
-/** A form of one field and its button. */
+/** A form of one field and its button, with any children between them. */
 export function FieldForm({
   schema,
   rule,
@@ -24,6 +24,7 @@ export function FieldForm({
   submitLabel,
   onSubmit,
   defaultValue,
+  children,
   ...input
 }: Props) {
   const { control, handleSubmit, setError, formState } = useForm({
@@ -55,6 +56,7 @@ export function FieldForm({
         onSubmitEditing={submit}
         error={error && (error.type === 'server' ? error.message : rule)}
       />
+      {children}
       <Button label={submitLabel} busy={isSubmitting} onPress={submit} />
     </>
   )

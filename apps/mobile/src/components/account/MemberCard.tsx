@@ -1,3 +1,4 @@
+import type { Profile } from '@adoption/shared'
 import { useNavigation } from '@react-navigation/native'
 import Pencil from 'lucide-react-native/icons/pencil'
 import UserRound from 'lucide-react-native/icons/user-round'
@@ -10,19 +11,28 @@ import { Text } from '@/components/ui/Text'
 import { makeStyles, radius, spacing } from '@/theme'
 import { AccountActions } from './AccountActions'
 
-export function MemberCard({ nickname }: { readonly nickname: string | null }) {
+export function MemberCard({ member }: { readonly member: Profile }) {
   const { t } = useTranslation()
   const styles = useStyles()
   const navigation = useNavigation()
+  const { nickname, email, provider } = member
+  const identity = provider ? t(`account.signedInWith.${provider}`) : email
   return (
     <Card>
       <View style={styles.row}>
         <View style={styles.disc}>
           <Icon icon={UserRound} size={24} color="brandText" />
         </View>
-        <Text variant="heading" level={2} style={styles.name}>
-          {nickname ?? t('account.nickname.none')}
-        </Text>
+        <View style={styles.name}>
+          <Text variant="heading" level={2}>
+            {nickname ?? t('account.nickname.none')}
+          </Text>
+          {identity ? (
+            <Text variant="small" color="textSecondary">
+              {identity}
+            </Text>
+          ) : null}
+        </View>
         <IconButton
           icon={Pencil}
           label={t('account.nickname.edit')}

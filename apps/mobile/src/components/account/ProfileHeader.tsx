@@ -1,3 +1,4 @@
+import Constants from 'expo-constants'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Button } from '@/components/ui/Button'
@@ -8,6 +9,7 @@ import { useRequireMember } from '@/hooks/account/use-require-member'
 import { chooseLanguage, usePreferences } from '@/store/device/preferences'
 import { useMember } from '@/store/account/session'
 import { spacing } from '@/theme'
+import { AboutCard } from './AboutCard'
 import { MemberCard } from './MemberCard'
 
 // Each in its own language, so that anyone can find theirs.
@@ -25,7 +27,7 @@ export function ProfileHeader() {
   return (
     <View style={styles.header}>
       {member ? (
-        <MemberCard nickname={member.nickname} />
+        <MemberCard member={member} />
       ) : (
         <Card title={t('account.guest')}>
           <Text color="textSecondary">{t('account.benefits')}</Text>
@@ -40,7 +42,10 @@ export function ProfileHeader() {
           onChange={chooseLanguage}
         />
       </Card>
+      <AboutCard />
       <Text variant="caption" color="textSecondary">
+        {t('account.version', { version: Constants.expoConfig?.version })}
+        {'\n'}
         {t('common.credit')}
       </Text>
     </View>

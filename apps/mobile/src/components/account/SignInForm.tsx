@@ -1,28 +1,39 @@
 import { emailSchema, type SignInMethods } from '@adoption/shared'
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Card } from '@/components/ui/Card'
 import { Text } from '@/components/ui/Text'
 import { describeSendFailure, sendCode } from '@/hooks/account/use-sign-in'
+import { forgetCode, useAwaitedCode } from '@/store/account/awaited-code'
+import { useSession } from '@/store/account/session'
 import { makeStyles, spacing } from '@/theme'
 import { CodeStep } from './CodeStep'
 import { FieldForm } from './FieldForm'
 import { SocialButtons } from './SocialButtons'
+import { Welcome } from './Welcome'
+
+// Not at the sign-in itself, which would show the first step while the screen slides away.
+function forgetCodeOfMember() {
+  if (useSession.getState().member) forgetCode()
+}
 
 export function SignInForm({ methods }: { readonly methods: SignInMethods }) {
   const { t } = useTranslation()
   const styles = useStyles()
-  const [{ email, sent }, setStep] = useState({ email: '', sent: false })
+  const { email, expiresAt } = useAwaitedCode()
+  const [openedAt] = useState(Date.now)
+  const [changingEmail, setChangingEmail] = useState(false)
+  useEffect(() => forgetCodeOfMember, [])
 
-  if (sent) {
-    const onChangeEmail = () => setStep({ email, sent: false })
+  if (methods.email && expiresAt > openedAt && !changingEmail) {
+    const onChangeEmail = () => setChangingEmail(true)
     return <CodeStep email={email} mailboxUrl={methods.mailboxUrl} onChangeEmail={onChangeEmail} />
   }
 
   return (
     <>
-      <Text color="textSecondary">{t('account.benefits')}</Text>
+      <Welcome />
       {methods.email ? (
         <FieldForm
           label={t('account.email.label')}
@@ -35,7 +46,7 @@ export function SignInForm({ methods }: { readonly methods: SignInMethods }) {
           rule={t('account.email.rule')}
           describe={describeSendFailure}
           submitLabel={t('account.email.submit')}
-          onSubmit={to => sendCode(to).then(() => setStep({ email: to, sent: true }))}
+          onSubmit={to => sendCode(to).then(() => setChangingEmail(false))}
         />
       ) : (
         <Card>

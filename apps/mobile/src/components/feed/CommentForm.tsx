@@ -88,7 +88,7 @@ export function CommentForm({ ref, postId, onTyping, onSent }: Props) {
         color="onBrand"
         label={t('feed.comments.send')}
         disabled={!online || !unsent || tooLong || isSubmitting}
-        onPress={() => void form.handleSubmit(send)()}
+        onPress={() => requireMember(() => void form.handleSubmit(send)())}
       />
     </View>
   )

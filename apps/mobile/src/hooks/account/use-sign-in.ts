@@ -11,10 +11,11 @@ import { currentLanguage, describeFailure, i18n } from '@/i18n'
 import { failureCode, request } from '@/lib/network/api'
 import {
   returnTo,
-  takeVisitAfterReload,
+  takeInterruptedVisit,
   visitIssuer,
   type FinishedVisit,
 } from '@/lib/account/auth-browser'
+import { awaitCode } from '@/store/account/awaited-code'
 import { startSession } from '@/store/account/session'
 
 export const useSignInMethods = () =>
@@ -23,8 +24,10 @@ export const useSignInMethods = () =>
     queryFn: () => request(api.getSignInMethods, {}),
   })
 
-export const sendCode = (email: string) =>
-  request(api.sendCode, { body: { email, type: 'sign-in', language: currentLanguage() } })
+export async function sendCode(email: string) {
+  await request(api.sendCode, { body: { email, type: 'sign-in', language: currentLanguage() } })
+  awaitCode(email)
+}
 
 /** The usual wording of a limit says to wait a moment, and this one lasts an hour. */
 export const describeSendFailure = (error: unknown) =>
@@ -33,13 +36,13 @@ export const describeSendFailure = (error: unknown) =>
 export const signInWithCode = (email: string, otp: string) =>
   request(api.signInWithCode, { body: { email, otp } }).then(startSession)
 
-/** A sign-in starts from a provider's name, or goes on from a visit that reloaded the app. */
+/** A sign-in starts from a provider's name, or goes on from a visit during which the app was ended. */
 export function useSocialSignIn() {
   const navigation = useNavigation<NavigationProp<ParamListBase>>()
 
   async function askIssuer(provider: SocialProvider) {
-    const started = await request(api.startSocialSignIn, { body: { provider, returnTo } })
-    return visitIssuer({ ...started, screensBelow: navigation.getState().routes.slice(0, -1) })
+    const { url, verifier } = await request(api.startSocialSignIn, { body: { provider, returnTo } })
+    return visitIssuer(url, { verifier, screensBelow: navigation.getState().routes.slice(0, -1) })
   }
 
   const signIn = useMutation({
@@ -52,13 +55,14 @@ export function useSocialSignIn() {
 
   const { mutate } = signIn
   useEffect(() => {
-    const visit = takeVisitAfterReload()
+    void takeInterruptedVisit().then(visit => {
     if (!visit) return
     navigation.dispatch(state => {
       const routes = [...visit.screensBelow, ...state.routes.slice(-1)]
       return CommonActions.reset({ ...state, routes, index: routes.length - 1 })
     })
     mutate(visit)
+    })
   }, [mutate, navigation])
 
   return signIn

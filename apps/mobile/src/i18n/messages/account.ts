@@ -2,6 +2,11 @@ export const en = {
   profile: 'My Profile',
   guest: 'You are browsing as a guest',
   benefits: 'Sign in to keep your wishlist on every device, get alerts and share your story.',
+  why: {
+    wishlist: 'Keep your wishlist on every device',
+    alerts: 'Hear when the right animal comes in',
+    feed: 'Share your adoption story',
+  },
   or: 'or',
   language: 'Language',
   deviceLanguage: 'Automatic',
@@ -26,9 +31,19 @@ export const en = {
     openMailbox: 'Open the demo mailbox',
   },
   social: {
-    kakao: 'Continue with Kakao',
+    kakao: 'Login with Kakao',
     google: 'Continue with Google',
     apple: 'Continue with Apple',
+  },
+  signedInWith: { kakao: 'Kakao account', google: 'Google account', apple: 'Apple account' },
+  pages: { terms: 'Terms of use', privacy: 'Privacy policy', help: 'Help and contact' },
+  download: 'Download my data',
+  version: 'Version {{version}}',
+  agreement: {
+    title: 'Before you write',
+    age: 'I am {{age}} or older',
+    terms: 'I agree to the terms of use and the privacy policy',
+    needed: 'Tick both to go on. You can browse without them.',
   },
   nickname: {
     choose: 'Choose a nickname',
@@ -45,6 +60,7 @@ export const en = {
     message:
       'Your wishlist, alerts, posts, comments and likes go with it, as do your e-mail address and social sign-in. This cannot be undone.',
     done: 'Your account has been deleted.',
+    unanswered: 'The deletion is not confirmed yet. If you are still signed in once back online, try again.',
   },
 }
 
@@ -52,6 +68,11 @@ export const ko: typeof en = {
   profile: '내 프로필',
   guest: '로그인하지 않았어요',
   benefits: '로그인하면 관심 동물을 어느 기기에서나 보고, 알림을 받고, 이야기를 나눌 수 있어요.',
+  why: {
+    wishlist: '관심 동물을 어느 기기에서나 볼 수 있어요',
+    alerts: '찾던 동물이 들어오면 알려 드려요',
+    feed: '입양 이야기를 나눌 수 있어요',
+  },
   or: '또는',
   language: '언어',
   deviceLanguage: '자동',
@@ -76,9 +97,19 @@ export const ko: typeof en = {
     openMailbox: '데모 메일함 열기',
   },
   social: {
-    kakao: '카카오로 계속하기',
-    google: 'Google로 계속하기',
+    kakao: '카카오 로그인',
+    google: 'Google 계정으로 계속하기',
     apple: 'Apple로 계속하기',
+  },
+  signedInWith: { kakao: '카카오 계정', google: 'Google 계정', apple: 'Apple 계정' },
+  pages: { terms: '이용약관', privacy: '개인정보 처리방침', help: '도움말 및 문의' },
+  download: '내 데이터 내려받기',
+  version: '버전 {{version}}',
+  agreement: {
+    title: '글을 쓰기 전에',
+    age: '만 {{age}}세 이상이에요',
+    terms: '이용약관과 개인정보 처리방침에 동의해요',
+    needed: '계속하려면 두 항목을 모두 선택해 주세요. 동의하지 않아도 둘러볼 수 있어요.',
   },
   nickname: {
     choose: '닉네임 정하기',
@@ -95,5 +126,6 @@ export const ko: typeof en = {
     message:
       '관심 동물, 알림, 게시물, 댓글, 좋아요와 이메일 주소, 소셜 로그인 연결이 모두 지워져요. 되돌릴 수 없어요.',
     done: '계정을 삭제했어요.',
+    unanswered: '삭제되었는지 아직 확인하지 못했어요. 다시 연결된 뒤에도 로그인 상태라면 한 번 더 시도해 주세요.',
   },
 }

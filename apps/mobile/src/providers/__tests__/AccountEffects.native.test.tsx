@@ -6,10 +6,11 @@ import { answerCalls, MINA } from '@/__tests__/support/account-server'
 import { renderInApp } from '@/__tests__/support/render'
 import { queryClient } from '@/lib/cache/query-client'
 import { keepDraft } from '@/store/feed/kept-drafts'
-import { deleteAccount, useMember, useSession } from '@/store/account/session'
+import { deleteAccount } from '@/store/account/deletion'
+import { useMember, useSession } from '@/store/account/session'
 import { AccountEffects } from '../AccountEffects'
 
-jest.mock('@/lib/network/socket', () => ({ keepSocketOpen: () => () => {} }))
+jest.mock('@/lib/network/socket', () => ({ ...jest.requireActual('@/lib/network/socket'), keepSocketOpen: () => () => {} }))
 
 const fetchInbox = jest.fn(async () => `Inbox of ${useSession.getState().member.id}`)
 

@@ -1,49 +1,36 @@
-import { MAX_NICKNAME_LENGTH, MIN_NICKNAME_LENGTH, nicknameSchema } from '@adoption/shared'
+import type { Profile } from '@adoption/shared'
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { FieldForm } from '@/components/account/FieldForm'
+import { NicknameForm } from '@/components/account/NicknameForm'
 import { FormBody } from '@/components/ui/FormBody'
 import { Screen } from '@/components/ui/Screen'
 import { Text } from '@/components/ui/Text'
 import { useSignInExit } from '@/hooks/account/use-sign-in-exit'
-import { refreshMemberCache } from '@/lib/cache/member-cache'
 import type { ScreenProps } from '@/lib/navigation/routes'
-import { updateProfile, useMember } from '@/store/account/session'
+import { useMember } from '@/store/account/session'
 
-const limits = { min: MIN_NICKNAME_LENGTH, max: MAX_NICKNAME_LENGTH }
+function titleFor({ nickname, agreedAt }: Profile) {
+  if (!nickname) return 'account.nickname.choose'
+  return agreedAt ? 'account.nickname.edit' : 'account.agreement.title'
+}
 
 export function NicknameScreen({ navigation }: ScreenProps<'Nickname'>) {
   const { t } = useTranslation()
   const member = useMember()
-  const [original] = useState(member?.nickname ?? undefined)
+  // As the screen opened, so that saving does not change it while it slides away.
+  const [original] = useState(member)
   const exit = useSignInExit()
 
   useEffect(() => {
     if (!member) navigation.replace('SignIn')
   }, [member, navigation])
 
-  async function save(nickname: string) {
-    await updateProfile({ nickname })
-    // Posts and comments already on screen carry the old one.
-    if (original) void refreshMemberCache()
-    exit()
-  }
-
+  if (!original) return null
   return (
-    <Screen title={t(original ? 'account.nickname.edit' : 'account.nickname.choose')}>
+    <Screen title={t(titleFor(original))}>
       <FormBody>
         <Text color="textSecondary">{t('account.nickname.purpose')}</Text>
-        <FieldForm
-          autoFocus
-          label={t('account.nickname.label')}
-          hint={t('account.nickname.hint', limits)}
-          returnKeyType="done"
-          defaultValue={original}
-          schema={nicknameSchema}
-          rule={t('account.nickname.rule', limits)}
-          submitLabel={t('common.save')}
-          onSubmit={save}
-        />
+        <NicknameForm member={original} onSaved={exit} />
       </FormBody>
     </Screen>
   )

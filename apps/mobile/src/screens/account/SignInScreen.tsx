@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native'
 import { useEffect } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
+import { PageLinks } from '@/components/account/PageLinks'
 import { SignInForm } from '@/components/account/SignInForm'
 import { ErrorMessage } from '@/components/ui/ErrorMessage'
 import { FormBody } from '@/components/ui/FormBody'
@@ -10,6 +11,7 @@ import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton'
 import { useSignInMethods } from '@/hooks/account/use-sign-in'
 import { useSignInExit } from '@/hooks/account/use-sign-in-exit'
 import type { ScreenProps } from '@/lib/navigation/routes'
+import { mayWrite } from '@/store/account/profile'
 import { useMember } from '@/store/account/session'
 import { spacing } from '@/theme'
 
@@ -22,7 +24,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
 
   useEffect(() => {
     if (!member || !focused) return
-    if (member.nickname) exit()
+    if (mayWrite(member)) exit()
     else navigation.replace('Nickname')
   }, [member, focused, exit, navigation])
 
@@ -38,6 +40,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
             <SkeletonBlock height={48} />
           </Skeleton>
         )}
+        <PageLinks />
       </FormBody>
     </Screen>
   )

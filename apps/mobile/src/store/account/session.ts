@@ -1,4 +1,4 @@
-import { api, type Language, type Profile, type SignedIn } from '@adoption/shared'
+import { api, type Profile, type SignedIn } from '@adoption/shared'
 import { create } from 'zustand'
 import { i18n } from '@/i18n'
 import { failureCode, request, setCredentials } from '@/lib/network/api'
@@ -13,9 +13,11 @@ interface Session {
   token: string | null
   /** The server turned the last token down, and nobody has signed in since. */
   refused: boolean
+  /** After an `unanswered` deletion, a refused token means that the account is gone. */
+  deletion: 'asking' | 'unanswered' | null
 }
 
-const GUEST: Session = { restored: true, member: null, token: null, refused: false }
+const GUEST: Session = { restored: true, member: null, token: null, refused: false, deletion: null }
 
 export const useSession = create<Session>(() => ({ ...GUEST, restored: false }))
 
@@ -34,12 +36,12 @@ export const onAccountDeleted = deletions.add
 
 const abandoned = new Set<string>()
 let restoring: Promise<void> | undefined
-let tokenBeingDeleted: string | null = null
 
-async function change(next: Partial<Session>) {
+export async function changeSession(next: Partial<Session>) {
   useSession.setState(next)
-  const { token, member } = useSession.getState()
-  const current = token && member ? { token, member } : null
+  const { token, member, deletion } = useSession.getState()
+  // An answer that is awaited now will never reach a relaunched app.
+  const current = token && member ? { token, member, deletion: deletion && ('unanswered' as const) } : null
   await writeSession({ current, abandoned: [...abandoned] }).catch(() =>
     showToast(i18n.t('account.notSaved'))
   )
@@ -71,12 +73,20 @@ export async function followOtherWindow() {
 export function startSession({ token, user }: SignedIn) {
   const replaced = useSession.getState().token
   if (replaced) abandoned.add(replaced)
-  return change({ ...GUEST, token, member: user })
+  return changeSession({ ...GUEST, token, member: user })
 }
 
-export function refuseToken(token: string) {
-  const inUse = token === useSession.getState().token && token !== tokenBeingDeleted
-  if (inUse) void change({ ...GUEST, refused: true })
+export async function leaveDeletedAccount(memberId: string) {
+  if (useSession.getState().member?.id === memberId) await changeSession(GUEST)
+  deletions.tell(memberId)
+}
+
+export function refuseToken(refusedToken: string) {
+  const { member, token, deletion } = useSession.getState()
+  // A deletion ends the socket before its answer arrives, which is no reason to ask for a sign-in.
+  if (!member || token !== refusedToken || deletion === 'asking') return
+  if (deletion === 'unanswered') void leaveDeletedAccount(member.id)
+  else void changeSession({ ...GUEST, refused: true })
 }
 
 setCredentials({ token: () => useSession.getState().token, onRefused: refuseToken })
@@ -88,7 +98,7 @@ export async function sendSignOuts() {
       () => true,
       error => failureCode(error) === 'unauthorized'
     )
-    if (ended && abandoned.delete(token)) await change({})
+    if (ended && abandoned.delete(token)) await changeSession({})
   }
 }
 
@@ -96,39 +106,6 @@ export async function sendSignOuts() {
 export async function signOut() {
   const { token } = useSession.getState()
   if (token) abandoned.add(token)
-  await change(GUEST)
+  await changeSession(GUEST)
   await sendSignOuts()
-}
-
-export async function updateProfile(body: { nickname: string } | { language: Language }) {
-  const { id, nickname, language } = await request(api.updateMe, { body })
-  // The answer's other field may be older than what a call beside this one has set.
-  const saved = 'nickname' in body ? { nickname } : { language }
-  const { member } = useSession.getState()
-  if (member?.id === id) await change({ member: { ...member, ...saved } })
-}
-
-/** Picks up what another device changed. */
-export async function refreshProfile() {
-  const { member } = useSession.getState()
-  if (!member) return
-  const fresh = await request(api.getMe, {})
-  const differs = fresh.nickname !== member.nickname || fresh.language !== member.language
-  if (differs && useSession.getState().member === member) await change({ member: fresh })
-}
-
-export async function deleteAccount() {
-  const { member, token } = useSession.getState()
-  if (!member) return
-  // The socket can be refused before the answer arrives, which is no reason to ask for a sign-in.
-  tokenBeingDeleted = token
-  try {
-    await request(api.deleteMe, {})
-  } catch (error) {
-    tokenBeingDeleted = null
-    if (token && failureCode(error) === 'unauthorized') refuseToken(token)
-    throw error
-  }
-  await change(GUEST)
-  deletions.tell(member.id)
 }

@@ -23,7 +23,10 @@ async function launch(answers = {}) {
   const session = jest.requireActual('../session')
   expect(session.useSession.getState().restored).toBe(false)
   await session.restoreSession()
-  return { ...session, calls, state: session.useSession.getState }
+  const actions = { ...jest.requireActual('../profile'), ...jest.requireActual('../deletion') }
+  const deleted = jest.fn()
+  session.onAccountDeleted(deleted)
+  return { ...session, ...actions, calls, deleted, state: session.useSession.getState }
 }
 
 async function relaunchAsMina(answers) {
@@ -96,15 +99,69 @@ it('asks for no sign-in when its own deletion ends the socket first', async () =
       return {}
     },
   })
-  const deleted = jest.fn()
-  app.onAccountDeleted(deleted)
   await app.deleteAccount()
   expect(app.state()).toMatchObject({ member: null, refused: false })
-  expect(deleted.mock.calls).toEqual([[MINA.id]])
+  expect(app.deleted.mock.calls).toEqual([[MINA.id]])
 })
 
 it('keeps the member when the deletion does not reach the server', async () => {
   const app = await relaunchAsMina()
   await expect(app.deleteAccount()).rejects.toThrow('unreachable')
   expect(app.state().member).toEqual(MINA)
+})
+
+it("finds the account gone when only the deletion's answer was lost", async () => {
+  const answers = [undefined, 'unauthorized']
+  const app = await relaunchAsMina({ 'delete /me': () => answers.shift() })
+  await app.deleteAccount()
+  expect(app.state()).toMatchObject({ member: null, refused: false })
+  expect(app.deleted.mock.calls).toEqual([[MINA.id]])
+})
+
+describe('at a relaunch after a deletion that got no answer at all', () => {
+  beforeEach(async () => {
+    await expect((await relaunchAsMina()).deleteAccount()).rejects.toThrow('unreachable')
+  })
+
+  it('takes a refused token for its success', async () => {
+    const app = await launch({ 'get /me': 'unauthorized' })
+    await expect(app.refreshProfile()).rejects.toThrow('unauthorized')
+    await new Promise(setImmediate)
+    expect(app.state()).toMatchObject({ member: null, refused: false })
+    expect(app.deleted.mock.calls).toEqual([[MINA.id]])
+  })
+
+  it('forgets it once the account has answered', async () => {
+    const app = await launch({ 'get /me': MINA })
+    await app.refreshProfile()
+    app.refuseToken('secret')
+    expect(app.state().refused).toBe(true)
+  })
+})
+
+it('does not take a session that had already ended for a deletion', async () => {
+  const app = await relaunchAsMina({ 'delete /me': 'unauthorized' })
+  await expect(app.deleteAccount()).rejects.toThrow('unauthorized')
+  expect(app.state().refused).toBe(true)
+  expect(app.deleted).not.toHaveBeenCalled()
+})
+
+it('reads the profile again when the member changed while it was on its way', async () => {
+  const app = await relaunchAsMina({
+    'patch /me': body => ({ ...MINA, ...body }),
+    async 'get /me'() {
+      if (app.calls.length > 1) return { ...MINA, nickname: 'Bori', language: 'ko' }
+      await app.updateProfile({ language: 'ko' })
+      return { ...MINA, nickname: 'Bori' }
+    },
+  })
+  await app.refreshProfile()
+  expect(app.state().member).toMatchObject({ nickname: 'Bori', language: 'ko' })
+})
+
+it('opens a session of 0.1.0, whose member has yet to agree', async () => {
+  const member = { id: 'mina', nickname: 'Mina', language: 'en' }
+  const stored = { version: 1, current: { token: 'secret', member }, abandoned: [] }
+  mockKeychain.items.set('session', JSON.stringify(stored))
+  expect((await launch()).state()).toMatchObject({ member: { ...member, agreedAt: null } })
 })

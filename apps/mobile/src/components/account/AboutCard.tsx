@@ -1,0 +1,44 @@
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark'
+import Download from 'lucide-react-native/icons/download'
+import FileText from 'lucide-react-native/icons/file-text'
+import ShieldCheck from 'lucide-react-native/icons/shield-check'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { Card } from '@/components/ui/Card'
+import { MenuRow } from '@/components/ui/MenuRow'
+import { openPage } from '@/hooks/account/open-page'
+import { useDataDownload } from '@/hooks/account/use-data-download'
+import { useOnline } from '@/hooks/network/use-online'
+import { useMember } from '@/store/account/session'
+import { spacing } from '@/theme'
+
+const pages = [
+  ['help', CircleQuestionMark],
+  ['terms', FileText],
+  ['privacy', ShieldCheck],
+] as const
+
+export function AboutCard() {
+  const { t } = useTranslation()
+  const member = useMember()
+  const online = useOnline()
+  const download = useDataDownload()
+  return (
+    <Card style={styles.card}>
+      {pages.map(([page, icon]) => (
+        <MenuRow key={page} icon={icon} label={t(`account.pages.${page}`)} onPress={() => openPage(page)} />
+      ))}
+      {member && (
+        <MenuRow
+          icon={Download}
+          label={t('account.download')}
+          busy={download.isPending}
+          disabled={!online}
+          onPress={download.mutate}
+        />
+      )}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({ card: { gap: 0, paddingVertical: spacing.xs } })
