@@ -134,7 +134,10 @@ test('a deletion whose answer is lost is still reported as done', async ({ page,
   await expect(heading(page, 'You are browsing as a guest')).toBeVisible()
 })
 
-test('a code can be entered after Back, a relaunch and a failed resend', async ({ page, server }) => {
+test('a code can be entered after Back, a relaunch and a failed resend', async ({
+  page,
+  server,
+}) => {
   await page.goto('/app/profile')
   await button(page, 'Sign in').click()
   await askForCode(page, EMAIL)

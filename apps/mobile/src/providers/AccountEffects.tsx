@@ -61,7 +61,8 @@ function useProfileOfOtherDevices() {
     () =>
       useSession.subscribe(({ member }, { member: before }) => {
         // Posts and comments already on screen carry the old nickname.
-        const renamed = before?.nickname && member?.id === before.id && member.nickname !== before.nickname
+        const renamed =
+          before?.nickname && member?.id === before.id && member.nickname !== before.nickname
         if (renamed) void refreshMemberCache()
       }),
     []

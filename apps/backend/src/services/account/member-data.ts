@@ -1,7 +1,13 @@
 import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm'
 import type { PgColumn } from 'drizzle-orm/pg-core'
 import { sessions, socialLinks, users } from '../../db/schema/account'
-import { alertPrefs, deviceTokens, noticeReminders, notifications, subscriptions } from '../../db/schema/alerts'
+import {
+  alertPrefs,
+  deviceTokens,
+  noticeReminders,
+  notifications,
+  subscriptions,
+} from '../../db/schema/alerts'
 import { comments, likes, posts, reports, uploads } from '../../db/schema/feed'
 import { wishlistItems, wishlistReceipts, wishlists } from '../../db/schema/wishlist'
 
@@ -30,6 +36,11 @@ function rowsBy(column: PgColumn, { through, omit = [], add }: Options = {}) {
 const photoUrl = sql`'/media/' || case when (select hidden from posts where posts.id = uploads.post_id)
   then review_id else id end`
 
+const newsInFull = sql`(
+  select json_agg(json_build_object(
+    'number', number, 'noticeNo', notice_no, 'wording', wording, 'sentAt', sent_at) order by number)
+  from news where number = any(notifications.news))`
+
 /**
  * Every table that refers to a member. An entry is a part of the export and a line of the privacy
  * page, whose words are `account.memberData.<kind>`. The table's foreign key sees to its deletion.
@@ -43,8 +54,8 @@ export const memberData = {
   wishlistRevision: rowsBy(wishlists.userId),
   wishlistChanges: rowsBy(wishlistReceipts.userId),
   subscriptions: rowsBy(subscriptions.userId),
-  alertPrefs: rowsBy(alertPrefs.userId),
-  notifications: rowsBy(notifications.userId),
+  alertPrefs: rowsBy(alertPrefs.userId, { omit: [alertPrefs.unsubscribeToken] }),
+  notifications: rowsBy(notifications.userId, { add: { news: newsInFull } }),
   noticeReminders: rowsBy(noticeReminders.userId),
   posts: rowsBy(posts.authorId),
   photos: rowsBy(uploads.ownerId, { omit: [uploads.reviewId], add: { url: photoUrl } }),

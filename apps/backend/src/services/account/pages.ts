@@ -1,4 +1,10 @@
-import { MINIMUM_AGE, servicePageNames, servicePages, type Language, type ServicePage } from '@adoption/shared'
+import {
+  MINIMUM_AGE,
+  servicePageNames,
+  servicePages,
+  type Language,
+  type ServicePage,
+} from '@adoption/shared'
 import { translator } from '@adoption/shared/i18n/server'
 import escapeHtml from 'escape-html'
 import type { Config } from '../../lib/config'
@@ -40,7 +46,10 @@ function navigation(t: Translate, current: ServicePage, language: Language) {
       name === current ? 'aria-current="page"' : ''
     )
   )
-  return [...pages, link(`?lang=${other}`, translator(other)('account.language'), `lang="${other}"`)]
+  return [
+    ...pages,
+    link(`?lang=${other}`, translator(other)('account.language'), `lang="${other}"`),
+  ]
 }
 
 export function writePage(name: ServicePage, language: Language, config: Config) {

@@ -26,7 +26,12 @@ export function AboutCard() {
   return (
     <Card style={styles.card}>
       {pages.map(([page, icon]) => (
-        <MenuRow key={page} icon={icon} label={t(`account.pages.${page}`)} onPress={() => openPage(page)} />
+        <MenuRow
+          key={page}
+          icon={icon}
+          label={t(`account.pages.${page}`)}
+          onPress={() => openPage(page)}
+        />
       ))}
       {member && (
         <MenuRow

@@ -8,21 +8,24 @@ import { Card } from '@/components/ui/Card'
 import { Icon } from '@/components/ui/Icon'
 import { IconButton } from '@/components/ui/IconButton'
 import { Text } from '@/components/ui/Text'
-import { makeStyles, radius, spacing } from '@/theme'
+import { makeStyles, radius, spacing, useLargeText } from '@/theme'
 import { AccountActions } from './AccountActions'
 
 export function MemberCard({ member }: { readonly member: Profile }) {
   const { t } = useTranslation()
   const styles = useStyles()
   const navigation = useNavigation()
+  const largeText = useLargeText()
   const { nickname, email, provider } = member
   const identity = provider ? t(`account.signedInWith.${provider}`) : email
   return (
     <Card>
       <View style={styles.row}>
-        <View style={styles.disc}>
-          <Icon icon={UserRound} size={24} color="brandText" />
-        </View>
+        {!largeText && (
+          <View style={styles.disc}>
+            <Icon icon={UserRound} size={24} color="brandText" />
+          </View>
+        )}
         <View style={styles.name}>
           <Text variant="heading" level={2}>
             {nickname ?? t('account.nickname.none')}

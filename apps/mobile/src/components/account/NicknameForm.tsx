@@ -1,4 +1,10 @@
-import { MAX_NICKNAME_LENGTH, MIN_NICKNAME_LENGTH, MINIMUM_AGE, nicknameSchema, type Profile } from '@adoption/shared'
+import {
+  MAX_NICKNAME_LENGTH,
+  MIN_NICKNAME_LENGTH,
+  MINIMUM_AGE,
+  nicknameSchema,
+  type Profile,
+} from '@adoption/shared'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
@@ -46,8 +52,16 @@ export function NicknameForm({ member, onSaved }: Props) {
       >
         {asking && (
           <View>
-            <Checkbox label={t('account.agreement.age', { age: MINIMUM_AGE })} checked={oldEnough} onChange={setOldEnough} />
-            <Checkbox label={t('account.agreement.terms')} checked={accepted} onChange={setAccepted} />
+            <Checkbox
+              label={t('account.agreement.age', { age: MINIMUM_AGE })}
+              checked={oldEnough}
+              onChange={setOldEnough}
+            />
+            <Checkbox
+              label={t('account.agreement.terms')}
+              checked={accepted}
+              onChange={setAccepted}
+            />
             {tried && !agreed && <Problem text={t('account.agreement.needed')} />}
           </View>
         )}

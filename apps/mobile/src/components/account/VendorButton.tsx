@@ -17,8 +17,16 @@ export function VendorButton({ provider, busy, ...props }: Props) {
   const { t } = useTranslation()
   const { fill, stroke, ink } = vendorColors[provider][useScheme()]
   return (
-    <Tappable {...props} aria-busy={busy} style={[styles.button, { backgroundColor: fill, borderColor: stroke }]}>
-      {busy ? <ActivityIndicator aria-hidden color={ink} /> : <VendorMark provider={provider} ink={ink} />}
+    <Tappable
+      {...props}
+      aria-busy={busy}
+      style={[styles.button, { backgroundColor: fill, borderColor: stroke }]}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={ink} />
+      ) : (
+        <VendorMark provider={provider} ink={ink} />
+      )}
       <Text variant="bodyStrong" style={[styles.label, { color: ink }]}>
         {t(`account.social.${provider}`)}
       </Text>

@@ -2,12 +2,7 @@ import type { SocialProvider } from '@adoption/shared'
 import Svg, { G, Path } from 'react-native-svg'
 
 const drawings = {
-  kakao: (
-    <Path
-      fill="#000000"
-      d="M5.8 17.7A11.5 9.1 0 1 1 10.2 19l-4.9 3.4q-.9.5-.7-.5z"
-    />
-  ),
+  kakao: <Path fill="#000000" d="M5.8 17.7A11.5 9.1 0 1 1 10.2 19l-4.9 3.4q-.9.5-.7-.5z" />,
   google: (
     <G fill="none" strokeWidth={4.6}>
       <Path stroke="#EA4335" d="M18.5 4.8A9.7 9.7 0 0 0 3.3 7.7" />

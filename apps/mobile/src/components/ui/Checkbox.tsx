@@ -14,7 +14,13 @@ interface Props {
 export function Checkbox({ label, checked, onChange }: Props) {
   const styles = useStyles()
   return (
-    <Tappable role="checkbox" aria-checked={checked} shrink={0.01} onPress={() => onChange(!checked)} style={styles.row}>
+    <Tappable
+      role="checkbox"
+      aria-checked={checked}
+      shrink={0.01}
+      onPress={() => onChange(!checked)}
+      style={styles.row}
+    >
       <View style={[styles.box, checked && styles.checked]}>
         {checked && <Icon icon={Check} size={18} color="onBrand" />}
       </View>
@@ -24,7 +30,13 @@ export function Checkbox({ label, checked, onChange }: Props) {
 }
 
 const useStyles = makeStyles(colors => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: TOUCH_TARGET },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: TOUCH_TARGET,
+    paddingVertical: spacing.sm,
+  },
   box: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -17,7 +17,13 @@ interface Props extends TappableProps {
 export function MenuRow({ icon, label, busy, disabled, ...props }: Props) {
   const { textSecondary } = useColors()
   return (
-    <Tappable {...props} aria-busy={busy} disabled={disabled || busy} shrink={0.01} style={styles.row}>
+    <Tappable
+      {...props}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      shrink={0.01}
+      style={styles.row}
+    >
       <Icon icon={icon} color="brandText" />
       <Text style={styles.label}>{label}</Text>
       {busy ? (

@@ -6,4 +6,6 @@ import { showFailure } from '@/store/ui/toast'
 
 /** Opens one of the server's pages in the browser, in the app's language. */
 export const openPage = (page: ServicePage) =>
-  void Linking.openURL(`${serverUrl}${servicePages[page].path}?lang=${currentLanguage()}`).catch(showFailure)
+  void Linking.openURL(`${serverUrl}${servicePages[page].path}?lang=${currentLanguage()}`).catch(
+    showFailure
+  )

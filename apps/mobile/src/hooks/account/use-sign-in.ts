@@ -56,12 +56,12 @@ export function useSocialSignIn() {
   const { mutate } = signIn
   useEffect(() => {
     void takeInterruptedVisit().then(visit => {
-    if (!visit) return
-    navigation.dispatch(state => {
-      const routes = [...visit.screensBelow, ...state.routes.slice(-1)]
-      return CommonActions.reset({ ...state, routes, index: routes.length - 1 })
-    })
-    mutate(visit)
+      if (!visit) return
+      navigation.dispatch(state => {
+        const routes = [...visit.screensBelow, ...state.routes.slice(-1)]
+        return CommonActions.reset({ ...state, routes, index: routes.length - 1 })
+      })
+      mutate(visit)
     })
   }, [mutate, navigation])
 

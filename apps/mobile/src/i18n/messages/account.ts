@@ -49,7 +49,7 @@ export const en = {
     choose: 'Choose a nickname',
     edit: 'Edit nickname',
     none: 'No nickname yet',
-    purpose: 'Other members see it on your posts and comments.',
+    purpose: 'Your nickname shows on your posts and comments.',
     label: 'Nickname',
     hint: '{{min}} to {{max}} characters',
     rule: 'Use {{min}} to {{max}} characters.',
@@ -60,7 +60,8 @@ export const en = {
     message:
       'Your wishlist, alerts, posts, comments and likes go with it, as do your e-mail address and social sign-in. This cannot be undone.',
     done: 'Your account has been deleted.',
-    unanswered: 'The deletion is not confirmed yet. If you are still signed in once back online, try again.',
+    unanswered:
+      'The deletion is not confirmed yet. If you are still signed in once back online, try again.',
   },
 }
 
@@ -115,7 +116,7 @@ export const ko: typeof en = {
     choose: '닉네임 정하기',
     edit: '닉네임 수정',
     none: '닉네임이 아직 없어요',
-    purpose: '내 게시물과 댓글에 표시되는 이름이에요.',
+    purpose: '닉네임은 내 게시물과 댓글에 표시돼요.',
     label: '닉네임',
     hint: '{{min}}~{{max}}자',
     rule: '{{min}}~{{max}}자로 입력해 주세요.',
@@ -126,6 +127,7 @@ export const ko: typeof en = {
     message:
       '관심 동물, 알림, 게시물, 댓글, 좋아요와 이메일 주소, 소셜 로그인 연결이 모두 지워져요. 되돌릴 수 없어요.',
     done: '계정을 삭제했어요.',
-    unanswered: '삭제되었는지 아직 확인하지 못했어요. 다시 연결된 뒤에도 로그인 상태라면 한 번 더 시도해 주세요.',
+    unanswered:
+      '삭제되었는지 아직 확인하지 못했어요. 다시 연결된 뒤에도 로그인 상태라면 한 번 더 시도해 주세요.',
   },
 }

@@ -15,7 +15,13 @@ const memberSchema = profileSchema.extend({
 
 const storedSchema = z.object({
   version: z.literal(1),
-  current: z.object({ token: z.string(), member: memberSchema, deletion: z.literal('unanswered').nullable().default(null) }).nullable(),
+  current: z
+    .object({
+      token: z.string(),
+      member: memberSchema,
+      deletion: z.literal('unanswered').nullable().default(null),
+    })
+    .nullable(),
   /** Tokens that were signed out here, until the server has ended them too. */
   abandoned: z.array(z.string()),
 })

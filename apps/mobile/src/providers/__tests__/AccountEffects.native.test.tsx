@@ -10,7 +10,10 @@ import { deleteAccount } from '@/store/account/deletion'
 import { useMember, useSession } from '@/store/account/session'
 import { AccountEffects } from '../AccountEffects'
 
-jest.mock('@/lib/network/socket', () => ({ ...jest.requireActual('@/lib/network/socket'), keepSocketOpen: () => () => {} }))
+jest.mock('@/lib/network/socket', () => ({
+  ...jest.requireActual('@/lib/network/socket'),
+  keepSocketOpen: () => () => {},
+}))
 
 const fetchInbox = jest.fn(async () => `Inbox of ${useSession.getState().member.id}`)
 

@@ -41,7 +41,8 @@ export async function changeSession(next: Partial<Session>) {
   useSession.setState(next)
   const { token, member, deletion } = useSession.getState()
   // An answer that is awaited now will never reach a relaunched app.
-  const current = token && member ? { token, member, deletion: deletion && ('unanswered' as const) } : null
+  const current =
+    token && member ? { token, member, deletion: deletion && ('unanswered' as const) } : null
   await writeSession({ current, abandoned: [...abandoned] }).catch(() =>
     showToast(i18n.t('account.notSaved'))
   )

@@ -7,4 +7,10 @@ export * from './pages'
 export * from './profile'
 export * from './sign-in'
 
-export const accountApi = { ...signInApi, ...profileApi, getTerms: servicePages.terms, getPrivacy: servicePages.privacy, getHelp: servicePages.help }
+export const accountApi = {
+  ...signInApi,
+  ...profileApi,
+  getTerms: servicePages.terms,
+  getPrivacy: servicePages.privacy,
+  getHelp: servicePages.help,
+}

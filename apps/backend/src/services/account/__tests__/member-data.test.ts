@@ -72,7 +72,10 @@ it('would notice a new table, however it refers to a member', async () => {
 })
 
 it.each(languages)('has a line for each kind on the privacy page in %s', async language => {
-  const lines = translator(language)('account.memberData', { returnObjects: true, sessionDays: 180 })
+  const lines = translator(language)('account.memberData', {
+    returnObjects: true,
+    sessionDays: 180,
+  })
   expect(Object.keys(lines).sort()).toEqual([...memberDataKinds].sort())
   const page = String((await server.call('GET', `/privacy?lang=${language}`)).body)
   for (const line of Object.values(lines)) expect(page).toContain(escapeHtml(line))

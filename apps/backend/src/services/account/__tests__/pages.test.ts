@@ -32,7 +32,9 @@ it.each([
   ['ko-KR,en;q=0.5', 'ko'],
   ['fr', 'ko'],
 ])('answers a browser that accepts %s in %s', async (accepted, language) => {
-  expect(await read('/terms', { 'accept-language': accepted })).toContain(`<html lang="${language}">`)
+  expect(await read('/terms', { 'accept-language': accepted })).toContain(
+    `<html lang="${language}">`
+  )
 })
 
 it('needs no setting, and then invents no contact', () => {

@@ -32,7 +32,10 @@ const ISSUER_PAGE = 'https://issuer.example/authorize'
 const answers = {
   'get /auth/methods': { email: true, social: ['kakao'], mailboxUrl: null },
   'post /auth/email-otp/send-verification-otp': { success: true },
-  'post /auth/sign-in/email-otp': { token: 'secret', user: { ...MINA, nickname: null, agreedAt: null } },
+  'post /auth/sign-in/email-otp': {
+    token: 'secret',
+    user: { ...MINA, nickname: null, agreedAt: null },
+  },
   'post /auth/sign-in/social': { url: ISSUER_PAGE, verifier: 'proof' },
   'post /auth/sign-in/social/finish': { token: 'secret', user: MINA },
   'patch /me': body => ({ ...MINA, ...body }),

@@ -34,12 +34,14 @@ export const en = {
     {
       title: 'Alerts come late',
       lines: [
-        "While the app is closed, your phone decides when it may check for alerts. Allow notifications and background activity for the app in your phone's settings.",
+        "While the app is closed, your phone decides when it may check for alerts. Allow notifications and background activity for the app in your phone's settings. If you sign in by e-mail, the Alerts tab can also send them by mail.",
       ],
     },
     {
       title: 'Someone is abusive, or is selling animals',
-      lines: ['Report it in the feed. The operator reviews it, and its author is not told who reported.'],
+      lines: [
+        'Report it in the feed. The operator reviews it, and its author is not told who reported.',
+      ],
     },
     {
       title: 'How do I get or delete my data?',
@@ -75,7 +77,9 @@ export const ko: typeof en = {
     },
     {
       title: '인증 코드가 오지 않아요',
-      lines: ['스팸 메일함을 확인한 뒤 코드를 다시 받아 보세요. 마지막에 받은 코드만 쓸 수 있어요.'],
+      lines: [
+        '스팸 메일함을 확인한 뒤 코드를 다시 받아 보세요. 마지막에 받은 코드만 쓸 수 있어요.',
+      ],
     },
     {
       title: '로그인했는데 관심 동물이 없어요',
@@ -86,12 +90,14 @@ export const ko: typeof en = {
     {
       title: '알림이 늦게 와요',
       lines: [
-        '앱이 꺼져 있을 때는 휴대폰이 허용하는 때에만 새 알림을 확인할 수 있어요. 휴대폰 설정에서 이 앱의 알림과 백그라운드 활동을 허용해 주세요.',
+        '앱이 꺼져 있을 때는 휴대폰이 허용하는 때에만 새 알림을 확인할 수 있어요. 휴대폰 설정에서 이 앱의 알림과 백그라운드 활동을 허용해 주세요. 이메일로 로그인했다면 알림 탭에서 메일로도 받을 수 있어요.',
       ],
     },
     {
       title: '욕설이나 동물 판매 글을 봤어요',
-      lines: ['피드에서 신고해 주세요. 운영자가 검토하고, 누가 신고했는지는 작성자에게 알리지 않아요.'],
+      lines: [
+        '피드에서 신고해 주세요. 운영자가 검토하고, 누가 신고했는지는 작성자에게 알리지 않아요.',
+      ],
     },
     {
       title: '내 데이터를 받거나 지우고 싶어요',

@@ -12,10 +12,13 @@ export const en = {
   wishlistRevision: 'How many times your wishlist has changed, to keep your devices in step.',
   wishlistChanges:
     'Which of your devices last added or removed each heart, and when, so that a late or repeated tap does no harm. A device is known by a random number.',
-  subscriptions: 'The alerts that you set up, with the places and animals that they look for.',
-  alertPrefs: 'Your alert settings.',
+  subscriptions:
+    'The alerts that you set up, each with its search: the places, traits and words that it looks for.',
+  alertPrefs:
+    'Your alert settings: whether you want alerts by mail, which have been mailed, and the key of your unsubscribe link.',
   notifications: 'The alerts that you got in the last 90 days, and whether you read them.',
-  noticeReminders: 'Which ending notices you were reminded of, so that you are told only once.',
+  noticeReminders:
+    'Which ending notices you were reminded of in the last 90 days, so that you are told only once.',
   posts: 'Your posts: their text, the animal that they link to, and when you wrote or edited them.',
   photos:
     'The photos that you upload, without their location or camera details. One that you do not post is deleted after a day.',
@@ -36,10 +39,10 @@ export const ko: typeof en = {
   wishlistRevision: '관심 동물 변경 횟수: 여러 기기의 목록을 맞추는 데 씁니다.',
   wishlistChanges:
     '관심 동물 변경 기록: 동물별로 마지막에 등록하거나 해제한 기기(무작위 번호)와 일시. 늦게 오거나 중복된 요청을 가려내는 데 씁니다.',
-  subscriptions: '알림 조건: 알림을 받기로 한 지역과 동물',
-  alertPrefs: '알림 설정: 알림별 수신 여부',
+  subscriptions: '알림 조건: 알림으로 등록한 검색 조건(지역, 동물의 특징, 검색어)',
+  alertPrefs: '알림 설정: 알림 및 메일 수신 여부, 메일 발송 기록, 수신 거부 링크의 키',
   notifications: '받은 알림: 최근 90일 동안의 알림과 읽음 여부',
-  noticeReminders: '공고 마감 안내 기록: 같은 안내를 두 번 보내지 않는 데 씁니다.',
+  noticeReminders: '공고 마감 안내 기록: 같은 안내를 두 번 보내지 않도록 90일 동안 보관합니다.',
   posts: '게시물: 본문, 연결한 동물, 작성 및 수정 일시',
   photos:
     '올린 사진: 촬영 위치와 카메라 정보는 지우고 저장합니다. 게시하지 않은 사진은 하루 뒤에 삭제합니다.',
