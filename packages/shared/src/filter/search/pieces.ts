@@ -1,9 +1,21 @@
 import { keepOpen } from './completions'
 import { guess, type Clues } from './guess'
 import { lookUp, splitsOf, type Lexicon, type Piece } from './lexicon'
+import { either, textTerm } from './terms'
 import { remembered } from './remembered'
 
 const LONGEST_PHRASE = 6
+
+function knownWordsIn(word: string, { lexicon, occurs }: Clues) {
+  const pieces = splitsOf(lexicon, word)[word.length]
+  // Shelters are named after animals: 하얀비둘기 is a white pigeon, and one of them.
+  const mayBeName = pieces?.[1] && pieces.some(({ terms }) => terms[0]?.breed) && occurs(word)
+  if (!mayBeName) return pieces
+  return pieces.map(piece => ({
+    ...piece,
+    terms: piece.terms.map(term => either([term, textTerm(word)])),
+  }))
+}
 
 function cut(tokens: string[], clues: Clues): Piece[] {
   const [word, ...rest] = tokens
@@ -13,7 +25,7 @@ function cut(tokens: string[], clues: Clues): Piece[] {
     const entry = lookUp(clues.lexicon, typed)
     if (entry) return [{ ...entry, typed }, ...cut(tokens.slice(length), clues)]
   }
-  const known = splitsOf(clues.lexicon, word)[word.length]
+  const known = knownWordsIn(word, clues)
   return [...(known ?? guess(word, { ...clues, isLast: rest.length === 0 })), ...cut(rest, clues)]
 }
 

@@ -53,6 +53,13 @@ export const EVERYDAY_WORDS = [
   meaning('호구', dog, colour('tabby')),
   meaning('재구', dog, colour('grey')),
   meaning('바둑이', dog, colour('spotted')),
+  meaning(
+    'tricolour dog, tricolor dog, 삼색 강아지, 삼색 개, 삼색견',
+    dog,
+    colour('calico', 'white'),
+    colour('calico', 'black'),
+    colour('calico', 'brown', 'ginger')
+  ),
   meaning('깜냥이, 깜냥, 깜고', cat, colour('black')),
   meaning('흑백, 검흰, 흰검', colour('black'), colour('white')),
   meaning('갈백, 갈흰, 흰갈', colour('brown'), colour('white')),
