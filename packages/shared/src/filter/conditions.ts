@@ -64,7 +64,10 @@ export function conditionsOf(filter: AnimalFilter, { atlas, reading }: Scene) {
   }
   conditions.listed = has(byListing, ['listed'])
   conditions.stage = has(byStage, [stage])
-  if (foundFrom) conditions.foundFrom = where(foundDayOf, day => day >= dayNumber(foundFrom))
+  if (foundFrom) {
+    const firstDay = dayNumber(foundFrom)
+    conditions.foundFrom = where(foundDayOf, day => day >= firstDay)
+  }
   if (withinKm) {
     conditions.withinKm = where(
       whereaboutsOf,

@@ -1,6 +1,5 @@
 import { LRUCache } from 'lru-cache'
-import { hash } from 'node:crypto'
-import { gzipSync } from 'node:zlib'
+import { crc32, gzipSync } from 'node:zlib'
 
 /** A JSON body that is ready to send. */
 export interface Answer {
@@ -19,7 +18,7 @@ export function answerOf(json: Buffer, noticeNos: string[] = []): Answer {
   let gzipped: Buffer | undefined
   return {
     json,
-    etag: `W/"${hash('sha1', json, 'base64url')}"`,
+    etag: `W/"${json.length}-${crc32(json)}"`,
     // Copied, since zlib's result is a view that keeps a 16 kB block alive.
     gzipped: () => (gzipped ??= Buffer.from(gzipSync(json))),
     noticeNos,

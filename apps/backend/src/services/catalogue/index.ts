@@ -43,10 +43,8 @@ export async function createCatalogue(
       await shelters.reload()
       drop()
     },
-    onChange(noticeNos) {
-      for (const noticeNo of noticeNos) records.drop(noticeNo)
-      answers.drop()
-    },
+    onAnimal: records.drop,
+    onChange: answers.drop,
   })
   const names = createNames(regions, shelters, mirror.shelterNames)
   const sceneOf = createScenes(context, regions, [mirror.listing])

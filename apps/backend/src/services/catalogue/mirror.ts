@@ -25,9 +25,13 @@ const RETRY_MS = 2000
 interface Dependants {
   shelters: Shelters
   reloadDirectory: () => Promise<void>
-  /** Called as the mirror moves on, with the animals that changed. */
-  onChange: (noticeNos: Iterable<string>) => void
+  /** Called for each animal that has changed, or whose company has. */
+  onAnimal: (noticeNo: string) => void
+  /** Called once the mirror has moved on. */
+  onChange: () => void
 }
+
+type Arrival = [Entry, groupKey: string | null]
 
 const stateOf = (head: SyncState) => ({
   revision: head.revision,
@@ -49,19 +53,26 @@ export async function createMirror(context: Context, dependants: Dependants) {
   await createSyncState(db)
   const state = { ...stateOf(await readSyncState(db)), revision: 0, directoryRevision: 0 }
 
-  async function readEntries() {
+  function regroup(noticeNo: string, groupKey: string | null) {
+    for (const each of [noticeNo, ...groups.move(noticeNo, groupKey)]) dependants.onAnimal(each)
+  }
+
+  function admit([entry, groupKey]: Arrival) {
+    listing.put(entry)
+    regroup(entry.label.noticeNo, groupKey)
+  }
+
+  function readArrivals(take: (arrival: Arrival) => void) {
     const isRecent = gte(animals.foundDate, listedFrom())
     const isOutdated = or(
       gt(animals.revision, state.revision),
       and(isRecent, isAnyOf(animals.shelterId, [...changedShelters]))
     )
     const after = changedShelters.size > 0 ? 0 : state.revision
-    const entries: [Entry, groupKey: string | null][] = []
-    const head = await readChanges(db, after, state.revision === 0 ? isRecent : isOutdated, row => {
+    return readChanges(db, after, state.revision === 0 ? isRecent : isOutdated, row => {
       const { animal, history } = readRow(row, book.shelterOf)
-      entries.push([listing.entryOf(animal, history), groupKeyOf(animal)])
+      take([listing.entryOf(animal, history), groupKeyOf(animal)])
     })
-    return { entries, head }
   }
 
   async function catchUp() {
@@ -70,25 +81,22 @@ export async function createMirror(context: Context, dependants: Dependants) {
       await dependants.reloadDirectory()
       for (const id of book.revise()) changedShelters.add(id)
     }
-    const { entries, head } = await readEntries()
+    // An empty mirror has no revision to keep whole, and too much to read to hold it all back.
+    const heldBack: Arrival[] = []
+    const head = await readArrivals(state.revision === 0 ? admit : it => heldBack.push(it))
     const next = { ...stateOf(head), directoryRevision }
     if (isDeepStrictEqual(next, state)) return
 
     // Nothing is awaited from here on, so a request sees all of a revision or none of it.
-    const changed = new Set<string>()
-    const regroup = (noticeNo: string, key: string | null) =>
-      [noticeNo, ...groups.move(noticeNo, key)].forEach(each => changed.add(each))
-    for (const [entry, groupKey] of entries) {
-      listing.put(entry)
-      regroup(entry.label.noticeNo, groupKey)
-    }
+    heldBack.forEach(admit)
     for (const noticeNo of foundBefore(listing, listedFrom())) {
       listing.remove(noticeNo)
       regroup(noticeNo, null)
     }
+    listing.rows.trim()
     changedShelters.clear()
     Object.assign(state, next)
-    dependants.onChange(changed)
+    dependants.onChange()
   }
 
   /** Resolves once the mirror shows everything committed before the call. */

@@ -27,7 +27,8 @@ export interface Entry {
   /** One for each of `allTraits`. */
   codes: number[]
   text: string
-  label: { noticeNo: string; firstSeen: number; history?: { until: number; codes: number[] }[] }
+  label: { noticeNo: string; firstSeen: number }
+  history: { until: number; codes: number[] }[]
 }
 
 /** An index of animals by whatever the shared filter reads of them. It knows no facet by name. */
@@ -39,6 +40,8 @@ export function createListing() {
   const rowByKey = new Map<string, number>()
   const freeRows: number[] = []
   const labels: Entry['label'][] = []
+  const histories = new Map<number, Entry['history']>()
+  let lastChange = 0
 
   const encode = (animal: Listed) => columns.map(column => column.encode(animal))
   const forEachPostings = (visit: (each: Postings) => void) =>
@@ -48,11 +51,8 @@ export function createListing() {
   const entryOf = (animal: Listed, history: Former[] = []): Entry => ({
     codes: encode(animal),
     text: ownTextOf(animal),
-    label: {
-      noticeNo: animal.noticeNo,
-      firstSeen: firstSeenOf(animal),
-      history: history[0] && history.map(it => ({ until: it.until, codes: encode(it.animal) })),
-    },
+    label: { noticeNo: animal.noticeNo, firstSeen: firstSeenOf(animal) },
+    history: history.map(former => ({ until: former.until, codes: encode(former.animal) })),
   })
 
   function remove(noticeNo: string) {
@@ -60,16 +60,19 @@ export function createListing() {
     if (row === undefined) return
     forEachPostings(each => each.remove(row))
     rowByKey.delete(noticeNo)
+    histories.delete(row)
     rows.remove(row)
     freeRows.push(row)
   }
 
-  function put({ codes, text, label }: Entry) {
+  function put({ codes, text, label, history }: Entry) {
     remove(label.noticeNo)
     const row = freeRows.pop() ?? labels.length
     codes.forEach((code, at) => columns[at]?.set(row, code))
     texts.set(row, text)
     labels[row] = label
+    if (history.length > 0) histories.set(row, history)
+    lastChange = Math.max(lastChange, history.at(-1)?.until ?? 0)
     rowByKey.set(label.noticeNo, row)
     rows.add(row)
     forEachPostings(each => each.add(row))
@@ -96,9 +99,20 @@ export function createListing() {
     return made
   }
 
+  /** The codes that rows had at a revision, for those that have changed since. */
+  function codesAsOf(revision: number) {
+    const codes = new Map<number, number[]>()
+    if (revision >= lastChange) return codes
+    histories.forEach((history, row) => {
+      const former = history.find(({ until }) => until > revision)
+      if (former) codes.set(row, former.codes)
+    })
+    return codes
+  }
+
   const labelAt = (row: number) => labels[row] as Entry['label']
 
-  return { rows, texts, labelAt, columnOf, postingsOf, entryOf, put, remove }
+  return { rows, texts, labelAt, codesAsOf, columnOf, postingsOf, entryOf, put, remove }
 }
 
 export type Listing = ReturnType<typeof createListing>

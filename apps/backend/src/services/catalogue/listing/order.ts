@@ -1,33 +1,33 @@
 import { comparePositions, type Position, type Score } from '@adoption/shared'
 import { allTraits } from '@adoption/shared/filter'
 import type { Listing } from '.'
-import type { Rows } from './rows'
+import { forEachRow, type Rows } from './rows'
 
 /** Where a walk has got to, in the order as it stood at a revision. */
 export type Bookmark = Position & { revision: number }
 
 /** Ranks rows as they stood at a revision, so that none crosses a bookmark by changing. */
-function rankerOf(listing: Listing, scores: Score[], revision?: number) {
+function rankerOf(listing: Listing, scores: Score[], revision = Infinity) {
   const terms = scores.map(({ trait, of }) => {
     const column = listing.columnOf(trait)
-    return { column, at: allTraits.indexOf(trait), scoreOf: column.tabulate(of) }
+    const known = new Array<number>(column.distinct.length).fill(NaN)
+    return { column, at: allTraits.indexOf(trait), of, known }
   })
-  const formerAt = (row: number) =>
-    revision === undefined
-      ? undefined
-      : listing.labelAt(row).history?.find(({ until }) => until > revision)
+  const earlier = listing.codesAsOf(revision)
 
   return (row: number) => {
-    const former = formerAt(row)
+    const codes = earlier.size > 0 ? earlier.get(row) : undefined
     let rank = 0
-    for (const { column, at, scoreOf } of terms) {
-      rank += scoreOf(former?.codes[at] ?? column.codeAt(row))
+    for (const { column, at, of, known } of terms) {
+      const code = codes?.[at] ?? column.codeAt(row)
+      if (Number.isNaN(known[code])) known[code] = of(column.distinct[code])
+      rank += known[code] ?? 0
     }
     return rank
   }
 }
 
-/** The first so many of the rows, in order, without sorting the rest. */
+/** The first so many of the rows, in order. Only those whose rank earns them a chance are sorted. */
 export function firstOf(
   listing: Listing,
   rows: Rows,
@@ -36,23 +36,31 @@ export function firstOf(
   after?: Bookmark
 ) {
   const rankOf = rankerOf(listing, scores, after?.revision)
-  const first: Position[] = []
-  let worstRank = Infinity
+  const rowsByRank = new Map<number, number[]>()
+  const bestRanks = new Array<number>(count).fill(Infinity)
 
-  function offer(position: Position) {
-    const at = first.findLastIndex(held => comparePositions(held, position) < 0) + 1
-    if (at === count) return
-    first.splice(at, 0, position)
-    if (first.length > count) first.pop()
-    worstRank = first[count - 1]?.rank ?? Infinity
+  function positionOf(row: number, rank: number): Position {
+    const { firstSeen, noticeNo } = listing.labelAt(row)
+    return { rank, firstSeen, noticeNo }
   }
 
-  rows.forEach(row => {
+  function shortlist(row: number, rank: number) {
+    if (rank === after?.rank && comparePositions(positionOf(row, rank), after) <= 0) return
+    const tied = rowsByRank.get(rank)
+    if (tied) tied.push(row)
+    else rowsByRank.set(rank, [row])
+    const at = bestRanks.findLastIndex(best => best <= rank) + 1
+    bestRanks.splice(at, 0, rank)
+    bestRanks.pop()
+  }
+
+  forEachRow(rows, row => {
     const rank = rankOf(row)
-    if (rank > worstRank || (after && rank < after.rank)) return
-    const { firstSeen, noticeNo } = listing.labelAt(row)
-    const position = { rank, firstSeen, noticeNo }
-    if (!after || comparePositions(after, position) < 0) offer(position)
+    if (rank <= (bestRanks[count - 1] ?? 0) && (!after || rank >= after.rank)) shortlist(row, rank)
   })
-  return first
+  const best: Position[] = []
+  for (const rank of new Set(bestRanks)) {
+    for (const row of rowsByRank.get(rank) ?? []) best.push(positionOf(row, rank))
+  }
+  return best.sort(comparePositions).slice(0, count)
 }

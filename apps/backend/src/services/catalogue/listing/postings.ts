@@ -1,5 +1,5 @@
 import type { Column } from './column'
-import { Rows } from './rows'
+import { forEachRow, Rows } from './rows'
 
 /** The rows under each value of one dimension. */
 export function createPostings(
@@ -8,7 +8,7 @@ export function createPostings(
   rows: Rows
 ) {
   const byValue = new Map<string, Rows>()
-  const byCode = new Map<number, Rows[]>()
+  const byCode = new Array<Rows[] | undefined>(column.distinct.length)
 
   function open(value: string) {
     const posted = byValue.get(value) ?? new Rows()
@@ -18,14 +18,13 @@ export function createPostings(
 
   function setsOf(row: number) {
     const code = column.codeAt(row)
-    if (!byCode.has(code)) byCode.set(code, valuesOf(column.distinct[code]).map(open))
-    return byCode.get(code) ?? []
+    return (byCode[code] ??= valuesOf(column.distinct[code]).map(open))
   }
 
   const add = (row: number) => setsOf(row).forEach(posted => posted.add(row))
   const remove = (row: number) => setsOf(row).forEach(posted => posted.remove(row))
 
-  rows.forEach(add)
+  forEachRow(rows, add)
   for (const posted of byValue.values()) posted.trim()
   return { add, remove, under: (value: string) => byValue.get(value) ?? new Rows() }
 }

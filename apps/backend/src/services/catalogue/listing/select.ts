@@ -16,16 +16,14 @@ export function select(
     parts.reduce((left, part) => left.difference(narrow(left.clone(), part)), rows)
 
   function narrow(rows: Rows, condition: Condition): Rows {
+    if (rows.isEmpty()) return rows
     switch (condition.type) {
       case 'has': {
         const { under } = listing.postingsOf(condition.dimension, scene)
         return rows.intersection(unionOf(condition.values.map(under)))
       }
-      case 'where': {
-        const column = listing.columnOf(condition.trait)
-        const accepts = column.tabulate(condition.accepts)
-        return keepWhere(rows, row => accepts(column.codeAt(row)))
-      }
+      case 'where':
+        return rows.intersection(listing.columnOf(condition.trait).rowsWhere(condition.accepts))
       case 'ownText':
         rows.intersection(unionOf(condition.patterns.map(pattern => texts.sift(rows, pattern))))
         return keepWhere(rows, row => condition.expression.test(texts.at(row)))

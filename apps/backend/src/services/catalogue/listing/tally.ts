@@ -28,13 +28,8 @@ export function tallyOf(listing: Listing, scene: Scene, filter: AnimalFilter) {
   /** With hundreds of values, one pass over the rows beats an intersection for each. */
   function countMany(rows: Rows, dimension: Dimension) {
     const column = listing.columnOf(dimension.trait)
-    const byCode = new Uint32Array(column.distinct.length)
-    rows.forEach(row => {
-      const code = column.codeAt(row)
-      byCode[code] = (byCode[code] ?? 0) + 1
-    })
     const counts = new Map<string, number>()
-    byCode.forEach((count, code) => {
+    column.countAmong(rows).forEach((count, code) => {
       const values = count > 0 ? dimension.valuesOf(column.distinct[code], scene) : []
       for (const value of values) counts.set(value, (counts.get(value) ?? 0) + count)
     })

@@ -1,12 +1,15 @@
 import { Rows } from './rows'
 
-const BUCKETS = 251
+const BUCKETS = 509
+/** A letter falls in two buckets, so that a word of one letter is sifted well too. */
+const OTHER_PRIME = 503
 
 /** Where each letter of a text falls, and each pair of letters. */
 function forEachBucket(text: string, visit: (bucket: number) => void) {
   for (let at = 0; at < text.length; at++) {
     const letter = text.charCodeAt(at)
     visit(letter % BUCKETS)
+    visit(letter % OTHER_PRIME)
     if (at > 0) visit((31 * text.charCodeAt(at - 1) + letter) % BUCKETS)
   }
 }
