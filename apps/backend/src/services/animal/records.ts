@@ -20,7 +20,7 @@ export function createRecords(
   { db }: Context,
   gallery: Gallery,
   shelters: Shelters,
-  countFoundWith: (animal: Animal) => number = () => 0
+  countFoundWith: (animal: Animal) => number
 ) {
   const cache = new LRUCache<string, Uint8Array>({
     maxSize: CACHE_BYTES,
