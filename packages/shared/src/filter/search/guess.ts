@@ -54,7 +54,7 @@ function asCompound(typed: string, clues: Clues) {
   const cuts = splitsOf(clues.lexicon, typed).flatMap((head = [], at) =>
     at > 1 ? { head, rest: typed.slice(at) } : []
   )
-  for (const { head, rest } of cuts) {
+  for (const { head, rest } of cuts.slice(-3)) {
     const tail = asBegun(rest, clues) ?? asSlip(rest, clues)
     if (tail) return [...head, ...tail]
   }

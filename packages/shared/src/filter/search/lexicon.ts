@@ -15,7 +15,7 @@ export interface Sense {
 
 export type Word = readonly [name: string, sense: Sense]
 
-export interface Entry extends Sense {
+interface Entry extends Sense {
   name: string
   spelling: string
   keys: string

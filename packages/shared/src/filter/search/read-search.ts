@@ -50,5 +50,6 @@ export function readSearch(
     terms.push(either([placeTerm(places, regions), ...phrases]))
   }
   const corrections = pieces.flatMap(({ typed, meant }) => (meant ? { typed, meant } : []))
-  return { terms, without, corrections }
+  const distinct = new Map(terms.map(term => [JSON.stringify(term), term]))
+  return { terms: [...distinct.values()], without, corrections }
 }

@@ -27,9 +27,10 @@ export function nearestTo<Known extends { keys: string }>(word: string, known: I
   let nearest: Known | undefined
   for (const candidate of known) {
     if (Math.abs(candidate.keys.length - typed.length) > allowed) continue
-    const sound = soundOf(candidate.keys)
-    // People seldom get the first letter wrong, so that counts double.
-    const slips = slipsBetween(typed, sound) + (typed[0] === sound[0] ? 0 : 1)
+    // People seldom get the first letter wrong, and trusting it spares most comparisons.
+    const first = candidate.keys.charAt(0)
+    if ((ALIKE.get(first) ?? first) !== typed[0]) continue
+    const slips = slipsBetween(typed, soundOf(candidate.keys))
     if (slips <= allowed) [nearest, allowed] = [candidate, slips - 1]
   }
   return nearest
