@@ -72,6 +72,24 @@ test('a sync leaves the cards in view where they are, and new animals wait at th
   await expect(button(page, '12 new')).toBeHidden()
 })
 
+test('the place is kept behind Detail, also when the first card in view leaves', async ({
+  page,
+  server,
+}) => {
+  const listed = await addWeighing(server, 1, 30)
+  await page.goto('/')
+  await scrollTo(page, listed[14])
+  const [first, ...others] = await inView(page)
+  const leaving = [listed[0], listed.find(animal => animal.weightKg === first.kg)]
+  for (const { noticeNo } of leaving) server.standIn.setStatus(noticeNo, 'adopted')
+  await addWeighing(server, 31, 33)
+
+  await page.mouse.click(others[0].x + 40, Math.max(others[0].y + 80, 205))
+  await button(page, 'Back').click()
+  await expect(button(page, '3 new')).toBeVisible()
+  await expect.poll(() => inView(page)).toEqual(expect.arrayContaining(others))
+})
+
 test('a relaunch keeps every saved card until all that replaces them has come', async ({
   page,
   server,

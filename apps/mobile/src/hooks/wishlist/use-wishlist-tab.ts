@@ -2,7 +2,8 @@ import { createAtlas, NO_FILTER, sortAnimals, type AnimalFilter } from '@adoptio
 import { useNavigationState } from '@react-navigation/native'
 import { useEffect, useMemo, useSyncExternalStore } from 'react'
 import { AppState } from 'react-native'
-import { useCopies } from '@/store/animal/copies'
+import { useShallow } from 'zustand/shallow'
+import { useCopies, type Copies } from '@/store/animal/copies'
 import { useToday } from '@/store/device/today'
 import { wishlist } from '@/store/wishlist'
 import { markSeen, refreshWishlist } from '@/store/wishlist/animals'
@@ -10,6 +11,8 @@ import { hasChanged, latestFirst } from '@/store/wishlist/core/copies'
 import { queueOf } from '@/store/wishlist/core/lists'
 
 const ignoreChanges = () => () => {}
+
+const countChanged = () => [...useCopies.getState().values()].filter(hasChanged).length
 
 /** Refreshes when a visit starts, and counts the changes as seen when it ends. */
 function visit() {
@@ -31,22 +34,21 @@ export function useWishlistTab(sort: AnimalFilter['sort']) {
   // Behind another tab the list rests, so that a tap there renders nothing but hearts.
   const { subscribe, getState } = wishlist.store
   const state = useSyncExternalStore(chosen ? subscribe : ignoreChanges, getState)
-  const copies = useSyncExternalStore(
-    chosen ? useCopies.subscribe : ignoreChanges,
-    useCopies.getState
-  )
   const { hearts, lists, loaded, failure } = state
+  const followCopies = chosen ? useCopies.subscribe : ignoreChanges
+  const hearted = useShallow((copies: Copies) => latestFirst(hearts, copies))
+  const byAddition = useSyncExternalStore(followCopies, () => hearted(useCopies.getState()))
+  const changedCount = useSyncExternalStore(followCopies, countChanged)
   const today = useToday()
 
   const animals = useMemo(() => {
-    const byAddition = latestFirst(hearts, copies)
     if (sort === 'newest') return byAddition
     return sortAnimals(byAddition, { ...NO_FILTER, sort }, { today, atlas: createAtlas() })
-  }, [hearts, copies, sort, today])
+  }, [byAddition, sort, today])
 
   return {
     animals,
-    changedCount: [...copies.values()].filter(hasChanged).length,
+    changedCount,
     waitingCount: lists.account ? queueOf(lists).length + lists.local.guest.length : 0,
     /** False while the list, or some animal on it, has yet to reach this device. */
     complete: loaded && lists.account?.confirmed !== null && animals.length === hearts.size,

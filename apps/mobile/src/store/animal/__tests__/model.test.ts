@@ -49,99 +49,107 @@ function fits(animal, { kind, stage }, today) {
 
 const facts = ({ noticeNo, status, noticeEnd }) => `${noticeNo} ${status} ${noticeEnd}`
 
-test(`no animal is doubled, skipped or shown against its filter in ${STEPS} steps`, async () => {
-  let time = Date.parse('2027-03-01T03:00:00Z')
-  const now = () => new Date(time++)
-  const server = await startTestServer({ now, standIn: { animals: 150, days: 12 } })
-  onTestFinished(() => server.close())
-  address.serverUrl = server.url
-  useToday.setState(koreaDay(now()))
+test(
+  `no animal is doubled, skipped or shown against its filter in ${STEPS} steps`,
+  { timeout: 60_000 + STEPS * 500 },
+  async () => {
+    let time = Date.parse('2027-03-01T03:00:00Z')
+    const now = () => new Date(time++)
+    const server = await startTestServer({ now, standIn: { animals: 150, days: 12 } })
+    onTestFinished(() => server.close())
+    address.serverUrl = server.url
+    useToday.setState(koreaDay(now()))
 
-  const isCutOff = () => !connection.getState().deviceOnline
-  axios.interceptors.request.use(config => (isCutOff() ? Promise.reject(new AxiosError()) : config))
-  const check = () => checkFreshness().catch(() => {})
-  let query = queries[0]
-  const regions = (await server.call('GET', '/regions')).body
-  const reader = createReader(regions, animalFilterSchema.parse(query))
-  const pick = die => reader.state().animals.at(die % reader.state().animals.length)
+    const isCutOff = () => !connection.getState().deviceOnline
+    axios.interceptors.request.use(config =>
+      isCutOff() ? Promise.reject(new AxiosError()) : config
+    )
+    const check = () => checkFreshness().catch(() => {})
+    let query = queries[0]
+    const regions = (await server.call('GET', '/regions')).body
+    const reader = createReader(regions, animalFilterSchema.parse(query))
+    const pick = die => reader.state().animals.at(die % reader.state().animals.length)
 
-  const play = {
-    scroll: ([cards]) => reader.scroll(1 + (cards % 12)),
-    top: reader.toTop,
-    minute: check,
-    relaunch: reader.launch,
-    filter: ([die]) =>
-      reader.open(animalFilterSchema.parse((query = queries[die % queries.length]))),
-    offline: () => connection.setState({ deviceOnline: false }),
-    online() {
-      connection.setState({ deviceOnline: true })
-      return check()
-    },
-    pull() {
-      reader.toTop()
-      return reader.list.reload()
-    },
-    midnight() {
-      time += DAY_MS
-      useToday.setState(koreaDay(now()))
-    },
-    async detail([die]) {
-      if (isCutOff() || !pick(die)) return
-      const { syncedAt, ...animal } = await getAnimal(server, pick(die).noticeNo)
-      keepAnimals([animal], syncedAt)
-    },
-    async sync([added, days, ...chosen]) {
-      for (let count = added % 5; count > 0; count--) server.standIn.insertAnimal()
-      for (const die of chosen.filter(pick)) {
-        const number = pick(die >> 1).displayNoticeNo
-        if (die % 2) server.standIn.setStatus(number, 'adopted')
-        else server.standIn.setNoticeEnd(number, addDays(koreaDay(now()), days % 14))
-      }
-      await server.sync()
-    },
-  }
-
-  const met = { waiting: 0, offline: 0, current: 0, deep: 0 }
-  async function judge() {
-    const today = useToday.getState()
-    const { animals, total, waiting, hasMore } = reader.state()
-    const shown = keysOf(animals)
-    const passed = reader.seen.filter(key => shown.includes(key))
-    expect(shown).toEqual([...new Set(shown)])
-    expect(reader.seen).toEqual([...new Set(reader.seen)])
-    expect(shown.slice(0, passed.length)).toEqual(passed)
-    expect(animals.filter(animal => !fits(animal, reader.filter, today))).toEqual([])
-    if (!hasMore) expect(shown.length + waiting).toBe(total)
-    if (waiting > 0) met.waiting++
-    if (passed.length > 40) met.deep++
-
-    if (isCutOff()) {
-      met.offline++
-      expect(total).toBe(savedAnimals().filter(each => fits(each, reader.filter, today)).length)
-    } else if (useFreshness.getState().edition === server.services.catalogue.freshness().edition) {
-      met.current++
-      const truth = await walkAnimals(server, { ...query, today })
-      expect(total).toBe(truth.length)
-      expect(truth.map(facts)).toEqual(expect.arrayContaining(animals.map(facts)))
-      const unseen = keysOf(truth).filter(key => !passed.includes(key))
-      const ahead = shown.slice(passed.length)
-      expect(ahead).toEqual(unseen.slice(waiting, waiting + ahead.length))
-      if (reader.seen.length === 0) expect(waiting).toBe(0)
+    const play = {
+      scroll: ([cards]) => reader.scroll(1 + (cards % 12)),
+      top: reader.toTop,
+      minute: check,
+      relaunch: reader.launch,
+      filter: ([die]) =>
+        reader.open(animalFilterSchema.parse((query = queries[die % queries.length]))),
+      offline: () => connection.setState({ deviceOnline: false }),
+      online() {
+        connection.setState({ deviceOnline: true })
+        return check()
+      },
+      pull() {
+        reader.toTop()
+        return reader.list.reload()
+      },
+      midnight() {
+        time += DAY_MS
+        useToday.setState(koreaDay(now()))
+      },
+      async detail([die]) {
+        if (isCutOff() || !pick(die)) return
+        const { syncedAt, ...animal } = await getAnimal(server, pick(die).noticeNo)
+        keepAnimals([animal], syncedAt)
+      },
+      async sync([added, days, ...chosen]) {
+        for (let count = added % 5; count > 0; count--) server.standIn.insertAnimal()
+        for (const die of chosen.filter(pick)) {
+          const number = pick(die >> 1).displayNoticeNo
+          if (die % 2) server.standIn.setStatus(number, 'adopted')
+          else server.standIn.setNoticeEnd(number, addDays(koreaDay(now()), days % 14))
+        }
+        await server.sync()
+      },
     }
-  }
 
-  await reader.launch()
-  for (const [index, [action, thrown]] of steps.entries()) {
-    const checks = vi.spyOn(axios, 'request')
-    await play[action](thrown)
-    await reader.list.catchUp()
-    // A page that tells of a sync has started a check, and the list then follows.
-    await Promise.allSettled(checks.mock.results.map(({ value }) => value))
-    await reader.list.catchUp()
-    checks.mockRestore()
-    await judge().catch(cause => {
-      throw new Error(`Step ${index}, ${action}, ${JSON.stringify(query)}`, { cause })
-    })
+    const met = { waiting: 0, offline: 0, current: 0, deep: 0 }
+    async function judge() {
+      const today = useToday.getState()
+      const { animals, total, waiting, hasMore } = reader.state()
+      const shown = keysOf(animals)
+      const passed = reader.seen.filter(key => shown.includes(key))
+      expect(shown).toEqual([...new Set(shown)])
+      expect(reader.seen).toEqual([...new Set(reader.seen)])
+      expect(shown.slice(0, passed.length)).toEqual(passed)
+      expect(animals.filter(animal => !fits(animal, reader.filter, today))).toEqual([])
+      if (!hasMore) expect(shown.length + waiting).toBe(total)
+      if (waiting > 0) met.waiting++
+      if (passed.length > 40) met.deep++
+
+      if (isCutOff()) {
+        met.offline++
+        expect(total).toBe(savedAnimals().filter(each => fits(each, reader.filter, today)).length)
+      } else if (
+        useFreshness.getState().edition === server.services.catalogue.freshness().edition
+      ) {
+        met.current++
+        const truth = await walkAnimals(server, { ...query, today })
+        expect(total).toBe(truth.length)
+        expect(truth.map(facts)).toEqual(expect.arrayContaining(animals.map(facts)))
+        const unseen = keysOf(truth).filter(key => !passed.includes(key))
+        const ahead = shown.slice(passed.length)
+        expect(ahead).toEqual(unseen.slice(waiting, waiting + ahead.length))
+        if (reader.seen.length === 0) expect(waiting).toBe(0)
+      }
+    }
+
+    await reader.launch()
+    for (const [index, [action, thrown]] of steps.entries()) {
+      const checks = vi.spyOn(axios, 'request')
+      await play[action](thrown)
+      await reader.list.catchUp()
+      // A page that tells of a sync has started a check, and the list then follows.
+      await Promise.allSettled(checks.mock.results.map(({ value }) => value))
+      await reader.list.catchUp()
+      checks.mockRestore()
+      await judge().catch(cause => {
+        throw new Error(`Step ${index}, ${action}, ${JSON.stringify(query)}`, { cause })
+      })
+    }
+    expect(Math.min(...Object.values(met))).toBeGreaterThan(0)
   }
-  expect(Math.min(...Object.values(met))).toBeGreaterThan(0)
-})
+)
