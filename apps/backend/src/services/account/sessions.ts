@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import type { Profile, SignedIn } from '@adoption/shared'
 import { and, eq, gt, sql } from 'drizzle-orm'
-import { ApiError } from '../../lib/api-error'
 import type { Context } from '../context'
 import { sessions, users } from '../../db/schema/account'
 import { digestOf, randomSecret } from './secrets'

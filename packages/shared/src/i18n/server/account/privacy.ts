@@ -32,7 +32,7 @@ export const en = {
       title: 'Deleting it',
       lines: [
         'Unless a time is given above, your data is kept until you delete it. Deleting your account in Profile erases all of it at once.',
-        'We also undo your link at Kakao or Apple. If they cannot be reached, we keep their number and token for up to {{unlinkDays}} days to try again.',
+        'We also undo your link at Kakao or Apple. If that fails, we keep their number and token for up to {{unlinkDays}} days to try again.',
         'A backup that was made earlier holds your data until the operator removes that backup.',
       ],
     },
@@ -81,7 +81,7 @@ export const ko: typeof en = {
       title: '보유 기간과 파기',
       lines: [
         '위에 기간을 적지 않은 정보는 회원이 삭제할 때까지 보관합니다. 프로필에서 계정을 삭제하면 모든 정보를 즉시 파기합니다.',
-        '카카오, Apple과의 연결도 함께 끊습니다. 해당 서비스가 응답하지 않으면 다시 시도하기 위해 식별 번호와 토큰을 최대 {{unlinkDays}}일 동안 보관합니다.',
+        '카카오, Apple과의 연결도 함께 끊습니다. 연결을 끊지 못하면 다시 시도하기 위해 식별 번호와 토큰을 최대 {{unlinkDays}}일 동안 보관합니다.',
         '이전에 만든 백업에는 운영자가 그 백업을 삭제할 때까지 정보가 남습니다.',
       ],
     },
