@@ -16,6 +16,7 @@ export async function writeBackup({ database, config, now, demo }: Context, dest
   // Held in memory, compressed, so that a slow download does not keep the database busy.
   const batches = new Map<string, Buffer>()
   const info = await dumpTables(database, async ({ table, json }) => {
+    if (destination.destroyed) throw new Error('The backup was abandoned')
     batches.set(batchEntry(table, batches.size), await compress(json, { level: 3 }))
   })
   const manifest: Manifest = { createdAt: now().toISOString(), sampleData: Boolean(demo), ...info }
