@@ -1,8 +1,6 @@
-import { once } from 'node:events'
 import type { Logger } from 'pino'
-import { GRACE_MS } from '../server'
+import { GRACE_MS } from '../server/grace'
 
-/** Requests get their time, and then jobs get theirs. */
 const STOP_WITHIN_MS = 2 * GRACE_MS
 
 function giveUp() {
@@ -10,13 +8,12 @@ function giveUp() {
   process.exit(1)
 }
 
-/** Tells of the first Ctrl-C or SIGTERM. `npm` passes one on, so a repeat is no new request. */
-export function stopRequests() {
-  const request = new AbortController()
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => request.abort())
-  const stopped = once(request.signal, 'abort')
-  void stopped.then(() => setTimeout(giveUp, STOP_WITHIN_MS).unref())
-  return { stopping: request.signal, stopped }
+/** Resolves at the first Ctrl-C or SIGTERM. `npm` passes one on, so a repeat is no new request. */
+export async function untilStopped() {
+  await new Promise(resolve => {
+    for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, resolve)
+  })
+  setTimeout(giveUp, STOP_WITHIN_MS).unref()
 }
 
 /** pg-boss does not wait for its own bookkeeping, which fails while the database is away. */

@@ -3,11 +3,19 @@ import { join } from 'node:path'
 // Pinned to 1.5.1, since loading 1.6.0 crashes Node 20.
 import { tryLock } from 'fs-native-extensions'
 import type { Logger } from 'pino'
-import { makePrivate } from './private-files'
 
 /** What release 0.1.0 may have left open. The folder may hold the operator's own files too. */
 const OURS = /^(auth_secret|database|demo|lock|media|operator_token|photo-cache|stand-in\.jsonl)$/
 const OPEN_TO_OTHERS = 0o077
+
+/** A folder is closed last, so that a closed one need not be walked again. */
+async function makePrivate(path: string, isFolder = true) {
+  const entries = isFolder ? await readdir(path, { withFileTypes: true }) : []
+  for (const entry of entries.filter(entry => !entry.isSymbolicLink())) {
+    await makePrivate(join(path, entry.name), entry.isDirectory())
+  }
+  await chmod(path, isFolder ? 0o700 : 0o600)
+}
 
 async function tighten(folder: string) {
   // Windows has no such modes.

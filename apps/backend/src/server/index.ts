@@ -5,15 +5,13 @@ import { localUrl, type Config } from '../lib/config'
 import type { Context } from '../services/context'
 import { openDatabase } from '../db/open'
 import { claimDataFolder } from '../lib/data-folder'
+import { GRACE_MS } from './grace'
 import { listen } from './http'
 import { startJobs } from '../jobs'
 import { createLog } from '../lib/log'
 import { createServices } from '../services'
 import { settleUploads } from '../services/backup/unsettled'
 import { startJobQueue } from './job-queue'
-
-/** How long requests and jobs in flight get to finish. */
-export const GRACE_MS = 10_000
 
 /** Aborting `stopping` gives up a start that waits for another server. */
 export type ServerOptions = Partial<Pick<Context, 'now' | 'demo' | 'log' | 'stopping'>>

@@ -24,7 +24,7 @@ export async function withReserve<T>(folder: string, work: () => Promise<T>) {
     const held = await stat(file).catch(ignoreMissing)
     // As much of it as fits.
     if (held?.size !== RESERVE_BYTES) {
-      await writeFile(file, Buffer.alloc(RESERVE_BYTES)).catch(() => {})
+      await writeFile(file, Buffer.alloc(RESERVE_BYTES), { mode: 0o600 }).catch(() => {})
     }
   }
 }

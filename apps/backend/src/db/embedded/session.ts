@@ -4,7 +4,6 @@ import { rename, rm } from 'node:fs/promises'
 import { join } from 'node:path'
 import pLimit from 'p-limit'
 import type { Logger } from 'pino'
-import { makePrivate } from '../../lib/private-files'
 import type { Database } from '../database'
 import { startEngine, type Engine } from './engine'
 import { withReserve } from './reserve'
@@ -18,7 +17,6 @@ async function create(folder: string) {
   await discard()
   try {
     await (await startEngine(draft)).close()
-    await makePrivate(draft)
     await rename(draft, folder)
   } finally {
     await discard()

@@ -1,0 +1,2 @@
+/** How long requests in flight get to finish when the server stops, and then jobs. */
+export const GRACE_MS = 10_000
