@@ -57,13 +57,21 @@ await describe('the native projects that `expo prebuild` writes', () => {
     assert.match(read(`${ANDROID}/res/values/strings.xml`), /"app_name">Animal Adoption/)
   })
 
-  test('iOS asks only for the camera and photos, in both languages', () => {
-    const used = ['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription']
+  test('iOS asks only for the camera, the location and photos, in both languages', () => {
+    const used = [
+      'NSCameraUsageDescription',
+      'NSLocationWhenInUseUsageDescription',
+      'NSPhotoLibraryUsageDescription',
+    ]
     const strings = (language: string) =>
       read(`${IOS}/Supporting/${language}.lproj/InfoPlist.strings`)
     assert.deepEqual(found(read(`${IOS}/Info.plist`), /(NS\w+UsageDescription)/g), used)
     assert.deepEqual(found(strings('en'), /(NS\w+UsageDescription)"? = "[A-Z]/g), used)
     assert.deepEqual(found(strings('ko'), /(NS\w+UsageDescription)"? = "[가-힣]/g), used)
+  })
+
+  test('iOS asks for an approximate location', () => {
+    assert.match(read(`${IOS}/Info.plist`), /NSLocationDefaultAccuracyReduced<\/key>\s*<true/)
   })
 
   test('iOS may check for alerts in the background', () => {
@@ -80,6 +88,7 @@ await describe('the native projects that `expo prebuild` writes', () => {
     assert.deepEqual(
       asked.filter(name => !blocked.includes(name)),
       [
+        'ACCESS_COARSE_LOCATION',
         'ACCESS_NETWORK_STATE',
         'ACCESS_WIFI_STATE',
         'CAMERA',

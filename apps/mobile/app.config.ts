@@ -29,8 +29,10 @@ export default {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: brand,
     },
-    // Expo's template and libraries ask for these. The system's photo picker needs no permission.
+    // Expo's template and libraries ask for these. The system's photo picker needs no permission,
+    // and a coarse position is enough to name a district.
     blockedPermissions: [
+      'android.permission.ACCESS_FINE_LOCATION',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
@@ -47,6 +49,17 @@ export default {
       },
     ],
     ['expo-localization', { supportedLocales: ['en', 'ko'] }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: english.ios.NSLocationWhenInUseUsageDescription,
+        isIosReducedAccuracyByDefault: true,
+        locationFullAccuracyPermission: false,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: brand }],
     ['expo-secure-store', { faceIDPermission: false }],
     [

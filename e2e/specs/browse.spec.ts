@@ -1,8 +1,6 @@
 import { addAnimal, cards, expect, test } from '../support/fixtures'
+import { apply, checkbox, openFilters, unfold } from '../support/filters'
 import { button, heading, radio } from '../support/locators'
-
-const apply = page => page.getByRole('button', { name: /^Apply/ }).click()
-const openFilters = page => page.getByRole('button', { name: /^Filters/ }).click()
 
 async function filterToJongnoCats(page, server) {
   const region = '서울특별시 종로구'
@@ -12,12 +10,14 @@ async function filterToJongnoCats(page, server) {
   await addAnimal(server, { kind: 'cat', region })
   await page.goto('/')
   await openFilters(page)
-  await page.getByRole('button', { name: /^Province/ }).click()
-  for (const name of ['Seoul', 'Jongno-gu', 'Cat']) await radio(page, name).click()
+  await unfold(page, 'Province')
+  await radio(page, 'Seoul').click()
+  await checkbox(page, 'Jongno-gu').click()
+  await radio(page, 'Cat').click()
   await button(page, 'Apply · 2 animals').click()
 }
 
-const twoJongnoCats = Array(2).fill(/Cat · .*Jongno-gu, Seoul/)
+const twoJongnoCats = Array(2).fill(/(Cat · |Mixed-breed cat).*Jongno-gu, Seoul/)
 
 test('a province, a district and a type list only their animals', async ({ page, server }) => {
   await filterToJongnoCats(page, server)
@@ -36,7 +36,7 @@ test('the saved search is back after a relaunch', async ({ page, server }) => {
   await expect(cards(page)).toHaveText(twoJongnoCats)
   await expect(button(page, 'Jongno-gu, Seoul')).toBeVisible()
   await expect(button(page, 'Cat')).toBeVisible()
-  expect(asked).toEqual([expect.stringMatching(/region=3000000.*kind=cat/)])
+  expect(asked).toEqual([expect.stringMatching(/kind=cat.*region=3000000/)])
 })
 
 test('a chip can be removed, a new province clears the district, and Reset clears all', async ({
@@ -48,13 +48,14 @@ test('a chip can be removed, a new province clears the district, and Reset clear
   await expect(page.getByText('3 animals')).toBeVisible()
 
   await button(page, 'Jongno-gu, Seoul').click()
-  await page.getByRole('button', { name: /^Province/ }).click()
+  await unfold(page, 'Province')
   await radio(page, 'Busan').click()
   await apply(page)
   await expect(button(page, 'Busan')).toBeVisible()
 
   await openFilters(page)
   await button(page, 'Reset').click()
+  await apply(page)
   await expect(button(page, 'All of Korea')).toBeVisible()
 })
 
@@ -72,8 +73,7 @@ test('search takes either language, as people type it', async ({ page, server })
 test('an empty result offers the nearest wider search', async ({ page, server }) => {
   await filterToJongnoCats(page, server)
   await openFilters(page)
-  await button(page, 'More filters').click()
-  await radio(page, '25 kg or more').click()
+  await checkbox(page, '25 kg or more').click()
   await button(page, 'Apply · 0 animals').click()
   await button(page, 'Search without “25 kg or more” (2)').click()
   await expect(cards(page)).toHaveText(twoJongnoCats)

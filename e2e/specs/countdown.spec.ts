@@ -59,7 +59,11 @@ test.describe('on a phone that travels', () => {
   test.use({ timezoneId: '' })
 
   test("the badge and the server's stages follow its time zone", async ({ page, server }) => {
-    await addAnimal(server, { ...dates, noticeEnd: '2027-03-13' })
+    await addAnimal(server, {
+      foundDate: '2027-03-03',
+      noticeStart: '2027-03-03',
+      noticeEnd: '2027-03-13',
+    })
     const session = await page.context().newCDPSession(page)
     const travelTo = timezoneId => session.send('Emulation.setTimezoneOverride', { timezoneId })
     await travelTo('America/Los_Angeles')
@@ -70,23 +74,23 @@ test.describe('on a phone that travels', () => {
     await travelTo('Pacific/Kiritimati')
     await page.clock.fastForward('01:00')
     await expect(cards(page)).toContainText('Notice ended')
-    await expect(button(page, '1 past its notice')).toBeVisible()
+    await expect(button(page, '1 open for adoption')).toBeVisible()
   })
 })
 
 test('each part of the urgent line leads to its animals', async ({ page, server }) => {
   for (const noticeEnd of ['2027-03-16', '2027-03-13', '2027-03-17', '2027-03-12']) {
-    server.standIn.insertAnimal({ ...dates, noticeEnd })
+    server.standIn.insertAnimal({ foundDate: '2027-03-02', noticeStart: '2027-03-02', noticeEnd })
   }
   await server.sync()
   await page.goto('/')
   await button(page, '2 notices end within 3 days').click()
   await expect(cards(page)).toHaveCount(2)
-  const top = async text => (await cards(page).filter({ hasText: text }).boundingBox()).y
-  expect(await top('D-day')).toBeLessThan(await top('D-3'))
+  const left = async text => (await cards(page).filter({ hasText: text }).boundingBox()).x
+  expect(await left('D-day')).toBeLessThan(await left('D-3'))
 
   await button(page, 'Remove Ends within 3 days').click()
-  await button(page, '1 past its notice').click()
+  await button(page, '1 open for adoption').click()
   await expect(cards(page)).toHaveText([/Notice ended/])
 })
 

@@ -1,5 +1,5 @@
 import { cards, expect, test } from '../support/fixtures'
-import { button } from '../support/locators'
+import { button, radio } from '../support/locators'
 
 test.use({ serverOptions: { standIn: { animals: 0 } } })
 
@@ -19,7 +19,9 @@ test('one tap narrows to a kind, and Clear all keeps the search and the order', 
 
   await button(page, 'Dogs').click()
   await button(page, 'Sort: Newest').click()
+  await radio(page, 'Notice ending soonest').click()
   await page.getByRole('searchbox').fill('beagle')
+  await page.keyboard.press('Enter')
   await button(page, 'All of Korea').click()
   await page.getByRole('button', { name: /^Province/ }).click()
   await page.getByRole('radio', { name: 'Seoul' }).click()

@@ -6,10 +6,10 @@ const faultsOf = (locator, fault, find, argument?) =>
     .evaluateAll(find, argument)
     .then(names => names.map(name => `${fault}: ${name}`))
 
-/** A pager's next photo is meant to lie beside the window. */
+/** A pager's next photo and the last chips are meant to lie beside the window. */
 const stickingOut = elements =>
   elements
-    .filter(element => !element.closest('[data-testid=photo-carousel]'))
+    .filter(element => !element.closest('[data-testid=photo-carousel], [data-testid=filter-chips]'))
     .filter(element => {
       const { left, right } = element.getBoundingClientRect()
       return left < -1 || right > innerWidth + 1
@@ -36,7 +36,7 @@ const smallerThan = (controls, least) =>
 /** What is outside the window, cut short, or too small for a thumb. */
 export async function layoutFaults(page) {
   const controls = page.locator(
-    '[role=button], [role=radio], [role=tab], [role=link], a, textarea, input:not([role=switch])'
+    '[role=button], [role=radio], [role=checkbox], [role=tab], [role=link], a, textarea, input:not([role=switch])'
   )
   const texts = page.locator('[dir=auto]:not(input, textarea)')
   const faults = await Promise.all([

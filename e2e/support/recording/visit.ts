@@ -1,4 +1,5 @@
 import { comments, posts } from '../feed'
+import { checkbox } from '../filters'
 import { cards, expect, openTab } from '../fixtures'
 import { button, radio } from '../locators'
 import { signInThroughApp } from '../sign-in'
@@ -14,7 +15,7 @@ export async function visitAsGuest(page, server) {
   await page.getByRole('button', { name: /^Filters/ }).click()
   await page.getByRole('button', { name: /^Province/ }).click()
   for (const name of ['Seoul', 'Jongno-gu', 'Cat', 'Notice ending soonest']) {
-    await radio(page, name).click()
+    await radio(page, name).or(checkbox(page, name)).click()
   }
   await page.getByRole('button', { name: /^Apply/ }).click()
   await page.getByRole('searchbox').fill('Siamese')

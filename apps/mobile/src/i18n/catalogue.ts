@@ -5,9 +5,11 @@ import * as browse from './messages/browse'
 import * as common from './messages/common'
 import * as detail from './messages/detail'
 import * as errors from './messages/errors'
+import * as facets from './messages/facets'
 import * as feed from './messages/feed'
 import * as gallery from './messages/gallery'
 import * as list from './messages/list'
+import * as lost from './messages/lost'
 import * as notice from './messages/notice'
 import * as wishlist from './messages/wishlist'
 
@@ -19,9 +21,11 @@ export const catalogue = (language: Language) => ({
   common: common[language],
   detail: detail[language],
   errors: errors[language],
+  facets: facets[language],
   feed: feed[language],
   gallery: gallery[language],
   list: list[language],
+  lost: lost[language],
   notice: notice[language],
   wishlist: wishlist[language],
 })

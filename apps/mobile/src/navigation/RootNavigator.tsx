@@ -8,11 +8,12 @@ import { AlertEffects } from '@/providers/AlertEffects'
 import { AnimalDetailScreen } from '@/screens/animal/AnimalDetailScreen'
 import { useColors, useScheme } from '@/theme'
 import { linking } from './linking'
-import { onDemand, preloadScreens } from './on-demand'
+import { onDemand, preloadScreens } from '@/components/ui/on-demand'
 import { navigationRef } from '@/lib/navigation/ref'
 import { TabNavigator } from './TabNavigator'
 import type { RootRoutes } from '@/lib/navigation/routes'
 
+const LostPet = onDemand(async () => (await import('@/screens/browse/LostPetScreen')).LostPetScreen)
 const ShelterMap = onDemand(
   async () => (await import('@/screens/shelter/ShelterMapScreen')).ShelterMapScreen
 )
@@ -84,6 +85,7 @@ export function RootNavigator() {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {/* No `getId`: it reorders the routes, which the native stack does not support. */}
         <Stack.Screen name="AnimalDetail" component={AnimalDetailScreen} />
+        <Stack.Screen name="LostPet" component={LostPet} />
         <Stack.Screen name="ShelterMap" component={ShelterMap} />
         <Stack.Screen name="PhotoViewer" component={PhotoViewer} options={overlay} />
         <Stack.Screen name="SignIn" component={SignIn} />

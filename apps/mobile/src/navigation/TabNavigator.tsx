@@ -12,7 +12,7 @@ import { useUnreadCount } from '@/hooks/alerts/use-unread-count'
 import { AnimalListScreen } from '@/screens/browse/AnimalListScreen'
 import { WishlistScreen } from '@/screens/wishlist/WishlistScreen'
 import { useColors } from '@/theme'
-import { onDemand } from './on-demand'
+import { onDemand } from '@/components/ui/on-demand'
 import type { TabRoutes } from '@/lib/navigation/routes'
 
 const Alerts = onDemand(async () => (await import('@/screens/alerts/AlertsScreen')).AlertsScreen)

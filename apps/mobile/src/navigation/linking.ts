@@ -24,6 +24,7 @@ export const linking: LinkingOptions<RootRoutes> = {
         },
       },
       AnimalDetail: 'animals/:noticeNo',
+      LostPet: 'lost-pet',
       ShelterMap: 'animals/:noticeNo/map',
       PhotoViewer: 'photos',
       NotFound: 'not-found',

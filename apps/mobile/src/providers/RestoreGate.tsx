@@ -1,7 +1,7 @@
 import { useIsRestoring } from '@tanstack/react-query'
 import { useEffect, useState, type ReactNode } from 'react'
 import { usePreferences } from '@/store/device/preferences'
-import { useSavedSearch } from '@/store/browse/saved-search'
+import { restoreBrowsing } from '@/store/browse'
 import { restoreSession } from '@/store/account/session'
 import { restoreFirstScreen } from '@/store/animal/storage/restore'
 
@@ -15,7 +15,7 @@ export function RestoreGate({ children }: { readonly children: ReactNode }) {
       restoreSession(),
       restoreFirstScreen(),
       usePreferences.persist.rehydrate(),
-      useSavedSearch.persist.rehydrate(),
+      restoreBrowsing(),
     ]).then(() => setRestored(true))
   }, [])
 

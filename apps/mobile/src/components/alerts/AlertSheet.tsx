@@ -1,7 +1,5 @@
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { RegionKindPicker } from '@/components/browse/sheet/RegionKindPicker'
-import { Sheet } from '@/components/ui/Sheet'
+import { FilterSheet } from '@/components/browse/sheet'
 import type { AlertDraft } from '@/hooks/alerts/use-subscriptions'
 import { showSection } from '@/store/alerts/section'
 import { SaveAlert } from './SaveAlert'
@@ -12,7 +10,6 @@ interface Props extends Readonly<AlertDraft> {
 
 export function AlertSheet({ id, filter, onClose }: Props) {
   const { t } = useTranslation()
-  const [draft, setDraft] = useState(filter)
 
   function showSaved() {
     onClose()
@@ -20,17 +17,12 @@ export function AlertSheet({ id, filter, onClose }: Props) {
   }
 
   return (
-    <Sheet
+    <FilterSheet
+      filter={filter}
       title={t(id ? 'alerts.searches.editing' : 'alerts.searches.new')}
+      omit={['sort', 'stage']}
+      footer={draft => <SaveAlert id={id} filter={draft} onSaved={showSaved} />}
       onClose={onClose}
-      footer={<SaveAlert id={id} filter={draft} onSaved={showSaved} />}
-    >
-      <RegionKindPicker
-        value={{ kind: draft.kind, region: draft.region[0] }}
-        onChange={({ kind, region }) =>
-          setDraft({ ...draft, kind, region: region ? [region] : [] })
-        }
-      />
-    </Sheet>
+    />
   )
 }

@@ -1,42 +1,44 @@
-import type { AnimalFilter, AnimalPage } from '@adoption/shared'
-import { useIsFocused } from '@react-navigation/native'
+import type { AnimalFilter, Reading } from '@adoption/shared'
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up'
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { UrgentShortcuts } from './UrgentShortcuts'
+import { SampleDataBadge } from '@/components/animal/SampleDataBadge'
 import { Text } from '@/components/ui/Text'
 import { TextButton } from '@/components/ui/TextButton'
-import { useAnnouncement } from '@/hooks/ui/use-announcement'
+import type { FilterChange } from '@/lib/browse/choices'
 import { spacing } from '@/theme'
 import { FilterChips } from './FilterChips'
+import { Total } from './Total'
 
 interface Props {
   readonly filter: AnimalFilter
-  readonly loading: boolean
   readonly total: number | undefined
-  readonly urgent: AnimalPage['urgent'] | undefined
-  readonly onChange: (change: Partial<AnimalFilter>) => void
+  readonly reading: Reading | null | undefined
+  readonly onChange: FilterChange
   readonly onOpenFilters: () => void
+  readonly onOpenSort: () => void
 }
 
-export function ListHeader({ filter, loading, total, urgent, onChange, onOpenFilters }: Props) {
+export function ListHeader({ filter, total, reading, onChange, onOpenFilters, onOpenSort }: Props) {
   const { t } = useTranslation()
   const sort = t(`browse.sort.${filter.sort}`)
   return (
     <View style={styles.header}>
       <FilterChips filter={filter} onChange={onChange} onOpen={onOpenFilters} />
-      {(urgent || loading) && filter.stage === 'inCare' && (
-        <UrgentShortcuts counts={urgent} onChoose={onChange} />
-      )}
+      {reading?.corrections.map((correction, index) => (
+        <Text key={index} variant="small" color="textSecondary" style={styles.correction}>
+          {t('browse.corrected', correction)}
+        </Text>
+      ))}
       <View style={styles.summary}>
         <Total total={total} />
+        <SampleDataBadge />
         <TextButton
           icon={ArrowDownUp}
           color="text"
           label={sort}
           aria-label={t('browse.sortBy', { sort })}
-          onPress={() => onChange({ sort: filter.sort === 'newest' ? 'endingSoon' : 'newest' })}
+          onPress={onOpenSort}
           style={styles.sort}
         />
       </View>
@@ -44,29 +46,10 @@ export function ListHeader({ filter, loading, total, urgent, onChange, onOpenFil
   )
 }
 
-function Total({ total }: Pick<Props, 'total'>) {
-  const { t } = useTranslation()
-  const text = total !== undefined && t('browse.total', { count: total })
-  // Silent behind another screen, and on coming back to the same total.
-  const [spoken, setSpoken] = useState<typeof text>(false)
-  if (useIsFocused() && spoken !== text) setSpoken(text)
-  useAnnouncement(spoken)
-  return (
-    <Text variant="bodyStrong" aria-live="polite">
-      {text}
-    </Text>
-  )
-}
-
 const styles = StyleSheet.create({
   // The last row is as tall as a thumb, which would otherwise read as a gap.
-  header: { marginBottom: -spacing.sm, paddingHorizontal: spacing.sm },
-  sort: { alignSelf: 'center' },
-  summary: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
+  header: { marginBottom: -spacing.xs, paddingHorizontal: spacing.sm },
+  correction: { marginTop: spacing.sm },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  sort: { alignSelf: 'center', marginLeft: 'auto' },
 })

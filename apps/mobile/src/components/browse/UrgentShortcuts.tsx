@@ -1,49 +1,43 @@
-import { ENDS_SOON_DAYS, type AnimalFilter, type AnimalPage } from '@adoption/shared'
+import { ENDS_SOON_DAYS, type AnimalPage } from '@adoption/shared'
 import Hourglass from 'lucide-react-native/icons/hourglass'
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
+import HouseHeart from 'lucide-react-native/icons/house-heart'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
-import { SkeletonBlock } from '@/components/ui/Skeleton'
 import { Tappable } from '@/components/ui/Tappable'
 import { Text } from '@/components/ui/Text'
-import { cardSurface, makeStyles, radius, spacing, TOUCH_TARGET, useLargeText } from '@/theme'
+import type { FilterChange } from '@/lib/browse/choices'
+import { makeStyles, radius, spacing, useLargeText } from '@/theme'
 
 const SHORTCUTS = [
-  { stage: 'endsSoon', icon: Hourglass },
-  { stage: 'noticeEnded', icon: TriangleAlert },
+  { stage: 'endsSoon', sort: 'endingSoon', icon: Hourglass },
+  { stage: 'adoptable', sort: 'longestWaiting', icon: HouseHeart },
 ] as const
 
 interface Props {
-  /** Without them it holds their place, so that the list does not jump when they arrive. */
-  readonly counts?: AnimalPage['urgent']
-  readonly onChoose: (change: Partial<AnimalFilter>) => void
+  readonly counts: AnimalPage['urgent']
+  readonly onChoose: FilterChange
 }
 
-/** "12 notices end within 3 days" and "48 past their notice", each leading to those animals. */
+export const hasShortcuts = (counts: Props['counts']) =>
+  SHORTCUTS.some(({ stage }) => counts[stage] > 0)
+
+/** "12 notices end within 3 days" and "48 open for adoption", each leading to those animals. */
 export function UrgentShortcuts({ counts, onChoose }: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
   const largeText = useLargeText()
-  if (!counts)
-    return (
-      <View style={styles.shortcuts}>
-        <SkeletonBlock height={TOUCH_TARGET} />
-      </View>
-    )
-  const shortcuts = SHORTCUTS.filter(({ stage }) => counts[stage] > 0)
-  if (shortcuts.length === 0) return null
   return (
     <View style={[styles.shortcuts, !largeText && styles.sideBySide]}>
-      {shortcuts.map(({ stage, icon }) => (
+      {SHORTCUTS.filter(({ stage }) => counts[stage] > 0).map(({ stage, sort, icon }) => (
         <Tappable
           key={stage}
-          onPress={() => onChoose({ stage, sort: 'endingSoon' })}
+          onPress={() => onChoose({ stage, sort })}
           style={[styles.shortcut, !largeText && styles.half]}
         >
-          <Icon icon={icon} size={16} color="brandText" />
-          <Text variant="captionStrong" style={styles.label}>
-            {t(`notice.urgent.${stage}`, { count: counts[stage], days: ENDS_SOON_DAYS })}
+          <Icon icon={icon} color="brandText" />
+          <Text variant="smallStrong" style={styles.label}>
+            {t(`browse.shortcut.${stage}`, { count: counts[stage], days: ENDS_SOON_DAYS })}
           </Text>
         </Tappable>
       ))}
@@ -52,17 +46,15 @@ export function UrgentShortcuts({ counts, onChoose }: Props) {
 }
 
 const useStyles = makeStyles(colors => ({
-  shortcuts: { gap: spacing.sm, maxWidth: 480, marginTop: spacing.sm },
+  shortcuts: { gap: spacing.md },
   sideBySide: { flexDirection: 'row' },
   shortcut: {
-    ...cardSurface(colors),
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    minHeight: TOUCH_TARGET,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
-    borderRadius: radius.control,
+    padding: spacing.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.brandTint,
   },
   half: { flex: 1 },
   label: { flexShrink: 1 },

@@ -44,5 +44,5 @@ export function CardPhoto({ animal }: Props) {
 }
 
 const styles = StyleSheet.create({
-  count: { position: 'absolute', right: spacing.md, bottom: spacing.md },
+  count: { position: 'absolute', top: spacing.sm, left: spacing.sm },
 })

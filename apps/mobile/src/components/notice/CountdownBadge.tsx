@@ -14,12 +14,17 @@ const looks = {
   ended: { icon: TriangleAlert, fill: 'card', ink: 'danger' },
 } as const
 
-export function CountdownBadge({ animal }: { readonly animal: Animal }) {
+interface Props {
+  readonly animal: Animal
+  readonly small?: boolean
+}
+
+export function CountdownBadge({ animal, small }: Props) {
   const notice = useCountdown(animal)
   if (!notice) return null
   return (
     <View accessible role="img" aria-label={notice.spoken}>
-      <Badge large label={notice.label} {...looks[notice.urgency]} />
+      <Badge large={!small} label={notice.label} {...looks[notice.urgency]} />
     </View>
   )
 }

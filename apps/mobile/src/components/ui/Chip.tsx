@@ -1,34 +1,29 @@
 import Check from 'lucide-react-native/icons/check'
-import { Pressable, type PressableProps } from 'react-native'
-import { tapHaptic } from '@/lib/platform/haptics'
-import { cardSurface, makeStyles, radius, spacing, TOUCH_TARGET } from '@/theme'
+import { cardSurface, makeStyles, radius, spacing, TOUCH_TARGET, useLargeText } from '@/theme'
 import { Icon } from './Icon'
+import { Option, type OptionProps } from './Option'
 import { Text } from './Text'
 
-interface Props extends Pick<PressableProps, 'role' | 'aria-checked'> {
-  readonly label: string
-  readonly chosen?: boolean
-  readonly onPress: () => void
+interface Props extends Omit<OptionProps, 'style' | 'children'> {
+  /** Takes half a row, so that it stays in place when its count changes. */
+  readonly tile?: boolean
 }
 
-/** It has no spring, since a sheet draws dozens at once. */
-export function Chip({ label, chosen, onPress, ...props }: Props) {
+export function Chip({ tile, ...props }: Props) {
   const styles = useStyles()
+  const width = useLargeText() ? styles.whole : styles.half
+  const { label, chosen, count } = props
   return (
-    <Pressable
-      role="button"
-      {...props}
-      onPress={() => {
-        tapHaptic()
-        onPress()
-      }}
-      style={({ pressed }) => [styles.chip, chosen && styles.chosen, pressed && styles.pressed]}
-    >
+    <Option {...props} style={[styles.chip, chosen && styles.chosen, tile && [styles.tile, width]]}>
       {chosen && <Icon icon={Check} size={16} color="brandText" />}
-      <Text variant="smallStrong" color={chosen ? 'brandText' : 'text'} style={styles.label}>
+      <Text
+        variant="smallStrong"
+        color={chosen ? 'brandText' : count === 0 ? 'textSecondary' : 'text'}
+        style={styles.label}
+      >
         {label}
       </Text>
-    </Pressable>
+    </Option>
   )
 }
 
@@ -40,7 +35,8 @@ const useStyles = makeStyles(colors => ({
     gap: spacing.xs,
     minHeight: TOUCH_TARGET,
     maxWidth: '100%',
-    paddingHorizontal: spacing.lg,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.lg,
     paddingVertical: spacing.xs,
     borderRadius: radius.chip,
   },
@@ -49,6 +45,14 @@ const useStyles = makeStyles(colors => ({
     borderColor: colors.brandText,
     backgroundColor: colors.brandTint,
   },
-  pressed: { backgroundColor: colors.muted },
-  label: { flexShrink: 1 },
+  // Two lines fit its height, so a tick that wraps the label moves nothing either.
+  tile: {
+    paddingLeft: spacing.md,
+    paddingRight: spacing.md,
+    paddingVertical: 1,
+    borderRadius: radius.control,
+  },
+  half: { width: '49%' },
+  whole: { width: '100%' },
+  label: { flexGrow: 1, flexShrink: 1 },
 }))

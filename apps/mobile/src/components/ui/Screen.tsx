@@ -6,6 +6,7 @@ import { KeyboardAvoidingView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useOnline } from '@/hooks/network/use-online'
 import { makeStyles, readingColumn, spacing, TOUCH_TARGET, useLargeText } from '@/theme'
+import { Foldaway } from './Foldaway'
 import { IconButton } from './IconButton'
 import { OfflineBanner } from './OfflineBanner'
 import { Text } from './Text'
@@ -19,6 +20,8 @@ interface Props {
   readonly wide?: boolean
   /** Controls at the end of the title's row. */
   readonly actions?: ReactNode
+  /** Folds the title's row away, to give a scrolled list its room. */
+  readonly folded?: boolean
   /** Stays in view below the content, above the keyboard. */
   readonly footer?: ReactNode
   readonly children: ReactNode
@@ -30,7 +33,7 @@ const TITLES = {
   stacked: { usual: 'heading', large: 'smallStrong' },
 } as const
 
-export function Screen({ title, tab, wide, actions, footer, children }: Props) {
+export function Screen({ title, tab, wide, actions, folded, footer, children }: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
   const navigation = useNavigation()
@@ -41,6 +44,23 @@ export function Screen({ title, tab, wide, actions, footer, children }: Props) {
   const variant = TITLES[tab ? 'tab' : 'stacked'][useLargeText() ? 'large' : 'usual']
   const column = !wide && readingColumn
 
+  const header = (
+    <View style={[styles.header, tab ? styles.tabHeader : styles.stackedHeader, column]}>
+      {!tab && (
+        <IconButton icon={ChevronLeft} label={t('common.back')} onPress={navigation.goBack} />
+      )}
+      <Text
+        variant={variant}
+        level={1}
+        numberOfLines={3}
+        style={tab ? styles.tabTitle : styles.stackedTitle}
+      >
+        {title}
+      </Text>
+      {actions}
+    </View>
+  )
+
   return (
     <KeyboardAvoidingView
       role="main"
@@ -50,20 +70,7 @@ export function Screen({ title, tab, wide, actions, footer, children }: Props) {
       style={[styles.screen, safeArea]}
     >
       {!online && <OfflineBanner />}
-      <View style={[styles.header, tab ? styles.tabHeader : styles.stackedHeader, column]}>
-        {!tab && (
-          <IconButton icon={ChevronLeft} label={t('common.back')} onPress={navigation.goBack} />
-        )}
-        <Text
-          variant={variant}
-          level={1}
-          numberOfLines={3}
-          style={tab ? styles.tabTitle : styles.stackedTitle}
-        >
-          {title}
-        </Text>
-        {actions}
-      </View>
+      {folded === undefined ? header : <Foldaway folded={folded}>{header}</Foldaway>}
       <View style={[styles.content, column, !footer && homeBar]}>{children}</View>
       {footer ? (
         <View style={[styles.footer, homeBar]}>

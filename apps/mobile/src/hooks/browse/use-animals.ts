@@ -1,9 +1,7 @@
-import { api, toQueryString, type AnimalFilter } from '@adoption/shared'
+import { toQueryString, type AnimalFilter } from '@adoption/shared'
 import { useFocusEffect } from '@react-navigation/native'
-import { useQueries } from '@tanstack/react-query'
 import { useCallback, useEffect, useState } from 'react'
 import { useStore } from 'zustand'
-import { request } from '@/lib/network/api'
 import { checkQuietly } from '@/store/animal/freshness'
 import { createList } from '@/store/animal/list'
 import { useAtlas } from './use-regions'
@@ -25,13 +23,3 @@ export function useAnimals(filter: AnimalFilter) {
   useFocusEffect(useCallback(() => list.open(atlas), [list, atlas]))
   return { list, state }
 }
-
-/** The total of each filter. */
-export const useTotals = (filters: AnimalFilter[]) =>
-  useQueries({
-    queries: filters.map(query => ({
-      queryKey: ['animal-total', query],
-      queryFn: () => request(api.countAnimals, { query }),
-    })),
-    combine: results => results.map(({ data }) => data?.total),
-  })

@@ -3,7 +3,8 @@ import { useEffect, useEffectEvent } from 'react'
 let open = 0
 let tidying: ReturnType<typeof setTimeout> | undefined
 
-const entries = () => (history.state as { sheets?: number } | null)?.sheets ?? 0
+const entries = (state: unknown = history.state) =>
+  (state as { sheets?: number } | null)?.sheets ?? 0
 
 /** Each open sheet has an entry of its own in the history, at the same address. */
 export function useBackCloses(close: () => void) {
@@ -11,7 +12,11 @@ export function useBackCloses(close: () => void) {
   useEffect(() => {
     const depth = ++open
     if (entries() < depth) history.pushState({ ...history.state, sheets: depth }, '')
-    const hear = () => entries() < depth && onBack()
+    function hear({ state }: PopStateEvent) {
+      if (entries(state) < depth) onBack()
+      // The navigator has just put its own state in place of this entry's.
+      else history.replaceState(state, '')
+    }
     addEventListener('popstate', hear)
     return () => {
       open--

@@ -26,12 +26,6 @@ export const en = {
     waiting: 'Waiting {{days}}, ask the shelter about adopting.',
     closed: 'This animal is no longer listed for adoption.',
   },
-  urgent: {
-    endsSoon_one: '1 notice ends within {{days}} days',
-    endsSoon_other: '{{count, number}} notices end within {{days}} days',
-    noticeEnded_one: '1 past its notice',
-    noticeEnded_other: '{{count, number}} past their notice',
-  },
   how: {
     title: 'How adoption works',
     notice: {
@@ -81,12 +75,6 @@ export const ko: typeof en = {
     noPhone: '보통 {{date}}이 지나면 입양할 수 있어요. 보호소 전화번호는 등록되어 있지 않아요.',
     waiting: '{{days}} 입양을 기다리고 있어요. 보호소에 문의해 보세요.',
     closed: '지금은 입양을 기다리는 동물이 아니에요.',
-  },
-  urgent: {
-    endsSoon_one: '{{days}}일 안에 마감 1마리',
-    endsSoon_other: '{{days}}일 안에 마감 {{count, number}}마리',
-    noticeEnded_one: '공고 종료 1마리',
-    noticeEnded_other: '공고 종료 {{count, number}}마리',
   },
   how: {
     title: '입양은 이렇게 진행돼요',

@@ -12,6 +12,7 @@ export type TabRoutes = {
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined
   AnimalDetail: { noticeNo: string }
+  LostPet: undefined
   ShelterMap: { noticeNo: string }
   /** Those of the screen that opened it, which is where a reload on the web leads. */
   PhotoViewer: { noticeNo?: string; postId?: string } | undefined

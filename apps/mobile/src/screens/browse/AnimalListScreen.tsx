@@ -1,48 +1,49 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { SampleDataBadge } from '@/components/animal/SampleDataBadge'
-import { FilterSheet } from '@/components/browse/sheet/FilterSheet'
-import { AnimalList } from '@/components/browse/list/AnimalList'
-import { ListHeader } from '@/components/browse/ListHeader'
-import { NoResults } from '@/components/browse/NoResults'
-import { SearchField } from '@/components/browse/SearchField'
+import { StyleSheet, View } from 'react-native'
+import { AlertBell } from '@/components/alerts/AlertBell'
+import { LostPetButton } from '@/components/browse/lost/LostPetButton'
+import { KeepSearch } from '@/components/browse/search/KeepSearch'
+import { SearchBox } from '@/components/browse/search/SearchBox'
+import { SearchResults } from '@/components/browse/SearchResults'
+import { ApplySheet } from '@/components/browse/sheet'
 import { Screen } from '@/components/ui/Screen'
-import { activeFields } from '@/lib/browse/filter'
-import { saveSearch, useSavedSearch } from '@/store/browse/saved-search'
-
-const search = (q: string | undefined) => saveSearch({ q })
+import { useScrolledAway } from '@/hooks/browse/use-scrolled-away'
+import { followShortcut, saveSearch, useSavedSearch } from '@/store/browse/saved-search'
 
 export function AnimalListScreen() {
   const { t } = useTranslation()
   const filter = useSavedSearch(saved => saved.filter)
+  const [scrolledAway, onScroll] = useScrolledAway()
   const [filtering, setFiltering] = useState(false)
   const openFilters = () => setFiltering(true)
 
+  const actions = (
+    <View style={styles.actions}>
+      <LostPetButton />
+      <KeepSearch filter={filter} />
+      <AlertBell filter={filter} />
+    </View>
+  )
+
   return (
-    <Screen tab wide title={t('common.tabs.Animals')} actions={<SampleDataBadge />}>
-      <SearchField
-        query={filter.q}
-        onSearch={search}
-        filterCount={activeFields(filter).filter(field => field !== 'q').length}
-        onOpenFilters={openFilters}
-      />
-      <AnimalList
-        filter={filter}
-        header={({ loading, total, urgent }) => (
-          <ListHeader
-            filter={filter}
-            loading={loading}
-            total={total}
-            urgent={urgent}
-            onChange={saveSearch}
-            onOpenFilters={openFilters}
-          />
-        )}
-        empty={<NoResults filter={filter} onChange={saveSearch} />}
-      />
+    <Screen tab wide title={t('common.tabs.Animals')} actions={actions} folded={scrolledAway}>
+      <SearchBox filter={filter} onOpenFilters={openFilters}>
+        <SearchResults
+          filter={filter}
+          onChange={saveSearch}
+          onShortcut={followShortcut}
+          onOpenFilters={openFilters}
+          onScroll={onScroll}
+        />
+      </SearchBox>
       {filtering && (
-        <FilterSheet filter={filter} onApply={saveSearch} onClose={() => setFiltering(false)} />
+        <ApplySheet filter={filter} onApply={saveSearch} onClose={() => setFiltering(false)} />
       )}
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexShrink: 1, alignItems: 'center' },
+})

@@ -1,10 +1,9 @@
 import type { Animal, AnimalFilter } from '@adoption/shared'
 import { useNavigation, useScrollToTop } from '@react-navigation/native'
-import type { FlashListRef } from '@shopify/flash-list'
 import Heart from 'lucide-react-native/icons/heart'
 import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AnimalGrid, AnimalGridSkeleton } from '@/components/animal/AnimalGrid'
+import { AnimalGrid, AnimalGridSkeleton, type AnimalGridRef } from '@/components/animal/AnimalGrid'
 import { Button } from '@/components/ui/Button'
 import { ErrorMessage } from '@/components/ui/ErrorMessage'
 import { Message } from '@/components/ui/Message'
@@ -33,7 +32,7 @@ export function WishlistScreen() {
   const navigation = useNavigation()
   const [sort, setSort] = useState<AnimalFilter['sort']>('newest')
   const { animals, changedCount, waitingCount, complete, failure } = useWishlistTab(sort)
-  const list = useRef<FlashListRef<Animal>>(null)
+  const list = useRef<AnimalGridRef>(null)
   useScrollToTop(list)
 
   function footer() {

@@ -1,15 +1,15 @@
 import type { Atlas } from '@adoption/shared'
 import { ownTextOf, sharedTexts } from '@adoption/shared/filter'
-import type { readSearch } from '@adoption/shared/filter/search'
+import type * as Reader from '@adoption/shared/filter/search'
 import { create } from 'zustand'
 import { savedAnimals } from './copies'
 
-/** Its vocabulary is large, and only needed offline: online, the server reads the text. */
-export const useSearchReader = create<{ readSearch?: typeof readSearch }>(() => ({}))
+/** Its vocabulary is large, and only needed in pickers and offline: the server reads a list's text. */
+export const useSearchReader = create<Partial<typeof Reader>>(() => ({}))
 
 export async function loadSearchReader() {
-  const { readSearch } = await import('@adoption/shared/filter/search')
-  if (!useSearchReader.getState().readSearch) useSearchReader.setState({ readSearch })
+  const reader = await import('@adoption/shared/filter/search')
+  if (!useSearchReader.getState().readSearch) useSearchReader.setState({ ...reader })
 }
 
 const occurs = (word: string) =>

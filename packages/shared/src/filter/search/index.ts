@@ -1,2 +1,3 @@
+export { breedByKey } from '../../vocabulary/breeds'
 export { readSearch } from './read-search'
 export { suggest } from './suggest'

@@ -32,3 +32,21 @@ test('a closed animal shows its outcome and no countdown', async () => {
   expect(screen.getByText('Released')).toBeOnTheScreen()
   expect(screen.queryByText(/^D-/)).toBeNull()
 })
+
+test("a puppy's card counts its months on, and says that it is growing", async () => {
+  const puppy = anAnimal({ birthYear: 2026, ageMonths: 2, weightKg: 3, tags: ['collar', 'shy'] })
+  await renderInApp(<AnimalGrid data={[puppy]} />)
+  expect(screen.getByText('White puppy, 3 kg')).toBeOnTheScreen()
+  expect(screen.getByText('Shy · Still growing')).toBeOnTheScreen()
+  expect(screen.getByText('Female · 2 months')).toBeOnTheScreen()
+
+  await act(() => useToday.setState('2027-02-10'))
+  expect(screen.getByText(/3 months/)).toBeOnTheScreen()
+})
+
+test('a card marks a litter, and a record that has left the national list', async () => {
+  const animal = anAnimal({ foundWithCount: 3, missingSince: '2027-01-10T03:00:00.000Z' })
+  await renderInApp(<AnimalGrid data={[animal]} />)
+  expect(screen.getByText('Found 4 Jan with 3 others')).toBeOnTheScreen()
+  expect(screen.getByText('No longer in the national list. Call first.')).toBeOnTheScreen()
+})

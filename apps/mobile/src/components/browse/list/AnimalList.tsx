@@ -1,10 +1,9 @@
 import type { Animal, AnimalFilter } from '@adoption/shared'
 import { useScrollToTop } from '@react-navigation/native'
-import type { FlashListRef } from '@shopify/flash-list'
 import { useCallback, useMemo, useRef, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View, type ScrollViewProps } from 'react-native'
 import { AnimalCard } from '@/components/animal/AnimalCard'
-import { AnimalGrid } from '@/components/animal/AnimalGrid'
+import { AnimalGrid, type AnimalGridRef } from '@/components/animal/AnimalGrid'
 import { useAnimals } from '@/hooks/browse/use-animals'
 import type { ListState } from '@/store/animal/list'
 import { showFailure } from '@/store/ui/toast'
@@ -16,6 +15,7 @@ import { useKeptPlace } from './use-kept-place'
 interface Props extends Pick<ScrollViewProps, 'onScroll'> {
   readonly filter: AnimalFilter
   readonly header?: (state: ListState) => ReactNode
+  readonly interlude?: (state: ListState) => ReactElement | undefined
   /** For a filter that truly has no animals. */
   readonly empty: ReactElement
   readonly renderCard?: (animal: Animal) => ReactElement
@@ -26,9 +26,16 @@ const GAP = 'gap '
 const plainCard = (animal: Animal) => <AnimalCard animal={animal} />
 
 /** The animals of a filter, kept current and in place, online or not. */
-export function AnimalList({ filter, header, empty, renderCard = plainCard, onScroll }: Props) {
+export function AnimalList({
+  filter,
+  header,
+  interlude,
+  empty,
+  renderCard = plainCard,
+  onScroll,
+}: Props) {
   const { list, state } = useAnimals(filter)
-  const grid = useRef<FlashListRef<Animal>>(null)
+  const grid = useRef<AnimalGridRef>(null)
   const { gaps, ...place } = useKeptPlace(grid, list)
   useScrollToTop(grid)
 
@@ -53,6 +60,7 @@ export function AnimalList({ filter, header, empty, renderCard = plainCard, onSc
         ref={grid}
         data={cells}
         renderCard={renderCell}
+        interlude={interlude?.(state)}
         onPull={reload}
         onScroll={event => {
           place.onScroll(event)

@@ -1,82 +1,74 @@
-import { ageGroups, neuterStates, sexes, sizes, stages, type AnimalFilter } from '@adoption/shared'
-import { useState } from 'react'
+import { facetNames, facets, kindChoices, stages, type AnimalFilter } from '@adoption/shared'
+import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Button } from '@/components/ui/Button'
-import { ChoiceGroup } from '@/components/ui/ChoiceGroup'
 import { Disclosure } from '@/components/ui/Disclosure'
 import { Sheet } from '@/components/ui/Sheet'
-import { useTotals } from '@/hooks/browse/use-animals'
-import { activeFields, NO_FILTER } from '@/lib/browse/filter'
-import { spacing, useLargeText } from '@/theme'
-import { RegionKindPicker } from './RegionKindPicker'
+import { useFacetCounts } from '@/hooks/browse/use-facet-counts'
+import { choicesOf, cleared, type FilterChange } from '@/lib/browse/choices'
+import { useHome } from '@/store/browse/saved-search'
+import { spacing } from '@/theme'
+import { FacetSection } from './FacetSection'
+import { OneOfSection } from './OneOfSection'
+import { OtherConditions } from './OtherConditions'
+import { SortSection } from './SortSection'
 
-const MORE_FIELDS = ['sex', 'age', 'size', 'neutered', 'stage'] as const
+const inSection = (section: string) =>
+  facetNames.filter(name => name !== 'region' && facets[name].section === section)
+const [MAIN, MORE] = [inSection('main'), inSection('more')]
+const UNDER_MORE: string[] = [...MORE, 'stage']
 
 interface Props {
   readonly filter: AnimalFilter
-  readonly onApply: (filter: AnimalFilter) => void
+  readonly title?: string
+  /** These are not offered, and keep their values. */
+  readonly omit?: readonly ('sort' | 'stage' | 'q')[]
+  /** The main action, beside Reset. */
+  readonly footer: (draft: AnimalFilter, total: number | undefined) => ReactNode
   readonly onClose: () => void
 }
 
-export function FilterSheet({ filter, onApply, onClose }: Props) {
+/** Edits a draft of any filter. The place, the type and the sort come first. */
+export function FilterSheet({ filter, title, omit = [], footer, onClose }: Props) {
   const { t } = useTranslation()
-  const largeText = useLargeText()
-  const [choices, setChoices] = useState(filter)
-  // What was typed just before the sheet opened arrives after it.
-  const draft = { ...choices, q: filter.q }
-  const [total] = useTotals([draft])
-  const active = activeFields(draft)
-  const moreCount = MORE_FIELDS.filter(field => active.includes(field)).length
+  const home = useHome()
+  const [draft, setDraft] = useState<AnimalFilter>({ ...filter, near: filter.near ?? home })
+  const { counts, total } = useFacetCounts(draft)
+  const onChange: FilterChange = change => setDraft(old => ({ ...old, ...change }))
+  const section = { draft, counts, onChange }
+
+  const moreCount = choicesOf(draft).filter(({ field }) => UNDER_MORE.includes(field)).length
   const [moreOpen, setMoreOpen] = useState(moreCount > 0)
 
-  function choice<Value extends string>(
-    field: 'sort' | (typeof MORE_FIELDS)[number],
-    values: readonly Value[],
-    labelOf: (value: Value) => string
-  ) {
-    const isFacet = Array.isArray(draft[field])
-    const any = isFacet ? [{ value: undefined, label: t('browse.any') }] : []
-    return (
-      <ChoiceGroup<string | undefined>
-        label={t(`browse.field.${field}`)}
-        choices={[...any, ...values.map(value => ({ value, label: labelOf(value) }))]}
-        value={[draft[field]].flat()[0]}
-        onChange={value =>
-          setChoices({ ...draft, [field]: isFacet ? [value ?? []].flat() : value })
-        }
-      />
-    )
+  function reset() {
+    const kept = Object.fromEntries(omit.map(field => [field, draft[field]]))
+    setDraft({ ...cleared(draft), ...kept })
   }
-
-  function apply(chosen: AnimalFilter) {
-    onApply({ ...NO_FILTER, ...chosen })
-    onClose()
-  }
-
-  const applyLabel =
-    total === undefined || largeText
-      ? t('browse.apply')
-      : t('browse.applyTotal', { total: t('browse.total', { count: total }) })
 
   return (
     <Sheet
-      title={t('browse.filters')}
+      title={title ?? t('browse.filters')}
       onClose={onClose}
       footer={
         <>
-          <Button variant="secondary" label={t('browse.reset')} onPress={() => apply(NO_FILTER)} />
-          <Button label={applyLabel} onPress={() => apply(draft)} style={styles.apply} />
+          <Button
+            variant="secondary"
+            label={t('browse.reset')}
+            onPress={reset}
+            style={styles.reset}
+          />
+          {footer(draft, total)}
         </>
       }
     >
-      <RegionKindPicker
-        value={{ region: draft.region[0], kind: draft.kind }}
-        onChange={({ region, kind }) =>
-          setChoices({ ...draft, kind, region: region ? [region] : [] })
-        }
-      />
-      {choice('sort', ['newest', 'endingSoon'], sort => t(`browse.sort.${sort}`))}
+      <OtherConditions {...section} omit={omit} />
+      <FacetSection name="region" {...section} />
+      <OneOfSection field="kind" values={kindChoices} {...section} />
+      {!omit.includes('sort') && <SortSection {...section} />}
+      {MAIN.map(name => (
+        <FacetSection key={name} name={name} {...section} />
+      ))}
       <Disclosure
         label={t('browse.more')}
         summary={moreCount ? String(moreCount) : undefined}
@@ -84,11 +76,10 @@ export function FilterSheet({ filter, onApply, onClose }: Props) {
         onToggle={() => setMoreOpen(!moreOpen)}
       >
         <View style={styles.more}>
-          {choice('sex', sexes, sex => t(`animal.sex.${sex}`))}
-          {choice('age', ageGroups, age => t(`browse.age.${age}`))}
-          {choice('size', sizes, size => t(`browse.size.${size}`))}
-          {choice('neutered', neuterStates, state => t(`browse.neutered.${state}`))}
-          {choice('stage', stages, stage => t(`browse.stage.${stage}`))}
+          {MORE.map(name => (
+            <FacetSection key={name} name={name} {...section} />
+          ))}
+          {!omit.includes('stage') && <OneOfSection field="stage" values={stages} {...section} />}
         </View>
       </Disclosure>
     </Sheet>
@@ -96,6 +87,6 @@ export function FilterSheet({ filter, onApply, onClose }: Props) {
 }
 
 const styles = StyleSheet.create({
-  apply: { flexGrow: 1, flexShrink: 1 },
+  reset: { alignSelf: 'flex-end' },
   more: { gap: spacing.xl },
 })

@@ -2,7 +2,7 @@ import { MAX_SEARCH_LENGTH } from '@adoption/shared'
 import Search from 'lucide-react-native/icons/search'
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
 import X from 'lucide-react-native/icons/x'
-import { useEffect, useState } from 'react'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { TextInput, View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
@@ -18,36 +18,21 @@ import {
   useLargeText,
 } from '@/theme'
 
-const PAUSE_MS = 250
-
 interface Props {
-  readonly query: string | undefined
-  readonly onSearch: (query: string | undefined) => void
+  readonly text: string
+  readonly onType: (text: string) => void
+  readonly onFocus: () => void
+  readonly onSubmit: () => void
   readonly filterCount: number
   readonly onOpenFilters: () => void
 }
 
-export function SearchField({ query, onSearch, filterCount, onOpenFilters }: Props) {
+export function SearchBar({ text, onType, filterCount, onOpenFilters, ...input }: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
   const largeText = useLargeText()
   const colors = useColors()
-  const [text, setText] = useState(query ?? '')
   const [focused, setFocused] = useState(false)
-  const typed = text.trim() || undefined
-
-  // Reset and the wider searches change the query from outside.
-  const [seenQuery, setSeenQuery] = useState(query)
-  if (query !== seenQuery) {
-    setSeenQuery(query)
-    if (query !== typed) setText(query ?? '')
-  }
-
-  useEffect(() => {
-    if (typed === query) return
-    const timer = setTimeout(() => onSearch(typed), typed ? PAUSE_MS : 0)
-    return () => clearTimeout(timer)
-  }, [typed, query, onSearch])
 
   return (
     <View style={[styles.bar, focused && styles.focused]}>
@@ -58,9 +43,13 @@ export function SearchField({ query, onSearch, filterCount, onOpenFilters }: Pro
         placeholder={t(largeText ? 'browse.searchHintShort' : 'browse.searchHint')}
         placeholderTextColor={colors.textSecondary}
         value={text}
-        onChangeText={setText}
-        onFocus={() => setFocused(true)}
+        onChangeText={onType}
+        onFocus={() => {
+          setFocused(true)
+          input.onFocus()
+        }}
         onBlur={() => setFocused(false)}
+        onSubmitEditing={input.onSubmit}
         maxLength={MAX_SEARCH_LENGTH}
         enterKeyHint="search"
         autoCapitalize="none"
@@ -72,7 +61,7 @@ export function SearchField({ query, onSearch, filterCount, onOpenFilters }: Pro
           icon={X}
           color="textSecondary"
           label={t('browse.clearSearch')}
-          onPress={() => setText('')}
+          onPress={() => onType('')}
         />
       )}
       <View>

@@ -1,0 +1,5 @@
+export { ApplySheet } from './ApplySheet'
+export { FilterSheet } from './FilterSheet'
+export { LostPetSheet } from './lost/LostPetSheet'
+export { NameDialog } from './NameDialog'
+export { SortSheet } from './SortSheet'

@@ -1,0 +1,8 @@
+import { useTranslation } from 'react-i18next'
+
+/** Gives several choices in a few words: "Maltese +2". */
+export function useSummary() {
+  const { t } = useTranslation()
+  return ([first, ...others]: string[]) =>
+    others.length > 0 ? t('browse.andMore', { first, count: others.length }) : first
+}
