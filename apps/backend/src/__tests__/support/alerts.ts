@@ -47,6 +47,19 @@ export async function subscriber(server, province) {
   return member
 }
 
+/** Adds members with this one's alerts and a device each. Their ids sort before any other. */
+export const cloneSubscriber = (server, { id }, count) =>
+  server.services.context.database.executeSql(
+    `with members as (insert into users (id) select '00000000' || n from generate_series(1, $2::integer) n returning id),
+      searches as (insert into subscriptions (user_id, filter, created_at)
+        select members.id, filter, now() from members, subscriptions where user_id = $1),
+      signed_in as (insert into sessions (id, user_id, token, expires_at)
+        select id, id, id, now() + interval '1 day' from members)
+    insert into device_tokens (token, session_id, platform, updated_at)
+    select id, id, 'ios', now() from members`,
+    [id, count]
+  )
+
 /** Stands where a push vendor would, and keeps what it is handed. */
 export function recordPushes(...servers) {
   const pushes = []

@@ -6,6 +6,7 @@ import { ApiError } from '../../lib/api-error'
 import type { Catalogue } from '../catalogue'
 import type { Context } from '../context'
 import { readNews, toNotification, withAnimals } from './notification'
+import { isPublished } from './round'
 
 const { userId: owner, unread } = notifications
 
@@ -16,7 +17,7 @@ export function createInbox({ db }: Context, catalogue: Catalogue) {
       .select({ news: notifications.news, unread, language: users.language })
       .from(notifications)
       .innerJoin(users, eq(users.id, owner))
-      .where(eq(owner, userId))
+      .where(and(eq(owner, userId), isPublished))
     const language = rounds[0]?.language ?? 'ko'
     const unseen = new Set(rounds.flatMap(round => round.unread))
     return {
@@ -74,7 +75,7 @@ export function createInbox({ db }: Context, catalogue: Catalogue) {
       await db
         .update(notifications)
         .set({ unread: [] })
-        .where(and(eq(owner, userId), sql`${unread} <> '{}'`))
+        .where(and(eq(owner, userId), sql`${unread} <> '{}'`, isPublished))
     },
   }
 }

@@ -6,7 +6,7 @@ import type { Context } from '../context'
 import type { Regions } from '../regions'
 import type { AnimalChanges } from '../sync'
 import { dueReminders, recordReminders } from './reminders'
-import { storeRound, tell, type Round } from './round'
+import { prepareRound, tell, type Round } from './round'
 import { subscribersOf } from './subscribers'
 import { findWatched, type Watched } from './watchers'
 import { wordingOf } from './wording'
@@ -84,12 +84,12 @@ export function createPublisher({ db, now }: Context, { catalogue, regions }: De
       const pending = await db.select().from(pendingNews)
       const reminders = await dueReminders(db, at)
       if (pending.length + reminders.length === 0) return
-      const round = await compose(pending, reminders, at)
+      const publishRound = await prepareRound(db, await compose(pending, reminders, at), at)
       await db.transaction(async tx => {
         const taken = await tx.delete(pendingNews).returning()
         if (taken.length !== pending.length) throw new Error('Another server has taken over')
         await recordReminders(tx, reminders, at)
-        await storeRound(tx, round, at)
+        await publishRound(tx)
       })
     },
   }

@@ -1,5 +1,5 @@
 import type { DeviceToken, Notification } from '@adoption/shared'
-import { and, eq, gt } from 'drizzle-orm'
+import { and, eq, gt, type SQL } from 'drizzle-orm'
 import type { Logger } from 'pino'
 import { isAnyOf } from '../../db/any-of'
 import type { Db } from '../../db/database'
@@ -27,16 +27,25 @@ export const withoutVendor =
   async pushes =>
     log.debug({ pushes: pushes.length }, 'No push vendor: devices will fetch these themselves')
 
-/** The pushes for those of these members who have a signed-in device. */
-async function addressPushes(db: Db, inboxes: Map<string, Notification[]>, now: Date) {
-  const rows = await db
-    .select({ userId: sessions.userId, token: deviceTokens.token, platform: deviceTokens.platform })
-    .from(deviceTokens)
-    .innerJoin(sessions, eq(sessions.id, deviceTokens.sessionId))
-    .where(and(isAnyOf(sessions.userId, [...inboxes.keys()]), gt(sessions.expiresAt, now)))
+/** A round's pushes for those of these members who have a signed-in device. */
+async function addressPushes(db: Db, memberIds: string[], inRound: SQL, now: Date) {
+  const [inboxes, devices] = await Promise.all([
+    readUnread(db, memberIds, inRound),
+    db
+      .select({
+        userId: sessions.userId,
+        token: deviceTokens.token,
+        platform: deviceTokens.platform,
+      })
+      .from(deviceTokens)
+      .innerJoin(sessions, eq(sessions.id, deviceTokens.sessionId))
+      .where(and(isAnyOf(sessions.userId, memberIds), gt(sessions.expiresAt, now))),
+  ])
   const pushes = new Map<string, Push>()
-  for (const { userId, ...device } of rows) {
-    const push = pushes.get(userId) ?? { devices: [], notifications: inboxes.get(userId) ?? [] }
+  for (const { userId, ...device } of devices) {
+    const unread = inboxes.get(userId)
+    if (!unread) continue
+    const push = pushes.get(userId) ?? { devices: [], notifications: unread }
     push.devices.push(device)
     pushes.set(userId, push)
   }
@@ -56,7 +65,7 @@ export async function pushRounds({ db, now, stopping }: Context, dispatch: Dispa
       .orderBy(notifications.userId)
       .limit(MEMBERS_AT_ONCE)
     const memberIds = share.map(({ id }) => id)
-    const pushes = await addressPushes(db, await readUnread(db, memberIds, inRound), now())
+    const pushes = await addressPushes(db, memberIds, inRound, now())
     if (pushes.length > 0) await dispatch(pushes)
 
     const waiting = eq(unpushedRounds.round, next.round)

@@ -1,11 +1,13 @@
 import { sql } from 'drizzle-orm'
+import pLimit from 'p-limit'
 import type { Db } from '../../db/database'
 import { users } from '../../db/schema/account'
 import { news, notifications, unpushedRounds } from '../../db/schema/alerts'
 import type { News } from './notification'
 
 export const ROUND_CHANNEL = 'alert_round'
-const ROWS_AT_ONCE = 1000
+const ROWS_AT_ONCE = 250
+const WRITERS = 3
 
 export type Story = Pick<News, 'reason' | 'noticeNo' | 'wording'>
 
@@ -25,27 +27,45 @@ function* inParts<Item>(items: Item[]) {
   for (let at = 0; at < items.length; at += ROWS_AT_ONCE) yield items.slice(at, at + ROWS_AT_ONCE)
 }
 
-/** The inboxes, the word to the servers and the dispatcher's work all commit together. */
-export async function storeRound(tx: Db, { stories, audience }: Round, sentAt: Date) {
-  if (audience.size === 0) return
-  const numbers: number[] = []
-  for (const part of inParts(stories)) {
-    const rows = part.map(story => ({ ...story, id: crypto.randomUUID(), sentAt }))
-    const stored = await tx.insert(news).values(rows).returning({ number: news.number })
-    numbers.push(...stored.map(({ number }) => number))
-  }
+/** A member's row counts only once its news is stored. Those that a crash leaves never do. */
+export const isPublished = sql`exists (select from ${news} where ${news.number} = ${notifications.round})`
+
+async function reserveNumbers(db: Db, count: number) {
+  const rows = await db
+    .select({ number: sql`nextval('news_number_seq')`.mapWith(Number) })
+    .from(sql`generate_series(1, ${count}::integer)`)
+  return rows.map(({ number }) => number)
+}
+
+/**
+ * Writes the members' rows ahead, in statements short enough to hold up nobody on the embedded
+ * database. Gives the last step, which shows them all at once and belongs in a transaction.
+ */
+export async function prepareRound(db: Db, { stories, audience }: Round, sentAt: Date) {
+  const numbers = await reserveNumbers(db, stories.length)
   const round = Number(numbers.at(-1))
 
-  for (const part of inParts([...audience])) {
+  await pLimit(WRITERS).map(inParts([...audience]), async part => {
     const rows = part.map(([id, places]) => ({ id, news: places.map(place => numbers[place]) }))
     // The lock passes over an account that is being deleted, which would fail the whole round.
-    await tx.execute(sql`
+    await db.execute(sql`
       insert into ${notifications} (user_id, round, news, unread)
       select id, ${round}::integer, told.news, told.news
       from json_to_recordset(${JSON.stringify(rows)}::text::json) as told(id text, news integer[])
       join ${users} using (id)
       for key share of ${users}`)
+  })
+
+  return async function publish(tx: Db) {
+    if (audience.size === 0) return
+    const rows = stories.map((story, place) => ({
+      ...story,
+      number: numbers[place],
+      id: crypto.randomUUID(),
+      sentAt,
+    }))
+    for (const part of inParts(rows)) await tx.insert(news).values(part)
+    await tx.insert(unpushedRounds).values({ round })
+    await tx.execute(sql`select pg_notify(${ROUND_CHANNEL}, ${String(round)})`)
   }
-  await tx.insert(unpushedRounds).values({ round })
-  await tx.execute(sql`select pg_notify(${ROUND_CHANNEL}, ${String(round)})`)
 }

@@ -1,17 +1,18 @@
-import { setImmediate as yieldToRequests } from 'node:timers/promises'
 import { NO_FILTER, type Animal, type AnimalFilter } from '@adoption/shared'
 import { and, eq, gt, sql } from 'drizzle-orm'
 import type { Db } from '../../db/database'
 import { subscriptions } from '../../db/schema/alerts'
 import type { Catalogue } from '../catalogue'
+import { memoise } from '../catalogue/memoise'
 
 const MEMBERS_AT_ONCE = 250
 
 const { userId, filter, active } = subscriptions
 
+/** With their searches as lines of JSON. */
 const membersAfter = (db: Db, id: string) =>
   db
-    .select({ id: userId, searches: sql<Partial<AnimalFilter>[]>`json_agg(${filter})` })
+    .select({ id: userId, searches: sql<string>`string_agg(${filter}::text, E'\\n')` })
     .from(subscriptions)
     .where(and(gt(userId, id), eq(active, true)))
     .groupBy(userId)
@@ -22,18 +23,17 @@ const membersAfter = (db: Db, id: string) =>
 export async function* subscribersOf(db: Db, catalogue: Catalogue, arrivals: Animal[]) {
   if (arrivals.length === 0) return
   const listedBy = catalogue.matching(arrivals)
-  const placeOf = new Map(arrivals.map(({ noticeNo }, place) => [noticeNo, place]))
+  const placeOf = new Map(arrivals.map((animal, place) => [animal, place]))
+  const placesFor = memoise((search: string) =>
+    listedBy({ ...NO_FILTER, ...(JSON.parse(search) as Partial<AnimalFilter>) }).map(animal =>
+      Number(placeOf.get(animal))
+    )
+  )
 
-  for (let after: string | undefined = ''; after !== undefined; await yieldToRequests()) {
+  for (let after: string | undefined = ''; after !== undefined;) {
     const members = await membersAfter(db, after)
     for (const { id, searches } of members) {
-      const places = new Set<number>()
-      for (const search of searches) {
-        for (const { noticeNo } of listedBy({ ...NO_FILTER, ...search })) {
-          places.add(Number(placeOf.get(noticeNo)))
-        }
-      }
-      yield { memberId: id, places: [...places] }
+      yield { memberId: id, places: [...new Set(searches.split('\n').flatMap(placesFor))] }
     }
     after = members[MEMBERS_AT_ONCE - 1]?.id
   }

@@ -2,6 +2,7 @@ import { subDays } from 'date-fns/subDays'
 import { lt, lte, max, sql, type Column } from 'drizzle-orm'
 import { news, noticeReminders, notifications } from '../../db/schema/alerts'
 import type { Context } from '../context'
+import { isPublished } from './round'
 
 const KEPT_DAYS = 90
 const KEPT_PER_MEMBER = 500
@@ -25,7 +26,7 @@ export async function trimInboxes({ db, now }: Context) {
     set news = ${kept(notifications.news)}, unread = ${kept(notifications.unread)}
     from (
       select user_id, (array_agg(number order by number desc))[${KEPT_PER_MEMBER + 1}] as at
-      from ${notifications}, unnest(${notifications.news}) number
+      from ${notifications}, unnest(${notifications.news}) number where ${isPublished}
       group by user_id having count(*) > ${KEPT_PER_MEMBER}
     ) cut
     where ${notifications.userId} = cut.user_id and cut.at >= any(${notifications.news})`)

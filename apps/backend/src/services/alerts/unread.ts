@@ -1,12 +1,14 @@
 import type { Notification } from '@adoption/shared'
-import { and, eq, type SQL } from 'drizzle-orm'
+import { and, eq, sql, type SQL } from 'drizzle-orm'
 import { isAnyOf } from '../../db/any-of'
 import type { Db } from '../../db/database'
 import { users } from '../../db/schema/account'
 import { notifications } from '../../db/schema/alerts'
 import { readNews, toNotification } from './notification'
 
-const { userId, round, unread } = notifications
+const { userId, round } = notifications
+// The driver reads JSON several times faster than an array.
+const unread = sql<number[]>`to_json(${notifications.unread})`
 
 /** What each of these members has yet to read from some rounds, in their language, round by round. */
 export async function readUnread(db: Db, memberIds: string[], rounds: SQL) {

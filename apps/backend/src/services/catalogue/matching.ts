@@ -1,6 +1,7 @@
 import type { AnimalFilter, Listed } from '@adoption/shared'
-import { conditionsOf } from '@adoption/shared/filter'
+import { conditionsOf, type Condition } from '@adoption/shared/filter'
 import { createListing, type Listing } from './listing'
+import type { Rows } from './listing/rows'
 import { select } from './listing/select'
 import { memoise } from './memoise'
 import type { SceneOf } from './scenes'
@@ -16,9 +17,21 @@ export function matchingAmong<A extends Listed>(
   const sceneOf = scenesWith(batch)
   const sceneFor = memoise((q: string | undefined) => sceneOf({ q }))
 
+  const judged = new Map<string, Rows>()
+
   return (filter: AnimalFilter) => {
     const scene = sceneFor(filter.q)
-    const rows = select(batch, scene, Object.values(conditionsOf(filter, scene)))
+    const { q, withinKm, ...quick } = conditionsOf(filter, scene)
+    const rows = select(batch, scene, Object.values(quick))
+
+    /** Words and distances are slow to judge, and many searches share them. */
+    function keep(key: string, condition: Condition) {
+      const kept = judged.get(key) ?? select(batch, scene, [condition])
+      judged.set(key, kept)
+      rows.intersection(kept)
+    }
+    if (q) keep(`q ${filter.q}`, q)
+    if (withinKm) keep(`near ${filter.near} ${filter.withinKm}`, withinKm)
     return rows.array().map(row => byKey.get(batch.labelAt(row).noticeNo) as A)
   }
 }

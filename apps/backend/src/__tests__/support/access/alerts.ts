@@ -1,5 +1,5 @@
 import { alertPrefs } from '../../../db/schema/alerts'
-import { storeRound } from '../../../services/alerts/round'
+import { prepareRound } from '../../../services/alerts/round'
 import { created } from '../feed'
 import { anyone, asParams, asSecret, members, ownerOnly } from './callers'
 
@@ -12,7 +12,8 @@ async function notification({ server, owner, animal: { noticeNo } }) {
   const words = { title: 'Adopted', body: '' }
   const stories = [{ reason: 'statusChanged', noticeNo, wording: { en: words, ko: words } }]
   const audience = new Map([[owner.id, [0]]])
-  await storeRound(server.services.context.db, { stories, audience }, new Date())
+  const { db } = server.services.context
+  await db.transaction(await prepareRound(db, { stories, audience }, new Date()))
   return (await owner.call('GET', '/notifications')).body.items[0]
 }
 

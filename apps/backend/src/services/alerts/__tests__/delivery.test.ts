@@ -1,5 +1,11 @@
 import { afterAll, beforeAll, expect, test } from 'vitest'
-import { numbersOf, PATIENTLY, recordPushes, subscriber } from '../../../__tests__/support/alerts'
+import {
+  cloneSubscriber,
+  numbersOf,
+  PATIENTLY,
+  recordPushes,
+  subscriber,
+} from '../../../__tests__/support/alerts'
 import { connect } from '../../../__tests__/support/members'
 import { startTestServer } from '../../../__tests__/support/server'
 
@@ -81,18 +87,7 @@ test('a push that the vendor refused is handed over again', async () => {
 })
 
 test('a refusal late in a large round repeats only its own share', async () => {
-  const { database } = server.services.context
-  const { id } = await subscriber(server, '울산광역시')
-  await database.executeSql(
-    `with members as (insert into users (id) select 'many' || n from generate_series(1, 1200) n returning id),
-      searches as (insert into subscriptions (user_id, filter, created_at)
-        select members.id, filter, now() from members, subscriptions where user_id = $1),
-      signed_in as (insert into sessions (id, user_id, token, expires_at)
-        select id, id, id, now() + interval '1 day' from members)
-    insert into device_tokens (token, session_id, platform, updated_at)
-    select id, id, 'ios', now() from members`,
-    [id]
-  )
+  await cloneSubscriber(server, await subscriber(server, '울산광역시'), 1200)
   const [taken, attempts] = [[], []]
   server.services.alerts.delivery.setDispatcher(async pushes => {
     if (attempts.push(pushes.length) === 2) throw new Error('The vendor is down')

@@ -7,6 +7,7 @@ import type { Context } from '../../context'
 import { MailFailure, type Mailer } from '../../mail'
 import { isDaytime } from '../daytime'
 import { withAnimals } from '../notification'
+import { isPublished } from '../round'
 import { readUnread } from '../unread'
 import { highlights, letterOf } from './letter'
 
@@ -58,6 +59,7 @@ export async function mailRounds(context: Context, mailer: Mailer, catalogue: Ca
       notifications,
       and(eq(notifications.userId, userId), gt(notifications.round, mailedThrough))
     )
+    .where(isPublished)
     .groupBy(userId)
     .orderBy(sql`random()`)
 
