@@ -22,7 +22,7 @@ function controls(page, { common, gallery }, stopAt) {
 /** Walks through every screen, sheet and dialog, as a guest and then as a member, and stops at each. */
 export async function tourScreens(page, server, language, stopAt) {
   const messages = catalogue(language)
-  const { common, browse, detail, notice, account, alerts, feed } = messages
+  const { common, browse, notice, shelter, account, alerts, feed } = messages
   const { button, heading, photo, press, close, stop } = controls(page, messages, stopAt)
   const { reader } = await populate(server)
   await reader.post({ text: 'Home at last' })
@@ -37,15 +37,21 @@ export async function tourScreens(page, server, language, stopAt) {
   await close()
 
   await cards(page).first().click()
-  await stop('detail', button(detail.call))
+  await stop('detail', button(shelter.call))
   await photo().click()
   await stop('viewer', button(common.close))
   await press(common.close)
   await press(notice.how.title)
   await stop('how-adoption-works', heading(notice.how.title))
   await close()
-  await press(detail.map)
-  await stop('map', button(detail.navigate))
+  await press(shelter.map.open)
+  await stop('map', button(shelter.navigate))
+  await press(common.back)
+  await press(shelter.script.title)
+  await stop('what-to-say', heading(shelter.script.title))
+  await close()
+  await press(shelter.openPage)
+  await stop('shelter', button(shelter.copyAddress))
   await press(common.back)
   await press(common.back)
 
@@ -103,7 +109,7 @@ export async function tourScreens(page, server, language, stopAt) {
 /** Stops at what a guest sees in place of content: loading, empty, missing, failed and offline. */
 export async function tourStates(page, server, language, stopAt) {
   const messages = catalogue(language)
-  const { common, browse, detail, feed, gallery, wishlist } = messages
+  const { common, browse, detail, feed, gallery, shelter, wishlist } = messages
   const { button, heading, text, photo, press, stop } = controls(page, messages, stopAt)
   const fields = { careRegNo: '999999900000001', careTel: '', careAddr: '서울특별시 중구 없는로 1' }
   const unplaced = await addAnimal(server, { fields })
@@ -119,8 +125,8 @@ export async function tourStates(page, server, language, stopAt) {
   await page.unrouteAll()
   await press(common.retry)
   await expect(photo()).toBeVisible()
-  await press(detail.map)
-  await stop('no-map', button(detail.copyAddress))
+  await press(shelter.map.open)
+  await stop('no-map', button(shelter.copyAddress))
 
   await openAnimal(page, { noticeNo: 'unknown' })
   await stop('no-such-animal', heading(detail.notFound.title))

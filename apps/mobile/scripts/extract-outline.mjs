@@ -11,6 +11,6 @@ const polygons = feature(world, world.objects.countries)
   .map(rings => rings.map(ring => ring.map(([lng, lat]) => [round(lat), round(lng)])))
 
 writeFileSync(
-  new URL('../src/components/shelter/map/korea-outline.json', import.meta.url),
+  new URL('../src/components/shelter/map/web/korea-outline.json', import.meta.url),
   JSON.stringify(polygons)
 )

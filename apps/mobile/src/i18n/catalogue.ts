@@ -11,6 +11,7 @@ import * as gallery from './messages/gallery'
 import * as list from './messages/list'
 import * as lost from './messages/lost'
 import * as notice from './messages/notice'
+import * as shelter from './messages/shelter'
 import * as wishlist from './messages/wishlist'
 
 /** The app's own messages. */
@@ -27,5 +28,6 @@ export const catalogue = (language: Language) => ({
   list: list[language],
   lost: lost[language],
   notice: notice[language],
+  shelter: shelter[language],
   wishlist: wishlist[language],
 })

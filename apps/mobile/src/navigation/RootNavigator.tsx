@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next'
 import { create } from 'zustand'
 import { AccountEffects } from '@/providers/AccountEffects'
 import { AlertEffects } from '@/providers/AlertEffects'
-import { AnimalDetailScreen } from '@/screens/animal/AnimalDetailScreen'
 import { useColors, useScheme } from '@/theme'
 import { linking } from './linking'
 import { onDemand, preloadScreens } from '@/components/ui/on-demand'
@@ -14,9 +13,11 @@ import { TabNavigator } from './TabNavigator'
 import type { RootRoutes } from '@/lib/navigation/routes'
 
 const LostPet = onDemand(async () => (await import('@/screens/browse/LostPetScreen')).LostPetScreen)
-const ShelterMap = onDemand(
-  async () => (await import('@/screens/shelter/ShelterMapScreen')).ShelterMapScreen
-)
+const animalScreens = () => import('@/screens/animal')
+const AnimalDetail = onDemand(async () => (await animalScreens()).AnimalDetailScreen)
+const ShelterMap = onDemand(async () => (await animalScreens()).ShelterMapScreen)
+const Shelter = onDemand(async () => (await animalScreens()).ShelterScreen)
+const PlaceMap = onDemand(async () => (await animalScreens()).PlaceMapScreen)
 const PhotoViewer = onDemand(
   async () => (await import('@/screens/gallery/PhotoViewerScreen')).PhotoViewerScreen
 )
@@ -69,6 +70,8 @@ export function RootNavigator() {
   const theme = useNavigationTheme()
 
   useEffect(() => {
+    // Any card leads to Detail, so it does not wait with the rest, which try it again.
+    animalScreens().catch(() => {})
     const timer = setTimeout(() => void preloadScreens(), PRELOAD_AFTER_MS)
     return () => clearTimeout(timer)
   }, [])
@@ -84,9 +87,11 @@ export function RootNavigator() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {/* No `getId`: it reorders the routes, which the native stack does not support. */}
-        <Stack.Screen name="AnimalDetail" component={AnimalDetailScreen} />
+        <Stack.Screen name="AnimalDetail" component={AnimalDetail} />
         <Stack.Screen name="LostPet" component={LostPet} />
         <Stack.Screen name="ShelterMap" component={ShelterMap} />
+        <Stack.Screen name="Shelter" component={Shelter} />
+        <Stack.Screen name="PlaceMap" component={PlaceMap} />
         <Stack.Screen name="PhotoViewer" component={PhotoViewer} options={overlay} />
         <Stack.Screen name="SignIn" component={SignIn} />
         <Stack.Screen name="Nickname" component={Nickname} />

@@ -26,6 +26,8 @@ export const linking: LinkingOptions<RootRoutes> = {
       AnimalDetail: 'animals/:noticeNo',
       LostPet: 'lost-pet',
       ShelterMap: 'animals/:noticeNo/map',
+      Shelter: 'shelters/:shelterId',
+      PlaceMap: 'shelters/:shelterId/map',
       PhotoViewer: 'photos',
       NotFound: 'not-found',
       SignIn: 'sign-in',

@@ -1,8 +1,7 @@
 import { foldText } from '@adoption/shared'
+import { STREET } from '@adoption/shared/shelter'
 import type { Regions } from '../regions'
 
-/** A road or a village with its number. Floors, buildings and notes come after it. */
-const STREET = /(\S{1,20}[로길리동가]) ?(산? ?\d+(?:-\d+)?)(?:번지)?(?![\d가-힣-])/
 const LEGAL_FORM = /\([사재주]\)|사단법인|재단법인|주식회사/g
 
 /** The parts of a shelter's name and address that stay alike however each district types them. */

@@ -11,10 +11,12 @@ import { PhotoPlaceholder } from './PhotoPlaceholder'
 
 interface Props {
   readonly animal: Animal
+  /** For a frame with no room for a count or a caption. */
+  readonly bare?: boolean
 }
 
 /** Fills the card's photo frame, inside its button: it holds no control of its own. */
-export function CardPhoto({ animal }: Props) {
+export function CardPhoto({ animal, bare }: Props) {
   const { t } = useTranslation()
   const failures = usePhotoFailures(animal.noticeNo)
   const { kind, coverIndex } = animal
@@ -23,7 +25,7 @@ export function CardPhoto({ animal }: Props) {
 
   if (!photo) {
     const caption = t(photos.length > 0 ? 'gallery.failed' : 'gallery.none')
-    return <PhotoPlaceholder kind={kind} caption={caption} />
+    return <PhotoPlaceholder kind={kind} caption={bare ? undefined : caption} />
   }
   return (
     <>
@@ -34,7 +36,7 @@ export function CardPhoto({ animal }: Props) {
         transition={FADE_MS}
         onError={() => failures.add(photo)}
       />
-      {photos.length > 1 && (
+      {photos.length > 1 && !bare && (
         <View testID="photo-count" style={styles.count}>
           <Badge icon={Images} label={String(photos.length)} fill="scrim" ink="onScrim" />
         </View>

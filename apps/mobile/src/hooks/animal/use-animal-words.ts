@@ -2,6 +2,7 @@ import {
   ageGroupsOf,
   daysBetween,
   distanceTo,
+  isInCare,
   type Animal,
   type Day,
   type Standing,
@@ -23,6 +24,9 @@ export const statusKey = ({ status, otherOutcome }: Standing) =>
 const monthsOn = (today: Day, { ageMonths, foundDate }: Animal) =>
   (ageMonths ?? Infinity) + Math.trunc(daysBetween(foundDate, today) / MONTH_DAYS)
 
+/** No line breaks between a weight and its unit. */
+const keepingUnit = (title: string) => title.replace(/ (?=k?g$)/, '\u00a0')
+
 /** An animal's facts in the language shown. A fact that is not known is empty. */
 export function useAnimalWords(animal: Animal) {
   const { t } = useTranslation()
@@ -33,7 +37,7 @@ export function useAnimalWords(animal: Animal) {
   const months = monthsOn(today, animal)
   const isGrowing = months < GROWN_MONTHS || ageGroupsOf(animal, today).includes('baby')
   return {
-    title: animalTitle(animal, t, language, today),
+    title: keepingUnit(animalTitle(animal, t, language, today)),
     kind,
     breed: (english && animal.breedEn) || animal.breed || kind,
     colour: (english && animal.colourEn) || animal.colour,
@@ -41,7 +45,7 @@ export function useAnimalWords(animal: Animal) {
     born: animal.birthYear === null ? '' : t('animal.born', { year: animal.birthYear }),
     months: months < COUNTED_MONTHS ? t('browse.card.months', { count: months }) : '',
     /** A puppy's weight says little about the dog that it will be. */
-    growing: animal.kind === 'dog' && isGrowing ? t('browse.card.growing') : '',
+    growing: animal.kind === 'dog' && isGrowing && isInCare(animal) ? t('browse.card.growing') : '',
     weight: weightText(animal, t),
     status: t(statusKey(animal)),
   }

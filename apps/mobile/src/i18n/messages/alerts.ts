@@ -92,7 +92,7 @@ export const ko: typeof en = {
   },
   interestedAlerts: {
     title: '관심 동물 알림',
-    text: '관심 동물의 상태나 공고 기간이 바뀔 때, 그리고 공고 마감 2일 전에 알려 드려요.',
+    text: '관심 동물의 상태나 공고 기간이 바뀔 때, 그리고 공고 종료 2일 전에 알려 드려요.',
   },
   mailAlerts: {
     title: '이메일로도 받기',

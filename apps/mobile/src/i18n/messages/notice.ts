@@ -10,11 +10,21 @@ export const en = {
   days_one: '1 day',
   days_other: '{{count}} days',
   title: 'Notice period',
+  wasSetFor: 'The notice was set for {{start}} to {{end}}',
+  sameDay:
+    'It starts and ends on the same day, so waiting counts from the day the animal was found.',
+  shelterDay: "It is {{date}} at the shelter, in Korea. The countdown goes by your device's date.",
   timeline: {
     found: 'Found',
     start: 'Notice start',
     end: 'Notice end',
     today: 'Today',
+    todayThere: 'Today at the shelter',
+    extended: 'Notice extended',
+    shortened: 'Notice shortened',
+    moved: 'Its end moved from {{from}} to {{to}}.',
+    missing: 'Left the national list',
+    atLatest: 'By {{date}}',
     adoption: 'Adoption usually opens after',
     impossibleDate: 'The record says {{date}}, which does not fit its other dates.',
     beforeFound: "The shelter's record dates this before the animal was found.",
@@ -23,7 +33,11 @@ export const en = {
   advice: {
     askAhead: 'Adoption usually opens after {{date}}, so call to ask ahead.',
     noPhone: 'Adoption usually opens after {{date}}. The shelter lists no phone number.',
-    waiting: 'Waiting {{days}}, ask the shelter about adopting.',
+    justFound: 'A same-day notice often has no waiting period, so ask about adopting now.',
+    askNow:
+      'Waiting {{days}}. A same-day notice often has no waiting period, so ask about adopting now.',
+    open: 'Open for adoption. Waiting {{days}}, ask the shelter about adopting.',
+    missing: 'No longer in the national list. Call first, to ask if the animal is still there.',
     closed: 'This animal is no longer listed for adoption.',
   },
   how: {
@@ -60,11 +74,20 @@ export const ko: typeof en = {
   days_one: '1일째',
   days_other: '{{count}}일째',
   title: '공고 기간',
+  wasSetFor: '공고 기간은 {{start}}부터 {{end}}까지였어요',
+  sameDay: '시작한 날 바로 끝나는 공고여서, 기다린 날은 구조일부터 계산해요.',
+  shelterDay: '보호소가 있는 한국은 지금 {{date}}이에요. 남은 날은 이 기기의 날짜로 계산해요.',
   timeline: {
     found: '구조',
     start: '공고 시작',
-    end: '공고 마감',
+    end: '공고 종료',
     today: '오늘',
+    todayThere: '오늘 (한국 기준)',
+    extended: '공고 연장',
+    shortened: '공고 단축',
+    moved: '종료일이 {{from}}에서 {{to}}로 바뀌었어요.',
+    missing: '국가 목록에서 내려감',
+    atLatest: '{{date}}에 확인',
     adoption: '보통 이날이 지나면 입양 가능',
     impossibleDate: '기록에는 {{date}}로 되어 있지만 다른 날짜와 맞지 않아요.',
     beforeFound: '보호소 기록에 구조일보다 앞선 날짜로 적혀 있어요.',
@@ -73,7 +96,11 @@ export const ko: typeof en = {
   advice: {
     askAhead: '보통 {{date}}이 지나면 입양할 수 있어요. 지금 미리 문의해 보세요.',
     noPhone: '보통 {{date}}이 지나면 입양할 수 있어요. 보호소 전화번호는 등록되어 있지 않아요.',
-    waiting: '{{days}} 입양을 기다리고 있어요. 보호소에 문의해 보세요.',
+    justFound: '당일 공고는 대기 기간이 없는 경우가 많아요. 지금 입양을 문의해 보세요.',
+    askNow:
+      '{{days}} 기다리고 있어요. 당일 공고는 대기 기간이 없는 경우가 많으니 지금 문의해 보세요.',
+    open: '{{days}} 입양을 기다리고 있어요. 지금 보호소에 문의해 보세요.',
+    missing: '국가 목록에서 내려간 동물이에요. 아직 보호소에 있는지 먼저 전화로 확인해 보세요.',
     closed: '지금은 입양을 기다리는 동물이 아니에요.',
   },
   how: {
@@ -84,7 +111,7 @@ export const ko: typeof en = {
     },
     opens: {
       title: '그 뒤에 입양할 수 있어요',
-      text: '공고 마감일은 안락사 날짜가 아니에요. 다만 보호소 공간이 부족해서 오래 기다릴수록 위험해져요.',
+      text: '공고 종료일은 안락사 날짜가 아니에요. 다만 보호소 공간이 부족해서 오래 기다릴수록 위험해져요.',
     },
     call: {
       title: '공고 번호로 전화하세요',

@@ -43,7 +43,7 @@ export const ko: typeof en = {
   changed: '지난 방문 이후 상태가 바뀌었어요',
   backInCare: '다시 보호 중이에요',
   sortBy: '정렬',
-  sort: { newest: '최근 추가순', endingSoon: '마감 임박순' },
+  sort: { newest: '최근 추가순', endingSoon: '종료 임박순' },
   clearClosed: '보호 종료 {{count}}마리 정리',
   cleared_one: '보호가 끝난 {{count}}마리를 정리했어요',
   cleared_other: '보호가 끝난 {{count}}마리를 정리했어요',

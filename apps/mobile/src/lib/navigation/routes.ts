@@ -14,6 +14,8 @@ export type RootRoutes = {
   AnimalDetail: { noticeNo: string }
   LostPet: undefined
   ShelterMap: { noticeNo: string }
+  Shelter: { shelterId: string }
+  PlaceMap: { shelterId: string }
   /** Those of the screen that opened it, which is where a reload on the web leads. */
   PhotoViewer: { noticeNo?: string; postId?: string } | undefined
   NotFound: undefined

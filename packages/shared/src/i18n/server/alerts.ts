@@ -81,16 +81,16 @@ export const ko: typeof en = {
     other: { news: '보호 종료', body: '관심 동물의 보호가 끝났어요.' },
   },
   noticeEnding: {
-    news: '공고 마감 임박',
+    news: '공고 종료 임박',
     body: '공고가 {{end}}에 끝나요. 지금 보호소에 입양을 문의해 보세요.',
   },
   noticeExtended: {
     news: '공고 연장',
-    body: '공고 마감일이 {{formerEnd}}에서 {{end}}로 늦춰졌어요.',
+    body: '공고 종료일이 {{formerEnd}}에서 {{end}}로 늦춰졌어요.',
   },
   noticeShortened: {
     news: '공고 단축',
-    body: '공고 마감일이 {{formerEnd}}에서 {{end}}로 앞당겨졌어요. 지금 보호소에 입양을 문의해 보세요.',
+    body: '공고 종료일이 {{formerEnd}}에서 {{end}}로 앞당겨졌어요. 지금 보호소에 입양을 문의해 보세요.',
   },
   estimated: '{{day}}(추정)',
   mail: {

@@ -29,9 +29,6 @@ interface Props extends CardProps {
   readonly children: ReactNode
 }
 
-/** No line breaks between a weight and its unit. */
-const keepingUnit = (title: string) => title.replace(/ (?=k?g$)/, '\u00a0')
-
 /** What every animal's card has: its photo, countdown, heart, title and status. */
 export function CardFrame({
   animal,
@@ -67,7 +64,7 @@ export function CardFrame({
             variant={compact ? 'smallStrong' : 'heading'}
             color={closed ? 'textSecondary' : 'text'}
           >
-            {keepingUnit(title)}
+            {title}
           </Text>
           <View style={styles.standing}>
             <StatusBadge standing={animal} />

@@ -5,6 +5,7 @@ import { usePlaceName } from '@/hooks/browse/use-regions'
 import { useAnimalWords } from '@/hooks/animal/use-animal-words'
 import { useLanguage } from '@/i18n'
 import { formatDay } from '@/i18n/dates'
+import { healthTermsInEnglish } from '@/i18n/health-terms'
 import { Facts } from './Facts'
 
 export function AnimalFacts({ animal }: { readonly animal: Animal }) {
@@ -13,6 +14,8 @@ export function AnimalFacts({ animal }: { readonly animal: Animal }) {
   const words = useAnimalWords(animal)
   const region = usePlaceName(animal.regionCode)
   const unknown = t('detail.unknown')
+  const healthTerms = (terms: string[]) =>
+    terms.map(term => (language === 'en' && healthTermsInEnglish.get(term)) || term).join(', ')
 
   return (
     <Facts
@@ -26,6 +29,8 @@ export function AnimalFacts({ animal }: { readonly animal: Animal }) {
         foundDate: formatDay(animal.foundDate, language),
         foundPlace: animal.foundPlace || unknown,
         region,
+        vaccinations: healthTerms(animal.vaccinations),
+        healthChecks: healthTerms(animal.healthChecks),
       }}
     />
   )

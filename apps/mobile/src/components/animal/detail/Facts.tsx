@@ -8,19 +8,16 @@ import type { en } from '@/i18n/messages/detail'
 import { spacing, useLargeText } from '@/theme'
 
 interface Props {
-  readonly title: string
-  readonly icon: LucideIcon
+  readonly title?: string
+  readonly icon?: LucideIcon
   /** In order. Empty ones are left out, and so is a card without any. */
   readonly facts: Partial<Record<keyof typeof en.fact, string | null>>
-  /** Sentences, which read better at full width than in a column. */
-  readonly prose?: boolean
   readonly children?: ReactNode
 }
 
-export function Facts({ title, icon, facts, prose, children }: Props) {
+export function Facts({ title, icon, facts, children }: Props) {
   const { t } = useTranslation()
-  const largeText = useLargeText()
-  const inColumns = !largeText && !prose
+  const inColumns = !useLargeText()
   const known = Object.entries(facts).filter(([, value]) => value)
   if (known.length === 0) return null
   return (
@@ -30,11 +27,7 @@ export function Facts({ title, icon, facts, prose, children }: Props) {
           <Text variant="small" color="textSecondary" style={inColumns && styles.name}>
             {t(`detail.fact.${name as keyof typeof facts}`)}
           </Text>
-          <Text
-            variant={prose ? 'body' : 'smallStrong'}
-            selectable
-            style={inColumns && styles.value}
-          >
+          <Text variant="smallStrong" selectable style={inColumns && styles.value}>
             {value}
           </Text>
         </View>

@@ -18,6 +18,7 @@ export function KeyFacts({ animal }: { readonly animal: Animal }) {
     text ? { value: t('detail.unclear'), note: `“${text}”` } : { value: t('detail.unknown') }
 
   function age() {
+    if (words.months) return { value: words.months, note: words.born }
     if (animal.birthYear === null) return unread(animal.ageText)
     // A birth year alone leaves two ages possible.
     const to = thisYear - animal.birthYear
@@ -45,7 +46,10 @@ export function KeyFacts({ animal }: { readonly animal: Animal }) {
     <View style={[styles.card, !largeText && styles.row]}>
       {fact('sex', { value: animal.sex === 'U' ? t('detail.unknown') : words.sex })}
       {fact('age', age())}
-      {fact('weight', words.weight ? { value: words.weight } : unread(animal.weightText))}
+      {fact(
+        'weight',
+        words.weight ? { value: words.weight, note: words.growing } : unread(animal.weightText)
+      )}
     </View>
   )
 }

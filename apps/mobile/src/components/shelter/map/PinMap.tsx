@@ -1,21 +1,19 @@
-import Constants from 'expo-constants'
-import { Platform, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import MapView, { Marker } from 'react-native-maps'
 import { useColors } from '@/theme'
 import type { PinMapProps } from './props'
 
 const SPAN_DEGREES = 0.02
 
-/** Android's map throws as it mounts unless the app was built with a Google key. */
-export const canDrawMap = () =>
-  Platform.OS !== 'android' || Constants.expoConfig?.extra?.hasGoogleMapsKey === true
-
-export function PinMap({ lat, lng, name, address }: PinMapProps) {
+export function PinMap({ lat, lng, name, address, still }: PinMapProps) {
   const colors = useColors()
   const coordinate = { latitude: lat, longitude: lng }
   return (
     <MapView
+      // It reads its first region only once.
+      key={`${lat},${lng}`}
       style={StyleSheet.absoluteFill}
+      liteMode={still}
       toolbarEnabled={false}
       initialRegion={{ ...coordinate, latitudeDelta: SPAN_DEGREES, longitudeDelta: SPAN_DEGREES }}
     >

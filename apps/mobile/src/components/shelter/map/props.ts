@@ -3,4 +3,6 @@ export interface PinMapProps {
   readonly lng: number
   readonly name: string
   readonly address: string
+  /** A picture, which neither pans nor zooms. */
+  readonly still?: boolean
 }

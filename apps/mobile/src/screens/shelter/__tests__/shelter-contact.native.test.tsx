@@ -9,9 +9,11 @@ import { anAnimal } from '@/__tests__/support/animal'
 import { renderInApp } from '@/__tests__/support/render'
 import { queryClient } from '@/lib/cache/query-client'
 import { keepAnimals } from '@/store/animal/copies'
+import { useNow } from '@/store/device/today'
 import { useToast } from '@/store/ui/toast'
 import { AnimalDetailScreen } from '../../animal/AnimalDetailScreen'
 import { ShelterMapScreen } from '../ShelterMapScreen'
+import { ShelterScreen } from '../ShelterScreen'
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: {} }))
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }))
@@ -28,7 +30,8 @@ async function open(Screen, shelter) {
   queryClient.setQueryData(['about'], { publicUrl: 'https://pets.example' })
   keepAnimals([animal])
   answerCalls({})
-  await renderInApp(<Screen route={{ params: { noticeNo: animal.noticeNo } }} />)
+  const params = { noticeNo: animal.noticeNo, shelterId: animal.shelter.id }
+  await renderInApp(<Screen route={{ params }} />)
   return animal
 }
 
@@ -50,6 +53,40 @@ test('a device without a dialler is given the number', async () => {
   expect(useToast.getState().toast.message).toContain('02-000-0101')
 })
 
+const adoptionHours = { weekdayAdoptionHours: { opens: '14:00', closes: '16:00' } }
+
+test.each([
+  ['08T10:00', {}, /^Open now, until 18:00/],
+  ['08T14:00', adoptionHours, /^Open now, adoption hours until 16:00/],
+  ['08T18:00', { closedOn: ['sat', 'sun'] }, /^Closed now · opens Monday 09:00/],
+  ['10T10:00', adoptionHours, /^Adoption desk closed until Monday 14:00/],
+  ['08T18:00', {}, /^Closed for today/],
+])('on January %s in Korea, a shelter with %j says %s', async (time, shelter, words) => {
+  useNow.setState(Date.parse(`2027-01-${time}+09:00`))
+  await open(ShelterMapScreen, shelter)
+  expect(screen.getByTestId('opening')).toHaveTextContent(words)
+})
+
+test('nothing is said of hours that are unknown', async () => {
+  await open(AnimalDetailScreen, { weekdayHours: null })
+  expect(screen.queryByTestId('opening')).toBeNull()
+})
+
+test("Android's Back closes what to say, and leaves Detail open", async () => {
+  await open(AnimalDetailScreen)
+  await press('What to say')
+  await fireEvent(screen.getByText('Questions to ask'), 'requestClose')
+  expect(screen.queryByText('Questions to ask')).toBeNull()
+  expect(screen.getByText('Notice 서울-강남-2027-00001')).toBeOnTheScreen()
+})
+
+test("a copy saved by 0.1.0 opens its shelter's page without a server", async () => {
+  buildWithMapKey(true)
+  const { shelter } = await open(ShelterScreen, { placeId: '' })
+  expect(screen.getByText(shelter.address)).toBeOnTheScreen()
+  expect(Marker).toHaveBeenCalled()
+})
+
 test('Call is hidden without a number', async () => {
   await open(AnimalDetailScreen, { phone: null })
   expect(screen.queryByRole('button', { name: 'Call shelter' })).toBeNull()
@@ -64,9 +101,11 @@ test("Share puts the animal's link in the message, which both platforms send", a
   )
 })
 
-test("the map pins the shelter, and Navigate opens the device's map app", async () => {
+test("the map pins the shelter, and Navigate hands the device's map app its address", async () => {
   buildWithMapKey(true)
-  const { shelter } = await open(ShelterMapScreen, { name: '(사)햇살' })
+  const { shelter } = await open(ShelterMapScreen, {
+    address: '서울특별시 강남구 햇살로 1 (역삼동) 2층',
+  })
   expect(Marker.mock.calls[0][0]).toMatchObject({
     coordinate: { latitude: 37.5, longitude: 127.05 },
     title: shelter.name,
@@ -75,8 +114,8 @@ test("the map pins the shelter, and Navigate opens the device's map app", async 
   await press('Navigate')
   expect(decodeURIComponent(openURL.mock.calls[0][0])).toBe(
     Platform.select({
-      ios: 'https://maps.apple.com/?daddr=37.5,127.05',
-      android: 'geo:0,0?q=37.5,127.05(사 햇살)',
+      ios: 'https://maps.apple.com/?daddr=서울특별시 강남구 햇살로 1',
+      android: 'geo:0,0?q=서울특별시 강남구 햇살로 1',
     })
   )
 })

@@ -10,8 +10,8 @@ export function ZoomButtons({ onZoom }: { readonly onZoom: (by: number) => void 
   const styles = useStyles()
   return (
     <View style={styles.buttons}>
-      <IconButton icon={Plus} label={t('detail.zoomIn')} onPress={() => onZoom(1)} />
-      <IconButton icon={Minus} label={t('detail.zoomOut')} onPress={() => onZoom(-1)} />
+      <IconButton icon={Plus} label={t('shelter.map.zoomIn')} onPress={() => onZoom(1)} />
+      <IconButton icon={Minus} label={t('shelter.map.zoomOut')} onPress={() => onZoom(-1)} />
     </View>
   )
 }

@@ -11,13 +11,15 @@ import { failureCode } from '@/lib/network/api'
 import { CARD_PHOTO_HEIGHT, spacing } from '@/theme'
 
 interface Props {
+  readonly subject: 'animal' | 'shelter'
   readonly title: string
   readonly query: UseQueryResult
 }
 
-/** The screen of an animal that is still loading, or could not be loaded. */
-export function AnimalPending({ title, query }: Props) {
+/** The screen of an animal or a shelter that is still loading, or could not be loaded. */
+export function Pending({ subject, title, query }: Props) {
   const { t } = useTranslation()
+  const words = subject === 'animal' ? 'detail' : 'shelter'
 
   function content() {
     if (!query.isError) {
@@ -31,7 +33,11 @@ export function AnimalPending({ title, query }: Props) {
     }
     if (failureCode(query.error) === 'not_found') {
       return (
-        <Message icon={SearchX} title={t('detail.notFound.title')} text={t('detail.notFound.text')}>
+        <Message
+          icon={SearchX}
+          title={t(`${words}.notFound.title`)}
+          text={t(`${words}.notFound.text`)}
+        >
           <BrowseButton />
         </Message>
       )

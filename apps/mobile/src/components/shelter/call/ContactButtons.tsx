@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Button } from '@/components/ui/Button'
 import { spacing } from '@/theme'
-import { call } from '@/components/animal/detail/actions'
+import { dial } from './dial'
 
 interface Props {
   readonly shelter: Shelter
   /** The button beside Call, which is alone for a shelter without a usable number. */
-  readonly beside: ComponentProps<typeof Button>
+  readonly beside?: ComponentProps<typeof Button>
 }
 
 export function ContactButtons({ shelter: { phone }, beside }: Props) {
@@ -20,12 +20,12 @@ export function ContactButtons({ shelter: { phone }, beside }: Props) {
       {phone !== null && (
         <Button
           icon={Phone}
-          label={t('detail.call')}
-          onPress={() => void call(phone)}
+          label={t('shelter.call')}
+          onPress={() => void dial(phone)}
           style={styles.call}
         />
       )}
-      <Button variant="secondary" {...beside} style={styles.beside} />
+      {beside && <Button variant="secondary" {...beside} style={styles.beside} />}
     </View>
   )
 }

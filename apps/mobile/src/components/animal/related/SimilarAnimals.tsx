@@ -1,0 +1,28 @@
+import { isInCare, regionName, type Animal } from '@adoption/shared'
+import MapPin from 'lucide-react-native/icons/map-pin'
+import { useTranslation } from 'react-i18next'
+import { Card } from '@/components/ui/Card'
+import { useAtlas } from '@/hooks/browse/use-regions'
+import { useLanguage } from '@/i18n'
+import { BrowseButton } from '../BrowseButton'
+import type { RelatedProps } from './props'
+import { TileGrid } from './TileGrid'
+
+/** Without any to show, a closed animal still leads on to the list. */
+export function SimilarAnimals({ animal, related: { similar, query } }: RelatedProps) {
+  const { t } = useTranslation()
+  const language = useLanguage()
+  const atlas = useAtlas()
+
+  function whereItIs({ shelter }: Animal) {
+    const region = atlas.find(shelter.regionCode)
+    return region ? regionName(region, language) : ''
+  }
+
+  if (!query.isPending && similar.length === 0) return isInCare(animal) ? null : <BrowseButton />
+  return (
+    <Card title={t('detail.related.similar')} icon={MapPin}>
+      <TileGrid animals={similar} query={query} factOf={whereItIs} />
+    </Card>
+  )
+}
