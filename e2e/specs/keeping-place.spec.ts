@@ -6,8 +6,12 @@ test.use({ serverOptions: { standIn: { animals: 0 } } })
 
 /** Each is known by its weight, which its card shows. */
 async function addWeighing(server, from, to) {
-  for (let kg = from; kg <= to; kg++) {
-    server.standIn.insertAnimal({ kind: 'dog', photos: 0, fields: { weight: `${kg / 2}(Kg)` } })
+  for (let nth = from; nth <= to; nth++) {
+    server.standIn.insertAnimal({
+      kind: 'dog',
+      photos: 0,
+      fields: { weight: `${1 + nth / 2}(Kg)` },
+    })
   }
   await server.sync()
   return (await server.call('GET', '/animals?limit=100')).body.items

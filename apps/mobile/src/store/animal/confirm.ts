@@ -30,18 +30,21 @@ async function lookUp(noticeNos: string[]) {
 
 const wanted = new Set<string>()
 let batch: Promise<void> | undefined
+let last = Promise.resolve()
 
 /**
  * Brings these copies up to the server's edition, which costs no request where they are. Calls
- * that are made together share one.
+ * that are made together share one, which waits for the one before so as not to repeat it.
  */
 export async function confirmCopies(noticeNos: Iterable<string>) {
   for (const noticeNo of noticeNos) wanted.add(noticeNo)
   if (wanted.size === 0) return
-  await (batch ??= Promise.resolve().then(() => {
+  batch ??= last.then(() => {
     const all = [...wanted]
     wanted.clear()
     batch = undefined
     return lookUp(all)
-  }))
+  })
+  last = batch.catch(() => {})
+  await batch
 }
