@@ -1,4 +1,4 @@
-import { photoWidths, type PhotoInfo, type PhotoWidth } from '@adoption/shared'
+import { coverSize, photoWidths, type PhotoInfo, type PhotoWidth } from '@adoption/shared'
 import pLimit from 'p-limit'
 import sharp, { type Sharp } from 'sharp'
 import { ApiError } from './api-error'
@@ -10,6 +10,7 @@ const MAX_HEIGHT = 8192
 const PREVIEW_SIZE = 16
 const QUALITY: Record<PhotoWidth, number> = {
   [photoWidths.thumbnail]: 70,
+  [photoWidths.grid]: 70,
   [photoWidths.card]: 72,
   [photoWidths.full]: 82,
 }
@@ -66,3 +67,25 @@ export const encodeImage = (bytes: Buffer, width: PhotoWidth, maxHeight = MAX_HE
       .webp({ quality: QUALITY[width] })
       .toBuffer()
   )
+
+/**
+ * A JPEG of `coverSize`, with the whole photo over a blur of itself. Messengers crop it again, each in
+ * its own way, and two crops would leave little of an upright animal.
+ */
+export const encodeCover = (bytes: Buffer) =>
+  withImage(bytes, async image => {
+    const { data, info: raw } = await image
+      .resize({ ...coverSize, fit: 'inside' })
+      .raw()
+      .toBuffer({ resolveWithObject: true })
+    const blurred = await sharp(data, { raw })
+      .resize(2 * PREVIEW_SIZE, PREVIEW_SIZE)
+      .blur(1.5)
+      .png()
+      .toBuffer()
+    return sharp(blurred)
+      .resize(coverSize)
+      .composite([{ input: data, raw }])
+      .jpeg({ quality: 80 })
+      .toBuffer()
+  })

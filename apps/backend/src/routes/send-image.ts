@@ -1,10 +1,16 @@
 import type { Response } from 'express'
 
-/** For an image whose address never shows anything else. */
-export function sendImage(res: Response, webp: Buffer, caches: 'public' | 'private' = 'public') {
+/** Any site's page may show it. */
+const send = (res: Response, type: string, image: Buffer, caching: string) =>
   res
-    .set('Cache-Control', `${caches}, max-age=31536000, immutable`)
+    .set('Cache-Control', caching)
     .set('Cross-Origin-Resource-Policy', 'cross-origin')
-    .type('image/webp')
-    .send(webp)
-}
+    .type(type)
+    .send(image)
+
+/** For an image whose address never shows anything else. */
+export const sendImage = (res: Response, webp: Buffer, caches: 'public' | 'private' = 'public') =>
+  send(res, 'image/webp', webp, `${caches}, max-age=31536000, immutable`)
+
+export const sendChangingImage = (res: Response, jpeg: Buffer) =>
+  send(res, 'image/jpeg', jpeg, 'public, max-age=3600')

@@ -3,9 +3,12 @@ import { keySchema } from './common'
 import type { Endpoints } from './endpoint'
 
 /** The only widths that photos are served in, narrowest first. */
-export const photoWidths = { thumbnail: 180, card: 720, full: 1600 } as const
+export const photoWidths = { thumbnail: 180, grid: 480, card: 720, full: 1600 } as const
 
 export type PhotoWidth = (typeof photoWidths)[keyof typeof photoWidths]
+
+/** The size of `getAnimalCover`, which is the one that Open Graph's readers ask for. */
+export const coverSize = { width: 1200, height: 630 } as const
 
 const snapWidth = (wanted: number): PhotoWidth =>
   Object.values(photoWidths).find(width => width >= wanted) ?? photoWidths.full
@@ -37,11 +40,27 @@ export const photoSetSchema = z.object({
     .int()
     .optional()
     .describe('The photo to show first, given when those before it are known to be dead'),
+  deadIndexes: z
+    .array(z.int())
+    .optional()
+    .describe('The photos that were missing or damaged when last asked for, given when there are any'),
+  formerImageUrls: z
+    .array(z.string().nullable())
+    .optional()
+    .describe('By position in `imageUrls`: the photo that it replaced, to show until it has loaded'),
 })
 
 export type PhotoSet = z.infer<typeof photoSetSchema>
 
 export const galleryApi = {
+  getAnimalCover: {
+    method: 'get',
+    path: '/photos/:noticeNo/cover.jpg',
+    summary: "The first of an animal's photos that works, for a link's preview",
+    access: 'public',
+    params: z.object({ noticeNo: keySchema }),
+    produces: 'image/jpeg',
+  },
   getAnimalPhoto: {
     method: 'get',
     path: '/photos/:noticeNo/:photoId',

@@ -70,3 +70,13 @@ export async function addAnimalWith(server, addresses, more = {}) {
   await server.sync()
   return readAnimal(server, row)
 }
+
+/** Makes these an animal's only photos, and gives it as the API then does. */
+export async function changePhotos(server, animal, addresses) {
+  server.standIn.updateAnimal(animal.noticeNo, {
+    ...popfiles(Array(8).fill('')),
+    ...popfiles(addresses),
+  })
+  await server.sync()
+  return readAnimal(server, animal)
+}

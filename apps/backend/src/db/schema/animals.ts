@@ -68,6 +68,8 @@ export const animals = pgTable(
     adoptionSteps: jsonb('adoption_steps').$type<Animal['adoptionSteps']>(),
     /** The provider's addresses of the photos, in order. They never leave the server. */
     photoSources: text('photo_sources').array().notNull(),
+    /** By position: the sources that each one replaced, latest first. */
+    formerPhotos: jsonb('former_photos').$type<string[][]>().notNull().default([]),
     shelterId: text('shelter_id').notNull(),
     placeId: text('place_id').notNull().default(''),
     shelterName: text('shelter_name').notNull(),

@@ -13,6 +13,7 @@ const {
   statusChanges,
   adoptionSteps,
   photoSources,
+  formerPhotos,
   ...listedColumns
 } = getTableColumns(animals)
 

@@ -1,9 +1,12 @@
 import { createHash } from 'node:crypto'
+import { ApiError } from '../../lib/api-error'
 
 export interface PhotoAddress {
   noticeNo: string
   photoId: string
 }
+
+export const unknownPhoto = () => new ApiError('not_found', 'No animal has this photo')
 
 const digest = (text: string, length: number) =>
   createHash('sha256').update(text).digest('hex').slice(0, length)

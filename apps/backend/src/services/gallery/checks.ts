@@ -1,33 +1,15 @@
 import { setTimeout as sleep } from 'node:timers/promises'
-import { api, pathOf, type PhotoInfo, type PhotoSet } from '@adoption/shared'
+import type { PhotoInfo } from '@adoption/shared'
 import { and, eq, lte, sql } from 'drizzle-orm'
 import type { Context } from '../context'
 import { isAnyOf } from '../../db/any-of'
 import { animals } from '../../db/schema/animals'
 import { photoChecks } from '../../db/schema/gallery'
 import { photoIdOf, type PhotoAddress } from './address'
+import { photoSetOf, type Findings, type PhotoOwner } from './photo-set'
 
 const CHANNEL = 'photo_changes'
 const RECORD_WAIT_MS = 1000
-
-interface PhotoOwner {
-  noticeNo: string
-  photoSources: string[]
-}
-
-/** By photo id. Null is a dead photo. */
-type Findings = Map<string, PhotoInfo | null>
-
-function photoSetOf({ noticeNo, photoSources }: PhotoOwner, findings?: Findings): PhotoSet {
-  const photoIds = photoSources.map(photoIdOf)
-  const found = photoIds.map(photoId => findings?.get(photoId))
-  const coverIndex = found.findIndex(info => info !== null)
-  return {
-    imageUrls: photoIds.map(photoId => pathOf(api.getAnimalPhoto, { noticeNo, photoId })),
-    imageInfo: found.map(info => info ?? null),
-    ...(coverIndex > 0 && { coverIndex }),
-  }
-}
 
 /** What is known of each photo, shared by every server through the database. */
 export async function createChecks({ db, database, log, now }: Context) {
@@ -69,17 +51,17 @@ export async function createChecks({ db, database, log, now }: Context) {
       listeners.push(listener)
     },
 
-    /** The provider's address of a photo that the animal has now, and its last check. */
+    /** The provider's address of a photo that the animal has or has had replaced, and its last check. */
     async find({ noticeNo, photoId }: PhotoAddress) {
       const [row] = await db
-        .select({ sources: animals.photoSources, check: photoChecks })
+        .select({ sources: animals.photoSources, formers: animals.formerPhotos, check: photoChecks })
         .from(animals)
         .leftJoin(
           photoChecks,
           and(eq(photoChecks.noticeNo, animals.noticeNo), eq(photoChecks.photoId, photoId))
         )
         .where(eq(animals.noticeNo, noticeNo))
-      const source = row?.sources.find(candidate => photoIdOf(candidate) === photoId)
+      const source = row?.sources.concat(...row.formers).find(candidate => photoIdOf(candidate) === photoId)
       return row && source ? { source, check: row.check } : undefined
     },
 

@@ -3,7 +3,7 @@ const MAX_REDIRECTS = 3
 const REDIRECTS = [301, 302, 303, 307, 308]
 const GONE = [404, 410]
 
-/** Asking again soon would not help. Any other failure of a download may pass. */
+/** The host has no such photo. Any other failure of a download is the host's or the network's. */
 export class DeadPhotoError extends Error {}
 
 /** The address to ask, which is always on a listed origin. */

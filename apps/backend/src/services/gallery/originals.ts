@@ -2,11 +2,12 @@ import pLimit from 'p-limit'
 import { ApiError } from '../../lib/api-error'
 import type { Context } from '../context'
 import { inspectImage } from '../../lib/image-codec'
-import type { PhotoAddress } from './address'
+import { unknownPhoto, type PhotoAddress } from './address'
 import type { Checks } from './checks'
 import type { IsWaiting } from './demand'
 import { DeadPhotoError, download } from './download'
-import { DEAD_FOR_MS, FETCH_TIMEOUT_MS, MAX_FETCHES, MAX_WAITING_FETCHES } from './limits'
+import { FETCH_TIMEOUT_MS, MAX_FETCHES, MAX_WAITING_FETCHES } from './limits'
+import { createRetries } from './retries'
 
 const unavailable = (cause: string) =>
   new ApiError('photo_unavailable', `The photo could not be fetched. ${cause}`)
@@ -14,6 +15,7 @@ const unavailable = (cause: string) =>
 /** Fetches photos from the provider, a limited number at a time, and records what it finds. */
 export function createOriginals({ config, log, now, stopping }: Context, checks: Checks) {
   const inTurn = pLimit(MAX_FETCHES)
+  const retries = createRetries({ now })
   const underWay = new Set<AbortController>()
   const queued = new Set<IsWaiting>()
   stopping.addEventListener('abort', () => underWay.forEach(attempt => attempt.abort()))
@@ -48,18 +50,19 @@ export function createOriginals({ config, log, now, stopping }: Context, checks:
 
   return async function fetchOriginal(address: PhotoAddress, isWanted: IsWaiting) {
     const photo = await checks.find(address)
-    if (!photo) throw new ApiError('not_found', 'No animal has this photo')
+    if (!photo) throw unknownPhoto()
     const { source, check } = photo
-    if (check && !check.info && +now() - +check.checkedAt < DEAD_FOR_MS) {
-      throw unavailable('It was missing or damaged a moment ago')
-    }
+    if (retries.areSpent(source)) throw unavailable('It was missing or damaged a moment ago')
     if (stopping.aborted || isFull()) {
       throw new ApiError('unavailable', 'The server cannot fetch more photos right now')
     }
 
     const { bytes, info } = await fetchInTurn(source, isWanted).catch(async (error: Error) => {
       log.info({ ...address, cause: error.message }, 'A photo could not be fetched')
-      if (error instanceof DeadPhotoError) await checks.record(address, null)
+      if (error instanceof DeadPhotoError) {
+        retries.spend(source)
+        if (check?.info !== null) await checks.record(address, null)
+      }
       throw unavailable(error.message)
     })
     await checks.record(address, info)

@@ -1,6 +1,7 @@
 import { noticeChangesAfter } from '@adoption/shared'
 import type { AnimalRow } from '../../db/schema/animals'
 import { formerValues } from '../catalogue/listed-row'
+import { formerPhotosAfter } from '../gallery/former-photos'
 
 /** Far more than can happen while someone pages through a list. */
 const SORT_KEYS_KEPT = 8
@@ -9,6 +10,7 @@ const newHistory = (noticeNo: string, revision: number, at: Date) => ({
   noticeNo,
   statusChanges: [],
   noticeChanges: [],
+  formerPhotos: [],
   formerSortKeys: [],
   firstRevision: revision,
   revision,
@@ -34,6 +36,7 @@ export function revisedRow(old: AnimalRow, state: AnimalState, revision: number,
     row.statusChanges = [...old.statusChanges, { status, otherOutcome, seenAt }]
   }
   row.noticeChanges = noticeChangesAfter(old, row, seenAt)
+  row.formerPhotos = formerPhotosAfter(old, row.photoSources)
   const values = formerValues(old, row)
   if (values) {
     const former = { until: revision, ...values }

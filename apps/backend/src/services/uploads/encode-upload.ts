@@ -1,7 +1,11 @@
 import { photoWidths, UPLOAD_LONG_EDGE, type PhotoWidth } from '@adoption/shared'
 import { encodeImage, inspectImage } from '../../lib/image-codec'
 
-/** Every width that is served. The file as it came, with its metadata, is never stored. */
+/** No grid shows uploads, so its width is answered with the next one up. */
+export const storedWidth = (width: number) =>
+  width === photoWidths.grid ? photoWidths.card : width
+
+/** Every width that is stored. The file as it came, with its metadata, is never stored. */
 export async function encodeUpload(bytes: Buffer) {
   const encode = (width: PhotoWidth) => encodeImage(bytes, width, UPLOAD_LONG_EDGE)
   const { thumbnail, card, full } = photoWidths

@@ -8,7 +8,7 @@ import type { Context } from '../context'
 import type { Db } from '../../db/database'
 import { posts, uploads } from '../../db/schema/feed'
 import { writeAs } from '../account/write-as'
-import { encodeUpload } from './encode-upload'
+import { encodeUpload, storedWidth } from './encode-upload'
 import { createUploadFiles } from './files'
 
 const UNUSED_KEPT_MS = 24 * 3_600_000
@@ -89,7 +89,7 @@ export function createUploads({ db, config, log, now }: Context) {
 
   async function read(address: string, width: number) {
     const [upload] = await lookUp.execute({ address })
-    const bytes = upload && (await files.read(upload.id, width))
+    const bytes = upload && (await files.read(upload.id, storedWidth(width)))
     if (!bytes) throw new ApiError('not_found', 'No such photo')
     return bytes
   }

@@ -18,9 +18,9 @@ test('a photo is WebP, to be kept for good', async () => {
 
 test('any width snaps to a fixed one, and nonsense is refused', async () => {
   const { path } = await addPhoto(await jpeg(2000, 100))
-  const asked = ['', '?w=1', '?w=180', '?w=181', '?w=390.5', '?w=721', '?w=99999']
+  const asked = ['', '?w=1', '?w=180', '?w=181', '?w=390.5', '?w=481', '?w=721', '?w=99999']
   const widths = await Promise.all(asked.map(async query => (await served(path + query)).width))
-  expect(widths).toEqual([1600, 180, 180, 720, 720, 1600, 1600])
+  expect(widths).toEqual([1600, 180, 180, 480, 480, 720, 1600, 1600])
   for (const width of ['0', '-5', 'wide'])
     expect((await get(`${path}?w=${width}`)).status).toBe(400)
 })

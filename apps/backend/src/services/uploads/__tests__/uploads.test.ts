@@ -68,6 +68,7 @@ test('the long edge is at most 1,600 px, and ?w= gives narrower copies', async (
   ])
   expect(await sizeOf(url)).toEqual([1200, 1600])
   expect(await sizeOf(`${url}?w=700`)).toEqual([720, 960])
+  expect(await sizeOf(`${url}?w=480`)).toEqual([720, 960])
   const { headers } = await server.call('GET', url)
   expect(headers.get('content-type')).toBe('image/webp')
   expect(headers.get('cache-control')).toMatch(/^private/)

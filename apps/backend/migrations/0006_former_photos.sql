@@ -1,0 +1,1 @@
+ALTER TABLE "animals" ADD COLUMN "former_photos" jsonb DEFAULT '[]'::jsonb NOT NULL;
