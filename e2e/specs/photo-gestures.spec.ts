@@ -93,6 +93,35 @@ test('zoomed, a swipe pans up to the edges and neither pages nor dismisses', asy
   expect(await photoBox(page, 1)).toMatchObject(FITTED)
 })
 
+test('a zoomed photo is swiped on from its edge', async ({ page, fingers, animalWith }) => {
+  await openViewer(page, await animalWith(squares(2)))
+  await fingers.doubleTap([300, 422])
+  await photoBox(page)
+  await fingers.drag(...LEFTWARDS)
+  const atEdge = { right: 390, width: 2.5 * 390 }
+  expect(await photoBox(page)).toMatchObject(atEdge)
+  await fingers.drag([330, 420], [270, 420])
+  expect(await photoBox(page)).toMatchObject(atEdge)
+
+  await fingers.swipe(...LEFTWARDS)
+  await expect(counter(viewer(page))).toHaveText('2/2')
+  expect(await photoBox(page, 2)).toMatchObject(FITTED)
+})
+
+test('the top of a tall photo pans out from under a cut-out', async ({
+  page,
+  fingers,
+  animalWith,
+}) => {
+  const session = await page.context().newCDPSession(page)
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 59, bottom: 34 } })
+  await openViewer(page, await animalWith([jpeg(600, 1300)]))
+  await fingers.doubleTap([195, 200])
+  await photoBox(page)
+  await fingers.drag([195, 150], [195, 740])
+  expect(await photoBox(page)).toMatchObject({ top: 59 })
+})
+
 test('a vertical swipe fades the backdrop and dismisses', async ({ page, fingers, animalWith }) => {
   await openViewer(page, await animalWith(squares(2)))
   const backdrop = page.getByTestId('viewer-backdrop')

@@ -85,6 +85,36 @@ test('closing leaves the carousel on the last photo and the list where it was', 
   await expect.poll(places).toEqual(before)
 })
 
+test("the grid asks for 480 px and keeps the top, and Detail shows the card's photo at once", async ({
+  page,
+  animalWith,
+}) => {
+  const waiting = []
+  await page.route(/w=720/, route => waiting.push(route))
+  const [path] = (await animalWith([jpeg(900, 1200)])).imageUrls
+  await page.goto('/app/')
+  await expectShown(cards(page), `${path}?w=480`)
+  await expect(cards(page).locator('img')).toHaveCSS('object-position', '50% 28%')
+  expect(waiting).toEqual([])
+
+  await cards(page).tap()
+  await expectShown(carousel(page), `${path}?w=480`)
+  await expect.poll(() => waiting.length).toBe(1)
+  await page.unroute(/w=720/)
+  await expectShown(carousel(page), `${path}?w=720`)
+  await expect(carousel(page).locator('img')).toHaveCount(1)
+})
+
+test('a double tap on Close leaves Detail open', async ({ page, fingers, animalWith }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' })
+  await openViewer(page, await animalWith([photo]))
+  const { x, y } = await button(viewer(page), 'Close').boundingBox()
+  await fingers.doubleTap([x + 20, y + 20])
+  await expect(viewer(page)).toBeHidden()
+  expect(await settled(page, () => page.url())).toContain('/animals/')
+  await expect(carousel(page)).toBeVisible()
+})
+
 test('a reload of the viewer leads to its animal', async ({ page, animalWith }) => {
   const animal = await animalWith([photo])
   await openViewer(page, animal)
@@ -102,7 +132,7 @@ test('a card shows the first photo that works, or a placeholder for its kind', a
   const { imageUrls } = await animalWith([answering(404), photo, photo])
   await page.goto('/app/')
   await expectShown(cards(page).first(), imageUrls[1])
-  await expect(cards(page).first().getByTestId('photo-count')).toHaveText('3')
+  await expect(cards(page).first().getByTestId('photo-count')).toHaveText('2')
   await expect(cards(page).last().getByTestId('placeholder-cat')).toHaveText('No photo yet')
 
   const asked = []
@@ -110,17 +140,24 @@ test('a card shows the first photo that works, or a placeholder for its kind', a
   await page.addInitScript(() => localStorage.clear())
   await page.reload()
   await expectShown(cards(page).first(), imageUrls[1])
+  await expect(cards(page).first().getByTestId('photo-count')).toHaveText('2')
   expect(asked.join()).not.toContain(imageUrls[0])
 })
 
-test('a photo that arrives late moves nothing', async ({ page, animalWith }) => {
+test('a photo that arrives late shows that it is loading, and moves nothing', async ({
+  page,
+  animalWith,
+}) => {
   const slow = held(await jpeg(400, 1600))
   const animal = await animalWith([slow])
   await openAnimal(page, animal)
   const below = () => page.getByText('Notice number', { exact: true }).boundingBox()
   const before = await settled(page, below)
+  const spinner = carousel(page).getByTestId('photo-loading')
+  await expect(spinner).toBeVisible()
   slow.release()
   await expectShown(carousel(page), animal.imageUrls[0])
+  await expect(spinner).toBeHidden()
   expect(await below()).toEqual(before)
 })
 
@@ -178,12 +215,12 @@ test('the carousel starts on the first photo that works', async ({ page, animalW
   await expect(slide(page, 'Photo 2 of 2')).toBeInViewport({ ratio: 0.9 })
 })
 
-test("the carousel's Retry loads a photo that has recovered", async ({
+test("the carousel's Retry loads a photo that was missing a moment ago", async ({
   page,
   host,
   animalWith,
 }) => {
-  const animal = await animalWith([answering(503)])
+  const animal = await animalWith([answering(404)])
   await openAnimal(page, animal)
   await expect(slide(page, 'Retry')).toBeVisible()
   host.replace(animal.sources[0], photo)

@@ -43,11 +43,15 @@ export const photoSetSchema = z.object({
   deadIndexes: z
     .array(z.int())
     .optional()
-    .describe('The photos that were missing or damaged when last asked for, given when there are any'),
+    .describe(
+      'The photos that were missing or damaged when last asked for, given when there are any'
+    ),
   formerImageUrls: z
     .array(z.string().nullable())
     .optional()
-    .describe('By position in `imageUrls`: the photo that it replaced, to show until it has loaded'),
+    .describe(
+      'By position in `imageUrls`: the photo that it replaced, to show until it has loaded'
+    ),
 })
 
 export type PhotoSet = z.infer<typeof photoSetSchema>

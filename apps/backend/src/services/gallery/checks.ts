@@ -54,14 +54,20 @@ export async function createChecks({ db, database, log, now }: Context) {
     /** The provider's address of a photo that the animal has or has had replaced, and its last check. */
     async find({ noticeNo, photoId }: PhotoAddress) {
       const [row] = await db
-        .select({ sources: animals.photoSources, formers: animals.formerPhotos, check: photoChecks })
+        .select({
+          sources: animals.photoSources,
+          formers: animals.formerPhotos,
+          check: photoChecks,
+        })
         .from(animals)
         .leftJoin(
           photoChecks,
           and(eq(photoChecks.noticeNo, animals.noticeNo), eq(photoChecks.photoId, photoId))
         )
         .where(eq(animals.noticeNo, noticeNo))
-      const source = row?.sources.concat(...row.formers).find(candidate => photoIdOf(candidate) === photoId)
+      const source = row?.sources
+        .concat(...row.formers)
+        .find(candidate => photoIdOf(candidate) === photoId)
       return row && source ? { source, check: row.check } : undefined
     },
 

@@ -11,7 +11,7 @@ import { makeStyles, radius } from '@/theme'
 export function AlertPhoto({ animal }: { readonly animal?: Animal }) {
   const styles = useStyles()
   const failures = usePhotoFailures(animal?.noticeNo ?? '')
-  const photo = animal && failures.firstWorking(photosOf(animal), animal.coverIndex)
+  const photo = animal && failures.firstWorking(photosOf(animal))
   return (
     <View style={styles.frame}>
       <Icon icon={PawPrint} size={24} color="brandText" />

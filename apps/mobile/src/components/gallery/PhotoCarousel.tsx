@@ -1,21 +1,24 @@
 import type { Kind, PhotoSet } from '@adoption/shared'
-import { NavigationRouteContext, useNavigation } from '@react-navigation/native'
-import { use, useState } from 'react'
+import { useMemo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet, View } from 'react-native'
+import { useCarouselPage } from '@/hooks/gallery/use-carousel-page'
+import { useOpenViewer } from '@/hooks/gallery/use-open-viewer'
 import { usePhotoFailures } from '@/hooks/gallery/use-photo-failures'
+import { bookmarkAt } from '@/lib/gallery/bookmark'
 import { isNear, photosOf } from '@/lib/gallery/photos'
-import { useViewing } from '@/store/gallery/photo-viewer'
 import { CAROUSEL_ASPECT_RATIO, spacing, useColors } from '@/theme'
 import { PageDots } from './PageDots'
 import { Pager } from './Pager'
 import { PhotoCounter } from './PhotoCounter'
 import { PhotoFailure } from './PhotoFailure'
-import { FADE_MS, PhotoImage } from './PhotoImage'
+import { PhotoImage } from './PhotoImage'
+import { PhotoLoading } from './PhotoLoading'
 import { PhotoPlaceholder } from './PhotoPlaceholder'
 
 interface Props {
-  readonly photos: PhotoSet
+  /** An animal or a post. */
+  readonly photos: PhotoSet & ({ noticeNo: string } | { id: string })
   /** Chooses the placeholder. */
   readonly kind?: Kind
   /** Replaces opening the viewer. */
@@ -23,47 +26,26 @@ interface Props {
 }
 
 export function PhotoCarousel(props: Props) {
-  const { t } = useTranslation()
   const backgroundColor = useColors().muted
-  const [first] = props.photos.imageUrls
+  const { photos: owner } = props
   return (
     <View testID="photo-carousel" style={[styles.frame, { backgroundColor }]}>
-      {first ? (
-        // A recycled row starts afresh, while a set that gains a photo keeps its page.
-        <Pages key={first} {...props} />
-      ) : (
-        <PhotoPlaceholder kind={props.kind} caption={t('gallery.none')} />
-      )}
+      {/* A recycled row starts afresh, while an owner whose photos change keeps its page. */}
+      <Pages key={'id' in owner ? owner.id : owner.noticeNo} {...props} />
     </View>
   )
 }
 
-function Pages({ photos: photoSet, kind, onPress }: Props) {
+function Pages({ photos: owner, kind, onPress }: Props) {
   const { t } = useTranslation()
-  const navigation = useNavigation()
-  const route = use(NavigationRouteContext)
   const failures = usePhotoFailures()
-  const [chosen, setChosen] = useState<number>()
-  // The page that took a failed cover's place stays when the cover gets another try.
-  const [standIn, setStandIn] = useState<number>()
-  const photos = photosOf(photoSet)
+  const photos = useMemo(() => photosOf(owner), [owner])
+  const { index, moveTo } = useCarouselPage(photos, failures)
+  const openViewer = useOpenViewer(photos, moveTo)
   const count = photos.length
-  const cover = failures.firstWorking(photos, standIn ?? photoSet.coverIndex)
-  const coverPage = cover && photos.indexOf(cover)
-  if (failures.anyFailed && standIn !== coverPage) setStandIn(coverPage)
-  const index = Math.min(chosen ?? coverPage ?? 0, count - 1)
-  const paging = { index, count, onIndexChange: setChosen }
+  const paging = { index, count, onIndexChange: (page: number) => moveTo(bookmarkAt(photos, page)) }
 
-  function openViewer(initialIndex: number) {
-    function onIndexChange(next: number) {
-      setChosen(next)
-      // A browser's Forward reopens the viewer, which then starts where it was left.
-      useViewing.setState({ initialIndex: next })
-    }
-    setChosen(initialIndex)
-    useViewing.setState({ photos, initialIndex, onIndexChange })
-    navigation.navigate('PhotoViewer', { ...route?.params })
-  }
+  if (count === 0) return <PhotoPlaceholder kind={kind} caption={t('gallery.none')} />
 
   function renderPage(page: number) {
     const photo = photos[page]
@@ -79,15 +61,17 @@ function Pages({ photos: photoSet, kind, onPress }: Props) {
         onPress={() => (onPress ? onPress() : openViewer(page))}
         style={styles.page}
       >
-        {!photo.info && <PhotoPlaceholder kind={kind} />}
-        {isNear(page, index) && (
+        {isNear(page, index) ? (
           <PhotoImage
             photo={photo}
             size="card"
-            transition={FADE_MS}
+            fades
+            waiting={<PhotoLoading photo={photo} kind={kind} />}
             priority={page === index ? 'high' : 'low'}
             onError={() => failures.add(photo)}
           />
+        ) : (
+          <PhotoPlaceholder kind={kind} />
         )}
       </Pressable>
     )

@@ -1,48 +1,62 @@
-import { Image, type ImageProps } from 'expo-image'
-import { useEffect, useEffectEvent } from 'react'
-import { StyleSheet } from 'react-native'
-import { usePhotoDownload } from '@/hooks/gallery/use-photo-download'
+import type { ImageLoadEventData } from 'expo-image'
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react'
+import { useFailed } from '@/hooks/gallery/use-failed'
+import { useOnline } from '@/hooks/network/use-online'
 import { photoUrl, type Photo, type PhotoSize } from '@/lib/gallery/photos'
+import { loadedUrls, substitutesFor } from '@/lib/gallery/substitutes'
+import { reportPhoto } from '@/store/gallery/dead-photos'
+import { PhotoLayer, type LayerProps } from './PhotoLayer'
 
-export const FADE_MS = 150
-
-interface Props extends Pick<ImageProps, 'onLoad' | 'transition' | 'priority'> {
+interface Props extends Pick<LayerProps, 'fit' | 'fades' | 'priority' | 'onLoad'> {
   readonly photo: Photo
   readonly size: PhotoSize
-  readonly fit?: 'cover' | 'contain'
+  /** Drawn until there is a photo to see. */
+  readonly waiting?: ReactNode
+  /** Neither the photo nor any substitute could be loaded. */
   readonly onError?: () => void
 }
 
-/** Fills its parent, which has the size and the label. */
-export function PhotoImage({ photo, size, fit = 'cover', priority, ...onArrival }: Props) {
-  const uri = photoUrl(photo, size)
-  // The full size is laid over a smaller one, which a preview would hide.
-  const preview = size === 'full' ? undefined : photo.info?.preview
-  const download = usePhotoDownload(uri, priority)
+/** Fills its parent, which has the size and the label. A substitute lies under it while it loads. */
+export function PhotoImage({ photo, size, waiting, fades, onLoad, onError, ...manner }: Props) {
+  const wanted = photoUrl(photo, size)
+  const [shown, setShown] = useState('')
+  const failed = useFailed(wanted)
+  const online = useOnline()
+  const substitutes =
+    shown === wanted ? [] : substitutesFor(photo, size, !online && failed.has(wanted))
+  const working = (uris: string[]) => uris.filter(uri => !failed.has(uri)).slice(0, 1)
+  const layers = [...working(substitutes), ...working([wanted])]
+  const lost = layers.length === 0
 
-  const fail = useEffectEvent(() => onArrival.onError?.())
+  const giveUp = useEffectEvent(() => {
+    reportPhoto(photo, { dead: true })
+    onError?.()
+  })
   useEffect(() => {
-    if (download === 'error') fail()
-  }, [download])
+    if (lost) giveUp()
+  }, [lost])
+
+  function show(uri: string, event: ImageLoadEventData) {
+    loadedUrls.add(uri)
+    reportPhoto(photo, { dead: false })
+    setShown(before => (before === wanted ? before : uri))
+    onLoad?.(event)
+  }
 
   return (
-    <Image
-      // A view that is given another source shows the old one until the new one has loaded.
-      key={uri}
-      // Without a source, the preview would pass for the photo: it would fade, and call `onLoad`.
-      {...(download === 'success' && { source: { uri }, ...onArrival })}
-      placeholder={preview && { uri: preview }}
-      contentFit={fit}
-      placeholderContentFit={fit}
-      // Scaled down to its view, the full size would blur under zoom.
-      allowDownscaling={size !== 'full'}
-      priority={priority}
-      cachePolicy="memory-disk"
-      loading="eager"
-      draggable={false}
-      accessibilityLabel=""
-      accessibilityIgnoresInvertColors
-      style={StyleSheet.absoluteFill}
-    />
+    <>
+      {layers.map(uri => (
+        <PhotoLayer
+          key={uri}
+          uri={uri}
+          {...manner}
+          // A preview would hide the substitute, and a fade would outlast it.
+          {...(layers.length === 1 && { fades, preview: photo.info?.preview })}
+          onLoad={event => show(uri, event)}
+          onError={() => failed.add(uri)}
+        />
+      ))}
+      {!lost && !layers.includes(shown) && waiting}
+    </>
   )
 }

@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { retryPhotos } from '@/store/gallery/pulls'
 import { PullControl } from './PullControl'
 
 /** A scroll view's `refreshControl`, whose spinner turns until `onPull` settles. */
@@ -7,6 +8,7 @@ export function usePullControl(onPull: () => Promise<unknown>) {
 
   function refresh() {
     setRefreshing(true)
+    retryPhotos()
     void onPull().finally(() => setRefreshing(false))
   }
 

@@ -18,7 +18,11 @@ export interface Layout {
   frame: Size
   /** The photo's size at a scale of 1. */
   fitted: Size
+  /** The middle of the frame, which no camera cut-out or system bar covers. */
+  clear: Size
 }
+
+type Insets = Record<'top' | 'bottom' | 'left' | 'right', number>
 
 export const NO_ZOOM: Zoom = { scale: 1, x: 0, y: 0 }
 
@@ -31,12 +35,19 @@ export function clamp(value: number, least: number, most: number) {
   return Math.min(Math.max(value, least), most)
 }
 
-export function layoutOf(photo: Size, frame: Size): Layout {
+export function layoutOf(photo: Size, frame: Size, insets: Insets): Layout {
   const scale = Math.min(frame.width / photo.width, frame.height / photo.height)
-  return { frame, fitted: { width: photo.width * scale, height: photo.height * scale } }
+  return {
+    frame,
+    fitted: { width: photo.width * scale, height: photo.height * scale },
+    clear: {
+      width: frame.width - 2 * Math.max(insets.left, insets.right),
+      height: frame.height - 2 * Math.max(insets.top, insets.bottom),
+    },
+  }
 }
 
-export function isZoomed({ scale }: Zoom) {
+export function isZoomed({ scale }: Pick<Zoom, 'scale'>) {
   'worklet'
   return scale > 1.01
 }
@@ -52,13 +63,20 @@ export function maxScale(layout: Layout) {
   return 2 * doubleTapScale(layout)
 }
 
-/** How far the photo can move each way before its edge comes inside the frame. */
-export function panLimits({ frame, fitted }: Layout, scale: number): Point {
+/** How far a zoomed photo can move each way before its edge comes inside the clear area. */
+export function panLimits({ clear, fitted }: Layout, scale: number): Point {
   'worklet'
+  if (!isZoomed({ scale })) return { x: 0, y: 0 }
   return {
-    x: Math.max(0, fitted.width * scale - frame.width) / 2,
-    y: Math.max(0, fitted.height * scale - frame.height) / 2,
+    x: Math.max(0, fitted.width * scale - clear.width) / 2,
+    y: Math.max(0, fitted.height * scale - clear.height) / 2,
   }
+}
+
+/** Whether a finger that moves sideways by this much brings more of the photo into view. */
+export function canPan(layout: Layout, { scale, x }: Zoom, by: number) {
+  'worklet'
+  return by !== 0 && x * Math.sign(by) < panLimits(layout, scale).x - 1
 }
 
 /** Changes the scale, keeping the part of the photo that is at `focus` there. */

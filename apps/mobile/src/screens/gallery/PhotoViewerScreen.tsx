@@ -1,5 +1,6 @@
-import { useEffect } from 'react'
+import { useCallback, useEffect } from 'react'
 import { PhotoViewer } from '@/components/gallery/viewer/PhotoViewer'
+import type { Bookmark } from '@/lib/gallery/bookmark'
 import type { ScreenProps } from '@/lib/navigation/routes'
 import { useViewing } from '@/store/gallery/photo-viewer'
 
@@ -15,9 +16,22 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
     else navigation.popTo('Tabs')
   }, [viewing, noticeNo, postId, navigation])
 
-  function close() {
+  const close = useCallback(() => {
     if (navigation.isFocused()) navigation.goBack()
+  }, [navigation])
+
+  const noneLeft = viewing?.photos.length === 0
+  useEffect(() => {
+    if (!noneLeft) return
+    close()
+    return navigation.addListener('focus', close)
+  }, [noneLeft, close, navigation])
+
+  function move(bookmark: Bookmark) {
+    useViewing.setState({ bookmark })
+    viewing?.onMove(bookmark)
   }
 
-  return viewing && <PhotoViewer {...viewing} onClose={close} />
+  if (!viewing || noneLeft) return null
+  return <PhotoViewer {...viewing} onMove={move} onClose={close} />
 }

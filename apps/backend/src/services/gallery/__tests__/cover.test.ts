@@ -14,10 +14,15 @@ const coverOf = animal => world.get(pathOf(api.getAnimalCover, animal))
 const patch = (background, width, height) => ({
   create: { width, height, channels: 3, background },
 })
-const plain = colour => sharp(patch(colour, 40, 30)).jpeg().toBuffer()
+const plain = colour =>
+  sharp(patch(colour, 40, 30))
+    .jpeg()
+    .toBuffer()
 
 async function colourAt(image, left, top) {
-  const pixel = [...(await sharp(image).extract({ left, top, width: 1, height: 1 }).raw().toBuffer())]
+  const pixel = [
+    ...(await sharp(image).extract({ left, top, width: 1, height: 1 }).raw().toBuffer()),
+  ]
   return ['red', 'lime', 'blue'][pixel.findIndex(value => value > 220)]
 }
 const colourOf = async animal => colourAt((await coverOf(animal)).body, 600, 300)

@@ -1,32 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
-import { useEffect, useState } from 'react'
-import { anAnimal } from '@/__tests__/support/animal'
-import { renderInApp } from '@/__tests__/support/render'
 import { connection } from '@/lib/network/connection'
-import { CardPhoto } from '../CardPhoto'
 import { PhotoCarousel } from '../PhotoCarousel'
-import { image, photoSet, requested, setPage, spokenPosition } from './support'
-
-/** Gives a function that hands the same mounted row another item, as FlashList does. */
-async function renderRow(draw, first) {
-  const row = {}
-  function Row() {
-    const [item, setItem] = useState(first)
-    useEffect(() => void Object.assign(row, { setItem }), [])
-    return draw(item)
-  }
-  await renderInApp(<Row />)
-  return item => act(() => row.setItem(item))
-}
+import { renderRow } from './row'
+import { fail, image, load, photoSet, requested, setPage, spokenPosition } from './support'
 
 const showCarousel = first =>
   renderRow(photos => <PhotoCarousel photos={photos} kind="cat" />, first)
-const showCard = first => renderRow(animal => <CardPhoto animal={animal} />, first)
 
 const fromPager = (name, nativeEvent) =>
   fireEvent(screen.getByTestId('pager'), name, { nativeEvent })
 const select = position => fromPager('pageSelected', { position })
-const fail = address => fireEvent(image(address), 'error', { nativeEvent: { error: '502' } })
 
 async function swipeTo(position) {
   await fromPager('pageScrollStateChanged', { pageScrollState: 'dragging' })
@@ -112,29 +95,33 @@ test('the page that stands in for a failed cover stays when the connection retur
   expect(spokenPosition()).toBe('Photo 2 of 2')
 })
 
-test('a card tries the cover, then each other photo, then says so', async () => {
-  await showCard(anAnimal(photoSet('bori', 3, { coverIndex: 1 })))
-  for (const number of [2, 3, 1]) {
-    expect(requested()).toEqual([`bori/${number}?w=720`])
-    await fail(`bori/${number}?w=720`)
-  }
-  expect(screen.getByText('Could not load this photo')).toBeOnTheScreen()
+test('the pager is moved to stay on its photo when an earlier one is removed', async () => {
+  const all = photoSet('bori', 4)
+  const show = await showCarousel(all)
+  await swipeTo(2)
+  await show({ ...all, imageUrls: all.imageUrls.slice(1) })
+  await select(1)
+  expect(spokenPosition()).toBe('Photo 2 of 3')
+  expect(setPage.mock.calls.map(([, page]) => page)).toEqual([1])
 })
 
-test("a recycled card drops the last animal's image view", async () => {
-  const show = await showCard(anAnimal(photoSet('bori', 2, { noticeNo: 'bori' })))
-  await fail('bori/1?w=720')
-  const before = image('bori/2?w=720')
-  await show(anAnimal(photoSet('nabi', 2, { noticeNo: 'nabi' })))
-  expect(requested()).toEqual(['nabi/1?w=720'])
-  expect(before).not.toBeOnTheScreen()
+test('neither a swipe nor a late preview changes a loading view, which iOS would start again', async () => {
+  const plainProps = () => JSON.stringify(image('bori/2?w=720').props)
+  const show = await showCarousel(photoSet('bori', 2))
+  const before = plainProps()
+  await swipeTo(1)
+  const info = { width: 4, height: 3, preview: 'data:image/webp;base64,' }
+  await show(photoSet('bori', 2, { imageInfo: [info, info] }))
+  expect(plainProps()).toBe(before)
 })
 
-test('a card that comes back in a recycled row tries its cover again', async () => {
-  const bori = anAnimal(photoSet('bori', 2, { noticeNo: 'bori' }))
-  const show = await showCard(bori)
+test("offline, a page shows the grid's size that an earlier launch cached", async () => {
+  await showCarousel(photoSet('bori', 1))
+  await act(() => connection.setState({ deviceOnline: false }))
   await fail('bori/1?w=720')
-  await show(anAnimal(photoSet('nabi', 2, { noticeNo: 'nabi' })))
-  await show(bori)
+  await load('bori/1?w=480')
+  expect(requested()).toEqual(['bori/1?w=480'])
+  await act(() => connection.setState({ deviceOnline: true }))
+  await load('bori/1?w=720')
   expect(requested()).toEqual(['bori/1?w=720'])
 })

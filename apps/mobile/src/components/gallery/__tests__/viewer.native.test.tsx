@@ -2,18 +2,22 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { File } from 'expo-file-system'
 import { shareAsync } from 'expo-sharing'
-import { BackHandler } from 'react-native'
+import { BackHandler, Platform } from 'react-native'
 import { State } from 'react-native-gesture-handler'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
+import { create } from 'zustand'
 import { renderInApp } from '@/__tests__/support/render'
 import { PhotoViewerScreen } from '@/screens/gallery/PhotoViewerScreen'
 import { PhotoCarousel } from '../PhotoCarousel'
-import { image, photoSet, requested, spokenPosition } from './support'
+import { image, photoSet, requested, setPage, spokenPosition } from './support'
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
 
 const Stack = createNativeStackNavigator()
-const Detail = () => <PhotoCarousel photos={photoSet('bori', 3)} />
+const usePhotos = create(() => null)
+const Detail = () => <PhotoCarousel photos={usePhotos()} />
+const leave = (...numbers) =>
+  act(() => usePhotos.setState({ imageUrls: numbers.map(number => `/photos/bori/${number}`) }))
 
 const backHandlers = jest.spyOn(BackHandler, 'addEventListener')
 const press = name => fireEvent.press(screen.getByRole('button', { name }))
@@ -21,6 +25,11 @@ const expectClosed = () =>
   waitFor(() =>
     expect(screen.queryByTestId('viewer-backdrop', { includeHiddenElements: true })).toBeNull()
   )
+
+function pressBack() {
+  const [, goBack] = backHandlers.mock.calls.findLast(([name]) => name === 'hardwareBackPress')
+  return act(() => goBack())
+}
 
 const drag = (x, y) =>
   act(() =>
@@ -33,6 +42,7 @@ const drag = (x, y) =>
 
 beforeEach(async () => {
   jest.clearAllMocks()
+  usePhotos.setState(photoSet('bori', 3))
   await renderInApp(
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Detail" component={Detail} />
@@ -53,10 +63,44 @@ test('it opens at the tapped photo, and asks for the full size once the smaller 
 test("a swipe pages, and Android's Back leaves the carousel there", async () => {
   await drag(-200, 10)
   await waitFor(() => expect(spokenPosition()).toBe('Photo 3 of 3'))
-  const [, goBack] = backHandlers.mock.calls.findLast(([name]) => name === 'hardwareBackPress')
-  await act(() => goBack())
+  await pressBack()
   await expectClosed()
   expect(spokenPosition()).toBe('Photo 3 of 3')
+  expect(setPage.mock.lastCall[1]).toBe(2)
+})
+
+test("Android's Back while it fades out closes only the viewer", async () => {
+  await press('Close')
+  expect(screen.getByTestId('viewer')).toHaveStyle({ pointerEvents: 'box-only' })
+  await pressBack()
+  await expectClosed()
+  expect(spokenPosition()).toBe('Photo 2 of 3')
+})
+
+test('it stays on its photo while others come and go, and closes with the last', async () => {
+  await leave(2, 3, 4, 5)
+  expect(spokenPosition()).toBe('Photo 1 of 4')
+  await drag(-200, 10)
+  await waitFor(() => expect(spokenPosition()).toBe('Photo 2 of 4'))
+  await leave(2)
+  expect(spokenPosition()).toBe('Photo 1 of 1')
+  await leave()
+  await expectClosed()
+  expect(screen.getByText('No photo yet')).toBeOnTheScreen()
+})
+
+test('on iOS alone, the screen behind it sets the status bar, until it closes', async () => {
+  function expectStatusBar(...onIos) {
+    const [{ props }] = screen.container.queryAll(({ type }) => type === 'RNSScreen')
+    const expected = Platform.OS === 'ios' ? onIos : [undefined, undefined]
+    expect([props.statusBarStyle, props.statusBarHidden]).toEqual(expected)
+  }
+  expectStatusBar('light', false)
+  await act(() => fireGestureHandler(getByGestureTestId('viewer-tap')))
+  await waitFor(() => expectStatusBar('light', true))
+  await pressBack()
+  await expectClosed()
+  expectStatusBar('auto', false)
 })
 
 test('a swipe down closes it', async () => {

@@ -1,27 +1,30 @@
-import { StatusBar } from 'expo-status-bar'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
-import { useSafeAreaFrame } from 'react-native-safe-area-context'
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context'
 import { scheduleOnUI } from 'react-native-worklets'
 import { usePhotoFailures } from '@/hooks/gallery/use-photo-failures'
+import { bookmarkAt, markedPage } from '@/lib/gallery/bookmark'
 import { isNear } from '@/lib/gallery/photos'
 import { zoomWithin, type Size } from '@/lib/gallery/zoom'
 import type { Viewing } from '@/store/gallery/photo-viewer'
 import { turnPage } from '../paging'
+import { useFadeOut } from './use-fade-out'
 import { useGestures } from './use-gestures'
 import { useStage } from './use-stage'
 import { ViewerControls } from './ViewerControls'
 import { ViewerPage } from './ViewerPage'
+import { ViewerStatusBar } from './ViewerStatusBar'
 import { ViewerWindow } from './ViewerWindow'
 
 interface Props extends Readonly<Viewing> {
   readonly onClose: () => void
 }
 
-export function PhotoViewer({ photos, initialIndex, onIndexChange, onClose }: Props) {
-  const [index, setIndex] = useState(initialIndex)
+export function PhotoViewer({ photos, bookmark, opener, onMove, onClose }: Props) {
+  const index = markedPage(photos, bookmark)
+  const fadeOut = useFadeOut(onClose)
   const [controlsHidden, setControlsHidden] = useState(false)
   const [measured, setMeasured] = useState<Record<string, Size>>({})
   const failures = usePhotoFailures()
@@ -30,12 +33,10 @@ export function PhotoViewer({ photos, initialIndex, onIndexChange, onClose }: Pr
 
   const stage = useStage({
     frame: useSafeAreaFrame(),
-    sizes: photos.map(({ path, info }) => info ?? measured[path]),
-    initialIndex,
-    onIndexChange(next) {
-      setIndex(next)
-      onIndexChange(next)
-    },
+    insets: useSafeAreaInsets(),
+    pages: photos.map(({ path, info }) => ({ path, size: info ?? measured[path] })),
+    index,
+    onIndexChange: next => onMove(bookmarkAt(photos, next)),
   })
   const gestures = useGestures(stage, {
     zoomable: !failed,
@@ -53,38 +54,40 @@ export function PhotoViewer({ photos, initialIndex, onIndexChange, onClose }: Pr
 
   return (
     <ViewerWindow onClose={onClose} onTurn={by => turnPage(paging, by)} onZoom={zoomBy}>
-      <StatusBar style="light" hidden={!controlsVisible} animated />
-      <Animated.View
-        testID="viewer-backdrop"
-        style={[StyleSheet.absoluteFill, styles.backdrop, backdrop]}
-      />
-      {/* The detector stays still and fills the screen, so a gesture may start beside the photo. */}
-      <GestureDetector gesture={gestures}>
-        <View collapsable={false} style={styles.stage}>
-          {photos.map(
-            (photo, page) =>
-              isNear(page, index) && (
-                <ViewerPage
-                  key={photo.path}
-                  photo={photo}
-                  index={page}
-                  current={page === index}
-                  stage={stage}
-                  failures={failures}
-                  onMeasure={size => setMeasured(sizes => ({ ...sizes, [photo.path]: size }))}
-                />
-              )
-          )}
-        </View>
-      </GestureDetector>
-      <ViewerControls
-        visible={controlsVisible}
-        photos={photos}
-        failures={failures}
-        paging={paging}
-        dismissal={dismissal}
-        onClose={onClose}
-      />
+      <ViewerStatusBar hidden={!controlsVisible} opener={opener} />
+      <Animated.View testID="viewer" style={fadeOut.style}>
+        <Animated.View
+          testID="viewer-backdrop"
+          style={[StyleSheet.absoluteFill, styles.backdrop, backdrop]}
+        />
+        {/* The detector stays still and fills the screen, so a gesture may start beside the photo. */}
+        <GestureDetector gesture={gestures}>
+          <View collapsable={false} style={styles.stage}>
+            {photos.map(
+              (photo, page) =>
+                isNear(page, index) && (
+                  <ViewerPage
+                    key={photo.path}
+                    photo={photo}
+                    index={page}
+                    current={page === index}
+                    stage={stage}
+                    failures={failures}
+                    onMeasure={size => setMeasured(sizes => ({ ...sizes, [photo.path]: size }))}
+                  />
+                )
+            )}
+          </View>
+        </GestureDetector>
+        <ViewerControls
+          visible={controlsVisible}
+          photos={photos}
+          failures={failures}
+          paging={paging}
+          dismissal={dismissal}
+          onClose={fadeOut.start}
+        />
+      </Animated.View>
     </ViewerWindow>
   )
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { ScrollView, useWindowDimensions, type ScrollViewInstance } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
 import { Tappable } from '@/components/ui/Tappable'
-import { usePhotoFailures, type PhotoFailures } from '@/hooks/gallery/use-photo-failures'
+import type { PhotoFailures } from '@/hooks/gallery/use-photo-failures'
 import type { Photo } from '@/lib/gallery/photos'
 import { makeStyles, radius, spacing } from '@/theme'
 import type { Paging } from '../paging'
@@ -22,8 +22,6 @@ export function ThumbnailStrip({ photos, failures, index, count, onIndexChange }
   const styles = useStyles()
   const { width } = useWindowDimensions()
   const strip = useRef<ScrollViewInstance>(null)
-  // A missing thumbnail does not fail its photo, whose larger size may be on the device.
-  const missing = usePhotoFailures()
 
   useEffect(() => {
     const middle = spacing.lg + index * (SIDE + spacing.sm) + SIDE / 2
@@ -47,14 +45,10 @@ export function ThumbnailStrip({ photos, failures, index, count, onIndexChange }
           onPress={() => onIndexChange(page)}
           style={[styles.thumbnail, page === index && styles.current]}
         >
-          {failures.has(photo) ? (
+          {failures.has(photo) || failures.isDead(photo) ? (
             <Icon icon={ImageOff} color="onScrim" />
           ) : (
-            <PhotoImage
-              photo={photo}
-              size={missing.has(photo) ? 'card' : 'thumbnail'}
-              onError={() => (missing.has(photo) ? failures : missing).add(photo)}
-            />
+            <PhotoImage photo={photo} size="thumbnail" />
           )}
         </Tappable>
       ))}

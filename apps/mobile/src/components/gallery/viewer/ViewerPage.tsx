@@ -3,11 +3,12 @@ import { useState } from 'react'
 import { ActivityIndicator, StyleSheet } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 import type { PhotoFailures } from '@/hooks/gallery/use-photo-failures'
-import type { Photo } from '@/lib/gallery/photos'
+import { photoUrl, type Photo } from '@/lib/gallery/photos'
 import { NO_ZOOM, type Size } from '@/lib/gallery/zoom'
 import { spacing, useColors } from '@/theme'
 import { PhotoFailure } from '../PhotoFailure'
 import { PhotoImage } from '../PhotoImage'
+import { PhotoLayer } from '../PhotoLayer'
 import type { Stage } from './use-stage'
 
 const SHRINK_ON_DISMISS = 0.25
@@ -25,12 +26,13 @@ interface Props {
 export function ViewerPage({ photo, index, current, stage, failures, onMeasure }: Props) {
   const { onScrim } = useColors()
   const [loaded, setLoaded] = useState(false)
-  const { frame, page, position, scale, x, y, pull, dismissal } = stage
+  const { frame, page, position, scale, x, y, leftPage, leftZoom, pull, dismissal } = stage
   const hasSharper = (photo.info?.width ?? Infinity) > photoWidths.card
 
   const placed = useAnimatedStyle(() => {
     const inFront = page.get() === index
-    const zoom = inFront ? { scale: scale.get(), x: x.get(), y: y.get() } : NO_ZOOM
+    const behind = leftPage.get() === index ? leftZoom.get() : NO_ZOOM
+    const zoom = inFront ? { scale: scale.get(), x: x.get(), y: y.get() } : behind
     const pulled = inFront ? pull.get() : NO_ZOOM
     const offset = (index - position.get()) * (frame.width + spacing.lg)
     return {
@@ -67,10 +69,11 @@ export function ViewerPage({ photo, index, current, stage, failures, onMeasure }
             onError={() => failures.add(photo)}
           />
           {loaded && hasSharper && (
-            <PhotoImage
-              photo={photo}
-              size="full"
+            <PhotoLayer
+              uri={photoUrl(photo, 'full')}
               fit="contain"
+              // Scaled down to its view, it would blur under zoom.
+              allowDownscaling={false}
               priority={current ? 'high' : 'low'}
             />
           )}

@@ -2,14 +2,17 @@ import { usePanGesture } from 'react-native-gesture-handler'
 import { useSharedValue, withDecay, withTiming } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 import { dismisses, pageAfterSwipe, withResistance } from '@/lib/gallery/swipe'
-import { isZoomed, panLimits, zoomWithin, type Point } from '@/lib/gallery/zoom'
+import { canPan, isZoomed, panLimits, zoomWithin, type Point } from '@/lib/gallery/zoom'
 import { GLIDE, type Stage } from './use-stage'
 
 const ORIGIN = { x: 0, y: 0 }
 /** On the web, a finger that has stopped still reports its last speed. */
 const AT_REST_MS = 100
 
-/** One finger pans a zoomed photo. On any other it pages sideways and dismisses up or down. */
+/**
+ * One finger pages sideways and dismisses up or down. A zoomed photo it pans, and pages only from
+ * its edge.
+ */
 export function useDrag(stage: Stage, onDismiss: () => void) {
   const { frame, count, page, position, finalScale, x, y, pull, layout, zoom, setZoom, goTo } =
     stage
@@ -55,13 +58,16 @@ export function useDrag(stage: Stage, onDismiss: () => void) {
       if (event.numberOfPointers > 1) return
       const from = touched.get()
       const sideways = Math.abs(event.x - from.x) >= Math.abs(event.y - from.y)
-      job.set(staysZoomed() ? 'pan' : sideways ? 'page' : 'dismiss')
+      const pans = staysZoomed() && (!sideways || canPan(layout(), zoom(), event.x - from.x))
+      job.set(pans ? 'pan' : sideways ? 'page' : 'dismiss')
       startPosition.set(position.get())
     },
     onUpdate: ({ changeX, changeY, translationX, translationY, numberOfPointers }) => {
       'worklet'
       if (numberOfPointers > 1) return
-      // The finger that is left after a pinch goes on to pan.
+      // A finger that left a zoomed photo's edge may come back into the photo.
+      if (job.get() === 'page' && staysZoomed() && canPan(layout(), zoom(), translationX)) abandon()
+      // It then pans, as does the finger that is left after a pinch.
       if (job.get() === null && staysZoomed()) job.set('pan')
       movedAt.set(Date.now())
       if (job.get() === 'pan') {

@@ -1,14 +1,17 @@
 import * as fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { dismisses, pageAfterSwipe, withResistance } from '../swipe'
-import { afterDoubleTap, isZoomed, layoutOf, NO_ZOOM, zoomAbout, zoomWithin } from '../zoom'
+import { afterDoubleTap, canPan, isZoomed, layoutOf, NO_ZOOM, zoomAbout, zoomWithin } from '../zoom'
 
 const holds = (...property) => fc.assert(fc.property(...property), { seed: 3, numRuns: 500 })
 const number = (min, max) => fc.double({ min, max, noNaN: true })
 const size = (min, max) =>
   fc.record({ width: fc.integer({ min, max }), height: fc.integer({ min, max }) })
 
-const layouts = fc.tuple(size(1, 20_000), size(300, 1400)).map(sizes => layoutOf(...sizes))
+const insets = max =>
+  fc.record({ top: fc.nat(max), bottom: fc.nat(max), left: fc.nat(max), right: fc.nat(max) })
+const [photos, frames] = [size(1, 20_000), size(300, 1400)]
+const layouts = fc.tuple(photos, frames, insets(0)).map(parts => layoutOf(...parts))
 const points = fc.record({ x: number(-700, 700), y: number(-700, 700) })
 const zooms = fc.record({ scale: number(0.5, 30), x: number(-9e3, 9e3), y: number(-9e3, 9e3) })
 
@@ -34,6 +37,25 @@ test('at rest, a photo of any shape covers the frame or is centred, on each axis
       const nearEdge = photo / 2 - Math.abs(zoom[axis])
       expect(nearEdge).toBeGreaterThanOrEqual(Math.min(photo, frame) / 2 - 1e-6)
     }
+  })
+})
+
+test('every edge of a zoomed photo pans out from under a cut-out, and only there does it page', () => {
+  holds(photos, frames, insets(70), number(1.1, 5), (photo, frame, covered, scale) => {
+    const layout = layoutOf(photo, frame, covered)
+    const pannedTo = (far, to = scale) => zoomWithin(layout, { scale, x: far, y: far }, NO_ZOOM, to)
+    for (const [way, across, down] of [
+      [1, 'left', 'top'],
+      [-1, 'right', 'bottom'],
+    ]) {
+      const zoom = pannedTo(way * 1e6)
+      const gap = (side, axis) => (frame[side] - layout.fitted[side] * scale) / 2 + way * zoom[axis]
+      expect(gap('width', 'x')).toBeGreaterThanOrEqual(covered[across] - 1e-6)
+      expect(gap('height', 'y')).toBeGreaterThanOrEqual(covered[down] - 1e-6)
+      expect(canPan(layout, zoom, way)).toBe(false)
+      expect(canPan(layout, zoom, -way)).toBe(Math.abs(zoom.x) > 0.5)
+    }
+    expect(pannedTo(1e6, 1)).toEqual(NO_ZOOM)
   })
 })
 
