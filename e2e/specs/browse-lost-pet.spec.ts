@@ -65,6 +65,8 @@ test('one tap keeps watching, whatever the shelter guesses, until the search end
   page,
   server,
 }) => {
+  addLocal(server, { region: '부산광역시 중구' })
+  await server.sync()
   const { token } = await signInThroughApp(page, server, 'mina@example.com')
   const subscriptions = async () =>
     (await server.call('GET', '/subscriptions', { token })).body.items

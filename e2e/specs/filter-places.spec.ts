@@ -66,14 +66,14 @@ test('a refused location leads to the picker, and an empty result to a wider dis
   await unfold(page, 'Distance')
   await button(page, 'Use my location').click()
   await expect(page.getByText('Location is off for this app')).toBeVisible()
-  await pickDistrict(page, 'Dongducheon-si, Gyeonggi-do')
+  await pickDistrict(page, 'Yeoncheon-gun, Gyeonggi-do')
   await radio(page, 'Within 10 km').click()
   await expect(radio(page, 'Within 80 km')).toHaveAccessibleDescription('5')
   await button(page, 'Apply · 0 animals').click()
 
-  await button(page, 'Search within 20 km (1)').click()
+  await button(page, 'Search within 40 km (1)').click()
   await expect(cards(page)).toHaveText([/Yangju-si/])
-  await expect(button(page, 'Within 20 km of Dongducheon-si')).toBeVisible()
+  await expect(button(page, 'Within 40 km of Yeoncheon-gun')).toBeVisible()
 })
 
 test('Nearest asks for a home, which outlives Reset until it is forgotten', async ({ page }) => {
@@ -108,8 +108,8 @@ test('a district takes its neighbours, and a region of another province', async 
 
   await button(page, 'Find or add regions').click()
   await field(page, 'Search regions').fill(' 양ㅈ')
-  await expect(checkbox(page, 'Yangju-si, Gyeonggi-do')).toHaveAccessibleDescription('1')
-  await checkbox(page, 'Yangju-si, Gyeonggi-do').click()
+  await expect(checkbox(page, 'Yangju-si, Gyeonggi-do, Neighbour')).toHaveAccessibleDescription('1')
+  await checkbox(page, 'Yangju-si, Gyeonggi-do, Neighbour').click()
   await page.goBack()
   await button(page, 'Apply · 5 animals').click()
   await expect(cards(page)).toHaveCount(5)
