@@ -7,6 +7,7 @@ import {
   signInForAlerts,
   signInSubscribed,
 } from '../support/alerts'
+import { checkbox, unfold } from '../support/filters'
 import { addAnimal, cards, expect, expectAccessible, openTab, test } from '../support/fixtures'
 import { button, radio } from '../support/locators'
 import { completeSignIn, signInThroughApp, signOutThroughApp } from '../support/sign-in'
@@ -15,9 +16,10 @@ const alertsTab = page => page.getByRole('tab', { name: 'Alerts' })
 
 async function chooseGangnamDogs(page) {
   await button(page, 'New alert').click()
-  for (const name of ['Seoul', 'Gangnam-gu', 'Dog']) {
-    await radio(page, name).click()
-  }
+  await unfold(page, 'Province')
+  await radio(page, 'Seoul').click()
+  await checkbox(page, 'Gangnam-gu').click()
+  await radio(page, 'Dog').click()
 }
 
 async function addGangnamDogs(page) {
