@@ -7,7 +7,10 @@ import { completeSignIn } from '../support/sign-in'
 const bellOff = page => button(page, 'Alert me to new animals')
 const bellOn = page => button(page, 'Alert is on for this search')
 
-test("the bell turns a guest's search into an alert, by way of Sign-in", async ({ page, server }) => {
+test("the bell turns a guest's search into an alert, by way of Sign-in", async ({
+  page,
+  server,
+}) => {
   const whiteCat = { kind: 'cat', fields: { colorCd: '흰색' } }
   for (let count = 0; count < 12; count++) server.standIn.insertAnimal(whiteCat)
   await server.sync()
@@ -36,7 +39,10 @@ test("the bell turns a guest's search into an alert, by way of Sign-in", async (
   await expect(bellOff(page)).toBeVisible()
 })
 
-test('an eleventh alert is refused with the limit, also if another device added the ten', async ({ page, server }) => {
+test('an eleventh alert is refused with the limit, also if another device added the ten', async ({
+  page,
+  server,
+}) => {
   await page.goto('/')
   const loaded = page.waitForResponse('**/subscriptions')
   const member = await signInForAlerts(page, server)

@@ -54,6 +54,6 @@ const useStyles = makeStyles(colors => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  name: { flex: 1 },
+  name: { flex: 1, paddingVertical: spacing.sm },
   last: { marginRight: -spacing.sm },
 }))

@@ -65,7 +65,7 @@ export const ko: typeof en = {
   },
   unreadTab: '알림, 읽지 않음 {{unread}}건',
   offline: '오프라인에서는 알림 설정을 바꿀 수 없어요.',
-  section: { inbox: '받은 알림', settings: '알림 설정' },
+  section: { inbox: '받은 알림', settings: '설정' },
   bell: {
     off: '이 조건으로 새 공고 알림 받기',
     on: '알림을 받고 있는 조건이에요',
@@ -80,7 +80,7 @@ export const ko: typeof en = {
   },
   searches: {
     title: '새 공고 알림',
-    hint: '위의 + 버튼이나 동물 목록의 종 버튼으로 조건을 추가할 수 있어요.',
+    hint: '위의 + 버튼이나 동물 목록의 종 모양 버튼으로 조건을 추가할 수 있어요.',
     everything: '모든 동물',
     first: '첫 알림 만들기',
     new: '새 알림 만들기',
