@@ -7,8 +7,10 @@ import { after, before, describe, test } from 'node:test'
 import sharp from 'sharp'
 import { globSync } from 'tinyglobby'
 import { palettes } from '../apps/mobile/src/theme/palettes'
+import { linkPaths } from '../packages/shared/src/api/sharing'
 
 const APP_ID = 'org.example.check'
+const HOST = 'adoption.example.org'
 const MAPS_KEY = 'maps-key-for-the-check'
 const IOS = 'ios/AnimalAdoption'
 const ANDROID = 'android/app/src/main'
@@ -30,6 +32,7 @@ await describe('the native projects that `expo prebuild` writes', () => {
       env: {
         ...process.env,
         APP_ID,
+        EXPO_PUBLIC_API_URL: `https://${HOST}/`,
         GOOGLE_MAPS_API_KEY: MAPS_KEY,
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
@@ -55,6 +58,27 @@ await describe('the native projects that `expo prebuild` writes', () => {
     )
     assert.match(read(`${ANDROID}/res/values-b+ko/strings.xml`), /"app_name">"?동물 입양/)
     assert.match(read(`${ANDROID}/res/values/strings.xml`), /"app_name">Animal Adoption/)
+  })
+
+  test("both apps claim the server's shared links", () => {
+    assert.deepEqual(
+      found(
+        read(`${IOS}/AnimalAdoption.entitlements`),
+        /associated-domains<\/key>\s*<array>\s*<string>(.*?)</g
+      ),
+      [`applinks:${HOST}`]
+    )
+    const [filter = ''] = found(
+      read(`${ANDROID}/AndroidManifest.xml`),
+      /<intent-filter android:autoVerify="true"(.*?)<\/intent-filter>/gs
+    )
+    assert.deepEqual(found(filter, /android\.intent\.\w+\.(\w+)/g), [
+      'BROWSABLE',
+      'DEFAULT',
+      'VIEW',
+    ])
+    assert.deepEqual(found(filter, /android:(?:scheme|host)="(.*?)"/g), [HOST, 'https'])
+    assert.deepEqual(found(filter, /pathPrefix="(.*?)"/g), Object.values(linkPaths).sort())
   })
 
   test('iOS asks only for the camera, the location and photos, in both languages', () => {

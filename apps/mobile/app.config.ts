@@ -9,6 +9,12 @@ const brand = '#FF715B'
 const lightPage = '#FFF9F0'
 const darkPage = '#0D1117'
 
+// `linkPaths` of the shared package. Other pages, such as the web's sign-in, stay in the browser.
+const linkPaths = ['/a/', '/app/animals/', '/app/picks', '/app/search']
+const server = new URL(process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost')
+// Both systems verify a site only over https.
+const linkHosts = server.protocol === 'https:' ? [server.hostname] : undefined
+
 export default {
   name: english.ios.CFBundleDisplayName,
   slug: 'animal-adoption-listing',
@@ -19,11 +25,18 @@ export default {
   locales: { en: './locales/en.json', ko: './locales/ko.json' },
   ios: {
     bundleIdentifier: appId,
+    associatedDomains: linkHosts?.map(host => `applinks:${host}`),
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: appId,
+    intentFilters: linkHosts?.map(host => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: linkPaths.map(pathPrefix => ({ scheme: 'https', host, pathPrefix })),
+    })),
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',

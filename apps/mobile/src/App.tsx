@@ -6,6 +6,7 @@ import { ConfirmationHost } from '@/components/ui/ConfirmationHost'
 import { ToastHost } from '@/components/ui/ToastHost'
 import { onForeground } from './lib/platform/on-foreground'
 import { watchConnection } from './lib/network/watch-connection'
+import { limitPoster } from './lib/sharing/poster'
 import { RootNavigator } from '@/navigation/RootNavigator'
 import { AnimalEffects } from '@/providers/AnimalEffects'
 import { CrashBoundary } from '@/providers/CrashBoundary'
@@ -22,6 +23,7 @@ export function App() {
   useEffect(() => watchConnection(), [])
   useEffect(() => keepTodayCurrent(), [])
   useEffect(() => keepChecking(), [])
+  useEffect(() => limitPoster(), [])
   useEffect(() => onForeground(applyLanguage), [])
 
   return (

@@ -5,10 +5,14 @@ import { z } from 'zod'
 
 const httpUrl = z.url({ protocol: /^https?$/ }).transform(url => url.replace(/\/+$/, ''))
 
-const originList = z
-  .string()
-  .transform(list => list.split(',').map(origin => origin.trim()))
-  .pipe(z.array(httpUrl.transform(url => new URL(url).origin)))
+const list = z.string().transform(text => text.split(',').map(item => item.trim()))
+const originList = list.pipe(z.array(httpUrl.transform(url => new URL(url).origin)))
+
+const upperCase = z.string().toUpperCase()
+const fingerprint = upperCase.regex(
+  /^[\dA-F]{2}(:[\dA-F]{2}){31}$/,
+  'Expected 32 bytes, as 14:6D:E9:…'
+)
 
 const number = z.coerce.number('Expected a number')
 
@@ -42,6 +46,12 @@ const settingsSchema = z.object({
   APPLE_CLIENT_ID: z.string().optional(),
   APPLE_CLIENT_SECRET: z.string().optional(),
   APPLE_ISSUER: httpUrl.default('https://appleid.apple.com'),
+  APP_ID: z
+    .string()
+    .regex(/^[\w-]+(\.[\w-]+)+$/, 'Expected a name like com.yourname.adoption')
+    .optional(),
+  APPLE_TEAM_ID: upperCase.regex(/^[A-Z\d]{10}$/, 'Expected 10 letters and digits').optional(),
+  ANDROID_CERT_SHA256: list.pipe(z.array(fingerprint)).optional(),
   RATE_LIMIT_PER_MINUTE: number.int().positive().default(3000),
   TRUSTED_PROXIES: number.int().min(0).default(0),
   MAP_TILE_URL: z
@@ -66,7 +76,13 @@ function read<Schema extends z.ZodType>(schema: Schema, env: Env) {
   throw new Error(`Bad settings:\n  ${problems.join('\n  ')}`)
 }
 
-export const readConfig = (env: Env) => read(settingsSchema, env)
+const serverSettingsSchema = settingsSchema.refine(
+  ({ APP_ID, APPLE_TEAM_ID, ANDROID_CERT_SHA256 }) =>
+    APP_ID || !(APPLE_TEAM_ID ?? ANDROID_CERT_SHA256),
+  { path: ['APP_ID'], error: 'APPLE_TEAM_ID and ANDROID_CERT_SHA256 need it' }
+)
+
+export const readConfig = (env: Env) => read(serverSettingsSchema, env)
 
 /** For commands that never call the provider. */
 export const readConfigWithoutKey = (env: Env) =>

@@ -8,12 +8,14 @@ import { freshnessRoutes } from './freshness'
 import { operatorRoutes } from './operator'
 import { galleryRoutes } from './gallery'
 import type { Route } from './route'
+import { sharingRoutes } from './sharing'
 import { wishlistRoutes } from './wishlist'
 
 export const allRoutes = (services: Services): Route[] => [
   ...animalRoutes(services),
   ...freshnessRoutes(services),
   ...galleryRoutes(services),
+  ...sharingRoutes(services),
   ...aboutRoutes(services.context),
   ...accountRoutes(services),
   ...wishlistRoutes(services),

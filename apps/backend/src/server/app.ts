@@ -8,6 +8,7 @@ import { limitClients } from '../middleware/rate-limit'
 import { allRoutes } from '../routes'
 import { sendReadyPages } from '../routes/animals'
 import { createRouter } from '../routes/route'
+import { associationRouter } from '../routes/sharing/association'
 import { webAppRouter } from '../routes/web-app'
 import { secretOf } from '../lib/secrets'
 import type { Services } from '../services'
@@ -27,8 +28,9 @@ export function mountApp(app: Express, services: Services) {
     .use(compression())
     .use(express.json({ limit: '1mb' }))
     .use(createRouter(allRoutes(services), authorize))
-    .use('/app', pageHeaders(config))
-    .use(webAppRouter())
+    .use(associationRouter(config))
+    .use(['/app', '/a'], pageHeaders(config))
+    .use(webAppRouter(services))
     .use(() => {
       throw new ApiError('not_found', 'No such route')
     })

@@ -11,6 +11,7 @@ import * as gallery from './messages/gallery'
 import * as list from './messages/list'
 import * as lost from './messages/lost'
 import * as notice from './messages/notice'
+import * as sharing from './messages/sharing'
 import * as shelter from './messages/shelter'
 import * as wishlist from './messages/wishlist'
 
@@ -28,6 +29,7 @@ export const catalogue = (language: Language) => ({
   list: list[language],
   lost: lost[language],
   notice: notice[language],
+  sharing: sharing[language],
   shelter: shelter[language],
   wishlist: wishlist[language],
 })

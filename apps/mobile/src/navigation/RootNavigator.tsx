@@ -18,6 +18,9 @@ const AnimalDetail = onDemand(async () => (await animalScreens()).AnimalDetailSc
 const ShelterMap = onDemand(async () => (await animalScreens()).ShelterMapScreen)
 const Shelter = onDemand(async () => (await animalScreens()).ShelterScreen)
 const PlaceMap = onDemand(async () => (await animalScreens()).PlaceMapScreen)
+const SharedAnimal = onDemand(async () => (await animalScreens()).SharedAnimalScreen)
+const SharedPicks = onDemand(async () => (await animalScreens()).SharedPicksScreen)
+const SharedSearch = onDemand(async () => (await animalScreens()).SharedSearchScreen)
 const PhotoViewer = onDemand(
   async () => (await import('@/screens/gallery/PhotoViewerScreen')).PhotoViewerScreen
 )
@@ -92,6 +95,9 @@ export function RootNavigator() {
         <Stack.Screen name="ShelterMap" component={ShelterMap} />
         <Stack.Screen name="Shelter" component={Shelter} />
         <Stack.Screen name="PlaceMap" component={PlaceMap} />
+        <Stack.Screen name="SharedAnimal" component={SharedAnimal} />
+        <Stack.Screen name="SharedPicks" component={SharedPicks} />
+        <Stack.Screen name="SharedSearch" component={SharedSearch} />
         <Stack.Screen name="PhotoViewer" component={PhotoViewer} options={overlay} />
         <Stack.Screen name="SignIn" component={SignIn} />
         <Stack.Screen name="Nickname" component={Nickname} />

@@ -1,3 +1,4 @@
+import { isCutShort } from '@adoption/shared'
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native'
 import { createURL } from 'expo-linking'
 import { serverUrl } from '@/lib/network/server-url'
@@ -6,9 +7,12 @@ import type { RootRoutes } from '@/lib/navigation/routes'
 export const linking: LinkingOptions<RootRoutes> = {
   prefixes: [createURL('/'), 'adoption://', serverUrl],
   // Not a `*` screen, which matches no link that is cut in the middle of an escape.
-  getStateFromPath: (path, config) =>
-    getStateFromPath(path, config) ??
-    (/^\/?app\//.test(path) ? getStateFromPath('app/not-found', config) : undefined),
+  getStateFromPath(link, config) {
+    // An animal's short link is the only one outside `app`.
+    const path = link.replace(/^\/?a(\/|$)/, '/app/a/')
+    const state = isCutShort(path) ? undefined : getStateFromPath(path, config)
+    return state ?? (/^\/?app\//.test(path) ? getStateFromPath('app/not-found', config) : undefined)
+  },
   config: {
     path: 'app',
     // A link opens above the tabs, so that Back has somewhere to go.
@@ -29,6 +33,9 @@ export const linking: LinkingOptions<RootRoutes> = {
       Shelter: 'shelters/:shelterId',
       PlaceMap: 'shelters/:shelterId/map',
       PhotoViewer: 'photos',
+      SharedAnimal: 'a/:code',
+      SharedPicks: 'picks',
+      SharedSearch: 'search',
       NotFound: 'not-found',
       SignIn: 'sign-in',
       Nickname: 'nickname',

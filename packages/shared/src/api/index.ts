@@ -8,6 +8,7 @@ import { freshnessApi } from './freshness'
 import { operatorApi } from './operator'
 import { galleryApi } from './gallery'
 import { regionApi } from './regions'
+import { sharingApi } from './sharing'
 import { shelterApi } from './shelters'
 import { wishlistApi } from './wishlist'
 
@@ -18,6 +19,7 @@ export const api = {
   ...galleryApi,
   ...regionApi,
   ...shelterApi,
+  ...sharingApi,
   ...aboutApi,
   ...accountApi,
   ...wishlistApi,

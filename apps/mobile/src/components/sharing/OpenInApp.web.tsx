@@ -2,12 +2,12 @@ import { openURL } from 'expo-linking'
 import Smartphone from 'lucide-react-native/icons/smartphone'
 import { useTranslation } from 'react-i18next'
 import { TextButton } from '@/components/ui/TextButton'
-import { animalPath } from '@/lib/platform/links'
+import { pathByNumber } from '@/lib/sharing/paths'
 
 /** Leads from a shared link in a phone's browser to the installed app. */
 export function OpenInApp({ noticeNo }: { readonly noticeNo: string }) {
   const { t } = useTranslation()
   if (!/Android|iPhone|iPad/.test(navigator.userAgent)) return null
-  const open = () => void openURL(`adoption://${animalPath(noticeNo)}`)
-  return <TextButton icon={Smartphone} label={t('detail.openInApp')} onPress={open} />
+  const open = () => void openURL(`adoption:/${pathByNumber(noticeNo)}`)
+  return <TextButton icon={Smartphone} label={t('sharing.openInApp')} onPress={open} />
 }

@@ -45,10 +45,6 @@ export const en = {
     more: 'Show {{count}} more',
     retry: 'Load them again',
   },
-  share: 'Share',
-  shareFailed: 'Could not share. Try again.',
-  linkCopied: 'Link copied',
-  openInApp: 'Open in the app',
   copyNoticeNo: 'Copy notice number',
   checked: 'Last checked {{ago}}.',
 }
@@ -100,10 +96,6 @@ export const ko: typeof en = {
     more: '{{count}}마리 더 보기',
     retry: '다시 불러오기',
   },
-  share: '공유',
-  shareFailed: '공유하지 못했어요. 다시 시도해 주세요.',
-  linkCopied: '링크를 복사했어요',
-  openInApp: '앱에서 열기',
   copyNoticeNo: '공고 번호 복사',
   checked: '{{ago}}에 확인한 정보예요.',
 }

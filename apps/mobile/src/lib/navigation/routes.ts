@@ -18,6 +18,10 @@ export type RootRoutes = {
   PlaceMap: { shelterId: string }
   /** Those of the screen that opened it, which is where a reload on the web leads. */
   PhotoViewer: { noticeNo?: string; postId?: string } | undefined
+  SharedAnimal: { code: string }
+  SharedPicks: { a?: string | string[] } | undefined
+  /** The link's query, unchecked. */
+  SharedSearch: Record<string, string | string[] | null> | undefined
   NotFound: undefined
   SignIn: undefined
   Nickname: undefined

@@ -7,7 +7,8 @@ export async function shareLink(title: string, url: string): Promise<'shared' | 
     return 'copied'
   }
   await navigator.share({ title, url }).catch((error: Error) => {
-    if (error.name !== 'AbortError') throw error
+    // The user closed the sheet, or tapped again while it was opening.
+    if (!['AbortError', 'InvalidStateError'].includes(error.name)) throw error
   })
   return 'shared'
 }

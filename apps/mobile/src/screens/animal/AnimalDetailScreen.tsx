@@ -12,6 +12,7 @@ import { Screen } from '@/components/ui/Screen'
 import { HeartButton } from '@/components/wishlist/HeartButton'
 import { useAnimal } from '@/hooks/animal/use-animal'
 import { useAnimalWords } from '@/hooks/animal/use-animal-words'
+import { usePosterUntil } from '@/hooks/sharing/use-poster-until'
 import type { ScreenProps } from '@/lib/navigation/routes'
 import { showFailure } from '@/store/ui/toast'
 import { useLargeText } from '@/theme'
@@ -19,6 +20,7 @@ import { useLargeText } from '@/theme'
 export function AnimalDetailScreen({ route }: ScreenProps<'AnimalDetail'>) {
   const { t } = useTranslation()
   const { animal, syncedAt, query } = useAnimal(route.params.noticeNo)
+  usePosterUntil(animal !== undefined || query.isError)
   if (!animal) return <Pending subject="animal" title={t('detail.title')} query={query} />
   return (
     // A link can give this screen another animal, which starts at its top.

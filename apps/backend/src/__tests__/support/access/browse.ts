@@ -10,6 +10,7 @@ export const browseAccess = {
   'GET /facets/names': [anyone(200)],
   'GET /suggestions': [anyone(200)],
   'GET /counts': [anyone(200)],
+  'GET /shared-animals': [anyone(200), () => ({ path: '/shared-animals?a=1' })],
   'GET /photos/:noticeNo/cover.jpg': [anyone(200), animal],
   'GET /photos/:noticeNo/:photoId': [anyone(200), ({ animal }) => ({ path: animal.imageUrls[0] })],
   'POST /animals/lookup': [anyone(200), scene => ({ body: { items: [animal(scene).params] } })],

@@ -1,6 +1,7 @@
 import type { AnimalFilter } from '@adoption/shared'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
+import { ShareSearch } from '@/components/sharing/ShareSearch'
 import { Button } from '@/components/ui/Button'
 import { Dialog } from '@/components/ui/Dialog'
 import { TextField } from '@/components/ui/TextField'
@@ -49,6 +50,7 @@ export function NameDialog({ filter, onClose }: Props) {
         enterKeyHint="done"
       />
       <Button label={t('common.save')} onPress={save} />
+      <ShareSearch filter={filter} />
       {kept && (
         <Button
           variant="danger"

@@ -1,0 +1,22 @@
+import type { AnimalFilter } from '@adoption/shared'
+import Share2 from 'lucide-react-native/icons/share-2'
+import { useTranslation } from 'react-i18next'
+import { Button } from '@/components/ui/Button'
+import { useFilterName } from '@/hooks/browse/use-filter-chips'
+import { useShare } from '@/hooks/sharing/use-share'
+import { searchPath } from '@/lib/sharing/paths'
+
+/** A search is sent in the words of its chips. The name that its owner gave it stays private. */
+export function ShareSearch({ filter }: { readonly filter: AnimalFilter }) {
+  const { t } = useTranslation()
+  const words = useFilterName(filter)
+  const share = useShare()
+  return (
+    <Button
+      variant="secondary"
+      icon={Share2}
+      label={t('sharing.search.share')}
+      onPress={() => share(words, searchPath(filter))}
+    />
+  )
+}

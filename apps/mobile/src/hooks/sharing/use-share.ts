@@ -1,0 +1,41 @@
+import { MAX_SHARED_ANIMALS, type Animal } from '@adoption/shared'
+import { animalTitle } from '@adoption/shared/i18n'
+import { useTranslation } from 'react-i18next'
+import { useAbout } from '@/hooks/network/use-about'
+import { useLanguage } from '@/i18n'
+import { serverUrl } from '@/lib/network/server-url'
+import { animalPath, picksPath } from '@/lib/sharing/paths'
+import { shareLink } from '@/lib/sharing/share-link'
+import { useToday } from '@/store/device/today'
+import { showToast } from '@/store/ui/toast'
+
+/** Shares a path of the server. A browser allows that only straight from a tap. */
+export function useShare() {
+  const { t } = useTranslation()
+  const origin = useAbout()?.publicUrl ?? serverUrl
+  return (title: string, path: string) =>
+    void shareLink(title, origin + path).then(
+      outcome => outcome === 'copied' && showToast(t('sharing.linkCopied')),
+      () => showToast(t('sharing.failed'))
+    )
+}
+
+/** Shares one animal or a handful. The link names them, and holds nothing else. */
+export function useShareAnimals() {
+  const { t } = useTranslation()
+  const language = useLanguage()
+  const today = useToday()
+  const share = useShare()
+
+  return function shareAnimals(animals: Animal[]) {
+    const [first] = animals
+    const total = animals.length
+    if (total > MAX_SHARED_ANIMALS) {
+      showToast(t('sharing.picks.tooMany', { most: MAX_SHARED_ANIMALS }))
+    } else if (total > 1) {
+      share(t('sharing.picks.message', { total }), picksPath(animals))
+    } else if (first) {
+      share(`${animalTitle(first, t, language, today)} · ${first.shelter.name}`, animalPath(first))
+    }
+  }
+}

@@ -1,0 +1,3 @@
+// Only a web page has a poster.
+export function removePosterSoon() {}
+export function limitPoster() {}

@@ -1,0 +1,3 @@
+export { SharedAnimalScreen } from './SharedAnimalScreen'
+export { SharedPicksScreen } from './SharedPicksScreen'
+export { SharedSearchScreen } from './SharedSearchScreen'
