@@ -56,7 +56,7 @@ test('those found together link to each other, and Back returns after a double t
   await addAnimal(server, { ...whiteDog(5, '들꽃 공원'), status: 'adopted' })
   await page.clock.fastForward('01:00')
   await expect(shown(page, /^2 others came in/)).toBeVisible()
-  await expect(tiles(page)).toHaveText([/4\skg/, /5\skg.*Adopted/])
+  await expect(tiles(page)).toHaveText([/4\skg/, /5\skg.*\sAdopted/])
 
   await tiles(page)
     .first()

@@ -1,10 +1,11 @@
 import { api, isInCare, type Animal } from '@adoption/shared'
-import { keepPreviousData, useQuery } from '@tanstack/react-query'
+import { useQuery } from '@tanstack/react-query'
 import { request } from '@/lib/network/api'
 import { markConfirmed } from '@/store/animal/confirm'
 import { keepAnimals, keysOf } from '@/store/animal/copies'
 import { knownFreshness } from '@/store/animal/freshness'
 import { useFollowed } from './use-copies'
+import { useNewEdition } from './use-new-edition'
 
 const useAnimalsOf = (noticeNos: string[] = []) =>
   useFollowed(noticeNos).flatMap(copy => copy?.animal ?? [])
@@ -12,11 +13,9 @@ const useAnimalsOf = (noticeNos: string[] = []) =>
 const isAvailable = (animal: Animal) => isInCare(animal) && !animal.missingSince
 
 /** The server says which animals are related. They are shown from the device's copies. */
-export function useRelated({ noticeNo, foundWithCount }: Animal) {
+export function useRelated(noticeNo: string) {
   const query = useQuery({
-    // With the count, so that a littermate who is registered later joins the others.
-    queryKey: ['related', noticeNo, foundWithCount],
-    placeholderData: keepPreviousData,
+    queryKey: ['related', noticeNo],
     refetchOnWindowFocus: false,
     async queryFn({ signal }) {
       const freshness = await knownFreshness()
@@ -28,6 +27,7 @@ export function useRelated({ noticeNo, foundWithCount }: Animal) {
       return { foundWith: keysOf(foundWith), similar: keysOf(similar) }
     },
   })
+  useNewEdition(query.refetch)
   return {
     query,
     foundWith: useAnimalsOf(query.data?.foundWith),

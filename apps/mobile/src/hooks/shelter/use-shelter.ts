@@ -1,9 +1,8 @@
 import { api } from '@adoption/shared'
 import { useQuery } from '@tanstack/react-query'
-import { useEffect } from 'react'
+import { useNewEdition } from '@/hooks/animal/use-new-edition'
 import { request } from '@/lib/network/api'
 import { useCopies, type Copies } from '@/store/animal/copies'
-import { useFreshness } from '@/store/animal/freshness'
 
 const savedShelter = (copies: Copies, id: string) =>
   [...copies.values()]
@@ -18,15 +17,6 @@ export function useShelter(id: string) {
     refetchOnWindowFocus: false,
     queryFn: ({ signal }) => request(api.getShelter, { params: { id } }, { signal }),
   })
-  const { data, refetch } = query
-
-  useEffect(
-    () =>
-      useFreshness.subscribe((freshness, before) => {
-        if (before && freshness?.edition !== before.edition) void refetch()
-      }),
-    [refetch]
-  )
-
-  return { shelter: useCopies(copies => data ?? savedShelter(copies, id)), query }
+  useNewEdition(query.refetch)
+  return { shelter: useCopies(copies => query.data ?? savedShelter(copies, id)), query }
 }

@@ -9,7 +9,7 @@ import { TileGrid } from './TileGrid'
 
 export function FoundTogether({ animal, related: { foundWith, query } }: RelatedProps) {
   const { t } = useTranslation()
-  const count = animal.foundWithCount
+  const count = query.data ? foundWith.length : animal.foundWithCount
   if (count === 0) return null
   return (
     <Card title={t('detail.related.foundWith')} icon={HeartHandshake}>

@@ -63,7 +63,7 @@ test.each([
   ['08T18:00', {}, /^Closed for today/],
 ])('on January %s in Korea, a shelter with %j says %s', async (time, shelter, words) => {
   useNow.setState(Date.parse(`2027-01-${time}+09:00`))
-  await open(ShelterMapScreen, shelter)
+  await open(AnimalDetailScreen, shelter)
   expect(screen.getByTestId('opening')).toHaveTextContent(words)
 })
 
