@@ -11,6 +11,7 @@ let server, social
 let daysAhead = 0
 const logLines = []
 const fetched = vi.spyOn(globalThis, 'fetch')
+afterAll(() => fetched.mockRestore())
 
 beforeAll(async () => {
   const log = pino({}, { write: line => logLines.push(line) })
