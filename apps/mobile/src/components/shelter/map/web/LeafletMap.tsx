@@ -33,7 +33,9 @@ export function LeafletMap({ lat, lng, name, still }: PinMapProps) {
       zoomControl: false,
     })
     drawn.current = map
-    map.attributionControl.setPrefix(false)
+    const credit = map.attributionControl.setPrefix(false).getContainer()
+    if (credit)
+      Object.assign(credit.style, { color: colors.textSecondary, background: colors.card })
     if (tiles) {
       L.tileLayer(tiles.url, { attribution: element(tiles.attribution).outerHTML }).addTo(map)
     } else {
@@ -61,13 +63,10 @@ export function LeafletMap({ lat, lng, name, still }: PinMapProps) {
       keyboard: false,
       zIndexOffset: 1000,
     }).addTo(map)
-    const controls: L.Control[] = [map.attributionControl]
     if (!still) {
       marker.bindTooltip(element(name), { permanent: true, direction: 'top', offset: [0, -38] })
-      controls.push(L.control.scale({ position: 'topright', imperial: false }).addTo(map))
+      L.control.scale({ position: 'topright', imperial: false }).addTo(map)
     }
-    const themed = { color: colors.textSecondary, background: colors.card, textShadow: 'none' }
-    for (const control of controls) Object.assign(control.getContainer()?.style ?? {}, themed)
     // Leaflet notices only the window's size, and a list sizes its header late.
     const resizes = new ResizeObserver(() => map.invalidateSize())
     resizes.observe(frame.current)
