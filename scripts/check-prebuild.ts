@@ -22,7 +22,7 @@ const found = (text: string, pattern: RegExp) =>
 
 await describe('the native projects that `expo prebuild` writes', () => {
   before(() => {
-    for (const entry of ['app.config.ts', 'package.json', 'assets', 'locales']) {
+    for (const entry of ['app.config.ts', 'package.json', 'assets', 'locales', 'plugins']) {
       cpSync(join('apps/mobile', entry), join(copy, entry), { recursive: true })
     }
     symlinkSync(resolve('node_modules'), join(copy, 'node_modules'))
@@ -85,6 +85,7 @@ await describe('the native projects that `expo prebuild` writes', () => {
     const used = [
       'NSCameraUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      'NSPhotoLibraryAddUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]
     const strings = (language: string) =>
@@ -101,6 +102,17 @@ await describe('the native projects that `expo prebuild` writes', () => {
   test('iOS may check for alerts in the background', () => {
     assert.match(read(`${IOS}/Info.plist`), /<string>processing</)
     assert.match(read(`${IOS}/Info.plist`), /com\.expo\.modules\.backgroundtask\.processing/)
+  })
+
+  test('iOS starts JavaScript without a scene, by a call that React Native declares', () => {
+    assert.match(
+      read(`${IOS}/AppDelegate.swift`),
+      /let factory = .*initializeReactHost\(\s*launchOptions:.*bundleConfiguration:.*devMenuConfiguration:.*return super/s
+    )
+    assert.match(
+      read('node_modules/react-native/Libraries/AppDelegate/RCTRootViewFactory.h'),
+      /initializeReactHostWithLaunchOptions:.*\s+bundleConfiguration:.*\s+devMenuConfiguration:.*;/
+    )
   })
 
   test("Android asks only for what is used, with its libraries' manifests merged in", () => {

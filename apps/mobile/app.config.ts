@@ -28,6 +28,8 @@ export default {
     associatedDomains: linkHosts?.map(host => `applinks:${host}`),
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    // Without it, Save Image in the share sheet ends the app.
+    infoPlist: { NSPhotoLibraryAddUsageDescription: english.ios.NSPhotoLibraryAddUsageDescription },
   },
   android: {
     package: appId,
@@ -52,6 +54,7 @@ export default {
   },
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: brand },
   plugins: [
+    './plugins/background-launch',
     'expo-background-task',
     [
       'expo-image-picker',

@@ -2,9 +2,11 @@ import { isCutShort } from '@adoption/shared'
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native'
 import { createURL } from 'expo-linking'
 import { serverUrl } from '@/lib/network/server-url'
+import { incomingLinks } from '@/lib/platform/incoming-links'
 import type { RootRoutes } from '@/lib/navigation/routes'
 
 export const linking: LinkingOptions<RootRoutes> = {
+  ...incomingLinks,
   prefixes: [createURL('/'), 'adoption://', serverUrl],
   // Not a `*` screen, which matches no link that is cut in the middle of an escape.
   getStateFromPath(link, config) {
