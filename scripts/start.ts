@@ -27,6 +27,9 @@ async function startForPhone() {
   const expoEnv = {
     EXPO_PUBLIC_API_URL: url,
     REACT_NATIVE_PACKAGER_HOSTNAME: new URL(url).hostname,
+    // Offline, Expo does not say who is logged in, and Expo Go on an iPhone refuses the project.
+    EXPO_OFFLINE: '0',
+    EXPO_NO_DEPENDENCY_VALIDATION: '1',
   }
   // Expo takes over the terminal's Ctrl-C, so whichever ends first ends the other.
   await Promise.race([
