@@ -3,6 +3,7 @@ import expo from 'eslint-config-expo/flat.js'
 import { defineConfig, globalIgnores } from 'eslint/config'
 import globals from 'globals'
 import typescript from 'typescript-eslint'
+import { hermesRules } from './scripts/lib/hermes-rules.js'
 
 // ESLint takes one copy of a plugin, and Expo's config brings its own.
 const imports = expo.find(config => config.plugins?.import).plugins.import
@@ -84,5 +85,10 @@ export default defineConfig(
     ignores: [...TESTS, 'apps/backend/src/cli/{adoption,demo}.ts'],
     rules: { 'no-restricted-imports': ['error', { patterns: ['@adoption/stand-in'] }] },
   },
-  { files: ['apps/mobile/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } }
+  {
+    files: ['{apps/mobile,packages/shared}/src/**/*.{ts,tsx}'],
+    ignores: [...TESTS, '**/*.web.*', '**/web/**'],
+    rules: hermesRules,
+  },
+  { files: ['apps/mobile/**/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } }
 )

@@ -1,6 +1,6 @@
 import { QueryClient, useQuery } from '@tanstack/react-query'
 import type { ImageProps } from 'expo-image'
-import { downloadPhoto } from '@/lib/gallery/photo-queue'
+import { downloadPhoto } from '@/lib/gallery/photo-queue.web'
 
 // Its own client, since the app's is saved on every change.
 const downloads = new QueryClient({
