@@ -18,7 +18,7 @@ function useColumns() {
     : Math.max(1, Math.floor(width / NARROWEST.large))
 }
 
-type Cell = Animal | { interlude: ReactElement }
+type Cell = Animal | { interlude: true }
 
 export type AnimalGridRef = FlashListRef<Cell>
 
@@ -49,16 +49,18 @@ const dismissingKeyboard =
 /** Animal cards, in as many columns as the window has room for. */
 export function AnimalGrid({ data, renderCard = plainCard, interlude, ...props }: AnimalGridProps) {
   const columns = useColumns()
+  const hasInterlude = Boolean(interlude)
+  // FlashList reports the end again for every new array, which would retry a failed page for ever.
   const cells = useMemo(() => {
-    if (!data?.length || !interlude) return data
+    if (!data?.length || !hasInterlude) return data
     const at = ROWS_BEFORE_INTERLUDE * columns
-    return [...data.slice(0, at), { interlude }, ...data.slice(at)]
-  }, [data, interlude, columns])
+    return [...data.slice(0, at), { interlude: true } as const, ...data.slice(at)]
+  }, [data, hasInterlude, columns])
   const renderItem = useCallback(
     ({ item }: { item: Cell }) => (
-      <View style={styles.cell}>{'interlude' in item ? item.interlude : renderCard(item)}</View>
+      <View style={styles.cell}>{'interlude' in item ? interlude : renderCard(item)}</View>
     ),
-    [renderCard]
+    [interlude, renderCard]
   )
   return (
     <PullList<Cell>
