@@ -19,4 +19,8 @@ const project = platform => {
   }
 }
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 60_000 }
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  globalSetup: '<rootDir>/src/__tests__/whole-app/server/global-setup.js',
+  testTimeout: 60_000,
+}

@@ -5,7 +5,14 @@ import globals from 'globals'
 const message = 'Phones lack it: see docs/phone-builds.md.'
 
 /** Arrays have the last two, and typed arrays do not. */
-const METHODS = ['formatRange', 'formatRangeToParts', 'formatToParts', 'toSorted', 'toReversed', 'with']
+const METHODS = [
+  'formatRange',
+  'formatRangeToParts',
+  'formatToParts',
+  'toSorted',
+  'toReversed',
+  'with',
+]
 
 const INTL = ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales']
 
