@@ -1,5 +1,6 @@
 import type { AnimalFilter } from '@adoption/shared'
 import Share2 from 'lucide-react-native/icons/share-2'
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/Button'
 import { useFilterName } from '@/hooks/browse/use-filter-chips'
@@ -11,12 +12,15 @@ export function ShareSearch({ filter }: { readonly filter: AnimalFilter }) {
   const { t } = useTranslation()
   const words = useFilterName(filter)
   const share = useShare()
+  // The dialog around this button dims the toast.
+  const [copied, setCopied] = useState(false)
+  const send = async () => setCopied((await share(words, searchPath(filter))) === 'copied')
   return (
     <Button
       variant="secondary"
       icon={Share2}
-      label={t('sharing.search.share')}
-      onPress={() => share(words, searchPath(filter))}
+      label={t(copied ? 'sharing.copied' : 'sharing.search.share')}
+      onPress={() => void send()}
     />
   )
 }

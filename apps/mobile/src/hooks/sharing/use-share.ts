@@ -13,11 +13,11 @@ import { showToast } from '@/store/ui/toast'
 export function useShare() {
   const { t } = useTranslation()
   const origin = useAbout()?.publicUrl ?? serverUrl
-  return (title: string, path: string) =>
-    void shareLink(title, origin + path).then(
-      outcome => outcome === 'copied' && showToast(t('sharing.linkCopied')),
-      () => showToast(t('sharing.failed'))
-    )
+  return async function share(title: string, path: string) {
+    const outcome = await shareLink(title, origin + path).catch(() => 'failed' as const)
+    if (outcome !== 'shared') showToast(t(`sharing.${outcome}`))
+    return outcome
+  }
 }
 
 /** Shares one animal or a handful. The link names them, and holds nothing else. */
@@ -33,9 +33,12 @@ export function useShareAnimals() {
     if (total > MAX_SHARED_ANIMALS) {
       showToast(t('sharing.picks.tooMany', { most: MAX_SHARED_ANIMALS }))
     } else if (total > 1) {
-      share(t('sharing.picks.message', { total }), picksPath(animals))
+      void share(t('sharing.picks.message', { total }), picksPath(animals))
     } else if (first) {
-      share(`${animalTitle(first, t, language, today)} · ${first.shelter.name}`, animalPath(first))
+      void share(
+        `${animalTitle(first, t, language, today)} · ${first.shelter.name}`,
+        animalPath(first)
+      )
     }
   }
 }

@@ -1,7 +1,7 @@
 export const en = {
   share: 'Share',
   failed: 'Could not share. Try again.',
-  linkCopied: 'Link copied',
+  copied: 'Link copied',
   openInApp: 'Open in the app',
   search: { share: 'Share this search', title: 'Shared search' },
   picks: {
@@ -16,7 +16,7 @@ export const en = {
 export const ko: typeof en = {
   share: '공유',
   failed: '공유하지 못했어요. 다시 시도해 주세요.',
-  linkCopied: '링크를 복사했어요',
+  copied: '링크를 복사했어요',
   openInApp: '앱에서 열기',
   search: { share: '이 검색 공유', title: '공유받은 검색' },
   picks: {
