@@ -1,7 +1,7 @@
 import { api } from '@adoption/shared'
-import NetInfo from '@react-native-community/netinfo'
 import { request } from './api'
 import { connection } from './connection'
+import { watchNetwork } from './watch-network'
 
 const PROBE_EVERY_MS = 4000
 
@@ -13,10 +13,8 @@ export function watchConnection() {
     if (deviceOnline && !serverReachable) request(api.getAbout, {}).catch(() => {})
   }
 
-  // Left on, NetInfo tests the network by calling Google.
-  NetInfo.configure({ reachabilityShouldRun: () => false })
-  const stopListening = NetInfo.addEventListener(({ isConnected }) => {
-    connection.setState({ deviceOnline: isConnected !== false })
+  const stopListening = watchNetwork(deviceOnline => {
+    connection.setState({ deviceOnline })
     probe()
   })
   const timer = setInterval(probe, PROBE_EVERY_MS)
