@@ -23,15 +23,19 @@ export function Option({ role = 'button', label, chosen, count, onPress, ...look
   const { t } = useTranslation()
   const styles = useStyles()
   const countId = useId()
+  const figure = count === undefined ? '' : numbers.format(count)
+  // A choice keeps its name while its count changes.
+  const isChoice = role !== 'button'
   return (
     <Pressable
       role={role}
-      aria-label={label}
-      aria-checked={role === 'button' ? undefined : Boolean(chosen)}
-      {...(count !== undefined && {
-        accessibilityHint: t('browse.total', { count }),
-        'aria-describedby': countId,
-      })}
+      aria-label={isChoice || !figure ? label : `${label}, ${figure}`}
+      aria-checked={isChoice ? Boolean(chosen) : undefined}
+      {...(isChoice &&
+        count !== undefined && {
+          accessibilityHint: t('browse.total', { count }),
+          'aria-describedby': countId,
+        })}
       onPress={() => {
         tapHaptic()
         onPress()
@@ -41,7 +45,7 @@ export function Option({ role = 'button', label, chosen, count, onPress, ...look
       {look.children}
       {count !== undefined && (
         <Text id={countId} variant="caption" color={chosen ? 'brandText' : 'textSecondary'}>
-          {numbers.format(count)}
+          {figure}
         </Text>
       )}
     </Pressable>

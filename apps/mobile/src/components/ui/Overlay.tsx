@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { createContext, use, useEffect, useState, type ReactNode } from 'react'
 import { Modal } from 'react-native'
 
 export interface OverlayProps {
@@ -7,8 +7,18 @@ export interface OverlayProps {
   readonly children: ReactNode
 }
 
+/** Tells the overlay below that another lies over it, so that screen readers pass it by. */
+const Cover = createContext<((covered: boolean) => void) | null>(null)
+
 /** Covers the whole window while mounted, and brings Android's Back, Escape and a focus trap. */
 export function Overlay({ title, onClose, children }: OverlayProps) {
+  const [covered, setCovered] = useState(false)
+  const coverBelow = use(Cover)
+  useEffect(() => {
+    coverBelow?.(true)
+    return () => coverBelow?.(false)
+  }, [coverBelow])
+
   return (
     <Modal
       transparent
@@ -17,9 +27,10 @@ export function Overlay({ title, onClose, children }: OverlayProps) {
       // iOS would otherwise turn every sheet and dialog upright.
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
+      aria-hidden={covered || undefined}
       onRequestClose={onClose}
     >
-      {children}
+      <Cover value={setCovered}>{children}</Cover>
     </Modal>
   )
 }

@@ -166,7 +166,7 @@ export const ko: typeof en = {
     months_zero: '1개월 미만',
     months_one: '1개월',
     months_other: '{{count}}개월',
-    growing: '크는 중',
+    growing: '더 자라요',
     foundWith_one: '{{date}} 1마리와 함께 구조',
     foundWith_other: '{{date}} {{count}}마리와 함께 구조',
     away: '약 {{km}}km 거리',

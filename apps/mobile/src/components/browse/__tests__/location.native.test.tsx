@@ -5,6 +5,10 @@ import { atlas } from '@/lib/browse/__tests__/atlas'
 import { queryClient } from '@/lib/cache/query-client'
 import { DistrictField } from '../sheet/place/DistrictField'
 
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}))
 jest.mock('expo-location', () => ({
   ...jest.requireActual('expo-location'),
   requestForegroundPermissionsAsync: jest.fn(),
