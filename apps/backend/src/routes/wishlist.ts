@@ -11,5 +11,9 @@ export const wishlistRoutes = ({ wishlist }: Services) => [
     wishlist.remove(member.id, { ...params, ...query })
   ),
   route(api.mergeWishlist, ({ member, body }) => wishlist.merge(member.id, body.items)),
+  route(api.listNotes, ({ member }) => wishlist.notes.list(member.id)),
+  route(api.editNote, ({ member, params, body }) =>
+    wishlist.notes.edit(member.id, { ...params, ...body })
+  ),
   route(api.lookUpAnimals, async ({ body }) => ({ items: await wishlist.lookUp(body.items) })),
 ]

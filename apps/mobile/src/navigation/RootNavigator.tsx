@@ -21,6 +21,8 @@ const PlaceMap = onDemand(async () => (await animalScreens()).PlaceMapScreen)
 const SharedAnimal = onDemand(async () => (await animalScreens()).SharedAnimalScreen)
 const SharedPicks = onDemand(async () => (await animalScreens()).SharedPicksScreen)
 const SharedSearch = onDemand(async () => (await animalScreens()).SharedSearchScreen)
+const AnimalNote = onDemand(async () => (await animalScreens()).NoteScreen)
+const Compare = onDemand(async () => (await animalScreens()).CompareScreen)
 const PhotoViewer = onDemand(
   async () => (await import('@/screens/gallery/PhotoViewerScreen')).PhotoViewerScreen
 )
@@ -99,6 +101,8 @@ export function RootNavigator() {
         <Stack.Screen name="SharedPicks" component={SharedPicks} />
         <Stack.Screen name="SharedSearch" component={SharedSearch} />
         <Stack.Screen name="PhotoViewer" component={PhotoViewer} options={overlay} />
+        <Stack.Screen name="AnimalNote" component={AnimalNote} />
+        <Stack.Screen name="Compare" component={Compare} />
         <Stack.Screen name="SignIn" component={SignIn} />
         <Stack.Screen name="Nickname" component={Nickname} />
         <Stack.Screen name="PostDetail" component={PostDetail} />

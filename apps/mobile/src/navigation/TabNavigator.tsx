@@ -10,11 +10,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Icon } from '@/components/ui/Icon'
 import { useUnreadCount } from '@/hooks/alerts/use-unread-count'
 import { AnimalListScreen } from '@/screens/browse/AnimalListScreen'
-import { WishlistScreen } from '@/screens/wishlist/WishlistScreen'
 import { useColors } from '@/theme'
 import { onDemand } from '@/components/ui/on-demand'
 import type { TabRoutes } from '@/lib/navigation/routes'
 
+const Wishlist = onDemand(async () => (await import('@/screens/animal')).WishlistScreen)
 const Alerts = onDemand(async () => (await import('@/screens/alerts/AlertsScreen')).AlertsScreen)
 const Feed = onDemand(async () => (await import('@/screens/feed/FeedScreen')).FeedScreen)
 const Profile = onDemand(
@@ -78,7 +78,7 @@ export function TabNavigator() {
       })}
     >
       <Tab.Screen name="Animals" component={AnimalListScreen} />
-      <Tab.Screen name="Wishlist" component={WishlistScreen} />
+      <Tab.Screen name="Wishlist" component={Wishlist} />
       <Tab.Screen
         name="Alerts"
         component={Alerts}

@@ -39,6 +39,12 @@ export const linking: LinkingOptions<RootRoutes> = {
       SharedPicks: 'picks',
       SharedSearch: 'search',
       NotFound: 'not-found',
+      AnimalNote: 'animals/:noticeNo/note',
+      Compare: {
+        path: 'compare',
+        parse: { animals: (keys: string) => keys.split(',') },
+        stringify: { animals: (keys: string[]) => keys.join() },
+      },
       SignIn: 'sign-in',
       Nickname: 'nickname',
       PostDetail: 'posts/:postId',

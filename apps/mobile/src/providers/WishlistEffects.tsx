@@ -5,25 +5,32 @@ import { onForeignWrite } from '@/lib/platform/on-foreign-write'
 import { onMemberEvent, onSocketConnect } from '@/lib/network/socket'
 import { onAccountDeleted, useSession } from '@/store/account/session'
 import { wishlist } from '@/store/wishlist'
-import { localSlot } from '@/store/wishlist/engine/format'
+import { notebook } from '@/store/wishlist/notes'
 
-function followSession() {
-  const { restored, member, token } = useSession.getState()
-  if (restored) wishlist.setSession(member && token ? { memberId: member.id, token } : null)
+/** Returns the ways to stop. */
+function keepSynced(list: typeof wishlist | typeof notebook) {
+  function followSession() {
+    const { restored, member, token } = useSession.getState()
+    if (restored) list.setSession(member && token ? { memberId: member.id, token } : null)
+  }
+  followSession()
+  return [
+    // Not through a render: no frame may show one member's hearts or notes to the next.
+    useSession.subscribe(followSession),
+    onAccountDeleted(list.forget),
+    onSocketConnect(list.reconnected),
+    onForeground(list.reconnected),
+    onOnlineChange(online => online && list.reconnected()),
+    onForeignWrite(list.localKey, () => void list.reread()),
+  ]
 }
 
 export function WishlistEffects() {
   useEffect(() => {
-    followSession()
     const stops = [
-      // Not through a render: no frame may show one member's hearts to the next.
-      useSession.subscribe(followSession),
-      onAccountDeleted(wishlist.forget),
+      ...[wishlist, notebook].flatMap(keepSynced),
       onMemberEvent('wishlistChanged', wishlist.receiveUpdate),
-      onSocketConnect(wishlist.reconnected),
-      onForeground(wishlist.reconnected),
-      onOnlineChange(online => online && wishlist.reconnected()),
-      onForeignWrite(localSlot.key, () => void wishlist.reread()),
+      onMemberEvent('notesChanged', notebook.receiveUpdate),
     ]
     return () => stops.forEach(stop => stop())
   }, [])

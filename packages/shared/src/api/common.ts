@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import { countCharacters } from '../rules/text'
 
 export const PAGE_SIZE = 20
 export const MAX_PAGE_SIZE = 100
@@ -15,6 +16,21 @@ export const textSchema = z
   .trim()
   .normalize('NFC')
   .refine(text => !/[\0\p{Surrogate}]/u.test(text), 'Contains a character that is not text')
+
+/** The longest emoji takes 15 code units. */
+const UNITS_PER_CHARACTER = 16
+
+export function textUpTo(characters: number) {
+  const error = `Must be at most ${characters} characters`
+  return (
+    z
+      .string()
+      .max(characters * UNITS_PER_CHARACTER, { error, abort: true })
+      // A run of empty lines would push everything else off the screen.
+      .overwrite(text => text.replace(/\n\s*\n/g, '\n\n'))
+      .pipe(textSchema.refine(text => countCharacters(text) <= characters, error))
+  )
+}
 
 export const keySchema = textSchema.min(1).max(100)
 

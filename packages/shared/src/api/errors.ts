@@ -15,6 +15,7 @@ export const errorStatuses = {
   not_found: 404,
   nickname_taken: 409,
   wishlist_full: 409,
+  notes_full: 409,
   subscription_exists: 409,
   subscription_limit: 409,
   too_large: 413,

@@ -1,7 +1,6 @@
 import { z } from 'zod'
-import { countCharacters } from '../rules/text'
 import { animalSchema } from './animal'
-import { instantSchema, keySchema, pageOf, pageQuerySchema, textSchema } from './common'
+import { instantSchema, keySchema, pageOf, pageQuerySchema, textUpTo } from './common'
 import type { Endpoints } from './endpoint'
 import { photoQuerySchema, photoSetSchema } from './gallery'
 
@@ -12,21 +11,6 @@ export const MAX_UPLOAD_MB = 10
 export const MAX_UPLOAD_BYTES = MAX_UPLOAD_MB * 1024 * 1024
 export const UPLOAD_LONG_EDGE = 1600
 export const REPORTS_TO_HIDE = 3
-
-/** The longest emoji takes 15 code units. */
-const UNITS_PER_CHARACTER = 16
-
-function textUpTo(characters: number) {
-  const error = `Must be at most ${characters} characters`
-  return (
-    z
-      .string()
-      .max(characters * UNITS_PER_CHARACTER, { error, abort: true })
-      // A run of empty lines would push everything else off the screen.
-      .overwrite(text => text.replace(/\n\s*\n/g, '\n\n'))
-      .pipe(textSchema.refine(text => countCharacters(text) <= characters, error))
-  )
-}
 
 export const postTextSchema = textUpTo(MAX_POST_LENGTH)
 

@@ -1,10 +1,12 @@
-import { wishlistItems, wishlistReceipts, wishlists } from '../../db/schema/wishlist'
+import { getTableName } from 'drizzle-orm'
+import * as tables from '../../db/schema/wishlist'
 
 /** Puts every member back to having never had a wishlist. */
 export async function emptyWishlists(server) {
-  for (const table of [wishlistItems, wishlistReceipts, wishlists]) {
-    await server.services.context.db.delete(table)
-  }
+  const deletions = Object.values(tables)
+    .map(getTableName)
+    .map(name => `no_${name} as (delete from ${name})`)
+  await server.services.context.database.executeSql(`with ${deletions.join()} select`)
 }
 
 /** The first so many animals of the list, closed ones included. */
@@ -21,7 +23,7 @@ export async function listAnimals(server, count, stage = 'any') {
   return animals.slice(0, count)
 }
 
-/** One member's wishlist calls. `query` holds `device`, `sequence` and `addedAt`. */
+/** One member's wishlist calls. `query` holds such as `device`, `sequence` and `ageMs`. */
 export function wishlistOf(server, { token }) {
   const write =
     method =>
@@ -37,6 +39,9 @@ export function wishlistOf(server, { token }) {
     keys: async () => (await get()).items.map(item => item.noticeNo),
     add: write('PUT'),
     remove: write('DELETE'),
+    notes: async () => (await server.call('GET', '/notes', { token })).body.items,
+    note: ({ noticeNo }, body) =>
+      server.call('PATCH', `/notes/${encodeURIComponent(noticeNo)}`, { token, body }),
     merge: items =>
       server.call('POST', '/wishlist/merge', {
         token,
@@ -50,4 +55,11 @@ export function wishlistOf(server, { token }) {
         },
       }),
   }
+}
+
+/** Gives each of these animals the same note, without a call for each. */
+export function fillNotes(server, { id: userId }, animals, text) {
+  const note = { userId, texts: [text], step: 'interested', addedAt: new Date(), receipts: [] }
+  const rows = animals.map(({ noticeNo }) => ({ ...note, noticeNo }))
+  return server.services.context.db.insert(tables.wishlistNotes).values(rows)
 }

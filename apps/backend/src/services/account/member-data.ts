@@ -9,7 +9,13 @@ import {
   subscriptions,
 } from '../../db/schema/alerts'
 import { comments, likes, posts, reports, uploads } from '../../db/schema/feed'
-import { wishlistItems, wishlistReceipts, wishlists } from '../../db/schema/wishlist'
+import {
+  wishlistItems,
+  wishlistNotes,
+  wishlistReceipts,
+  wishlists,
+  wishlistTaps,
+} from '../../db/schema/wishlist'
 
 interface Options {
   /** Where the column names a row of another table: that row's key, and its member. */
@@ -53,6 +59,8 @@ export const memberData = {
   wishlist: rowsBy(wishlistItems.userId),
   wishlistRevision: rowsBy(wishlists.userId),
   wishlistChanges: rowsBy(wishlistReceipts.userId),
+  wishlistTaps: rowsBy(wishlistTaps.userId),
+  notes: rowsBy(wishlistNotes.userId),
   subscriptions: rowsBy(subscriptions.userId),
   alertPrefs: rowsBy(alertPrefs.userId, { omit: [alertPrefs.unsubscribeToken] }),
   notifications: rowsBy(notifications.userId, { add: { news: newsInFull } }),

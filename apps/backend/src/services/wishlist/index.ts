@@ -18,9 +18,12 @@ import {
   readStandings,
   readWatchers,
 } from './items'
+import { createNotes } from './notes'
 import { keepReceipts, dropReplays, type Stamped } from './receipts'
+import { keepTaps, overruling, type Aged } from './taps'
 
-type Addition = Stamped & { addedAt?: string }
+type Tap = Stamped & Aged
+type Addition = Tap & { addedAt?: string }
 
 const keysOf = (items: { noticeNo: string }[]) => items.map(({ noticeNo }) => noticeNo)
 
@@ -31,10 +34,25 @@ const onceEach = <Item extends { noticeNo: string }>(items: Item[]) => [
 const full = (limit: number) =>
   new ApiError('wishlist_full', `This would take the wishlist past ${limit} animals`)
 
+/** Sorts out the taps on `known` animals, those that are `fresh`, and those that are the `latest`. */
+async function judge<Each extends Tap>(tx: Db, userId: string, taps: Each[], receivedAt: Date) {
+  const standings = await readStandings(tx, userId, keysOf(taps))
+  const known = taps.filter(({ noticeNo }) => standings.has(noticeNo))
+  const { meant, ...replays } = await dropReplays(tx, userId, known)
+  const latest = meant.flatMap(tap => {
+    const standing = standings.get(tap.noticeNo)
+    const dated = overruling(standing?.lastTap, tap, receivedAt)
+    return dated ? { tap, isListed: Boolean(standing?.addedAt), ...dated } : []
+  })
+  return { known, latest, ...replays }
+}
+
 export function createWishlist(
-  { db, now }: Context,
+  context: Context,
   { catalogue, realtime, sync }: { catalogue: Catalogue; realtime: Realtime; sync: Sync }
 ) {
+  const { db, now } = context
+
   /** A device's clock may be wrong. */
   function dateOf({ addedAt }: Addition) {
     const latest = now().getTime()
@@ -45,11 +63,13 @@ export function createWishlist(
   async function revise<Result>(
     userId: string,
     noticeNos: string[],
-    work: (tx: Db) => Promise<Result>
+    work: (tx: Db, receivedAt: Date) => Promise<Result>
   ) {
+    // Before any wait for the lock, which would make the tap seem later.
+    const receivedAt = now()
     const revised = await db.transaction(async tx => {
-      const revision = await nextRevision(tx, userId)
-      const result = await work(tx)
+      const revision = await nextRevision(tx, userId, 'revision')
+      const result = await work(tx, receivedAt)
       const standings = await readStandings(tx, userId, noticeNos)
       const update: WishlistUpdate = { revision, present: [], absent: [] }
       for (const noticeNo of noticeNos) {
@@ -66,16 +86,21 @@ export function createWishlist(
   }
 
   /** Adds all the known animals, or none if they would take the list past the limit. */
-  async function addWithin(limit: number, tx: Db, userId: string, additions: Addition[]) {
-    const standings = await readStandings(tx, userId, keysOf(additions))
-    const known = additions.filter(({ noticeNo }) => standings.has(noticeNo))
-    const { fresh, refusedBefore } = await dropReplays(tx, userId, known)
-    const rows = fresh
-      .filter(({ noticeNo }) => !standings.get(noticeNo)?.addedAt)
-      .map(addition => ({ userId, noticeNo: addition.noticeNo, addedAt: dateOf(addition) }))
+  async function addWithin(
+    limit: number,
+    tx: Db,
+    userId: string,
+    additions: Addition[],
+    receivedAt: Date
+  ) {
+    const { known, fresh, latest, refusedBefore } = await judge(tx, userId, additions, receivedAt)
+    const rows = latest
+      .filter(({ isListed }) => !isListed)
+      .map(({ tap }) => ({ userId, noticeNo: tap.noticeNo, addedAt: dateOf(tap) }))
     const fits = rows.length === 0 || (await countItems(tx, userId)) + rows.length <= limit
     if (fits && rows.length > 0) await insertItems(tx, rows)
-    await keepReceipts(tx, userId, fresh, { refused: !fits, receivedAt: now() })
+    if (fits) await keepTaps(tx, userId, latest)
+    await keepReceipts(tx, userId, fresh, { refused: !fits, receivedAt })
     return { refused: !fits || refusedBefore, known }
   }
 
@@ -90,31 +115,34 @@ export function createWishlist(
   })
 
   return {
+    notes: createNotes(context, realtime),
+
     list: (userId: string) => readSnapshot(db, userId),
 
     async add(userId: string, addition: Addition) {
       // A refusal is committed too: a late twin of this request must not succeed in its place.
-      const { update, result } = await revise(userId, [addition.noticeNo], tx =>
-        addWithin(MAX_WISHLIST_ITEMS, tx, userId, [addition])
+      const { update, result } = await revise(userId, [addition.noticeNo], (tx, at) =>
+        addWithin(MAX_WISHLIST_ITEMS, tx, userId, [addition], at)
       )
       if (result.known.length === 0) throw new ApiError('not_found', 'No such animal')
       if (result.refused) throw full(MAX_WISHLIST_ITEMS)
       return update
     },
 
-    async remove(userId: string, removal: Stamped) {
-      const { update } = await revise(userId, [removal.noticeNo], async tx => {
-        const { fresh } = await dropReplays(tx, userId, [removal])
-        await deleteItems(tx, userId, keysOf(fresh))
-        await keepReceipts(tx, userId, fresh, { refused: false, receivedAt: now() })
+    async remove(userId: string, removal: Tap) {
+      const { update } = await revise(userId, [removal.noticeNo], async (tx, receivedAt) => {
+        const { fresh, latest } = await judge(tx, userId, [removal], receivedAt)
+        if (latest.length > 0) await deleteItems(tx, userId, [removal.noticeNo])
+        await keepTaps(tx, userId, latest)
+        await keepReceipts(tx, userId, fresh, { refused: false, receivedAt })
       })
       return update
     },
 
     async merge(userId: string, items: Addition[]) {
       const additions = onceEach(items)
-      await revise(userId, keysOf(additions), async tx => {
-        const { refused } = await addWithin(MAX_MERGED_WISHLIST_ITEMS, tx, userId, additions)
+      await revise(userId, keysOf(additions), async (tx, at) => {
+        const { refused } = await addWithin(MAX_MERGED_WISHLIST_ITEMS, tx, userId, additions, at)
         // Rolled back, receipts and all, so that the same list can be offered again.
         if (refused) throw full(MAX_MERGED_WISHLIST_ITEMS)
       })

@@ -3,18 +3,18 @@ import type { WishlistSnapshot } from '@adoption/shared'
 import { and, desc, eq, inArray, sql } from 'drizzle-orm'
 import type { Db } from '../../db/database'
 import { animals } from '../../db/schema/animals'
-import { wishlistItems as items, wishlists } from '../../db/schema/wishlist'
+import { wishlistItems as items, wishlists, wishlistTaps as taps } from '../../db/schema/wishlist'
 
 /** Starts the member's next revision. Other writes to that list wait until this transaction ends. */
-export async function nextRevision(tx: Db, userId: string) {
+export async function nextRevision(tx: Db, userId: string, of: 'revision' | 'notesRevision') {
   const [row] = await tx
     .insert(wishlists)
-    .values({ userId, revision: 1 })
+    .values({ userId, [of]: 1 })
     .onConflictDoUpdate({
       target: wishlists.userId,
-      set: { revision: sql`${wishlists.revision} + 1` },
+      set: { [of]: sql`${wishlists[of]} + 1` },
     })
-    .returning({ revision: wishlists.revision })
+    .returning({ revision: wishlists[of] })
   assert(row)
   return row.revision
 }
@@ -42,12 +42,18 @@ export async function readSnapshot(db: Db, userId: string): Promise<WishlistSnap
   }
 }
 
-/** The known animals among these, each with the date it was added, or null if it is not listed. */
+/** The known animals among these, each with its last tap and, if it is listed, since when. */
 export async function readStandings(tx: Db, userId: string, noticeNos: string[]) {
   const rows = await tx
-    .select({ noticeNo: animals.noticeNo, status: animals.status, addedAt: items.addedAt })
+    .select({
+      noticeNo: animals.noticeNo,
+      status: animals.status,
+      addedAt: items.addedAt,
+      lastTap: taps,
+    })
     .from(animals)
     .leftJoin(items, and(eq(items.noticeNo, animals.noticeNo), eq(items.userId, userId)))
+    .leftJoin(taps, and(eq(taps.noticeNo, animals.noticeNo), eq(taps.userId, userId)))
     .where(inArray(animals.noticeNo, noticeNos))
   return new Map(rows.map(row => [row.noticeNo, row]))
 }

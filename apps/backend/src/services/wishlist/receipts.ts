@@ -2,7 +2,7 @@ import { and, eq, inArray, lt, sql } from 'drizzle-orm'
 import type { Db } from '../../db/database'
 import { wishlistReceipts as receipts } from '../../db/schema/wishlist'
 
-/** Far longer than any request is under way. A retry after this counts as a new change. */
+/** Far longer than any request is under way. A retry after this is judged by its age alone. */
 const KEPT_MS = 30 * 86_400_000
 
 /** A change to one animal. Without `device` and `sequence` it always counts as new. */
@@ -10,9 +10,13 @@ export interface Stamped {
   noticeNo: string
   device?: string
   sequence?: number
+  undoes?: number
 }
 
-/** Leaves out the changes that their device has sent before, or has replaced since. */
+/**
+ * Leaves out the changes that their device has sent before, or has replaced since. Of the `fresh`
+ * rest, those are `meant` that do more than take back a tap which never arrived.
+ */
 export async function dropReplays<Change extends Stamped>(
   tx: Db,
   userId: string,
@@ -33,7 +37,10 @@ export async function dropReplays<Change extends Stamped>(
     if (!receipt || (change.sequence ?? Infinity) > receipt.sequence) fresh.push(change)
     else if (receipt.refused && change.sequence === receipt.sequence) refusedBefore = true
   }
-  return { fresh, refusedBefore }
+  const meant = fresh.filter(
+    ({ undoes = -1, ...change }) => (latest.get(keyOf(change))?.sequence ?? -1) >= undoes
+  )
+  return { fresh, meant, refusedBefore }
 }
 
 export async function keepReceipts(

@@ -9,6 +9,7 @@ import { confirm } from '@/store/ui/confirmation'
 import { deleteAccount } from '@/store/account/deletion'
 import { signOut, useSession } from '@/store/account/session'
 import { showFailure, showToast } from '@/store/ui/toast'
+import { countUnsent } from '@/store/wishlist/unsent'
 import { spacing } from '@/theme'
 
 export function AccountActions() {
@@ -21,6 +22,19 @@ export function AccountActions() {
         ? showToast(t('account.deletion.unanswered'))
         : showFailure(error),
   })
+
+  async function askToSignOut() {
+    const count = countUnsent()
+    const confirmed =
+      count === 0 ||
+      (await confirm({
+        title: t('wishlist.signOut.title', { count }),
+        message: t('wishlist.signOut.message'),
+        confirmLabel: t('wishlist.signOut.anyway'),
+        cancelLabel: t('wishlist.signOut.stay'),
+      }))
+    if (confirmed) await signOut()
+  }
 
   async function askToDelete() {
     const confirmed = await confirm({
@@ -38,7 +52,7 @@ export function AccountActions() {
         icon={LogOut}
         label={t('account.signOut')}
         disabled={deletion.isPending}
-        onPress={() => void signOut()}
+        onPress={() => void askToSignOut()}
       />
       <TextButton
         color="danger"

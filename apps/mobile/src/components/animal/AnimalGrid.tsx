@@ -18,7 +18,7 @@ function useColumns() {
     : Math.max(1, Math.floor(width / NARROWEST.large))
 }
 
-type Cell = Animal | { interlude: true }
+type Cell = Animal | { interlude: true; above?: string; heading?: ReactElement }
 
 export type AnimalGridRef = FlashListRef<Cell>
 
@@ -30,11 +30,16 @@ export interface AnimalGridProps extends Omit<
   readonly renderCard?: (animal: Animal) => ReactElement
   /** Takes a row of its own below the first screen of cards. */
   readonly interlude?: ReactElement
+  /** Each takes a row of its own, above the animal with that key. */
+  readonly headings?: ReadonlyMap<string, ReactElement>
 }
 
 const plainCard = (animal: Animal) => <AnimalCard animal={animal} />
-const keyOf = (cell: Cell) => ('interlude' in cell ? 'interlude' : cell.noticeNo)
+const keyOf = (cell: Cell) => ('interlude' in cell ? `interlude${cell.above ?? ''}` : cell.noticeNo)
 const typeOf = (cell: Cell) => ('interlude' in cell ? 'interlude' : 'card')
+
+const underHeading = (animal: Animal, heading?: ReactElement): Cell[] =>
+  heading ? [{ interlude: true, above: animal.noticeNo, heading }, animal] : [animal]
 
 function spanOf(layout: { span?: number }, cell: Cell, _index: number, columns: number) {
   layout.span = 'interlude' in cell ? columns : 1
@@ -47,18 +52,27 @@ const dismissingKeyboard =
     : ({ keyboardDismissMode: 'on-drag' } as const)
 
 /** Animal cards, in as many columns as the window has room for. */
-export function AnimalGrid({ data, renderCard = plainCard, interlude, ...props }: AnimalGridProps) {
+export function AnimalGrid({
+  data,
+  renderCard = plainCard,
+  interlude,
+  headings,
+  ...props
+}: AnimalGridProps) {
   const columns = useColumns()
   const hasInterlude = Boolean(interlude)
   // FlashList reports the end again for every new array, which would retry a failed page for ever.
   const cells = useMemo(() => {
+    if (headings) return data?.flatMap(it => underHeading(it, headings.get(it.noticeNo)))
     if (!data?.length || !hasInterlude) return data
     const at = ROWS_BEFORE_INTERLUDE * columns
     return [...data.slice(0, at), { interlude: true } as const, ...data.slice(at)]
-  }, [data, hasInterlude, columns])
+  }, [data, hasInterlude, headings, columns])
   const renderItem = useCallback(
     ({ item }: { item: Cell }) => (
-      <View style={styles.cell}>{'interlude' in item ? interlude : renderCard(item)}</View>
+      <View style={styles.cell}>
+        {'interlude' in item ? (item.heading ?? interlude) : renderCard(item)}
+      </View>
     ),
     [interlude, renderCard]
   )

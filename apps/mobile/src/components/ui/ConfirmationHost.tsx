@@ -8,12 +8,12 @@ export function ConfirmationHost() {
   const { t } = useTranslation()
   const { pending } = useConfirmation()
   if (!pending) return null
-  const { title, message, confirmLabel, answer } = pending
+  const { title, message, confirmLabel, cancelLabel = t('common.cancel'), answer } = pending
   return (
     <Dialog title={title} onClose={() => answer(false)}>
       <Text color="textSecondary">{message}</Text>
       <Button variant="danger" label={confirmLabel} onPress={() => answer(true)} />
-      <Button variant="secondary" label={t('common.cancel')} onPress={() => answer(false)} />
+      <Button variant="secondary" label={cancelLabel} onPress={() => answer(false)} />
     </Dialog>
   )
 }

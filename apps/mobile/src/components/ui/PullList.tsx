@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list'
 import type { Ref } from 'react'
+import { ListCell } from './ListCell'
 import { usePullControl } from './use-pull-control'
 
 export interface PullListProps<Item> extends Omit<
@@ -20,6 +21,7 @@ export function PullList<Item>({ onPull, ...props }: PullListProps<Item>) {
     <FlashList
       // Left on, it holds the scroll position and so hides what is new at the top.
       maintainVisibleContentPosition={NOT_HELD}
+      CellRendererComponent={ListCell}
       keyboardShouldPersistTaps="handled"
       refreshControl={pullControl}
       {...props}

@@ -1,53 +1,47 @@
-import { isInCare, type Animal } from '@adoption/shared'
-import History from 'lucide-react-native/icons/history'
+import type { Animal } from '@adoption/shared'
 import { memo, use } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AnimalCard } from '@/components/animal/AnimalCard'
-import { Note } from '@/components/ui/Note'
-import { useHasChanged } from '@/store/wishlist'
+import { CompactCards } from '@/components/animal/card/compact'
+import { useHome } from '@/store/browse/saved-search'
+import { removeWithUndo } from '@/store/wishlist/undo'
 import { makeStyles, spacing } from '@/theme'
-import { RemovalContext } from './removal-context'
+import { ChangeMark } from './ChangeMark'
+import { NoteButton } from './notes/NoteButton'
+import { Selectable } from './selection/Selectable'
 import { SwipeToRemove } from './SwipeToRemove'
-
-function ChangeMark({ animal }: { readonly animal: Animal }) {
-  const { t } = useTranslation()
-  const styles = useStyles()
-  return (
-    <Note
-      icon={History}
-      text={t(isInCare(animal) ? 'wishlist.backInCare' : 'wishlist.changed')}
-      variant="smallStrong"
-      color="onHighlight"
-      style={styles.mark}
-    />
-  )
-}
 
 export const WishlistCard = memo(function WishlistCard({ animal }: { readonly animal: Animal }) {
   const { t } = useTranslation()
-  const changed = useHasChanged(animal.noticeNo)
-  const removeAnimal = use(RemovalContext)
-  const remove = () => removeAnimal(animal)
+  const styles = useStyles()
+  const home = useHome()
+  const inset = use(CompactCards) ? styles.compact : styles.large
+  const remove = () => removeWithUndo([animal])
 
   return (
-    <SwipeToRemove itemKey={animal.noticeNo} onRemove={remove}>
-      <AnimalCard
-        animal={animal}
-        footer={changed && <ChangeMark animal={animal} />}
-        accessibilityActions={[{ name: 'remove', label: t('wishlist.remove') }]}
-        onAccessibilityAction={({ nativeEvent }) => {
-          if (nativeEvent.actionName === 'remove') remove()
-        }}
-      />
-    </SwipeToRemove>
+    <Selectable animal={animal}>
+      <SwipeToRemove itemKey={animal.noticeNo} onRemove={remove}>
+        <AnimalCard
+          animal={animal}
+          near={home}
+          footer={
+            <>
+              <ChangeMark animal={animal} style={inset} />
+              <NoteButton noticeNo={animal.noticeNo} lines={2} style={[styles.note, inset]} />
+            </>
+          }
+          accessibilityActions={[{ name: 'remove', label: t('wishlist.remove') }]}
+          onAccessibilityAction={({ nativeEvent }) => {
+            if (nativeEvent.actionName === 'remove') remove()
+          }}
+        />
+      </SwipeToRemove>
+    </Selectable>
   )
 })
 
 const useStyles = makeStyles(colors => ({
-  mark: {
-    marginTop: 'auto',
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-    backgroundColor: colors.highlight,
-  },
+  compact: { paddingHorizontal: 10 },
+  large: { paddingHorizontal: spacing.lg },
+  note: { borderTopWidth: 1, borderTopColor: colors.border },
 }))

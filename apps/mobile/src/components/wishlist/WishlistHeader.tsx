@@ -1,21 +1,20 @@
-import { isInCare, type Animal, type AnimalFilter } from '@adoption/shared'
+import { isInCare, type Animal } from '@adoption/shared'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup'
 import { Text } from '@/components/ui/Text'
 import { TextButton } from '@/components/ui/TextButton'
+import { arrangements, type Arrangement } from '@/hooks/wishlist/use-arranged'
 import { removeWithUndo } from '@/store/wishlist/undo'
 import { spacing, TOUCH_TARGET } from '@/theme'
 import { WaitingSign } from './WaitingSign'
-
-const SORTS = ['newest', 'endingSoon'] as const
 
 interface Props {
   readonly animals: Animal[]
   readonly changedCount: number
   readonly waitingCount: number
-  readonly sort: AnimalFilter['sort']
-  readonly onSort: (sort: AnimalFilter['sort']) => void
+  readonly sort: Arrangement
+  readonly onSort: (sort: Arrangement) => void
 }
 
 export function WishlistHeader({ animals, changedCount, waitingCount, sort, onSort }: Props) {
@@ -29,7 +28,7 @@ export function WishlistHeader({ animals, changedCount, waitingCount, sort, onSo
       <ChoiceGroup
         hideLabel
         label={t('wishlist.sortBy')}
-        choices={SORTS.map(value => ({ value, label: t(`wishlist.sort.${value}`) }))}
+        choices={arrangements.map(value => ({ value, label: t(`wishlist.sort.${value}`) }))}
         value={sort}
         onChange={onSort}
       />

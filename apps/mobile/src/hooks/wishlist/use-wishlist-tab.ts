@@ -1,14 +1,13 @@
-import { createAtlas, NO_FILTER, sortAnimals, type AnimalFilter } from '@adoption/shared'
 import { useNavigationState } from '@react-navigation/native'
-import { useEffect, useMemo, useSyncExternalStore } from 'react'
+import { useEffect, useSyncExternalStore } from 'react'
 import { AppState } from 'react-native'
 import { useShallow } from 'zustand/shallow'
 import { useCopies, type Copies } from '@/store/animal/copies'
-import { useToday } from '@/store/device/today'
 import { wishlist } from '@/store/wishlist'
 import { markSeen, refreshWishlist } from '@/store/wishlist/animals'
 import { hasChanged, latestFirst } from '@/store/wishlist/core/copies'
-import { queueOf } from '@/store/wishlist/core/lists'
+import { notebook } from '@/store/wishlist/notes'
+import { countUnsent } from '@/store/wishlist/unsent'
 
 const ignoreChanges = () => () => {}
 
@@ -26,7 +25,7 @@ function visit() {
   }
 }
 
-export function useWishlistTab(sort: AnimalFilter['sort']) {
+export function useWishlistTab() {
   // Unlike focus, this lasts while an animal is open on top of the tab.
   const chosen = useNavigationState(({ routes, index }) => routes[index]?.name === 'Wishlist')
   useEffect(() => (chosen ? visit() : undefined), [chosen])
@@ -37,19 +36,19 @@ export function useWishlistTab(sort: AnimalFilter['sort']) {
   const { hearts, lists, loaded, failure } = state
   const followCopies = chosen ? useCopies.subscribe : ignoreChanges
   const hearted = useShallow((copies: Copies) => latestFirst(hearts, copies))
-  const byAddition = useSyncExternalStore(followCopies, () => hearted(useCopies.getState()))
+  const animals = useSyncExternalStore(followCopies, () => hearted(useCopies.getState()))
   const changedCount = useSyncExternalStore(followCopies, countChanged)
-  const today = useToday()
-
-  const animals = useMemo(() => {
-    if (sort === 'newest') return byAddition
-    return sortAnimals(byAddition, { ...NO_FILTER, sort }, { today, atlas: createAtlas() })
-  }, [byAddition, sort, today])
+  const { notes } = useSyncExternalStore(
+    chosen ? notebook.store.subscribe : ignoreChanges,
+    notebook.store.getState
+  )
 
   return {
     animals,
     changedCount,
-    waitingCount: lists.account ? queueOf(lists).length + lists.local.guest.length : 0,
+    waitingCount: countUnsent(),
+    /** The animals that have a note and no heart. */
+    onlyNoted: [...notes.keys()].filter(noticeNo => !hearts.has(noticeNo)),
     /** False while the list, or some animal on it, has yet to reach this device. */
     complete: loaded && lists.account?.confirmed !== null && animals.length === hearts.size,
     failure,

@@ -58,7 +58,7 @@ export const en = {
     action: 'Delete account',
     title: 'Delete your account?',
     message:
-      'Your wishlist, alerts, posts, comments and likes go with it, as do your e-mail address and social sign-in. This cannot be undone.',
+      'Your wishlist, notes, alerts, posts, comments and likes go with it, as do your e-mail address and social sign-in. This cannot be undone.',
     done: 'Your account has been deleted.',
     unanswered:
       'The deletion is not confirmed yet. If you are still signed in once back online, try again.',
@@ -125,7 +125,7 @@ export const ko: typeof en = {
     action: '계정 삭제',
     title: '계정을 삭제할까요?',
     message:
-      '관심 동물, 알림, 게시물, 댓글, 좋아요와 이메일 주소, 소셜 로그인 연결이 모두 지워져요. 되돌릴 수 없어요.',
+      '관심 동물, 메모, 알림, 게시물, 댓글, 좋아요와 이메일 주소, 소셜 로그인 연결이 모두 지워져요. 되돌릴 수 없어요.',
     done: '계정을 삭제했어요.',
     unanswered:
       '삭제되었는지 아직 확인하지 못했어요. 다시 연결된 뒤에도 로그인 상태라면 한 번 더 시도해 주세요.',

@@ -17,6 +17,7 @@ export const en: Record<FailureCode, string> = {
   not_found: 'This is no longer available.',
   nickname_taken: 'That nickname is taken.',
   wishlist_full: 'Your wishlist is full. Remove an animal to add another.',
+  notes_full: 'You have notes on 1,000 animals, which is the limit. Delete one to add another.',
   subscription_exists: 'You already have this alert.',
   subscription_limit:
     'You have 10 alerts, which is the limit. Remove one under My alerts to add another.',
@@ -48,6 +49,7 @@ export const ko: typeof en = {
   not_found: '더 이상 볼 수 없는 내용이에요.',
   nickname_taken: '이미 사용 중인 닉네임이에요.',
   wishlist_full: '관심 동물이 가득 찼어요. 하나를 지우고 추가해 주세요.',
+  notes_full: '메모는 1,000마리까지 남길 수 있어요. 하나를 지우고 다시 저장해 주세요.',
   subscription_exists: '이미 등록한 알림이에요.',
   subscription_limit:
     '알림은 10개까지 등록할 수 있어요. 알림 설정에서 하나를 지우고 추가해 주세요.',

@@ -23,6 +23,8 @@ export type RootRoutes = {
   /** The link's query, unchecked. */
   SharedSearch: Record<string, string | string[] | null> | undefined
   NotFound: undefined
+  AnimalNote: { noticeNo: string }
+  Compare: { animals?: string[] } | undefined
   SignIn: undefined
   Nickname: undefined
   PostDetail: { postId: string }

@@ -2,4 +2,7 @@
 export * from '../sharing'
 export { ShelterMapScreen, PlaceMapScreen } from '../shelter/ShelterMapScreen'
 export { ShelterScreen } from '../shelter/ShelterScreen'
+export { CompareScreen } from '../wishlist/CompareScreen'
+export { NoteScreen } from '../wishlist/NoteScreen'
+export { WishlistScreen } from '../wishlist/WishlistScreen'
 export { AnimalDetailScreen } from './AnimalDetailScreen'

@@ -1,74 +1,41 @@
-import type { Animal, AnimalFilter } from '@adoption/shared'
-import { useNavigation, useScrollToTop } from '@react-navigation/native'
-import Heart from 'lucide-react-native/icons/heart'
-import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AnimalGrid, AnimalGridSkeleton, type AnimalGridRef } from '@/components/animal/AnimalGrid'
-import { Button } from '@/components/ui/Button'
-import { ErrorMessage } from '@/components/ui/ErrorMessage'
-import { Message } from '@/components/ui/Message'
 import { Screen } from '@/components/ui/Screen'
-import { RemovalContext } from '@/components/wishlist/removal-context'
-import { WishlistCard } from '@/components/wishlist/WishlistCard'
-import { WishlistHeader } from '@/components/wishlist/WishlistHeader'
+import { TextButton } from '@/components/ui/TextButton'
+import { SelectionBar } from '@/components/wishlist/selection/SelectionBar'
+import { WishlistGrid } from '@/components/wishlist/WishlistGrid'
+import { SelectionContext, useSelection } from '@/hooks/wishlist/use-selection'
 import { useWishlistTab } from '@/hooks/wishlist/use-wishlist-tab'
-import { i18n } from '@/i18n'
-import { showFailure } from '@/store/ui/toast'
-import { wishlist } from '@/store/wishlist'
-import { refreshWishlist } from '@/store/wishlist/animals'
-import { removeWithUndo } from '@/store/wishlist/undo'
+import { useMember } from '@/store/account/session'
 
-const renderCard = (animal: Animal) => <WishlistCard animal={animal} />
-const removeCard = (animal: Animal) => removeWithUndo([animal], i18n.t('wishlist.removed'))
-
-async function reload() {
-  await refreshWishlist()
-  const { failure } = wishlist.store.getState()
-  if (failure) showFailure(failure)
+/** The scroll position, the order and the selection do not pass from one member to the next. */
+export function WishlistScreen() {
+  return <Wishlist key={useMember()?.id} />
 }
 
-export function WishlistScreen() {
+function Wishlist() {
   const { t } = useTranslation()
-  const navigation = useNavigation()
-  const [sort, setSort] = useState<AnimalFilter['sort']>('newest')
-  const { animals, changedCount, waitingCount, complete, failure } = useWishlistTab(sort)
-  const list = useRef<AnimalGridRef>(null)
-  useScrollToTop(list)
-
-  function footer() {
-    if (!complete && failure) return <ErrorMessage error={failure} onRetry={refreshWishlist} />
-    if (!complete) return <AnimalGridSkeleton rows={animals.length > 0 ? 1 : 2} />
-    if (animals.length > 0) return null
-    return (
-      <Message icon={Heart} title={t('wishlist.empty.title')} text={t('wishlist.empty.text')}>
-        <Button
-          label={t('wishlist.empty.browse')}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Animals' })}
-        />
-      </Message>
-    )
-  }
+  const tab = useWishlistTab()
+  const { selection, toggleMode } = useSelection()
+  const selected = selection && tab.animals.filter(it => selection.noticeNos.includes(it.noticeNo))
 
   return (
-    <Screen tab wide title={t('common.tabs.Wishlist')}>
-      <RemovalContext value={removeCard}>
-        <AnimalGrid
-          ref={list}
-          data={animals}
-          renderCard={renderCard}
-          onPull={reload}
-          ListHeaderComponent={
-            <WishlistHeader
-              animals={animals}
-              changedCount={changedCount}
-              waitingCount={waitingCount}
-              sort={sort}
-              onSort={setSort}
-            />
-          }
-          ListFooterComponent={footer()}
-        />
-      </RemovalContext>
+    <Screen
+      tab
+      wide
+      title={t('common.tabs.Wishlist')}
+      actions={
+        (selection !== null || tab.animals.length > 1) && (
+          <TextButton
+            label={t(`wishlist.selection.${selection ? 'done' : 'start'}`)}
+            onPress={toggleMode}
+          />
+        )
+      }
+      footer={selected && <SelectionBar animals={selected} />}
+    >
+      <SelectionContext value={selection}>
+        <WishlistGrid {...tab} />
+      </SelectionContext>
     </Screen>
   )
 }

@@ -8,6 +8,8 @@ export interface Copy {
   syncedAt: string | null
   /** Of a hearted animal: its status when the user hearted it or last left the Wishlist tab. */
   seenStatus?: Status
+  /** How many `noticeChanges` it had then. */
+  seenMoves?: number
 }
 
 export type Copies = ReadonlyMap<string, Copy>

@@ -4,6 +4,7 @@ interface Question {
   title: string
   message: string
   confirmLabel: string
+  cancelLabel?: string
 }
 
 type Pending = Question & { answer: (confirmed: boolean) => void }

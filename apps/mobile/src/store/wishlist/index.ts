@@ -1,24 +1,17 @@
-import AsyncStorage from '@react-native-async-storage/async-storage'
 import { useMemo } from 'react'
 import { useStore } from 'zustand'
 import { i18n } from '@/i18n'
 import { keepNewer, useCopies } from '@/store/animal/copies'
 import { showToast } from '@/store/ui/toast'
-import { hasChanged, latestFirst } from './core/copies'
-import { createWishlist, type Addition } from './engine'
-import type { WishlistState } from './engine/store'
+import { changeOf, latestFirst } from './core/copies'
+import type { Hearts } from './core/hearts'
+import { device } from './device'
+import { createWishlist, type Addition } from './hearts/engine'
 import { transport } from './transport'
 
 const engine = createWishlist({
-  storage: AsyncStorage,
+  ...device,
   transport,
-  clock: {
-    now: () => Date.now(),
-    after(ms, callback) {
-      const timer = setTimeout(callback, ms)
-      return () => clearTimeout(timer)
-    },
-  },
   report: problem => showToast(i18n.t(`wishlist.problems.${problem}`)),
 })
 
@@ -30,15 +23,18 @@ export const wishlist = {
   },
 }
 
-const useWishlist = <Slice>(select: (state: WishlistState) => Slice) =>
+const useWishlist = <Slice>(select: (state: { hearts: Hearts }) => Slice) =>
   useStore(wishlist.store, select)
 
 export const useIsHearted = (noticeNo: string) => useWishlist(({ hearts }) => hearts.has(noticeNo))
 
 export const useHasHearts = () => useWishlist(({ hearts }) => hearts.size > 0)
 
-export const useHasChanged = (noticeNo: string) =>
-  useCopies(copies => hasChanged(copies.get(noticeNo)))
+export const useChange = (noticeNo: string) =>
+  useCopies(copies => {
+    const copy = copies.get(noticeNo)
+    return copy && changeOf(copy)
+  })
 
 /** The wishlist's animals, latest added first, also offline. */
 export function useWishlistAnimals() {

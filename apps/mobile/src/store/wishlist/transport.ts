@@ -1,32 +1,60 @@
-import { api, type ErrorCode } from '@adoption/shared'
+import { api, type Endpoint, type ErrorCode, type RequestOf } from '@adoption/shared'
 import { failureCode, request } from '@/lib/network/api'
-import { Refusal, type Transport } from './engine/ports'
+import { undoneBy } from './core/hearts'
+import { Refusal, type Caller } from './engine/ports'
+import type { HeartPorts } from './hearts/calls'
+import type { NotePorts } from './notes/engine'
 
 // A refused token is not among them: the change waits for its member to sign in again.
-const REFUSALS: ErrorCode[] = ['wishlist_full', 'not_found', 'invalid_request', 'too_large']
+const REFUSALS: ErrorCode[] = [
+  'wishlist_full',
+  'notes_full',
+  'not_found',
+  'invalid_request',
+  'too_large',
+]
 
-function rethrow(error: unknown): never {
-  const code = REFUSALS.find(refusal => refusal === failureCode(error))
-  throw code ? new Refusal(code) : error
-}
+const call = <E extends Endpoint>({ token, signal }: Caller, endpoint: E, input: RequestOf<E>) =>
+  request(endpoint, input, { token, signal }).catch((error: unknown) => {
+    const code = REFUSALS.find(refusal => refusal === failureCode(error))
+    throw code ? new Refusal(code) : error
+  })
 
-export const transport: Transport = {
-  list: caller => request(api.getWishlist, {}, caller),
+/** A clock that was set back since the tap would make its age negative. */
+const stampOf = ({ device, now }: Caller, change: { sequence: number; tappedAt: number }) => ({
+  device,
+  sequence: change.sequence,
+  ageMs: Math.max(0, now - change.tappedAt),
+})
 
-  send(caller, device, { noticeNo, addedAt, sequence }) {
+export const transport: HeartPorts['transport'] = {
+  list: caller => call(caller, api.getWishlist, {}),
+
+  send(caller, tap) {
+    const { noticeNo, addedAt } = tap
     const params = { noticeNo }
-    const answer = addedAt
-      ? request(api.addToWishlist, { params, query: { device, sequence, addedAt } }, caller)
-      : request(api.removeFromWishlist, { params, query: { device, sequence } }, caller)
-    return answer.catch(rethrow)
+    const query = { ...stampOf(caller, tap), undoes: undoneBy(tap) }
+    return addedAt
+      ? call(caller, api.addToWishlist, { params, query: { ...query, addedAt } })
+      : call(caller, api.removeFromWishlist, { params, query })
   },
 
-  merge(caller, device, changes) {
-    const items = changes.map(change => ({
-      ...change,
-      device,
-      addedAt: change.addedAt ?? undefined,
+  merge(caller, taps) {
+    const items = taps.map(tap => ({
+      ...stampOf(caller, tap),
+      noticeNo: tap.noticeNo,
+      addedAt: tap.addedAt ?? undefined,
     }))
-    return request(api.mergeWishlist, { body: { items } }, caller).catch(rethrow)
+    return call(caller, api.mergeWishlist, { body: { items } })
+  },
+}
+
+export const noteTransport: NotePorts['transport'] = {
+  list: caller => call(caller, api.listNotes, {}),
+
+  send(caller, edit) {
+    const { noticeNo, texts, replaces, step } = edit
+    const body = { ...stampOf(caller, edit), texts, replaces, step }
+    return call(caller, api.editNote, { params: { noticeNo }, body })
   },
 }

@@ -116,6 +116,36 @@ describe('a request that arrives late', () => {
   })
 })
 
+describe('the latest tap', () => {
+  const HOUR_MS = 3_600_000
+
+  test('wins in whatever order they arrive, and one without an age is made now', async () => {
+    const member = await newMember()
+    await member.add(first, { ageMs: 3 * HOUR_MS })
+    await member.add(first, { ageMs: HOUR_MS })
+    expect((await member.remove(first, { ageMs: 2 * HOUR_MS })).body.present).toHaveLength(1)
+    await member.remove(first)
+    expect((await member.add(first, { ageMs: HOUR_MS })).body.absent).toEqual([first.noticeNo])
+    await member.add(first)
+    expect(await member.keys()).toEqual([first.noticeNo])
+  })
+
+  test("of one device is its highest sequence, whatever that device's clock did", async () => {
+    const member = await newMember()
+    await member.add(first, stamp(1))
+    await member.remove(first, { ...stamp(2), ageMs: 5 * HOUR_MS })
+    await member.add(first, { ...stamp(1, 'tablet'), ageMs: HOUR_MS })
+    expect(await member.keys()).toEqual([])
+  })
+
+  test('may be of any age, but not from the future', async () => {
+    const member = await newMember()
+    const { body } = await member.add(first, { ageMs: Number.MAX_SAFE_INTEGER })
+    expect(body.present).toHaveLength(1)
+    expect((await member.remove(first, { ageMs: -1 })).body.error.message).toMatch(/^ageMs/)
+  })
+})
+
 test('the limit holds under simultaneous requests', async () => {
   const member = await newMember()
   await member.merge(animals.slice(0, MAX_WISHLIST_ITEMS - 3))

@@ -8,6 +8,7 @@ import { CallBrief } from '@/components/shelter/call/CallBrief'
 import { ShelterCard } from '@/components/shelter/ShelterCard'
 import { Card } from '@/components/ui/Card'
 import { Text } from '@/components/ui/Text'
+import { NoteCard } from '@/components/wishlist/notes/NoteCard'
 import { useRelated } from '@/hooks/animal/use-related'
 import { useOnline } from '@/hooks/network/use-online'
 import { useLanguage } from '@/i18n'
@@ -64,6 +65,7 @@ export function AnimalDetail({ animal, syncedAt, onPull }: Props) {
         <>
           {!isInCare(animal) && similar}
           <KeyFacts animal={animal} />
+          <NoteCard noticeNo={animal.noticeNo} />
           <FoundTogether animal={animal} related={related} />
           <AnimalFacts animal={animal} />
         </>

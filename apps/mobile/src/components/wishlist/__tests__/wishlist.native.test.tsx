@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native'
 import { impactAsync, performAndroidHapticsAsync } from 'expo-haptics'
 import { Profiler } from 'react'
-import { Platform } from 'react-native'
+import { BackHandler, Platform } from 'react-native'
 import { anAnimal } from '@/__tests__/support/animal'
 import { renderInApp } from '@/__tests__/support/render'
 import { ToastHost } from '@/components/ui/ToastHost'
@@ -28,6 +28,16 @@ const dog = anAnimal({ noticeNo: 'dog', breedEn: 'Jindo' })
 const cat = anAnimal({ noticeNo: 'cat', breedEn: 'Persian' })
 const hearts = () => wishlist.store.getState().hearts
 const button = name => screen.getByRole('button', { name })
+
+const renderTab = () =>
+  renderInApp(
+    <>
+      <Tab.Navigator>
+        <Tab.Screen name="Wishlist" component={WishlistScreen} />
+      </Tab.Navigator>
+      <ToastHost />
+    </>
+  )
 
 beforeAll(async () => {
   await restoreRest()
@@ -60,14 +70,7 @@ test("a tap gives a haptic, and renders that animal's hearts and no others", asy
 test("a screen reader's action removes a card, and Undo puts it back with its date", async () => {
   const addedAt = '2026-05-01T00:00:00.000Z'
   wishlist.add([{ animal: dog, addedAt }])
-  await renderInApp(
-    <>
-      <Tab.Navigator>
-        <Tab.Screen name="Wishlist" component={WishlistScreen} />
-      </Tab.Navigator>
-      <ToastHost />
-    </>
-  )
+  await renderTab()
   await fireEvent(button(/Jindo/), 'accessibilityAction', {
     nativeEvent: { actionName: 'remove' },
   })
@@ -79,4 +82,20 @@ test("a screen reader's action removes a card, and Undo puts it back with its da
   await act(() => keepAnimals([adopted]))
   expect(button(/Jindo.*Adopted/)).toBeOnTheScreen()
   expect(screen.getByText('Changed since your last visit')).toBeOnTheScreen()
+})
+
+test("a card is one checkbox while animals are chosen, and Android's Back ends that", async () => {
+  const listening = jest.spyOn(BackHandler, 'addEventListener')
+  wishlist.add([{ animal: dog }, { animal: cat }])
+  await renderTab()
+  await fireEvent.press(button('Select'))
+  expect(screen.queryByRole('button', { name: 'Remove from wishlist' })).toBeNull()
+  await fireEvent.press(screen.getAllByRole('checkbox')[0])
+  expect(button('Compare')).toBeDisabled()
+  await fireEvent.press(screen.getByRole('checkbox', { checked: false }))
+  expect(button('Compare')).toBeEnabled()
+
+  if (Platform.OS === 'android') await act(() => listening.mock.lastCall[1]())
+  else await fireEvent.press(button('Done'))
+  expect(screen.queryByRole('checkbox')).toBeNull()
 })

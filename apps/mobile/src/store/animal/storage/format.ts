@@ -24,6 +24,7 @@ const copySchema = z.object({
   animal: animalSchema,
   syncedAt: syncedAtSchema,
   seenStatus: animalSchema.shape.status.optional(),
+  seenMoves: z.int().optional(),
 })
 
 const listingSchema = api.listAnimals.response

@@ -1,64 +1,84 @@
-import type { WishlistSnapshot, WishlistUpdate } from '@adoption/shared'
-
-/** An animal's place on a list: the date that it was added, or null for none. */
-export interface Entry {
+/** What a list holds of an animal: at least the date that it was added. */
+export interface Listed {
   noticeNo: string
-  addedAt: string | null
+  addedAt: string
 }
 
-interface Revision {
+/** An animal's place on a list, or its removal. */
+type Entry<Item> = Item | { noticeNo: string; addedAt: null }
+
+export interface Snapshot<Item> {
   revision: number
-  entries: Entry[]
+  items: Item[]
+}
+
+export interface Update<Item> {
+  revision: number
+  present: Item[]
+  absent: string[]
+}
+
+interface Revision<Item> {
+  revision: number
+  entries: Entry<Item>[]
 }
 
 /** What the server has said of a member's list, in whatever order that arrived. */
-export interface Confirmed extends Revision {
+export interface Confirmed<Item> extends Revision<Item> {
   /** Later revisions that came before the ones between, in ascending order. */
-  ahead: Revision[]
+  ahead: Revision<Item>[]
 }
 
-export const NOTHING_CONFIRMED: Confirmed = { revision: 0, entries: [], ahead: [] }
-
-const entryOf = ({ noticeNo, addedAt }: Entry): Entry => ({ noticeNo, addedAt })
+export const NOTHING_CONFIRMED: Confirmed<never> = { revision: 0, entries: [], ahead: [] }
 
 /** The animals that are listed after these entries, each of which overrules the ones before. */
-function listed(entries: Entry[]) {
+function listed<Item extends Listed>(entries: Entry<Item>[]) {
   const latest = new Map(entries.map(entry => [entry.noticeNo, entry]))
-  return [...latest.values()].filter(entry => entry.addedAt !== null)
+  return [...latest.values()].filter((entry): entry is Item => entry.addedAt !== null)
 }
 
 /** Folds in the revisions that follow on without a gap, and drops those already covered. */
-function advance({ revision, entries }: Revision, later: Revision[]): Confirmed {
-  const ahead: Revision[] = []
+function advance<Item extends Listed>(
+  { revision, entries }: Revision<Item>,
+  later: Revision<Item>[]
+): Confirmed<Item> {
+  const ahead: Revision<Item>[] = []
   for (const next of [...later].sort((a, b) => a.revision - b.revision)) {
     if (next.revision === revision + 1) {
       revision = next.revision
-      entries = listed([...entries, ...next.entries])
+      entries = listed<Item>([...entries, ...next.entries])
     } else if (next.revision > (ahead.at(-1)?.revision ?? revision)) ahead.push(next)
   }
   return { revision, entries, ahead }
 }
 
-export const latestRevision = ({ revision, ahead }: Confirmed) => ahead.at(-1)?.revision ?? revision
+export const latestRevision = ({ revision, ahead }: Confirmed<Listed>) =>
+  ahead.at(-1)?.revision ?? revision
 
 /** Whether a revision was missed, which only a snapshot makes up for. */
-export const hasGap = ({ ahead }: Confirmed) => ahead.length > 0
+export const hasGap = ({ ahead }: Confirmed<Listed>) => ahead.length > 0
 
 /** The newest word on each listed animal, gap or no gap. */
-export const confirmedEntries = ({ entries, ahead }: Confirmed) =>
-  listed([...entries, ...ahead.flatMap(revision => revision.entries)])
+export const confirmedEntries = <Item extends Listed>({ entries, ahead }: Confirmed<Item>) =>
+  listed<Item>([...entries, ...ahead.flatMap(revision => revision.entries)])
 
-export function withUpdate(confirmed: Confirmed, { revision, present, absent }: WishlistUpdate) {
+export function withUpdate<Item extends Listed>(
+  confirmed: Confirmed<Item>,
+  { revision, present, absent }: Update<Item>
+) {
   if (revision <= confirmed.revision) return confirmed
-  const removals = absent.map(noticeNo => ({ noticeNo, addedAt: null }))
-  const entries = [...present.map(entryOf), ...removals]
-  return advance(confirmed, [...confirmed.ahead, { revision, entries }])
+  const entries = [...present, ...absent.map(noticeNo => ({ noticeNo, addedAt: null }))]
+  return advance<Item>(confirmed, [...confirmed.ahead, { revision, entries }])
 }
 
 /** `askedAt` is the latest revision that was known when the snapshot was asked for. */
-export function withSnapshot(confirmed: Confirmed, snapshot: WishlistSnapshot, askedAt: number) {
-  const base = { revision: snapshot.revision, entries: snapshot.items.map(entryOf) }
+export function withSnapshot<Item extends Listed>(
+  confirmed: Confirmed<Item>,
+  { revision, items }: Snapshot<Item>,
+  askedAt: number
+) {
+  const base = { revision, entries: items }
   // Only a server that was restored from a backup answers with less than it had already said.
-  if (snapshot.revision < askedAt) return advance(base, [])
-  return snapshot.revision < confirmed.revision ? confirmed : advance(base, confirmed.ahead)
+  if (revision < askedAt) return advance<Item>(base, [])
+  return revision < confirmed.revision ? confirmed : advance<Item>(base, confirmed.ahead)
 }

@@ -1,106 +1,127 @@
-import { confirmedEntries, NOTHING_CONFIRMED, type Confirmed, type Entry } from './confirmed'
+import { NOTHING_CONFIRMED, type Confirmed } from './confirmed'
 
-/** A tap that no server has confirmed. A later tap on this device has a higher sequence. */
-export interface Change extends Entry {
+/** What the user did and no server has confirmed. A later one on this device has a higher sequence. */
+export interface Change {
+  noticeNo: string
   sequence: number
 }
 
 /** What exists only on this device, and so must never be lost. */
-export interface Local {
+export interface Local<Each> {
   device: string
   sequence: number
-  /** The guest's list: additions that wait for any member to sign in. */
-  guest: Change[]
+  /** The guest's changes, which wait for a member to sign in. */
+  guest: Each[]
   /** By member: at most one change for each animal, oldest first. */
-  queues: Record<string, Change[]>
+  queues: Record<string, Each[]>
 }
 
-export interface Account {
+export interface Account<Item> {
   memberId: string
   /** Null until the server has said anything. */
-  confirmed: Confirmed | null
+  confirmed: Confirmed<Item> | null
 }
 
-export interface Lists {
-  local: Local
-  account: Account | null
+export interface Lists<Item, Each> {
+  local: Local<Each>
+  account: Account<Item> | null
 }
 
-/** The hearted animals, each with the date that it was added. */
-export type Hearts = ReadonlyMap<string, string>
+export const newLocal = (device: string): Local<never> => ({
+  device,
+  sequence: 0,
+  guest: [],
+  queues: {},
+})
 
-export const newLocal = (device: string): Local => ({ device, sequence: 0, guest: [], queues: {} })
+export const confirmedOf = <Item>({ account }: Lists<Item, unknown>): Confirmed<Item> =>
+  account?.confirmed ?? NOTHING_CONFIRMED
 
-export const confirmedOf = ({ account }: Lists) => account?.confirmed ?? NOTHING_CONFIRMED
-
-export const queueOf = ({ local, account }: Lists) =>
+/** The changes of the member who is signed in. */
+export const queueOf = <Each>({ local, account }: Lists<unknown, Each>) =>
   (account && local.queues[account.memberId]) ?? []
 
-/** What the screens show: the confirmed list, with the unconfirmed taps laid over it in order. */
-export function heartsOf(lists: Lists): Hearts {
-  const confirmed = new Map(
-    confirmedEntries(confirmedOf(lists)).map(entry => [entry.noticeNo, entry.addedAt])
-  )
-  const changes = [...lists.local.guest, ...queueOf(lists)].sort((a, b) => a.sequence - b.sequence)
-  const dates = new Map(confirmed)
-  for (const { noticeNo, addedAt } of changes) {
-    // As on the server, adding an animal that is there keeps its date.
-    dates.set(noticeNo, addedAt && (confirmed.get(noticeNo) ?? addedAt))
-  }
-  return new Map([...dates].filter((heart): heart is [string, string] => heart[1] !== null))
-}
+/** The same, or else the guest's. */
+export const changesOf = <Each>(lists: Lists<unknown, Each>) =>
+  lists.account ? queueOf(lists) : lists.local.guest
 
-/** Removals go first, since they may make room for an addition. */
-export const nextToSend = (queue: Change[]) => queue.find(change => !change.addedAt) ?? queue[0]
+export const byAnimal = <Each extends { noticeNo: string }>(items: Each[]) =>
+  new Map(items.map(item => [item.noticeNo, item]))
 
-export function withQueue(lists: Lists, memberId: string, queue: Change[]): Lists {
+const inOrder = <Each extends Change>(changes: Map<string, Each>) =>
+  [...changes.values()].sort((a, b) => a.sequence - b.sequence)
+
+export function withQueue<Item, Each>(
+  lists: Lists<Item, Each>,
+  memberId: string,
+  queue: Each[]
+): Lists<Item, Each> {
   const all = Object.entries({ ...lists.local.queues, [memberId]: queue })
   const queues = Object.fromEntries(all.filter(([, changes]) => changes.length > 0))
   return { ...lists, local: { ...lists.local, queues } }
 }
 
-/** Records taps, each in place of any earlier one on its animal. */
-export function withTaps({ local, account }: Lists, taps: Entry[], now: number): Lists {
-  // Starting from the time keeps it rising when the phone's storage is restored from a backup.
-  const first = Math.max(local.sequence + 1, now)
-  const changes = taps.map((tap, index) => ({ ...tap, sequence: first + index }))
-  const tapped = new Set(taps.map(tap => tap.noticeNo))
-  const after = (earlier: Change[]) => [
-    ...earlier.filter(change => !tapped.has(change.noticeNo)),
-    ...changes,
-  ]
-  const counted = { ...local, sequence: first + taps.length - 1 }
-  if (!account) {
-    const guest = after(local.guest).filter(change => change.addedAt)
-    return { account, local: { ...counted, guest } }
-  }
-  const lists = { account, local: counted }
-  return withQueue(lists, account.memberId, after(queueOf(lists)))
+/** Starting from the time keeps it rising when the phone's storage is restored from a backup. */
+export const nextSequence = ({ local }: Lists<unknown, unknown>, now: number) =>
+  Math.max(local.sequence + 1, now)
+
+/**
+ * Records changes, each in place of any earlier one to its animal. A guest has no server to tell of
+ * a removal, and keeps only those that leave something.
+ */
+export function withChanges<Item, Each extends Change>(
+  lists: Lists<Item, Each>,
+  changes: Each[],
+  leavesSomething: (change: Each) => boolean
+): Lists<Item, Each> {
+  const { account } = lists
+  const all = inOrder(byAnimal([...changesOf(lists), ...changes]))
+  const local = { ...lists.local, sequence: changes.at(-1)?.sequence ?? lists.local.sequence }
+  return account
+    ? withQueue({ account, local }, account.memberId, all)
+    : { account, local: { ...local, guest: all.filter(leavesSomething) } }
 }
 
-/** Forgets the changes that the server has taken, and the older ones that those overrule. */
-export function withoutSettled(lists: Lists, settled: Change[]): Lists {
-  if (!lists.account) return lists
-  const upTo = new Map(settled.map(change => [change.noticeNo, change.sequence]))
-  const isOpen = (change: Change) => change.sequence > (upTo.get(change.noticeNo) ?? 0)
-  const local = { ...lists.local, guest: lists.local.guest.filter(isOpen) }
-  return withQueue({ ...lists, local }, lists.account.memberId, queueOf(lists).filter(isOpen))
+/** Forgets changes that the server has taken or refused. A newer one in their place stays. */
+export function withoutChanges<Item, Each extends Change>(
+  lists: Lists<Item, Each>,
+  changes: Each[]
+) {
+  const gone = new Set(changes.map(change => change.sequence))
+  const queue = queueOf(lists).filter(change => !gone.has(change.sequence))
+  return lists.account && gone.size > 0 ? withQueue(lists, lists.account.memberId, queue) : lists
 }
 
-/** Rolls a change back, unless a newer tap has replaced it. */
-export function withoutRefused(lists: Lists, { sequence }: Change): Lists {
-  const queue = queueOf(lists).filter(change => change.sequence !== sequence)
-  return lists.account ? withQueue(lists, lists.account.memberId, queue) : lists
-}
-
-export function withConfirmed(lists: Lists, revise: (confirmed: Confirmed) => Confirmed): Lists {
+export function withConfirmed<Item, Each>(
+  lists: Lists<Item, Each>,
+  revise: (confirmed: Confirmed<Item>) => Confirmed<Item>
+): Lists<Item, Each> {
   const confirmed = revise(confirmedOf(lists))
   if (!lists.account || confirmed === lists.account.confirmed) return lists
   return { ...lists, account: { ...lists.account, confirmed } }
 }
 
-/** Another member, or none. The last one's list goes; its queue stays, unseen, for its return. */
-export function withMember(lists: Lists, memberId: string | undefined): Lists {
-  if (lists.account?.memberId === memberId) return lists
-  return { ...lists, account: memberId ? { memberId, confirmed: null } : null }
+/**
+ * Another member, or none. The last one's list goes; its queue stays, unseen, for its return. The
+ * guest's changes are the new member's from this moment, whether or not the server hears of them.
+ */
+export function withMember<Item, Each extends Change>(
+  lists: Lists<Item, Each>,
+  memberId: string | undefined,
+  claim: (ofGuest: Each, waiting?: Each) => Each
+): Lists<Item, Each> {
+  const { local } = lists
+  if (!memberId) return lists.account ? { local, account: null } : lists
+  const account =
+    lists.account?.memberId === memberId ? lists.account : { memberId, confirmed: null }
+  if (local.guest.length === 0) return account === lists.account ? lists : { local, account }
+  const queue = byAnimal(local.queues[memberId] ?? [])
+  for (const change of local.guest) {
+    queue.set(change.noticeNo, claim(change, queue.get(change.noticeNo)))
+  }
+  return withQueue<Item, Each>(
+    { account, local: { ...local, guest: [] } },
+    memberId,
+    inOrder(queue)
+  )
 }

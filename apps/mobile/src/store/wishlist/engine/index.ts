@@ -1,10 +1,10 @@
-import { MAX_WISHLIST_ITEMS, type Animal, type WishlistUpdate } from '@adoption/shared'
-import { withUpdate } from '../core/confirmed'
-import { withConfirmed, withMember, withQueue, withTaps } from '../core/lists'
+import { withUpdate, type Listed, type Update } from '../core/confirmed'
+import { withConfirmed, withMember, withQueue, type Change, type Lists } from '../core/lists'
 import { startMemberSync } from './member-sync'
 import { createPersistence } from './persistence'
 import type { Ports } from './ports'
-import { createWishlistStore } from './store'
+import type { Resource } from './resource'
+import { createListStore } from './store'
 import { createWorker } from './worker'
 
 /** A connection that comes and goes with every call must not cancel the back-off each time. */
@@ -13,16 +13,14 @@ const CATCH_UP_PAUSE_MS = 1000
 /** Null for a guest. */
 type Session = { memberId: string; token: string } | null
 
-/** `addedAt` is now unless given, as Undo does to put an animal back in its place. */
-export interface Addition {
-  animal: Animal
-  addedAt?: string
-}
-
-export function createWishlist(ports: Ports) {
-  const { clock, report } = ports
-  const store = createWishlistStore()
-  const persistence = createPersistence(store, ports, () => memberSync?.wake())
+/** Keeps one list, of hearts or of notes, the same on screen, in storage and on the server. */
+export function createEngine<Item extends Listed, Each extends Change, View extends object>(
+  ports: Ports,
+  resource: Resource<Item, Each, View>
+) {
+  const { clock } = ports
+  const store = createListStore(resource.viewOf)
+  const persistence = createPersistence(store, resource.slots, ports, () => memberSync?.wake())
   let memberSync: ReturnType<typeof startMemberSync> | undefined
   /** Undefined until the app knows who is signed in. */
   let session: Session | undefined
@@ -37,19 +35,24 @@ export function createWishlist(ports: Ports) {
       action(...args)
     }
 
+  const inSession = (lists: Lists<Item, Each>, next: Session) =>
+    withMember(lists, next?.memberId, (ofGuest, waiting) =>
+      resource.claim(ofGuest, waiting, clock.now())
+    )
+
   function follow(next: Session) {
     if (memberSync && memberSync.token === next?.token) return
     memberSync?.stop()
-    store.update(({ lists }) => ({ lists: withMember(lists, next?.memberId), failure: null }))
+    store.update(({ lists }) => ({ lists: inSession(lists, next), failure: null }))
     memberSync = next
-      ? startMemberSync(store, ports, next.token, persistence.savedSequence)
+      ? startMemberSync(store, ports, resource, next.token, persistence.savedSequence)
       : undefined
   }
 
   async function load(first: Session) {
     const stored = await persistence.load()
     persistence.resume(stored)
-    store.update(() => ({ lists: withMember(stored, first?.memberId), loaded: true }))
+    store.update(() => ({ lists: inSession(stored, first), loaded: true }))
     follow(first)
     for (const action of beforeLoad.splice(0)) action()
   }
@@ -62,11 +65,6 @@ export function createWishlist(ports: Ports) {
     },
     failure => store.update(() => ({ failure }))
   )
-
-  /** A tap does not wait out the back-off of an earlier failure. */
-  function hurry() {
-    void persistence.hurry().then(() => memberSync?.hurry())
-  }
 
   /** Sends what waits and fetches what was missed. Resolves when done, or when that has failed. */
   async function refresh() {
@@ -93,37 +91,27 @@ export function createWishlist(ports: Ports) {
       loader.wake()
     },
 
-    add: replayedAfterLoad((additions: Addition[]) => {
-      const { hearts } = store.getState()
-      const wanted = additions.filter(({ animal }) => !hearts.has(animal.noticeNo))
-      const fitting = wanted.slice(0, Math.max(0, MAX_WISHLIST_ITEMS - hearts.size))
-      if (fitting.length < wanted.length) report('full')
-      if (fitting.length === 0) return
-      const now = clock.now()
-      const taps = fitting.map(({ animal, addedAt = new Date(now).toISOString() }) => ({
-        noticeNo: animal.noticeNo,
-        addedAt,
-      }))
-      store.update(({ lists }) => ({ lists: withTaps(lists, taps, now) }))
-      hurry()
-    }),
-
-    remove: replayedAfterLoad((noticeNos: string[]) => {
-      const taps = noticeNos.map(noticeNo => ({ noticeNo, addedAt: null }))
-      store.update(({ lists }) => ({ lists: withTaps(lists, taps, clock.now()) }))
-      hurry()
-    }),
+    /** Makes an action of the user's, which is saved and sent without waiting out any back-off. */
+    action: <Args extends unknown[]>(
+      change: (lists: Lists<Item, Each>, ...args: Args) => Lists<Item, Each>
+    ) =>
+      replayedAfterLoad((...args: Args) => {
+        store.update(({ lists }) => ({ lists: change(lists, ...args) }))
+        void persistence.hurry().then(() => memberSync?.hurry())
+      }),
 
     /** Drops the unsent changes of an account that no longer exists. */
     forget: replayedAfterLoad((memberId: string) =>
       store.update(({ lists }) => ({ lists: withQueue(lists, memberId, []) }))
     ),
 
-    receiveUpdate: (update: WishlistUpdate) =>
+    receiveUpdate: (update: Update<Item>) =>
       store.update(({ lists }) => ({
         lists: withConfirmed(lists, confirmed => withUpdate(confirmed, update)),
       })),
 
+    /** The entry that another window's changes arrive in, which is then to be read again. */
+    localKey: resource.slots.local.key,
     reread: persistence.reread,
 
     refresh,

@@ -1,93 +1,85 @@
-import type { WishlistSnapshot } from '@adoption/shared'
-import { hasGap, latestRevision, withSnapshot, withUpdate } from '../core/confirmed'
+import {
+  confirmedEntries,
+  hasGap,
+  latestRevision,
+  withSnapshot,
+  withUpdate,
+  type Listed,
+} from '../core/confirmed'
 import {
   confirmedOf,
-  nextToSend,
   queueOf,
   withConfirmed,
-  withoutRefused,
-  withoutSettled,
+  withoutChanges,
   type Change,
   type Lists,
 } from '../core/lists'
-import { Refusal, type Ports, type Problem } from './ports'
-import type { WishlistStore } from './store'
+import { Refusal, type Ports } from './ports'
+import type { Call, Resource } from './resource'
+import type { ListStore } from './store'
 import { createWorker, type Job } from './worker'
 
-const problemOf = ({ code }: Refusal): Problem =>
-  code === 'wishlist_full' ? 'full' : code === 'not_found' ? 'unlisted' : 'refused'
-
 /**
- * One session's exchange with the server: it merges the guest's list, sends the queue, and catches
- * up. Once stopped it changes nothing, so one member's answer never lands in another's list.
+ * One session's exchange with the server: it sends the queue, and catches up. Once stopped it
+ * changes nothing, so one member's answer never lands in another's list.
  */
-export function startMemberSync(
-  store: WishlistStore,
-  { transport, clock, report }: Ports,
+export function startMemberSync<Item extends Listed, Each extends Change>(
+  store: ListStore<Item, Each>,
+  { clock }: Ports,
+  resource: Resource<Item, Each>,
   token: string,
   savedSequence: () => number
 ) {
   const ending = new AbortController()
-  const caller = { token, signal: ending.signal }
+  const { signal } = ending
   const fetches = { wanted: 1, done: 0 }
-  let mergeRefused = false
+  /** The sequences of changes that were refused and kept. */
+  const held = new Set<number>()
+  let size = 0
 
-  const isRefusal = (error: unknown): error is Refusal =>
-    error instanceof Refusal && !ending.signal.aborted
-
-  function apply(change: (lists: Lists) => Lists) {
-    if (!ending.signal.aborted) store.update(({ lists }) => ({ lists: change(lists) }))
+  function apply(change: (lists: Lists<Item, Each>) => Lists<Item, Each>) {
+    if (!signal.aborted) store.update(({ lists }) => ({ lists: change(lists) }))
   }
 
-  async function takeSnapshot(ask: () => Promise<WishlistSnapshot>, settled: Change[]) {
+  async function exchange({ changes, make, onRefusal }: Call<Item, Each>) {
     const { wanted } = fetches
-    const askedAt = latestRevision(confirmedOf(store.getState().lists))
-    const snapshot = await ask()
-    fetches.done = wanted
-    apply(lists =>
-      withConfirmed(withoutSettled(lists, settled), known => withSnapshot(known, snapshot, askedAt))
-    )
-  }
-
-  async function merge(device: string, guest: Change[]) {
+    const before = store.getState().lists
+    const askedAt = latestRevision(confirmedOf(before))
     try {
-      await takeSnapshot(() => transport.merge(caller, device, guest), guest)
-    } catch (error) {
-      if (!isRefusal(error)) throw error
-      // The guest's list stays on the device, to be offered again at the next launch.
-      mergeRefused = true
-      report('notMerged')
-    }
-  }
-
-  async function send(device: string, change: Change) {
-    try {
-      const update = await transport.send(caller, device, change)
+      const answer = await make({ token, signal, device: before.local.device, now: clock.now() })
+      if ('items' in answer) fetches.done = wanted
       apply(lists =>
-        withConfirmed(withoutSettled(lists, [change]), known => withUpdate(known, update))
+        withConfirmed(withoutChanges(lists, changes), known =>
+          'items' in answer ? withSnapshot(known, answer, askedAt) : withUpdate(known, answer)
+        )
       )
     } catch (error) {
-      if (!isRefusal(error)) throw error
-      apply(lists => withoutRefused(lists, change))
-      report(problemOf(error))
+      if (!(error instanceof Refusal) || !onRefusal || signal.aborted) throw error
+      if (onRefusal(error) === 'rollBack') apply(lists => withoutChanges(lists, changes))
+      else for (const { sequence } of changes) held.add(sequence)
     }
+  }
+
+  function releaseIfShorter(lists: Lists<Item, Each>) {
+    const sizeBefore = size
+    size = confirmedEntries(confirmedOf(lists)).length
+    if (size < sizeBefore) held.clear()
   }
 
   function nextJob(): Job | undefined {
+    if (signal.aborted) return
     const { lists } = store.getState()
-    const { device, guest } = lists.local
-    const isSaved = (change: Change) => change.sequence <= savedSequence()
-    if (ending.signal.aborted) return
-    if (guest.length > 0 && !mergeRefused && guest.every(isSaved)) return () => merge(device, guest)
-    const change = nextToSend(queueOf(lists).filter(isSaved))
-    if (change) return () => send(device, change)
+    if (held.size > 0) releaseIfShorter(lists)
+    const isDue = ({ sequence }: Each) => sequence <= savedSequence() && !held.has(sequence)
+    const call = resource.nextCall(queueOf(lists).filter(isDue))
+    if (call) return () => exchange(call)
     if (fetches.done < fetches.wanted || hasGap(confirmedOf(lists))) {
-      return () => takeSnapshot(() => transport.list(caller), [])
+      return () => exchange({ changes: [], make: resource.list })
     }
   }
 
   const worker = createWorker(clock, nextJob, failure => {
-    if (!ending.signal.aborted) store.update(() => ({ failure }))
+    if (!signal.aborted) store.update(() => ({ failure }))
   })
   const unsubscribe = store.subscribe(worker.wake)
   worker.wake()

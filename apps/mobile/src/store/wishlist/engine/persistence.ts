@@ -1,16 +1,17 @@
 import { newLocal, type Lists } from '../core/lists'
-import { accountSlot, localSlot, type Slot } from './format'
+import type { Slot, Slots } from './format'
 import type { Ports } from './ports'
-import type { WishlistStore } from './store'
+import type { ListStore } from './store'
 import { createWorker, type Job } from './worker'
 
 /** Keeps the device's storage equal to the store, writing only the entries that differ. */
-export function createPersistence(
-  store: WishlistStore,
+export function createPersistence<Item, Each>(
+  store: ListStore<Item, Each>,
+  slots: Slots<Item, Each>,
   { storage, clock, report }: Ports,
   onSaved: () => void
 ) {
-  let saved: Lists | undefined
+  let saved: Lists<Item, Each> | undefined
   let failing = false
 
   const write = <Value>(slot: Slot<Value>, value: Value) =>
@@ -34,8 +35,8 @@ export function createPersistence(
     if (!before || (lists.local === before.local && lists.account === before.account)) return
     return async () => {
       // In this order, a crash in between sends a settled change again, and loses none.
-      if (lists.account !== before.account) await write(accountSlot, lists.account)
-      if (lists.local !== before.local) await write(localSlot, lists.local)
+      if (lists.account !== before.account) await write(slots.account, lists.account)
+      if (lists.local !== before.local) await write(slots.local, lists.local)
       saved = lists
       failing = false
       onSaved()
@@ -50,28 +51,28 @@ export function createPersistence(
 
   return {
     /** Nothing is written until what this reads has been given to `resume`. */
-    async load(): Promise<Lists> {
+    async load(): Promise<Lists<Item, Each>> {
       const [local, account] = await Promise.all([
-        readOrSetAside(localSlot),
-        readOrSetAside(accountSlot),
+        readOrSetAside(slots.local),
+        readOrSetAside(slots.account),
       ])
       const { device } = store.getState().lists.local
       return { local: local ?? newLocal(device), account: account ?? null }
     },
 
-    resume(stored: Lists) {
+    resume(stored: Lists<Item, Each>) {
       saved = stored
     },
 
-    /** Takes over the taps that another window has saved, which this one would else overwrite. */
+    /** Takes over the changes that another window has saved, which this one would else overwrite. */
     async reread() {
-      const local = await readOrSetAside(localSlot)
+      const local = await readOrSetAside(slots.local)
       if (!local || !saved || saved.local !== store.getState().lists.local) return
       saved = { ...saved, local }
       store.update(({ lists }) => ({ lists: { ...lists, local } }))
     },
 
-    /** Taps up to this sequence would survive a crash. */
+    /** Changes up to this sequence would survive a crash. */
     savedSequence: () => saved?.local.sequence ?? 0,
 
     hurry: worker.hurry,

@@ -1,5 +1,5 @@
-import type { ErrorCode, WishlistSnapshot, WishlistUpdate } from '@adoption/shared'
-import type { Change } from '../core/lists'
+import type { ErrorCode } from '@adoption/shared'
+import type { Snapshot, Update } from '../core/confirmed'
 
 interface KeyValueStorage {
   getItem: (key: string) => Promise<string | null>
@@ -13,10 +13,12 @@ export interface Clock {
   after: (ms: number, callback: () => void) => () => void
 }
 
-/** Whose call it is. The signal aborts when that session ends. */
-interface Caller {
+/** Whose call it is, from which device, and when. The signal aborts when that session ends. */
+export interface Caller {
   token: string
   signal: AbortSignal
+  device: string
+  now: number
 }
 
 /** The server's answer that a change will never be taken. Any other failure is tried again. */
@@ -26,19 +28,15 @@ export class Refusal extends Error {
   }
 }
 
-export interface Transport {
-  list: (caller: Caller) => Promise<WishlistSnapshot>
-  send: (caller: Caller, device: string, change: Change) => Promise<WishlistUpdate>
-  merge: (caller: Caller, device: string, changes: Change[]) => Promise<WishlistSnapshot>
+export interface Transport<Item, Each> {
+  list: (caller: Caller) => Promise<Snapshot<Item>>
+  send: (caller: Caller, change: Each) => Promise<Update<Item>>
 }
 
-/** What the user is told. */
-export type Problem = 'full' | 'unlisted' | 'refused' | 'notMerged' | 'notSaved' | 'unreadable'
-
-/** All that the engine knows of the world. */
-export interface Ports {
+/** What the engine knows of the device. */
+export interface Ports<Problem = never> {
   storage: KeyValueStorage
-  transport: Transport
   clock: Clock
-  report: (problem: Problem) => void
+  /** Tells the user. */
+  report: (problem: Problem | 'notSaved' | 'unreadable') => void
 }

@@ -12,6 +12,10 @@ export const en = {
   wishlistRevision: 'How many times your wishlist has changed, to keep your devices in step.',
   wishlistChanges:
     'Which of your devices last added or removed each heart, and when, so that a late or repeated tap does no harm. A device is known by a random number.',
+  wishlistTaps:
+    'When you last added or removed each heart, so that your latest tap wins on every device.',
+  notes:
+    'Your private notes and steps on animals, with when you made them and which of your devices edited them. No other member sees them.',
   subscriptions:
     'The alerts that you set up, each with its search: the places, traits and words that it looks for.',
   alertPrefs:
@@ -39,6 +43,9 @@ export const ko: typeof en = {
   wishlistRevision: '관심 동물 변경 횟수: 여러 기기의 목록을 맞추는 데 씁니다.',
   wishlistChanges:
     '관심 동물 변경 기록: 동물별로 마지막에 등록하거나 해제한 기기(무작위 번호)와 일시. 늦게 오거나 중복된 요청을 가려내는 데 씁니다.',
+  wishlistTaps: '하트를 마지막으로 누른 일시: 여러 기기에서 가장 최근 선택을 반영하는 데 씁니다.',
+  notes:
+    '메모: 동물별로 남긴 메모와 진행 단계, 작성 일시, 수정한 기기(무작위 번호). 다른 회원에게 공개하지 않습니다.',
   subscriptions: '알림 조건: 알림으로 등록한 검색 조건(지역, 동물의 특징, 검색어)',
   alertPrefs: '알림 설정: 알림 및 메일 수신 여부, 메일 발송 기록, 수신 거부 링크의 키',
   notifications: '받은 알림: 최근 90일 동안의 알림과 읽음 여부',

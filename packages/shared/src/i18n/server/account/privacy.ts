@@ -15,7 +15,7 @@ export const en = {
     {
       title: 'What stays on your device',
       lines: [
-        "You can browse without an account. Saved searches, drafts and a guest's wishlist are stored only on your device.",
+        "You can browse without an account. Saved searches, drafts and a guest's wishlist and notes are stored only on your device.",
         'Your exact position is never sent to the server. A search sends the places that you chose, and is stored there only if you make it an alert.',
       ],
     },
@@ -64,7 +64,7 @@ export const ko: typeof en = {
     {
       title: '기기에만 남는 정보',
       lines: [
-        '계정 없이도 동물을 둘러볼 수 있습니다. 저장한 검색 조건, 작성 중인 글, 로그인 전의 관심 동물은 기기에만 저장됩니다.',
+        '계정 없이도 동물을 둘러볼 수 있습니다. 저장한 검색 조건, 작성 중인 글, 로그인 전의 관심 동물과 메모는 기기에만 저장됩니다.',
         '정확한 위치는 서버로 보내지 않습니다. 검색할 때는 선택한 지역만 보내며, 알림으로 등록하지 않으면 서버에 저장하지 않습니다.',
       ],
     },

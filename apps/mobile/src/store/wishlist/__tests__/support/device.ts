@@ -1,18 +1,27 @@
-import { createWishlist } from '../../engine'
+import { createWishlist } from '../../hearts/engine'
 
 /** Lets everything run that waits on neither the network nor the clock. */
 export const settle = () => new Promise(resolve => setImmediate(resolve))
 
+/** The true time, which devices and a server can share. It stands still between taps. */
+export const createTime = (now = Date.parse('2020-01-01T00:00:00Z')) => ({ now })
+
 /**
- * The real store on a device whose disk, clock and network the test holds. Each call to the server
+ * The real store, of hearts by default, on a device whose disk, clock and network the test holds. Each call to the server
  * waits in `calls` until the test answers or fails it.
  */
-export function createDevice({ stored = {}, onCall } = {}) {
+export function createDevice({
+  stored = {},
+  onCall,
+  time = createTime(),
+  create = createWishlist,
+} = {}) {
   const device = {
     disk: new Map(Object.entries(stored)),
     /** Runs before each read or write, and may wait or throw. */
     onDisk: (_operation, _key) => {},
-    time: Date.parse('2020-01-01T00:00:00Z'),
+    clockError: 0,
+    now: () => time.now + device.clockError,
     timers: new Set(),
     calls: [],
     problems: [],
@@ -23,7 +32,7 @@ export function createDevice({ stored = {}, onCall } = {}) {
     launch() {
       device.timers = new Set()
       device.calls = []
-      device.wishlist = createWishlist(portsOf(device))
+      device.wishlist = create(portsOf(device))
       device.wishlist.setSession(device.session)
       return settle()
     },
@@ -39,7 +48,7 @@ export function createDevice({ stored = {}, onCall } = {}) {
     hearts: () => Object.fromEntries(device.wishlist.store.getState().hearts),
 
     tap(animal) {
-      device.time += 1000
+      time.now += 1000
       if (animal.noticeNo in device.hearts()) device.wishlist.remove([animal.noticeNo])
       else device.wishlist.add([{ animal }])
       return settle()
@@ -87,7 +96,7 @@ export function createDevice({ stored = {}, onCall } = {}) {
       },
       transport: Object.fromEntries(['list', 'send', 'merge'].map(kind => [kind, hold(kind)])),
       clock: {
-        now: () => device.time,
+        now: device.now,
         after(ms, callback) {
           const timer = { ms, callback }
           timers.add(timer)

@@ -2,35 +2,38 @@ import { expect } from 'vitest'
 import { Refusal } from '../../engine/ports'
 import { transport } from '../../transport'
 import { createDevice, settle } from './device'
+import { latestIntents } from './intents'
 import { createModel } from './model'
+
+const HOUR_MS = 3_600_000
 
 const pick = (items, index) => items[index % items.length]
 const take = (items, item) => items.splice(items.indexOf(item), 1)
 const entryOf = ({ noticeNo, addedAt }) => ({ noticeNo, addedAt })
 
 /**
- * Two devices with the real store, the real server, and between them a network that does only what
+ * Devices with the real store and wrong clocks, the real server, and between them a network that does only what
  * it is told. Every action is played on the model too.
  */
-export async function createWorld({ members, animals, knownAnimals }) {
-  const model = createModel(knownAnimals)
+export async function createWorld({ members, animals, knownAnimals, time, hoursWrong }) {
+  const model = createModel(knownAnimals, time)
   /** Requests that have left a device and not reached the server, awaited or not. */
   const underWay = []
   const sent = []
 
-  function tapsIn({ kind, args: [, , payload] }, { real, twin }) {
+  function tapsIn({ kind, args: [, payload] }, { real, twin }) {
     if (kind !== 'send' && kind !== 'merge') return []
-    const taps =
-      kind === 'merge'
-        ? twin.openFor(null)
-        : twin.openFor(twin.member).filter(tap => tap.noticeNo === payload.noticeNo)
+    const taps = twin.send(tap =>
+      kind === 'merge' ? tap.merges : tap.noticeNo === payload.noticeNo
+    )
     sent.push({ changes: [payload].flat(), taps, stored: real.disk.get('wishlist.local') })
     return taps
   }
 
-  const devices = [0, 1].map(() => {
+  const devices = hoursWrong.map(hours => {
     const device = { twin: model.addDevice(), events: [], offline: false, session: 0 }
     device.real = createDevice({
+      time,
       onCall(call) {
         if (device.offline) return call.fail()
         const { member } = device.twin
@@ -38,6 +41,7 @@ export async function createWorld({ members, animals, knownAnimals }) {
         underWay.push(Object.assign(call, { device, member, taps, session: device.session }))
       },
     })
+    device.real.clockError = hours * HOUR_MS
     return device
   })
   await Promise.all(devices.map(({ real }) => real.launch()))
@@ -49,7 +53,7 @@ export async function createWorld({ members, animals, knownAnimals }) {
     const event = writes && new Promise(resolve => member.socket.once('wishlistChanged', resolve))
     // Hanging up does not call back a request that has left.
     const [first, ...rest] = args
-    const outcome = transport[kind]({ token: first.token }, ...rest)
+    const outcome = transport[kind]({ ...first, signal: undefined }, ...rest)
     call.outcome = await outcome.catch(error => {
       if (error instanceof Refusal) return error
       throw error
@@ -72,14 +76,9 @@ export async function createWorld({ members, animals, knownAnimals }) {
     if (underWay.includes(call)) await arrive(call)
     const { device, outcome, taps, news = [], session } = call
     const isHeard = session === device.session
-    if (outcome instanceof Refusal) {
-      if (isHeard) device.twin.rollBack(taps)
-      return call.fail(outcome)
-    }
-    if (isHeard) {
-      device.twin.confirm(taps)
-      device.twin.hear(news)
-    }
+    if (isHeard) device.twin.close(taps)
+    if (outcome instanceof Refusal) return call.fail(outcome)
+    if (isHeard) device.twin.hear(news)
     return call.answer(outcome)
   }
 
@@ -91,9 +90,10 @@ export async function createWorld({ members, animals, knownAnimals }) {
   }
 
   function tap({ real, twin }, animal) {
-    const addedAt = new Date(real.time + 1000).toISOString()
-    twin.tap(animal.noticeNo, animal.noticeNo in real.hearts() ? null : addedAt)
-    return real.tap(animal)
+    const wasHearted = animal.noticeNo in real.hearts()
+    const settled = real.tap(animal)
+    twin.tap(animal.noticeNo, wasHearted ? null : new Date(real.now()).toISOString())
+    return settled
   }
 
   function signIn(device, member) {
@@ -121,15 +121,17 @@ export async function createWorld({ members, animals, knownAnimals }) {
 
   const actions = {
     tap: (device, index) => tap(device, pick(animals, index)),
-    /** A tap whose calls all succeed, and which the other device hears of at once. */
+    /** A tap whose calls all succeed, and which the other devices hear of at once. */
     async tapOnGoodNetwork(device, index) {
       await tap(device, pick(animals, index))
       while (device.real.calls.length > 0) await answer(device.real.calls[0])
-      const other = devices.find(each => each !== device)
-      if (other.events.length > 0) await deliver(other, other.events.at(-1))
+      for (const other of devices) {
+        if (other !== device && other.events.length > 0) await deliver(other, other.events.at(-1))
+      }
     },
     // The first member is the likelier, so that the devices often share an account.
-    signIn: (device, index) => signIn(device, pick([members[0], ...members], index)),
+    signIn: (device, index) =>
+      signIn(device, pick([members[0], members[0], members[0], ...members], index)),
     signOut: device => signIn(device, null),
     restart,
     tapWhileStarting(device, index) {
@@ -145,7 +147,11 @@ export async function createWorld({ members, animals, knownAnimals }) {
     },
     goOnline,
     wait: ({ real }) => real.fireTimers(),
-    setClockBack: ({ real }) => void (real.time -= 3_600_000),
+    changeClock({ real, twin }, index) {
+      const shift = pick([-5, -1, 1, 5], index) * HOUR_MS
+      real.clockError += shift
+      twin.clockShift += shift
+    },
     requestArrives: (_device, index) => ifAny(underWay, index, arrive),
     answerArrives: ({ real }, index) => ifAny(real.calls, index, answer),
     giveUp: ({ real }, index) => ifAny(real.calls, index, call => call.fail()),
@@ -184,7 +190,10 @@ export async function createWorld({ members, animals, knownAnimals }) {
       check()
     },
 
-    /** Each member with unsent taps returns to send them; then every list must be the model's. */
+    /**
+     * Each member with unsent taps returns to send them; then every list must be the model's.
+     * Returns how many hearts, tapped on several devices, were held to their latest tap.
+     */
     async converge() {
       for (const device of devices) {
         for (const { owner } of device.twin.open) {
@@ -199,11 +208,17 @@ export async function createWorld({ members, animals, knownAnimals }) {
         expect(twin.open.filter(({ owner }) => owner || twin.member)).toEqual([])
         if (twin.member) expect(real.hearts()).toEqual(model.listOf(twin.member))
       }
+      let contests = 0
       for (const member of members) {
         const { items } = await transport.list(member)
         const dates = Object.fromEntries(items.map(item => [item.noticeNo, item.addedAt]))
         expect(dates).toEqual(model.listOf(member))
+        for (const { noticeNo, hearted, contested } of latestIntents(model.arrivedFor(member))) {
+          expect(noticeNo in dates, `the latest tap on ${noticeNo}`).toBe(hearted)
+          if (contested) contests++
+        }
       }
+      return contests
     },
   }
 }

@@ -1,7 +1,8 @@
 import { z } from 'zod'
-import { animalSchema, noticeNoParams, statuses, type Animal } from './animal'
-import { instantSchema, keySchema } from './common'
-import type { Endpoints } from './endpoint'
+import { animalSchema, noticeNoParams, statuses, type Animal } from '../animal'
+import { instantSchema } from '../common'
+import type { Endpoints } from '../endpoint'
+import { snapshotOf, stampSchema, updateOf, wholeNumber } from './sync'
 
 export const MAX_WISHLIST_ITEMS = 1000
 /** A merge may pass the limit, so that signing in drops nothing. It may not pass this. */
@@ -15,38 +16,21 @@ const itemSchema = z.object({
 
 export type WishlistItem = z.infer<typeof itemSchema>
 
-const revisionSchema = z.int().describe("Grows by one with each of the member's writes")
-
-const snapshotSchema = z.object({
-  revision: revisionSchema,
-  items: z.array(itemSchema).describe('The whole list, latest first'),
-})
+const snapshotSchema = snapshotOf(itemSchema)
+const updateSchema = updateOf(itemSchema)
 
 export type WishlistSnapshot = z.infer<typeof snapshotSchema>
-
-const updateSchema = z.object({
-  revision: revisionSchema,
-  present: z.array(itemSchema).describe('Animals of this write that are on the list after it'),
-  absent: z.array(z.string()).describe('Those that are not'),
-})
-
 export type WishlistUpdate = z.infer<typeof updateSchema>
 
-const stampSchema = z.object({
-  device: keySchema.optional().describe('Any name that is unique among your devices'),
-  sequence: z.coerce
-    .number<number>()
-    .int()
-    .nonnegative()
-    .optional()
-    .describe('With `device`: ignored unless higher than that device last sent for this animal'),
-})
+const undoes = wholeNumber
+  .optional()
+  .describe("The `sequence` of this device's tap that it takes back. Ignored if that never arrived")
 
 const additionSchema = stampSchema.extend({
   addedAt: z.iso.datetime({ offset: true }).optional().describe('Now, by default and at most'),
 })
 
-export const wishlistApi = {
+export const heartApi = {
   getWishlist: {
     method: 'get',
     path: '/wishlist',
@@ -57,19 +41,19 @@ export const wishlistApi = {
   addToWishlist: {
     method: 'put',
     path: '/wishlist/:noticeNo',
-    summary: 'Add an animal. One that is on the list keeps its date',
+    summary: 'Add an animal, unless a later tap removed it. One that is on the list keeps its date',
     access: 'member',
     params: noticeNoParams,
-    query: additionSchema,
+    query: additionSchema.extend({ undoes }),
     response: updateSchema,
   },
   removeFromWishlist: {
     method: 'delete',
     path: '/wishlist/:noticeNo',
-    summary: 'Remove an animal, if it is on the list',
+    summary: 'Remove an animal, unless a later tap added it',
     access: 'member',
     params: noticeNoParams,
-    query: stampSchema,
+    query: stampSchema.extend({ undoes }),
     response: updateSchema,
   },
   mergeWishlist: {
@@ -100,7 +84,7 @@ export const wishlistApi = {
   },
 } satisfies Endpoints
 
-export interface WishlistEvents {
+export interface HeartEvents {
   wishlistChanged: WishlistUpdate
   /** Animals on the member's list whose status has just changed. */
   wishlistStatusChanged: { animals: Animal[] }
