@@ -96,7 +96,7 @@ function recordOf(row: Fields, providerId: string, foundDate: string, standing: 
     shelterPhone: phoneOf(row.careTel),
     /** The local government in charge, such as `경기도 양주시`. */
     authority: textOf(row.orgNm),
-    editedOn: dayOf(textOf(row.updTm).split(' ')[0]),
+    editedOn: dayOf(textOf(row.updTm).split(/[ T]/)[0]),
   }
 }
 

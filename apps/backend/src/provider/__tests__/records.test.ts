@@ -51,6 +51,11 @@ const SHELTER = {
 }
 
 describe('an animal', () => {
+  test.each(['2025-05-26 16:34:28.0', '2025-05-26T16:34:28', '20250526'])(
+    'last edited at %s has that day',
+    updTm => expect(parseAnimal({ ...ROW, updTm }).editedOn).toBe('2025-05-26')
+  )
+
   test.each([
     ['보호중', 'protecting', null],
     ['공고중', 'protecting', null],

@@ -7,6 +7,9 @@ import { ProviderError } from '../../provider/provider-error'
 import { realDistricts } from '../regions/districts'
 import { advance } from '../../db/sync-state'
 
+/** A reorganisation replaces regions, and leaves their number about as it was. */
+const LEAST_KEPT = 0.95
+
 async function fetchRegions(provider: Provider, stored: RegionRow[]) {
   const provinces = await provider.provinces()
   if (provinces.length === 0) throw new ProviderError('The provider listed no provinces')
@@ -20,6 +23,9 @@ async function fetchRegions(provider: Provider, stored: RegionRow[]) {
       ...districts.map(district => ({ ...district, parentCode: province.code, current: true })),
       { ...province, parentCode: null, current: true }
     )
+  }
+  if (rows.length < stored.length * LEAST_KEPT) {
+    throw new ProviderError(`The provider listed only ${rows.length} of ${stored.length} regions`)
   }
   return new Map(rows.map(row => [row.code, row]))
 }

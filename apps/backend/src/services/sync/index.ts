@@ -1,5 +1,5 @@
 import { koreaDay, type SyncCounts, type SyncRun, type SyncStatus } from '@adoption/shared'
-import { ApiError } from '../../lib/api-error'
+import { ApiError, shuttingDown } from '../../lib/api-error'
 import { rootCause } from '../../lib/causes'
 import type { Context } from '../context'
 import { syncState } from '../../db/schema/sync'
@@ -81,6 +81,7 @@ export function createSync(context: Context, deps: SyncDeps): Sync {
     hasReread = true
     const warnings = scope === 'full' ? await syncDirectory(provider) : []
     await syncAnimals(context, deps, { scope, state, provider, counts, hooks })
+    if (counts.read === 0) warnings.push('The provider answered with no animals')
     const lastGood = { ...counts, scope, warnings, finishedAt: now().toISOString() }
     const lastFullDay = scope === 'full' && counts.read > 0 ? today : state.lastFullDay
     const loss = scope === 'full' && { lossSeenAt: null }
@@ -90,7 +91,7 @@ export function createSync(context: Context, deps: SyncDeps): Sync {
   }
 
   async function recordFailure(error: unknown) {
-    if (stopping.aborted) return new ApiError('unavailable', 'The server is shutting down')
+    if (stopping.aborted) return shuttingDown()
     const { message } = rootCause(error) as Error
     const failure =
       error instanceof ProviderError

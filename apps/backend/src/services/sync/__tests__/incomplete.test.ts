@@ -20,6 +20,12 @@ beforeAll(async () => {
 })
 afterAll(() => server.close())
 
+test('a first import of no animals has failed, and the status says why', async () => {
+  const { lastGood } = await server.services.sync.status()
+  expect(lastGood.warnings).toEqual(['The provider answered with no animals'])
+  expect(await firstImport()).toBe('failed')
+})
+
 test('a first import that stops short has failed, though it shows what it got', async () => {
   const { syncedAt } = await listAnimals(server)
   forEach(rows.slice(0, 30), 'removeAnimal')

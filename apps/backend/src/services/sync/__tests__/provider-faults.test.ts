@@ -1,6 +1,8 @@
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest'
 import { getAnimal, listAnimals } from '../../../__tests__/support/animals'
 import { startTestServer } from '../../../__tests__/support/server'
+import { regions as regionRows } from '../../../db/schema/directory'
+import { syncRegions } from '../directory'
 
 let server
 
@@ -57,6 +59,30 @@ test.each([
   expect(await listAnimals(server)).toEqual(before)
   server.standIn.setFault(null)
   expect(await server.sync()).toMatchObject({ added: 1, updated: 0 })
+})
+
+test('a list that lacks only its last few fails, where as many withdrawals pass', async () => {
+  const { standIn } = server
+  const oldestFirst = standIn.animals().toSorted((a, b) => a.happenDt.localeCompare(b.happenDt))
+  async function syncWithout(rows) {
+    for (const row of rows) standIn.removeAnimal(row.desertionNo)
+    return server.sync().finally(() => rows.forEach(row => standIn.restoreAnimal(row.desertionNo)))
+  }
+  await expect(syncWithout(oldestFirst.slice(0, 25))).rejects.toThrow('left out 25 of')
+  expect(await syncWithout(oldestFirst.slice(700, 725))).toMatchObject({ updated: 25 })
+})
+
+test('a region list that stops short removes no region', async () => {
+  const { context, regions } = server.services
+  const stored = await context.db.select().from(regionRows)
+  const under = async code => stored.filter(row => row.parentCode === code)
+  const provinces = async () => (await under(null)).slice(0, 10)
+  const before = regions.list()
+  await expect(syncRegions(context, { provinces, districts: under })).rejects.toThrow(
+    /listed only \d+ of \d+ regions/
+  )
+  await server.services.catalogue.refresh()
+  expect(regions.list()).toEqual(before)
 })
 
 test("the limit for one second is waited out, and is not the day's quota", async () => {
