@@ -4,7 +4,7 @@ import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest'
 import { withoutVendors } from '../../../__tests__/support/loopback'
 import { startTestServer } from '../../../__tests__/support/server'
 import { socialSteps } from '../../../__tests__/support/social'
-import { pendingUnlinks } from '../../../db/schema/account'
+import { pendingUnlinks, socialLinks } from '../../../db/schema/account'
 import { readConfig } from '../../../lib/config'
 
 let server, social
@@ -36,6 +36,12 @@ async function leaveDuringOutage(provider, subject) {
 it("finishes a sign-up with Kakao's user call", async () => {
   await join('kakao', '1')
   expect(social.links.kakao.get('1')).toBe('linked')
+})
+
+it('keeps a refresh token only where nothing else can undo the link', async () => {
+  for (const provider of ['kakao', 'google', 'apple']) await join(provider, '8')
+  const links = await server.services.context.db.select().from(socialLinks)
+  expect(links.filter(link => link.refreshToken)).toMatchObject([{ provider: 'apple' }])
 })
 
 it.each(['kakao', 'apple'])('undoes the link at %s with the account', async provider => {

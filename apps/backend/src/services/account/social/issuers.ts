@@ -58,7 +58,7 @@ function createIssuer({ config, log, publicUrl }: Context, provider: SocialProvi
     await vendor
       .completeSignUp?.(issuer, tokens.access_token)
       .catch((err: unknown) => log.warn({ err, provider }, 'Could not complete a sign-up'))
-    const refreshToken = (vendor.unlink && tokens.refresh_token) ?? null
+    const refreshToken = (vendor.keepsRefreshToken && tokens.refresh_token) || null
     return { issuer: metadata.issuer, subject, refreshToken }
   }
 

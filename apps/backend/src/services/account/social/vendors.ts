@@ -13,6 +13,8 @@ export interface Link {
 interface Vendor {
   parameters?: Record<string, string>
   completeSignUp?: (issuer: Configuration, accessToken: string) => Promise<void>
+  /** Whether `unlink` needs it. No other refresh token is stored. */
+  keepsRefreshToken?: boolean
   unlink?: (issuer: Configuration, link: Link) => Promise<void>
 }
 
@@ -38,6 +40,7 @@ export const vendors = ({ KAKAO_ADMIN_KEY }: Config): Record<SocialProvider, Ven
   kakao: {
     // Kakao unlinks a user a day after the first sign-in, unless the service has asked about them.
     completeSignUp: (issuer, token) => callKakao(issuer, '/v2/user/me', `Bearer ${token}`),
+    keepsRefreshToken: !KAKAO_ADMIN_KEY,
     // The admin key comes first, since Kakao's refresh tokens expire long before our sessions.
     async unlink(issuer, link) {
       if (KAKAO_ADMIN_KEY) {
@@ -51,6 +54,7 @@ export const vendors = ({ KAKAO_ADMIN_KEY }: Config): Record<SocialProvider, Ven
   google: {},
   apple: {
     parameters: { response_mode: 'form_post' },
+    keepsRefreshToken: true,
     unlink: (issuer, link) =>
       tokenRevocation(issuer, refreshTokenOf(link), { token_type_hint: 'refresh_token' }),
   },
