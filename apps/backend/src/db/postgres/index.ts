@@ -2,6 +2,7 @@ import { drizzle } from 'drizzle-orm/node-postgres'
 import { migrate } from 'drizzle-orm/node-postgres/migrator'
 import pg from 'pg'
 import type { Logger } from 'pino'
+import { rootCause } from '../../lib/causes'
 import type { Database } from '../database'
 import { adoptJournal, migrationSettings } from '../migrations'
 import { createTurns } from '../turns'
@@ -42,8 +43,8 @@ export async function openPostgres(
       if (sockets.isCut()) await endFormerSessions(client, options.application_name)
       sockets.mend()
     },
-  }).catch((error: Error) => {
-    throw new Error(`DATABASE_URL: could not connect (${error.message})`)
+  }).catch((error: unknown) => {
+    throw new Error(`DATABASE_URL: could not connect (${(rootCause(error) as Error).message})`)
   })
   // Unheard, the error of a dropped connection would end the process.
   const onLost = (err: Error) => log.warn({ err }, 'Lost a database connection')

@@ -21,7 +21,7 @@ test('the log names each failure, and holds no key, token, code or address', asy
   await server.call('POST', '/operator/sync', { token: OPERATOR_TOKEN })
 
   // A failed query's error quotes all its values.
-  await services.context.db.execute(sql`drop table code_requests, device_tokens`)
+  await services.context.db.execute(sql`drop table allowances, device_tokens`)
   const failures = [
     await requestCode(server, EMAIL),
     await server.call('POST', '/device-tokens', {
