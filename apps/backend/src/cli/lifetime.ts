@@ -16,7 +16,7 @@ export async function untilStopped() {
   setTimeout(giveUp, STOP_WITHIN_MS).unref()
 }
 
-/** pg-boss does not wait for its own bookkeeping, which fails while the database is away. */
+/** A query that nothing awaits, failing while the database is away, must not end the server. */
 export function outliveBackgroundFailures(log: Logger) {
   process.on('unhandledRejection', err => log.error({ err }, 'Work in the background failed'))
 }

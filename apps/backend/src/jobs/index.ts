@@ -5,7 +5,7 @@ import { startUpkeep } from './upkeep'
 
 export async function startJobs(context: Context, services: Services) {
   await services.alerts.delivery.start()
-  await startUpkeep(context, services)
+  startUpkeep(context, services)
   // Last, since its first run already queues alerts. The server answers from what it has meanwhile.
   void keepSyncing(context, services)
 }

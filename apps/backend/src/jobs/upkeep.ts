@@ -1,17 +1,29 @@
+import { koreaHour } from '@adoption/shared'
 import type { Context } from '../services/context'
 import type { Services } from '../services'
 
-export async function startUpkeep(context: Context, { accounts, alerts, feed, gallery }: Services) {
-  const { jobs } = context
+const LOOK_MS = 60_000
+const QUIETEST_HOUR = 4
 
-  /** Runs on whichever server gets to it first. */
-  async function schedule(queue: string, cron: string, work: () => Promise<void>) {
-    await jobs.createQueue(queue)
-    await jobs.schedule(queue, cron, {}, { tz: 'Asia/Seoul' })
-    await jobs.work(queue, { pollingIntervalSeconds: 60 }, work)
+/** Deletes what has expired, as each hour begins. Servers take turns, and a second finds nothing. */
+export function startUpkeep(
+  { database, log, stopping }: Context,
+  { accounts, alerts, feed, gallery }: Services
+) {
+  const hourly = [accounts.sweep, feed.uploads.sweep, gallery.sweep]
+  const nightly = [alerts.inbox.trim]
+  let sweptHour = koreaHour(new Date())
+
+  async function sweepIfDue() {
+    const hour = koreaHour(new Date())
+    if (hour === sweptHour) return
+    sweptHour = hour
+    for (const sweep of hour === QUIETEST_HOUR ? [...hourly, ...nightly] : hourly) {
+      if (stopping.aborted) return
+      await database.exclusively('sweeps', sweep).catch(err => log.error({ err }, 'A sweep failed'))
+    }
   }
-  await schedule('trim-inboxes', '20 4 * * *', alerts.inbox.trim)
-  await schedule('sweep-accounts', '10 * * * *', accounts.sweep)
-  await schedule('sweep-uploads', '40 * * * *', feed.uploads.sweep)
-  await schedule('sweep-photos', '50 * * * *', gallery.sweep)
+
+  const timer = setInterval(() => void sweepIfDue(), LOOK_MS).unref()
+  stopping.addEventListener('abort', () => clearInterval(timer))
 }

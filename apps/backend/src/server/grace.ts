@@ -1,2 +1,2 @@
-/** How long requests in flight get to finish when the server stops, and then jobs. */
+/** How long requests in flight get to finish when the server stops, and then other work. */
 export const GRACE_MS = 10_000

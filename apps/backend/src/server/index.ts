@@ -11,7 +11,6 @@ import { startJobs } from '../jobs'
 import { createLog } from '../lib/log'
 import { createServices } from '../services'
 import { settleUploads } from '../services/backup/unsettled'
-import { startJobQueue } from './job-queue'
 
 /** Aborting `stopping` gives up a start that waits for another server. */
 export type ServerOptions = Partial<Pick<Context, 'now' | 'demo' | 'log' | 'stopping'>>
@@ -36,33 +35,20 @@ export async function startServer(config: Config, options: ServerOptions = {}) {
     const database = await openDatabase(config, log, stopping)
     steps.push(database.close)
     await settleUploads(database.db, config.DATA_DIR)
-    // pg-boss makes a table for each queue, and two servers that do so at once deadlock.
-    const jobs = await database.exclusively('queues', () => startJobQueue(database, log))
-    steps.push(() => jobs.stop({ timeout: GRACE_MS }))
     const app = express()
     const http = await listen(app, config)
     steps.push(() => http.drain(GRACE_MS))
 
     const url = localUrl(config.HOST, (http.server.address() as AddressInfo).port)
     const publicUrl = config.PUBLIC_URL ?? url
-    const context = {
-      config,
-      database,
-      db: database.db,
-      jobs,
-      log,
-      now,
-      demo,
-      publicUrl,
-      stopping,
-    }
+    const context = { config, database, db: database.db, log, now, demo, publicUrl, stopping }
     const services = await createServices(context)
     mountApp(app, services)
     http.open()
     services.realtime.attach(http.server)
     // Sockets never turn idle, so they close alongside the drain.
     steps.push(() => Promise.all([services.realtime.close(), http.drain(GRACE_MS)]))
-    await database.exclusively('queues', () => startJobs(context, services))
+    await startJobs(context, services)
     return { url, services, close }
   } catch (error) {
     await close()

@@ -1,4 +1,3 @@
-import type PgBoss from 'pg-boss'
 import type { Logger } from 'pino'
 import type { Config } from '../lib/config'
 import type { Database } from '../db/database'
@@ -7,7 +6,6 @@ import type { Database } from '../db/database'
 export interface Context extends Pick<Database, 'db'> {
   config: Config
   database: Database
-  jobs: PgBoss
   log: Logger
   now: () => Date
   /** `PUBLIC_URL`, or else the address that the server listens on. */

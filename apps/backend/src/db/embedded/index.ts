@@ -46,7 +46,7 @@ export async function openEmbedded(folder: string, log: Logger): Promise<Databas
 
   return {
     db,
-    // Only a script takes the several statements that pg-boss sends at once.
+    // Only a script takes several statements at once.
     executeSql: async (text, values) =>
       values?.length || !text.includes(';') ? query(text, values) : { rows: await runScript(text) },
     listen: session.listen,

@@ -33,7 +33,8 @@ export async function findVanished(
   // The list ends with its oldest days, so those are what one that stopped short lacks.
   const lastReached = days.findIndex(({ ids }) => ids.some(wasGiven))
   const stoppedShort = lostOn(days.slice(0, lastReached + 1)).length > A_FEW
-  if (!stoppedShort && vanished.length <= Math.max(A_FEW, expected * MOST_WITHDRAWN)) return vanished
+  if (!stoppedShort && vanished.length <= Math.max(A_FEW, expected * MOST_WITHDRAWN))
+    return vanished
 
   const lossSeenAt = state.lossSeenAt ?? now()
   if (differenceInHours(now(), lossSeenAt) >= LOSS_BELIEVED_AFTER_HOURS) return vanished
