@@ -1,4 +1,4 @@
-import { addAnimal, cards, expect, openAnimal, test } from '../support/fixtures'
+import { addAnimal, cards, expect, test } from '../support/fixtures'
 import { carousel, expectShown, settled } from '../support/gallery'
 import { button, radio } from '../support/locators'
 
@@ -56,8 +56,8 @@ test('a photo that the browser has stored does not wait for slow ones', async ({
   server,
 }) => {
   const cat = await addCat(server)
-  await openAnimal(page, cat)
-  await expectShown(carousel(page), cat.imageUrls[0])
+  await page.goto('/app/')
+  await expectShown(cards(page), cat.imageUrls[0])
   await page.goto('/about')
   await page.evaluate(() => localStorage.clear())
   await addDogs(server)

@@ -22,8 +22,9 @@ export function PhotoImage({ photo, size, waiting, fades, onLoad, onError, ...ma
   const [shown, setShown] = useState('')
   const failed = useFailed(wanted)
   const online = useOnline()
-  const substitutes =
-    shown === wanted ? [] : substitutesFor(photo, size, !online && failed.has(wanted))
+  const missed = failed.has(wanted)
+  const cached = loadedUrls.has(wanted) && !missed
+  const substitutes = cached ? [] : substitutesFor(photo, size, missed && !online)
   const working = (uris: string[]) => uris.filter(uri => !failed.has(uri)).slice(0, 1)
   const layers = [...working(substitutes), ...working([wanted])]
   const lost = layers.length === 0

@@ -3,6 +3,9 @@ import { Commands } from 'react-native-pager-view/lib/commonjs/PagerViewNativeCo
 import { loadedUrls } from '@/lib/gallery/substitutes'
 import { useDeadPhotos } from '@/store/gallery/dead-photos'
 
+// A slow photo's spinner must not appear between two steps of a test.
+jest.useFakeTimers()
+
 beforeEach(() => {
   loadedUrls.clear()
   useDeadPhotos.setState(new Map(), true)

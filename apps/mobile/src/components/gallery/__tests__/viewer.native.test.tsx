@@ -138,3 +138,12 @@ test('Share hands the sheet a local copy, and says so when there is none', async
     expect.objectContaining({ mimeType: 'image/webp' })
   )
 })
+
+test('Share takes the photo that shows in place of a dead replacement', async () => {
+  await act(() => usePhotos.setState({ formerImageUrls: [null, '/photos/bori/old', null] }))
+  const download = jest.spyOn(File, 'downloadFileAsync')
+  download.mockRejectedValueOnce(new Error('502')).mockResolvedValueOnce()
+  await press('Share photo')
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled())
+  expect(download.mock.lastCall[0]).toContain('/photos/bori/old')
+})

@@ -8,10 +8,15 @@ import { photoUrl, type Photo } from '@/lib/gallery/photos'
 import { showToast } from '@/store/ui/toast'
 
 /** The share sheet takes only local files. */
-async function sharePhoto(photo: Photo) {
+async function download(photo: Photo): Promise<File> {
   const copy = new File(Paths.cache, 'photo.webp')
-  await File.downloadFileAsync(photoUrl(photo, 'full'), copy, { idempotent: true })
-  await shareAsync(copy.uri, { mimeType: 'image/webp', UTI: 'org.webmproject.webp' })
+  try {
+    await File.downloadFileAsync(photoUrl(photo, 'full'), copy, { idempotent: true })
+    return copy
+  } catch (error) {
+    if (!photo.former) throw error
+    return download(photo.former)
+  }
 }
 
 export function SharePhotoButton({ photo }: { readonly photo: Photo }) {
@@ -20,7 +25,8 @@ export function SharePhotoButton({ photo }: { readonly photo: Photo }) {
 
   function share() {
     setBusy(true)
-    sharePhoto(photo)
+    download(photo)
+      .then(({ uri }) => shareAsync(uri, { mimeType: 'image/webp', UTI: 'org.webmproject.webp' }))
       .catch(() => showToast(t('gallery.shareFailed')))
       .finally(() => setBusy(false))
   }
