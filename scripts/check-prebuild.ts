@@ -99,6 +99,13 @@ await describe('the native projects that `expo prebuild` writes', () => {
     assert.match(read(`${IOS}/Info.plist`), /NSLocationDefaultAccuracyReduced<\/key>\s*<true/)
   })
 
+  test('iOS lets a screen set the status bar, as the photo viewer does', () => {
+    assert.match(
+      read(`${IOS}/Info.plist`),
+      /UIViewControllerBasedStatusBarAppearance<\/key>\s*<true/
+    )
+  })
+
   test('iOS may check for alerts in the background', () => {
     assert.match(read(`${IOS}/Info.plist`), /<string>processing</)
     assert.match(read(`${IOS}/Info.plist`), /com\.expo\.modules\.backgroundtask\.processing/)
