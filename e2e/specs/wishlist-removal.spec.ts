@@ -1,3 +1,4 @@
+import { wishlistOf } from '@adoption/backend/__tests__/support/wishlist'
 import { cards, expect, openTab, test } from '../support/fixtures'
 import { button, radio, shown } from '../support/locators'
 import { signInThroughApp, signOutThroughApp } from '../support/sign-in'
@@ -33,7 +34,7 @@ test("fast removals and undos at the list's end break nothing", async ({ page, s
 })
 
 test('signing out tells of unsent changes, and lets the member stay', async ({ page, server }) => {
-  const account = await openWishlistOf(page, server, await listed(server, 2))
+  await openWishlistOf(page, server, await listed(server, 2))
   await page.route(`${server.url}/wishlist/*`, route => route.abort())
   for (const left of [1, 0]) {
     await button(cards(page).first(), REMOVE).click()
@@ -47,7 +48,7 @@ test('signing out tells of unsent changes, and lets the member stay', async ({ p
   await button(page, 'Sign out anyway').click()
 
   await page.unrouteAll()
-  await signInThroughApp(page, server, EMAIL)
+  const account = wishlistOf(server, await signInThroughApp(page, server, EMAIL))
   await expect.poll(account.keys).toEqual([])
 })
 

@@ -106,7 +106,7 @@ test('a heart made offline outlives a relaunch, opens, and is sent later', async
   await page.goto('/app/wishlist')
   await expect(page.getByRole('status')).toHaveText('1 change to send')
   await cards(page).click()
-  await expect(page.getByText(animal.displayNoticeNo)).toBeVisible()
+  await expect(shown(page, animal.displayNoticeNo)).toBeVisible()
 
   await page.unrouteAll()
   await expect.poll(account.keys, { timeout: 20_000 }).toEqual([animal.noticeNo])
