@@ -1,11 +1,13 @@
 import { addLocal, inOrder } from '../support/filters'
 import { blockApi, cacheSaved, cards, expect, expectAccessible, test } from '../support/fixtures'
 import { button, heading, shown } from '../support/locators'
+import { openWishlistOf } from '../support/wishlist'
 
 test.use({ permissions: ['clipboard-read', 'clipboard-write'] })
 
 const codeOf = animal => animal.sharePath.slice('/a/'.length)
 const listed = async (server, query = '') => (await server.call('GET', `/animals?${query}`)).body
+const clipboard = page => page.evaluate(() => navigator.clipboard.readText())
 const savedSearch = page => page.evaluate(() => localStorage['saved-search'])
 
 test("a shared search opens beside the reader's own, and leaves it alone", async ({
@@ -32,9 +34,7 @@ test("a shared search opens beside the reader's own, and leaves it alone", async
   await button(page, 'Save this search').click()
   await button(page, 'Share this search').click()
   // Without the home district, which this search does not need.
-  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
-    `${server.url}/app/search?${query}`
-  )
+  expect(await clipboard(page)).toBe(`${server.url}/app/search?${query}`)
   await button(page, 'Cancel').click()
 
   await button(page, /^Remove.*Female/).click()
@@ -42,6 +42,21 @@ test("a shared search opens beside the reader's own, and leaves it alone", async
   await button(page, 'Back').click()
   await expect(shown(page, `${(await listed(server, 'kind=cat')).total} animals`)).toBeVisible()
   expect(await savedSearch(page)).toBe(own)
+})
+
+test('a link from the wishlist holds the chosen animals, and no note', async ({ page, server }) => {
+  const animals = (await listed(server, 'limit=3')).items
+  const chosen = animals.slice(1)
+  const account = await openWishlistOf(page, server, animals)
+  await account.note(chosen[0], { texts: ['Ask about the cough'] })
+  await button(page, 'Select').click()
+  for (const animal of chosen) {
+    await page.getByRole('checkbox', { name: animal.displayNoticeNo }).click()
+  }
+  await button(page, 'Share').click()
+  const [path, query] = (await clipboard(page)).split('?')
+  expect(path).toBe(`${server.url}/app/picks`)
+  expect(query.split('&').sort()).toEqual(chosen.map(animal => `a=${codeOf(animal)}`).sort())
 })
 
 test('shared animals show in their order, as they are today', async ({ page, server }) => {
