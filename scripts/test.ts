@@ -25,7 +25,10 @@ const suites: Record<string, (args: string[]) => Promise<void>> = {
     // On the user's own Node, which the server has to run on.
     await runCommand(stockNode, ['node_modules/vitest/vitest.mjs', 'run', ...args], { env })
   },
-  native: args => runProgram('jest/bin/jest.js', args, { cwd: 'apps/mobile' }),
+  async native(args) {
+    await build('server')
+    await runProgram('jest/bin/jest.js', args, { cwd: 'apps/mobile' })
+  },
   async browser(args) {
     await build('app')
     await findOrGetChromium()
