@@ -35,10 +35,10 @@ describe('the background check', () => {
 
   test('says when it fails, and loses nothing', async () => {
     const member = await openAsMember()
-    app.network.offline = true
+    phone.offline = true
     const { id } = await server.addAlert(member)
     expect(await runBackgroundCheck()).toBe('failed')
-    app.network.offline = false
+    phone.offline = false
     expect(await runBackgroundCheck()).toBe('success')
     expect(phone.notifications).toMatchObject([{ identifier: id }])
   })

@@ -2,15 +2,15 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { appTurns, followLink, phone, signedIn } from './phone'
 import { callsTo, press } from './steps'
 
-async function flipAlerts(times) {
-  for (let left = times; left > 0; left--) {
+async function turnAlertsOffAndOn() {
+  const name = 'Interested-animal alerts'
+  // Each platform's switch has its own name for the value.
+  const isOn = ({ props }) => props.value ?? props.on
+  for (const on of [false, true]) {
     const saved = callsTo('patch /alert-prefs').length
-    const before = (await screen.findByLabelText('Interested-animal alerts')).props
-    await fireEvent(screen.getByLabelText('Interested-animal alerts'), 'valueChange')
+    await fireEvent(await screen.findByLabelText(name), 'valueChange', on)
     await waitFor(() => expect(callsTo('patch /alert-prefs')).toHaveLength(saved + 1))
-    await waitFor(() =>
-      expect(screen.getByLabelText('Interested-animal alerts').props.value).toBe(!before.value)
-    )
+    await waitFor(() => expect(isOn(screen.getByLabelText(name))).toBe(on))
   }
 }
 
@@ -22,9 +22,9 @@ describe('a refused permission', () => {
     await signedIn()
     await followLink('adoption://app/alerts')
     await press('My alerts', 'radio')
-    await flipAlerts(2)
+    await turnAlertsOffAndOn()
     await press('Open settings')
-    await flipAlerts(2)
+    await turnAlertsOffAndOn()
     expect(callsTo('patch /alert-prefs').at(-1).body).toEqual({ interestedAlerts: true })
     expect(phone.prompts).toEqual(['notifications', 'settings'])
 
@@ -45,8 +45,10 @@ describe('a refused permission', () => {
     await followLink('adoption://app/lost-pet')
     await press('Describe your pet')
     await press('Use my location')
-    expect(await screen.findByText(/is off for this app/)).toBeOnTheScreen()
-    expect(screen.getByLabelText('Search regions')).toBeOnTheScreen()
+    // A window of its own on a phone, the picker is here a child of the sheet that it hides.
+    const anywhere = { includeHiddenElements: true }
+    expect(await screen.findByText(/is off for this app/, anywhere)).toBeOnTheScreen()
+    expect(screen.getByLabelText('Search regions', anywhere)).toBeOnTheScreen()
     expect(phone.prompts).toEqual(['location'])
   })
 })

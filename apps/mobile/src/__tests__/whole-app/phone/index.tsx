@@ -23,7 +23,7 @@ function listen(name, listener) {
 }
 
 function startProcess() {
-  const started = { network: createNetwork(), timers: createTimers(), tasks: new Map() }
+  const started = { network: createNetwork(phone), timers: createTimers(), tasks: new Map() }
   const modules = {
     ...systemModules(phone, listen),
     axios: started.network.axios,

@@ -40,6 +40,10 @@ export function systemModules(phone, listen) {
     'expo-image-manipulator': { SaveFormat: { WEBP: 'webp' }, ImageManipulator: { manipulate } },
     'expo-location': { requestForegroundPermissionsAsync: ask('location') },
     'react-native-maps': { __esModule: true, default: 'MapView', Marker: 'Marker' },
+    '@gorhom/bottom-sheet': {
+      __esModule: true,
+      ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+    },
     // The real one needs its Babel plugin to have seen the app's code.
     'react-native-reanimated': jest.requireActual('react-native-reanimated/mock'),
   }

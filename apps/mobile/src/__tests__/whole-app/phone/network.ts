@@ -13,24 +13,21 @@ async function withFiles(parts) {
 }
 
 /** Carries one process's calls to the server, and notes each with its status once it is answered. */
-export function createNetwork() {
+export function createNetwork(phone) {
   const network = {
     calls: [],
-    offline: false,
-    /** Gives the address that is really asked, to make the server refuse a call. */
-    alter: address => address,
     /** An ended process hears no answer. */
     ended: false,
     axios: Object.assign(axios.create({ adapter }), { isAxiosError, isCancel }),
   }
 
   async function adapter(config) {
-    if (network.offline) throw new AxiosError('Network Error')
+    if (phone.offline) throw new AxiosError('Network Error')
     const { method, data, headers } = config
     const parts = data?.getParts?.()
     if (parts || !data) headers.delete('Content-Type')
     const address = new URL(axios.getUri(config))
-    const answer = await node.fetch(network.alter(address.href), {
+    const answer = await node.fetch(phone.garble(address.href), {
       method: method.toUpperCase(),
       headers: headers.toJSON(),
       body: parts ? await withFiles(parts) : data,

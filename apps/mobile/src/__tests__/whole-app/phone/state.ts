@@ -4,6 +4,9 @@ import { randomUUID } from 'node:crypto'
 export const newPhone = () => ({
   keychain: new Map(),
   link: null,
+  offline: false,
+  /** Gives the address that is really asked, to make the server refuse a call. */
+  garble: address => address,
   /** What the system has put in front of the user. */
   prompts: [],
   userAllows: true,

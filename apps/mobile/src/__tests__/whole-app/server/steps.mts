@@ -34,7 +34,7 @@ export async function addMember(options) {
 /** Registers an animal in the member's district, and gives the alert that it raises. */
 export async function addAlert(member) {
   const { noticeNo } = standIn.insertAnimal({ region: member.region, photos: 2 })
-  await server.sync()
+  await server.sync('recent')
   return (await alertsOf(server, member).inbox()).find(alert => alert.noticeNo === noticeNo)
 }
 

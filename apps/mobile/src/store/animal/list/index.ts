@@ -18,6 +18,8 @@ export function createList(filter: AnimalFilter, atlas: Atlas, meanwhile: Animal
   const reader = { atlas, meanwhile, place: TOP, error: null as unknown }
   const store = createStore(() => stateOf(filter, reader))
   let isOpen = false
+  /** Outlasts a failure, since the screen reports reaching the end only once. */
+  let wantsMore = false
   let turn = Promise.resolve()
 
   function update() {
@@ -41,15 +43,30 @@ export function createList(filter: AnimalFilter, atlas: Atlas, meanwhile: Animal
     await confirmCopies(reader.place.passed)
   }
 
+  function loadMore() {
+    wantsMore = true
+    const { length } = store.getState().animals
+    return inTurn(async () => {
+      await renew()
+      // A whole page may hold only animals that are passed or waiting.
+      let hasMore = true
+      while (hasMore && isOpen && store.getState().animals.length <= length) {
+        hasMore = await extendListing(filter)
+      }
+      wantsMore = false
+    })
+  }
+
   function catchUp() {
     update()
-    return inTurn(renew)
+    return wantsMore ? loadMore() : inTurn(renew)
   }
 
   return {
     filter,
     store,
     catchUp,
+    loadMore,
 
     /** Returns how to close it. A closed list rests as it is. */
     open(current: Atlas) {
@@ -68,18 +85,6 @@ export function createList(filter: AnimalFilter, atlas: Atlas, meanwhile: Animal
     },
 
     reload: () => inTurn(() => checkFreshness().then(() => renew(true))),
-
-    loadMore() {
-      const { length } = store.getState().animals
-      return inTurn(async () => {
-        await renew()
-        // A whole page may hold only animals that are passed or waiting.
-        let hasMore = true
-        while (hasMore && isOpen && store.getState().animals.length <= length) {
-          hasMore = await extendListing(filter)
-        }
-      })
-    },
 
     /** The reader has scrolled down to this card. */
     reach(noticeNo: string) {
