@@ -1,5 +1,17 @@
 import { joinFeed, joinMany } from '@adoption/backend/__tests__/support/feed'
-import { comments, failWith, loseNextAnswer, openFeedAsMember, posts } from '../support/feed'
+import {
+  comments,
+  expectHeart,
+  failWith,
+  heart,
+  loseNextAnswer,
+  openFeedAsMember,
+  openPost,
+  postByAnother,
+  posts,
+  sendComment,
+  TEXT,
+} from '../support/feed'
 import {
   blockApi,
   cacheSaved,
@@ -11,21 +23,6 @@ import {
 } from '../support/fixtures'
 import { button, field, offlineBanner, radio } from '../support/locators'
 import { completeSignIn, signInThroughApp, signOutThroughApp } from '../support/sign-in'
-
-const TEXT = 'Home at last'
-const openPost = page => posts(page).getByText(TEXT).click()
-const heart = page => posts(page).getByRole('button', { name: /^(Like|Unlike),/ })
-const expectHeart = (page, name) => expect(heart(page)).toHaveAccessibleName(name)
-
-async function postByAnother(server) {
-  const joon = await joinFeed(server, { nickname: 'Joon' })
-  return { joon, post: await joon.post({ text: TEXT }) }
-}
-
-async function sendComment(page, text) {
-  await field(page, 'Add a comment').fill(text)
-  await button(page, 'Send comment').click()
-}
 
 async function scrollTo(page, target) {
   await page.mouse.move(195, 400)

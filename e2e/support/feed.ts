@@ -1,12 +1,27 @@
-import { inFeed, plainPhoto } from '@adoption/backend/__tests__/support/feed'
-import { openTab } from './fixtures'
-import { button } from './locators'
+import { inFeed, joinFeed, plainPhoto } from '@adoption/backend/__tests__/support/feed'
+import { expect, openTab } from './fixtures'
+import { button, field } from './locators'
 import { signInThroughApp } from './sign-in'
 
 /** The posts on the screen in front; other tabs stay mounted behind it. */
 export const posts = page => page.getByRole('main').getByTestId('post').filter({ visible: true })
 
 export const comments = page => page.getByTestId('comment')
+
+export const TEXT = 'Home at last'
+export const openPost = page => posts(page).getByText(TEXT).click()
+export const heart = page => posts(page).getByRole('button', { name: /^(Like|Unlike),/ })
+export const expectHeart = (page, name) => expect(heart(page)).toHaveAccessibleName(name)
+
+export async function postByAnother(server) {
+  const joon = await joinFeed(server, { nickname: 'Joon' })
+  return { joon, post: await joon.post({ text: TEXT }) }
+}
+
+export async function sendComment(page, text) {
+  await field(page, 'Add a comment').fill(text)
+  await button(page, 'Send comment').click()
+}
 
 /** Signs in as Mina and opens the feed. Gives her calls to the server. */
 export async function openFeedAsMember(page, server) {
@@ -41,4 +56,15 @@ export async function loseNextAnswer(page, url) {
     await route.fetch()
     await route.abort()
   })
+}
+
+/** Holds back what `send` sends to this address. Gives how to let it through. */
+export async function holdWrite(page, url, send) {
+  const { promise, resolve } = Promise.withResolvers()
+  await page.route(url, route =>
+    ['POST', 'PATCH'].includes(route.request().method()) ? resolve(route) : route.continue()
+  )
+  await send()
+  const route = await promise
+  return async () => route.fulfill({ response: await route.fetch() })
 }

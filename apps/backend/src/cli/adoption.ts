@@ -4,6 +4,7 @@ import { standInCommand } from '@adoption/stand-in/command'
 import { InvalidArgumentError, program } from 'commander'
 import { version } from '../../../../package.json'
 import { describeFailure } from './failure'
+import { addModerationCommands } from './feed/commands'
 
 // All that any command writes is its owner's alone.
 process.umask(0o077)
@@ -61,20 +62,7 @@ program
     (await import('./backup')).restore(file, options)
   )
 
-const reports = program.command('reports').description('review the posts that members reported')
-reports
-  .command('list', { isDefault: true })
-  .description('list the posts that are hidden or have open reports')
-  .action(async () => (await import('./reports')).listReports())
-reports
-  .command('restore <post-id>')
-  .description('show a post again and dismiss its reports')
-  .action(async (id: string) => (await import('./reports')).restorePost(id))
-reports
-  .command('remove <post-id>')
-  .description('delete a post with its comments, likes and photos')
-  .action(async (id: string) => (await import('./reports')).removePost(id))
-
+addModerationCommands(program)
 program.addCommand(standInCommand())
 
 await program.parseAsync().catch((error: unknown) => {

@@ -35,7 +35,7 @@ export function answerErrors(log: Logger): ErrorRequestHandler {
   // Express knows an error handler by its four parameters.
   return (err: unknown, req, res, _next) => {
     const requestId = String(res.getHeader('X-Request-Id'))
-    const { code, message } = explain(err)
+    const { code, reason, message } = explain(err)
     const status = errorStatuses[code]
     if (status >= 500 && !(err instanceof ApiError)) {
       // The route's pattern, since its address may hold a code or a search.
@@ -46,6 +46,6 @@ export function answerErrors(log: Logger): ErrorRequestHandler {
     // The handler may have set headers for an answer that it could not give.
     for (const header of ['Content-Encoding', 'Content-Type', 'ETag']) res.removeHeader(header)
     res.setHeader('Cache-Control', 'no-store')
-    res.status(status).json({ error: { code, message, requestId } } satisfies ErrorAnswer)
+    res.status(status).json({ error: { code, reason, message, requestId } } satisfies ErrorAnswer)
   }
 }

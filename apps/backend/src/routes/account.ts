@@ -11,7 +11,7 @@ const success = { success: true } as const
 const readForm = promisify(urlencoded({ limit: '16kb' }))
 const clientOf = (req: Request) => ipKeyGenerator(req.ip ?? '')
 
-export const accountRoutes = ({ accounts, context, realtime }: Services): Route[] => [
+export const accountRoutes = ({ accounts, context, feed, realtime }: Services): Route[] => [
   route(api.getSignInMethods, () => accounts.methods),
   route(api.sendCode, async ({ body, req }) => {
     await accounts.email.sendCode(body.email, body.language, clientOf(req))
@@ -37,6 +37,7 @@ export const accountRoutes = ({ accounts, context, realtime }: Services): Route[
   }),
   route(api.getMe, ({ member }) => accounts.profileOf(member.id)),
   route(api.updateMe, async ({ member, body }) => {
+    feed.admitNickname(member, body.nickname)
     const profile = await accounts.updateProfile(member.id, body)
     realtime.send(member.id, 'profileChanged', profile)
     return profile

@@ -4,7 +4,7 @@ import { route, type Route } from './route'
 import { uploadRoutes } from './uploads'
 
 export const feedRoutes = ({
-  feed: { admit, uploads, posts, comments, moderation },
+  feed: { admit, uploads, posts, comments, blocks, reports },
 }: Services): Route[] => [
   ...uploadRoutes({ admit, uploads }),
 
@@ -39,9 +39,14 @@ export const feedRoutes = ({
 
   route(api.reportPost, async ({ member, params, body }) => {
     await admit(member, 'reports')
-    return moderation.report(member.id, params.id, body.reason)
+    return reports.ofPost(member.id, params.id, body.reason)
   }),
-  route(api.listReports, ({ query }) => moderation.page(query)),
-  route(api.restorePost, ({ params }) => moderation.restore(params.id)),
-  route(api.removePost, ({ params }) => posts.remove(params.id)),
+  route(api.reportComment, async ({ member, params, body }) => {
+    await admit(member, 'reports')
+    return reports.ofComment(member.id, params.id, params.commentId, body.reason)
+  }),
+
+  route(api.listBlocks, ({ member }) => blocks.list(member.id)),
+  route(api.blockMember, ({ member, params }) => blocks.add(member.id, params.userId)),
+  route(api.unblockMember, ({ member, params }) => blocks.remove(member.id, params.userId)),
 ]

@@ -5,6 +5,7 @@ import { alertRoutes } from './alerts'
 import { animalRoutes } from './animals'
 import { feedRoutes } from './feed'
 import { freshnessRoutes } from './freshness'
+import { moderationRoutes } from './moderation'
 import { operatorRoutes } from './operator'
 import { galleryRoutes } from './gallery'
 import type { Route } from './route'
@@ -21,5 +22,6 @@ export const allRoutes = (services: Services): Route[] => [
   ...wishlistRoutes(services),
   ...alertRoutes(services),
   ...feedRoutes(services),
+  ...moderationRoutes(services),
   ...operatorRoutes(services),
 ]

@@ -2,7 +2,7 @@ import type { Language } from '@adoption/shared'
 import { animalMessages, createI18n } from '@adoption/shared/i18n'
 import { getLocales } from 'expo-localization'
 import { setI18n, useTranslation } from 'react-i18next'
-import { failureCode } from '@/lib/network/api'
+import { failureCause } from '@/lib/network/api'
 import { catalogue } from './catalogue'
 import { markLanguage } from './mark-language'
 
@@ -33,4 +33,4 @@ export function useLanguage() {
 }
 
 /** Any failure, in words for the reader. */
-export const describeFailure = (error: unknown) => i18n.t(`errors.${failureCode(error)}`)
+export const describeFailure = (error: unknown) => i18n.t(`errors.${failureCause(error)}`)

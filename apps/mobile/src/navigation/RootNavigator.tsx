@@ -36,6 +36,9 @@ const PostDetail = onDemand(
 const ComposePost = onDemand(
   async () => (await import('@/screens/feed/ComposePostScreen')).ComposePostScreen
 )
+const BlockedMembers = onDemand(
+  async () => (await import('@/screens/feed/BlockedMembersScreen')).BlockedMembersScreen
+)
 const NotFound = onDemand(async () => (await import('@/screens/NotFoundScreen')).NotFoundScreen)
 
 const Stack = createNativeStackNavigator<RootRoutes>()
@@ -107,6 +110,7 @@ export function RootNavigator() {
         <Stack.Screen name="Nickname" component={Nickname} />
         <Stack.Screen name="PostDetail" component={PostDetail} />
         <Stack.Screen name="ComposePost" component={ComposePost} />
+        <Stack.Screen name="BlockedMembers" component={BlockedMembers} />
         <Stack.Screen name="NotFound" component={NotFound} />
       </Stack.Navigator>
       <NavigatingEffects />

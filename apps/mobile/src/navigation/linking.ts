@@ -47,6 +47,7 @@ export const linking: LinkingOptions<RootRoutes> = {
       },
       SignIn: 'sign-in',
       Nickname: 'nickname',
+      BlockedMembers: 'blocked',
       PostDetail: 'posts/:postId',
       ComposePost: 'compose',
     },

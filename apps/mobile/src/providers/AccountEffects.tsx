@@ -9,6 +9,7 @@ import { wasEndedDuringVisit } from '@/lib/account/auth-browser'
 import { SESSION_KEY } from '@/lib/account/stored-session'
 import { navigationRef } from '@/lib/navigation/ref'
 import { forgetDraftsOf } from '@/store/feed/kept-drafts'
+import { sendWithdrawals } from '@/store/feed/withdrawals'
 import { refreshProfile, updateProfile } from '@/store/account/profile'
 import {
   followOtherWindow,
@@ -52,7 +53,9 @@ function followSessionWithSocket() {
 
 // What fails here is tried again on the next return to the app or to the network.
 const catchUp = () =>
-  void restoreSession().then(() => Promise.allSettled([sendSignOuts(), refreshProfile()]))
+  void restoreSession().then(() =>
+    Promise.allSettled([sendSignOuts(), sendWithdrawals(), refreshProfile()])
+  )
 
 function useProfileOfOtherDevices() {
   useEffect(() => onMemberEvent('profileChanged', catchUp), [])

@@ -33,9 +33,22 @@ export const errorStatuses = {
 
 export type ErrorCode = keyof typeof errorStatuses
 
+/** Finer causes, each under a code, so that an app which does not know one still has words for it. */
+export const errorReasons = {
+  abusive_words: 'invalid_request',
+  sale_offer: 'invalid_request',
+  suspended: 'forbidden',
+  under_review: 'forbidden',
+  nickname_disallowed: 'nickname_required',
+  nickname_reserved: 'nickname_taken',
+} as const satisfies Record<string, ErrorCode>
+
+export type ErrorReason = keyof typeof errorReasons
+
 export const errorAnswerSchema = z.object({
   error: z.object({
     code: z.enum(Object.keys(errorStatuses) as ErrorCode[]),
+    reason: z.enum(Object.keys(errorReasons) as ErrorReason[]).optional(),
     message: z.string(),
     requestId: z.string(),
   }),

@@ -49,6 +49,9 @@ export function inFeed(server, member) {
     comment: async ({ id }, text = 'Lovely', more) =>
       created(await call('POST', `/posts/${id}/comments`, { text, ...more })),
     report: ({ id }, reason = 'spam') => call('POST', `/posts/${id}/report`, { reason }),
+    reportComment: ({ id, postId }, reason = 'abuse') =>
+      call('POST', `/posts/${postId}/comments/${id}/report`, { reason }),
+    block: ({ id }) => call('PUT', `/blocks/${id}`),
   }
 }
 

@@ -6,7 +6,7 @@ function bodyOf({ status, body }) {
   return body
 }
 
-export const uniqueNickname = () => `m${randomBytes(5).toString('hex')}`
+export const uniqueNickname = () => `u${randomBytes(5).toString('hex')}`
 
 export const requestCode = (server, email, more) =>
   server.call('POST', '/auth/email-otp/send-verification-otp', {

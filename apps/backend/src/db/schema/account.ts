@@ -22,6 +22,7 @@ export const users = pgTable('users', {
   language: text('language', { enum: languages }).notNull().default('ko'),
   createdAt: instant('created_at').defaultNow(),
   agreedAt: timestamp('agreed_at', { withTimezone: true }),
+  suspendedAt: timestamp('suspended_at', { withTimezone: true }),
 })
 
 export const owner = (name = 'user_id') =>

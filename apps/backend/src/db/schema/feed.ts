@@ -4,6 +4,7 @@ import {
   check,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -56,6 +57,8 @@ export const uploads = pgTable(
     ownerId: text('owner_id').references(() => users.id, { onDelete: 'set null' }),
     postId: uuid('post_id').references(() => posts.id, { onDelete: 'set null' }),
     position: integer('position').notNull().default(0),
+    /** Edited out of its post, and kept at its review address for an open report. */
+    withheld: boolean('withheld').notNull().default(false),
     width: integer('width').notNull(),
     height: integer('height').notNull(),
     preview: text('preview').notNull(),
@@ -87,16 +90,32 @@ export const comments = pgTable(
 export const reports = pgTable(
   'reports',
   {
-    id: uuid('id').notNull().defaultRandom(),
+    id: uuid('id').primaryKey().defaultRandom(),
     postId: post(),
+    /** Null for a report of the post itself. */
+    commentId: uuid('comment_id').references(() => comments.id, { onDelete: 'cascade' }),
     reporterId: owner('reporter_id'),
     reason: text('reason').notNull(),
+    /** Whether it counts towards hiding the post. */
+    counts: boolean('counts').notNull().default(true),
+    /** The post as it was reported, from its first edit since until the review. */
+    original: jsonb('original').$type<{ text: string; photoIds: string[] }>(),
     /** Kept after a review, so that the same members cannot hide the same post again. */
     dismissed: boolean('dismissed').notNull().default(false),
     createdAt: instant('created_at').notNull(),
   },
   table => [
-    primaryKey({ columns: [table.postId, table.reporterId] }),
+    index('reports_by_post').on(table.postId),
+    index('reports_by_comment').on(table.commentId),
     index('reports_by_reporter').on(table.reporterId),
+  ]
+)
+
+export const blocks = pgTable(
+  'blocks',
+  { userId: owner(), blockedId: owner('blocked_id'), createdAt: instant('created_at').notNull() },
+  table => [
+    primaryKey({ columns: [table.userId, table.blockedId] }),
+    index('blocks_by_blocked').on(table.blockedId),
   ]
 )

@@ -8,7 +8,7 @@ import {
   notifications,
   subscriptions,
 } from '../../db/schema/alerts'
-import { comments, likes, posts, reports, uploads } from '../../db/schema/feed'
+import { blocks, comments, likes, posts, reports, uploads } from '../../db/schema/feed'
 import {
   wishlistItems,
   wishlistNotes,
@@ -39,7 +39,8 @@ function rowsBy(column: PgColumn, { through, omit = [], add }: Options = {}) {
   }
 }
 
-const photoUrl = sql`'/media/' || case when (select hidden from posts where posts.id = uploads.post_id)
+const photoUrl = sql`'/media/' || case
+  when withheld or (select hidden from posts where posts.id = uploads.post_id)
   then review_id else id end`
 
 const newsInFull = sql`(
@@ -69,7 +70,8 @@ export const memberData = {
   photos: rowsBy(uploads.ownerId, { omit: [uploads.reviewId], add: { url: photoUrl } }),
   comments: rowsBy(comments.authorId),
   likes: rowsBy(likes.userId),
-  reports: rowsBy(reports.reporterId),
+  reports: rowsBy(reports.reporterId, { omit: [reports.original] }),
+  blocks: rowsBy(blocks.userId),
 }
 
 export const memberDataKinds = Object.keys(memberData) as (keyof typeof memberData)[]

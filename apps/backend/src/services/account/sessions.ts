@@ -14,6 +14,7 @@ export interface Member {
   sessionId: string
   /** Null until the first sign-in has chosen one. */
   nickname: string | null
+  suspendedAt: Date | null
 }
 
 export function createSessions({ db, log, now }: Context) {
@@ -23,6 +24,7 @@ export function createSessions({ db, log, now }: Context) {
     .select({
       id: users.id,
       nickname: users.nickname,
+      suspendedAt: users.suspendedAt,
       sessionId: sessions.id,
       expiresAt: sessions.expiresAt,
     })

@@ -2,10 +2,13 @@ import type { Context } from '../context'
 import type { Accounts } from '../account'
 import type { Catalogue } from '../catalogue'
 import { createUploads } from '../uploads'
-import { createAllowance } from './allowance'
+import { admitNickname, createAllowance } from './allowance'
+import { createBlocks } from './blocks'
 import { createComments } from './comments'
-import { createModeration } from './moderation'
+import { createMembers } from './members'
 import { createReading } from './reading'
+import { createReports } from './reports'
+import { createReview } from './review'
 import { uncountMember } from './uncount-member'
 import { createWriting } from './writing'
 
@@ -15,6 +18,7 @@ export function createFeed(
 ) {
   const uploads = createUploads(context)
   const reading = createReading(context, catalogue)
+  const comments = createComments(context)
 
   accounts.onDelete(async (tx, memberId) => {
     await uncountMember(tx, memberId)
@@ -25,8 +29,12 @@ export function createFeed(
   return {
     uploads,
     admit: createAllowance(context),
+    admitNickname,
     posts: { ...reading, ...createWriting(context, uploads) },
-    comments: createComments(context),
-    moderation: createModeration(context, reading),
+    comments,
+    blocks: createBlocks(context),
+    reports: createReports(context),
+    review: createReview(context, { reading, comments, uploads }),
+    members: createMembers(context),
   }
 }

@@ -18,7 +18,7 @@ export function byTime(
   const [direction, beyond] = first === 'newest' ? [desc, sql`<`] : [asc, sql`>`]
   return {
     order: [direction(createdAt), direction(id)],
-    after(cursor?: string) {
+    after: (cursor?: string) => {
       if (!cursor) return undefined
       const parts = cursorSchema.safeParse(cursor.split('_')).data
       if (!parts) throw new ApiError('invalid_cursor', 'The cursor is not one that this list gave')

@@ -1,30 +1,34 @@
 import type { Post } from '@adoption/shared'
-import { and, eq, getTableColumns, not, sql, type SQL } from 'drizzle-orm'
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm'
 import type { Context } from '../context'
 import { users } from '../../db/schema/account'
-import { likes, posts, uploads } from '../../db/schema/feed'
+import { comments, likes, posts, uploads } from '../../db/schema/feed'
 import type { Catalogue } from '../catalogue'
-import { uploadUrl } from '../uploads'
-import { isVisible, noSuchPost } from './access'
+import { uploadAddress, uploadUrl } from '../uploads'
+import { noSuchPost, shownTo, visibleTo } from './access'
+import { isApartFrom } from './blocks'
+import { nickname } from './members'
 import { byTime, toPage, type PageQuery } from './paging'
 
 type Photo = Pick<typeof uploads.$inferSelect, 'id' | 'width' | 'height' | 'preview'>
 
-/** Nobody writes without a nickname, and it cannot be taken back. */
-export const nickname = sql<string>`${users.nickname}`
-
 const photos = sql<Photo[]>`(
   select json_agg(json_build_object(
-    'id', case when ${posts.hidden} then ${uploads.reviewId} else ${uploads.id} end,
+    'id', ${uploadAddress},
     'width', ${uploads.width}, 'height', ${uploads.height}, 'preview', ${uploads.preview}
   ) order by ${uploads.position})
-  from ${uploads} where ${uploads.postId} = ${posts.id}
+  from ${uploads} where ${uploads.postId} = ${posts.id} and not ${uploads.withheld}
 )`
 
 // A scalar subquery: for `exists`, the planner may choose to read all of the viewer's likes.
 const likedBy = (viewerId: string) => sql<boolean>`coalesce((
   select true from ${likes} where ${likes.postId} = ${posts.id} and ${likes.userId} = ${viewerId}
 ), false)`
+
+const commentsSeenBy = (viewerId: string) => sql<number>`${posts.commentCount} - (
+  select count(*)::int from ${comments}
+  where ${comments.postId} = ${posts.id} and ${isApartFrom(viewerId, comments.authorId)}
+)`
 
 const newestFirst = byTime(posts, 'newest')
 
@@ -35,6 +39,7 @@ export function createReading({ db }: Context, catalogue: Catalogue) {
         ...getTableColumns(posts),
         authorNickname: nickname,
         photos,
+        commentCount: viewerId ? commentsSeenBy(viewerId) : posts.commentCount,
         liked: viewerId ? likedBy(viewerId) : sql<boolean>`false`,
       })
       .from(posts)
@@ -52,7 +57,11 @@ export function createReading({ db }: Context, catalogue: Catalogue) {
     }))
   }
 
-  async function pageWhere(filter: SQL, { cursor, limit }: PageQuery, viewerId?: string) {
+  async function pageWhere(
+    filter: SQL | undefined,
+    { cursor, limit }: PageQuery,
+    viewerId?: string
+  ) {
     const rows = await select(viewerId)
       .where(and(filter, newestFirst.after(cursor)))
       .orderBy(...newestFirst.order)
@@ -63,13 +72,14 @@ export function createReading({ db }: Context, catalogue: Catalogue) {
 
   return {
     pageWhere,
-    page: (query: PageQuery, viewerId?: string) => pageWhere(not(posts.hidden), query, viewerId),
+    page: (query: PageQuery, viewerId?: string) => pageWhere(shownTo(viewerId), query, viewerId),
     ownPage: (query: PageQuery, memberId: string) =>
       pageWhere(eq(posts.authorId, memberId), query, memberId),
 
     async one(postId: string, viewerId?: string) {
-      const [post] = await describe(await select(viewerId).where(eq(posts.id, postId)))
-      if (!post || !isVisible(post, viewerId)) throw noSuchPost()
+      const rows = await select(viewerId).where(and(eq(posts.id, postId), visibleTo(viewerId)))
+      const [post] = await describe(rows)
+      if (!post) throw noSuchPost()
       return post
     },
   }

@@ -1,14 +1,17 @@
 import { randomUUID } from 'node:crypto'
+import { isDeepStrictEqual } from 'node:util'
 import type { LikeState, NewPost, PostChanges } from '@adoption/shared'
 import { and, eq } from 'drizzle-orm'
-import { ApiError } from '../../lib/api-error'
+import { ApiError, Refusal } from '../../lib/api-error'
 import type { Context } from '../context'
 import type { Db } from '../../db/database'
 import { animals } from '../../db/schema/animals'
-import { likes, posts, reports } from '../../db/schema/feed'
-import type { Uploads } from '../uploads'
+import { likes, posts } from '../../db/schema/feed'
+import { uploadUrl, type Uploads } from '../uploads'
 import { writeAs } from '../account/write-as'
 import { lockOwnPost, lockPost, lockShownPost } from './access'
+import { noteEdit } from './reports'
+import { screenText } from './screening'
 
 async function checkAnimal(tx: Db, noticeNo?: string | null) {
   if (noticeNo && !(await tx.$count(animals, eq(animals.noticeNo, noticeNo)))) {
@@ -20,6 +23,7 @@ export function createWriting({ db, now }: Context, uploads: Uploads) {
   /** Answers the post's id. */
   const create = (authorId: string, { id = randomUUID(), imageUrls, ...fields }: NewPost) =>
     writeAs(db, authorId, async tx => {
+      screenText(fields.text)
       await checkAnimal(tx, fields.linkedNoticeNo)
       const [made] = await tx
         .insert(posts)
@@ -31,18 +35,24 @@ export function createWriting({ db, now }: Context, uploads: Uploads) {
       return id
     })
 
-  async function edit(authorId: string, postId: string, { imageUrls, ...fields }: PostChanges) {
+  async function edit(authorId: string, postId: string, changes: PostChanges) {
     await writeAs(db, authorId, async tx => {
-      const { hidden } = await lockOwnPost(tx, postId, authorId)
-      if (hidden) throw new ApiError('forbidden', 'A post under review cannot be edited')
+      const { hidden, text, linkedNoticeNo } = await lockOwnPost(tx, postId, authorId)
+      if (hidden) throw new Refusal('under_review', 'A post under review cannot be edited')
+      const photoIds = await uploads.shownIn(tx, postId)
+      const before = { text, linkedNoticeNo, imageUrls: photoIds.map(uploadUrl) }
+      if (isDeepStrictEqual(before, { ...before, ...changes })) return
+
+      const { imageUrls, ...fields } = changes
+      if (fields.text !== text) screenText(fields.text)
       await checkAnimal(tx, fields.linkedNoticeNo)
       if (imageUrls) await uploads.attach(tx, postId, authorId, imageUrls)
       await tx
         .update(posts)
         .set({ ...fields, editedAt: now() })
         .where(eq(posts.id, postId))
-      // The review was of the earlier content, so its reporters may report the new.
-      await tx.delete(reports).where(and(eq(reports.postId, postId), reports.dismissed))
+      const reportedPhotos = await noteEdit(tx, postId, { text, photoIds })
+      await uploads.discardWithheld(tx, postId, reportedPhotos)
     })
     await uploads.removeDiscarded()
   }
@@ -59,7 +69,7 @@ export function createWriting({ db, now }: Context, uploads: Uploads) {
 
   const setLiked = (userId: string, postId: string, liked: boolean) =>
     writeAs(db, userId, async (tx): Promise<LikeState> => {
-      const post = await lockShownPost(tx, postId)
+      const post = await lockShownPost(tx, postId, userId)
       const changed = await (liked
         ? tx.insert(likes).values({ postId, userId }).onConflictDoNothing().returning()
         : tx

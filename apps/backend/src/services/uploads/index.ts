@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto'
 import { api, pathOf } from '@adoption/shared'
-import { and, eq, inArray, isNotNull, isNull, lt, notInArray, or, sql } from 'drizzle-orm'
+import { and, eq, inArray, isNotNull, isNull, lt, not, notInArray, or, sql } from 'drizzle-orm'
 import pLimit from 'p-limit'
 import { z } from 'zod'
 import { ApiError } from '../../lib/api-error'
 import type { Context } from '../context'
 import type { Db } from '../../db/database'
-import { posts, uploads } from '../../db/schema/feed'
+import { posts, reports, uploads } from '../../db/schema/feed'
 import { writeAs } from '../account/write-as'
 import { encodeUpload, storedWidth } from './encode-upload'
 import { createUploadFiles } from './files'
@@ -16,6 +16,10 @@ const REMOVED_AT_ONCE = 500
 const DISCARDED = { ownerId: null, postId: null }
 
 export const uploadUrl = (id: string) => pathOf(api.getMedia, { id })
+
+// These read an upload joined with its post.
+const isPrivate = sql`(${uploads.withheld} or ${posts.hidden} is true)`
+export const uploadAddress = sql<string>`case when ${isPrivate} then ${uploads.reviewId} else ${uploads.id} end`
 
 const unknownUpload = (url: string) =>
   new ApiError('unknown_upload', `${url} is not an unused upload of yours`)
@@ -80,8 +84,8 @@ export function createUploads({ db, config, log, now }: Context) {
       and(
         isNotNull(uploads.ownerId),
         or(
-          and(eq(uploads.id, sql.placeholder('address')), sql`${posts.hidden} is not true`),
-          and(eq(uploads.reviewId, sql.placeholder('address')), posts.hidden)
+          and(eq(uploads.id, sql.placeholder('address')), not(isPrivate)),
+          and(eq(uploads.reviewId, sql.placeholder('address')), isPrivate)
         )
       )
     )
@@ -94,14 +98,27 @@ export function createUploads({ db, config, log, now }: Context) {
     return bytes
   }
 
-  async function discardOf(tx: Db, postId: string, kept: string[] = []) {
+  async function discardOf(tx: Db, postId: string) {
+    await tx.update(uploads).set(DISCARDED).where(eq(uploads.postId, postId))
+  }
+
+  async function discardWithheld(tx: Db, postId: string, kept: string[] = []) {
     await tx
       .update(uploads)
       .set(DISCARDED)
-      .where(and(eq(uploads.postId, postId), notInArray(uploads.id, kept)))
+      .where(and(eq(uploads.postId, postId), uploads.withheld, notInArray(uploads.id, kept)))
   }
 
-  /** Makes these the post's photos, in this order, and discards any others that it had. */
+  async function shownIn(tx: Db, postId: string) {
+    const rows = await tx
+      .select({ id: uploads.id })
+      .from(uploads)
+      .where(and(eq(uploads.postId, postId), not(uploads.withheld)))
+      .orderBy(uploads.position)
+    return rows.map(({ id }) => id)
+  }
+
+  /** Makes these the post's photos, in this order, and withholds any others that it had. */
   async function attach(tx: Db, postId: string, ownerId: string, urls: string[]) {
     const ids = urls.map(idOf)
     const usable = await tx
@@ -111,6 +128,7 @@ export function createUploads({ db, config, log, now }: Context) {
         and(
           inArray(uploads.id, ids),
           eq(uploads.ownerId, ownerId),
+          not(uploads.withheld),
           or(isNull(uploads.postId), eq(uploads.postId, postId))
         )
       )
@@ -120,19 +138,26 @@ export function createUploads({ db, config, log, now }: Context) {
       if (!usable.some(upload => upload.id === id)) throw unknownUpload(uploadUrl(id))
       await tx.update(uploads).set({ postId, position }).where(eq(uploads.id, id))
     }
-    await discardOf(tx, postId, ids)
+    await tx
+      .update(uploads)
+      .set({ withheld: true })
+      .where(and(eq(uploads.postId, postId), notInArray(uploads.id, ids)))
   }
 
   async function sweep() {
     const oldest = new Date(now().getTime() - UNUSED_KEPT_MS)
-    await db
-      .update(uploads)
-      .set(DISCARDED)
-      .where(and(isNull(uploads.postId), lt(uploads.createdAt, oldest)))
+    const unused = and(isNull(uploads.postId), lt(uploads.createdAt, oldest))
+    // A report goes with its member's account, and then no review comes.
+    const reported = db
+      .select({ id: reports.postId })
+      .from(reports)
+      .where(isNotNull(reports.original))
+    const unneeded = and(uploads.withheld, notInArray(uploads.postId, reported))
+    await db.update(uploads).set(DISCARDED).where(or(unused, unneeded))
     await removeDiscarded()
   }
 
-  return { store, read, attach, discardOf, removeDiscarded, sweep }
+  return { store, read, shownIn, attach, discardOf, discardWithheld, removeDiscarded, sweep }
 }
 
 export type Uploads = ReturnType<typeof createUploads>

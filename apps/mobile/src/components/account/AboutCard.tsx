@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native'
+import Ban from 'lucide-react-native/icons/ban'
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark'
 import Download from 'lucide-react-native/icons/download'
 import FileText from 'lucide-react-native/icons/file-text'
@@ -20,11 +22,19 @@ const pages = [
 
 export function AboutCard() {
   const { t } = useTranslation()
+  const navigation = useNavigation()
   const member = useMember()
   const online = useOnline()
   const download = useDataDownload()
   return (
     <Card style={styles.card}>
+      {member && (
+        <MenuRow
+          icon={Ban}
+          label={t('feed.block.list')}
+          onPress={() => navigation.navigate('BlockedMembers')}
+        />
+      )}
       {pages.map(([page, icon]) => (
         <MenuRow
           key={page}

@@ -1,8 +1,7 @@
 import { commentTextSchema, countCharacters, MAX_COMMENT_LENGTH } from '@adoption/shared'
 import { zodResolver } from '@hookform/resolvers/zod'
-import { randomUUID } from 'expo-crypto'
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal'
-import { useEffect, useRef, type ComponentRef, type Ref } from 'react'
+import { useEffect, type ComponentRef, type Ref } from 'react'
 import { useController, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View, type TextInput } from 'react-native'
@@ -10,7 +9,6 @@ import { z } from 'zod'
 import { Button } from '@/components/ui/Button'
 import { IconButton } from '@/components/ui/IconButton'
 import { TextField } from '@/components/ui/TextField'
-import { addComment } from '@/hooks/feed/comments'
 import { useOnline } from '@/hooks/network/use-online'
 import { useRequireMember } from '@/hooks/account/use-require-member'
 import { describeFailure } from '@/i18n'
@@ -21,12 +19,11 @@ const resolver = zodResolver(z.object({ text: commentTextSchema }))
 
 interface Props {
   readonly ref: Ref<ComponentRef<typeof TextInput>>
-  readonly postId: string
   readonly onTyping: (unsent: boolean) => void
-  readonly onSent: () => void
+  readonly onSend: (text: string) => Promise<void>
 }
 
-export function CommentForm({ ref, postId, onTyping, onSent }: Props) {
+export function CommentForm({ ref, onTyping, onSend }: Props) {
   const { t } = useTranslation()
   const member = useMember()
   const online = useOnline()
@@ -34,22 +31,17 @@ export function CommentForm({ ref, postId, onTyping, onSent }: Props) {
   const form = useForm({ resolver, mode: 'onChange', defaultValues: { text: '' } })
   const { value, onChange } = useController({ control: form.control, name: 'text' }).field
   const { isSubmitting, errors } = form.formState
-  // Sent again, the same text keeps its id, so the server stores it once.
-  const lastTry = useRef<{ id: string; text: string }>(null)
   const unsent = value.trim() !== ''
 
   useEffect(() => onTyping(unsent), [onTyping, unsent])
 
   async function send({ text }: { text: string }) {
-    if (lastTry.current?.text !== text) lastTry.current = { id: randomUUID(), text }
     try {
-      await addComment(postId, lastTry.current)
-      lastTry.current = null
+      await onSend(text)
       // What was typed while it was on its way stays.
       const typed = form.getValues('text')
       form.reset()
       if (typed !== value) form.setValue('text', typed.replace(value, ''), { shouldValidate: true })
-      onSent()
     } catch (error) {
       form.setError('root', { message: describeFailure(error) })
     }

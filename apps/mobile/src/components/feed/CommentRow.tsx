@@ -1,9 +1,16 @@
-import type { Comment } from '@adoption/shared'
+import type { Comment, Post } from '@adoption/shared'
+import { useRecyclingState } from '@shopify/flash-list'
+import Ban from 'lucide-react-native/icons/ban'
+import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import Flag from 'lucide-react-native/icons/flag'
 import Trash from 'lucide-react-native/icons/trash'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { IconButton } from '@/components/ui/IconButton'
 import { Text } from '@/components/ui/Text'
+import { TextButton } from '@/components/ui/TextButton'
+import { useRequireMember } from '@/hooks/account/use-require-member'
+import { askToBlock } from '@/hooks/feed/blocks'
 import { deleteComment } from '@/hooks/feed/comments'
 import { useOnline } from '@/hooks/network/use-online'
 import { confirm } from '@/store/ui/confirmation'
@@ -12,10 +19,19 @@ import { showFailure } from '@/store/ui/toast'
 import { spacing } from '@/theme'
 import { Byline } from './Byline'
 
-export function CommentRow({ comment }: { readonly comment: Comment }) {
+interface Props {
+  readonly comment: Comment
+  readonly post: Post
+  readonly onReport: () => void
+}
+
+export function CommentRow({ comment, post, onReport }: Props) {
   const { t } = useTranslation()
-  const member = useMember()
-  const online = useOnline()
+  const memberId = useMember()?.id
+  const disabled = !useOnline()
+  const requireMember = useRequireMember()
+  const [expanded, setExpanded] = useRecyclingState(false, [comment.id, memberId])
+  const name = comment.authorNickname
 
   async function remove() {
     const confirmed = await confirm({
@@ -23,23 +39,52 @@ export function CommentRow({ comment }: { readonly comment: Comment }) {
       message: t('feed.comments.deleteMessage'),
       confirmLabel: t('common.delete'),
     })
-    if (!confirmed) return
-    await deleteComment(comment).catch(showFailure)
+    if (confirmed) await deleteComment(comment).catch(showFailure)
+  }
+  const removal = {
+    icon: Trash,
+    label: t('feed.comments.delete'),
+    disabled,
+    onPress: () => void remove(),
   }
 
   return (
     <View testID="comment" style={styles.row}>
       <View style={styles.words}>
-        <Byline of={comment} />
+        {expanded ? (
+          <View style={styles.options}>
+            <TextButton
+              icon={Flag}
+              label={t('feed.comments.report')}
+              aria-label={t('feed.report.comment')}
+              disabled={disabled}
+              onPress={onReport}
+            />
+            <TextButton
+              icon={Ban}
+              label={t('feed.comments.block')}
+              aria-label={t('feed.block.label', { name })}
+              disabled={disabled}
+              onPress={() => requireMember(() => void askToBlock(comment))}
+            />
+            {memberId === post.authorId && (
+              <TextButton {...removal} label={t('common.delete')} aria-label={removal.label} />
+            )}
+          </View>
+        ) : (
+          <Byline of={comment} />
+        )}
         <Text selectable>{comment.text}</Text>
       </View>
-      {member?.id === comment.authorId && (
+      {memberId === comment.authorId ? (
+        <IconButton color="textSecondary" {...removal} />
+      ) : (
         <IconButton
-          icon={Trash}
+          icon={Ellipsis}
           color="textSecondary"
-          label={t('feed.comments.delete')}
-          disabled={!online}
-          onPress={() => void remove()}
+          label={t('feed.comments.more', { name })}
+          aria-expanded={expanded}
+          onPress={() => setExpanded(!expanded)}
         />
       )}
     </View>
@@ -49,4 +94,5 @@ export function CommentRow({ comment }: { readonly comment: Comment }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', padding: spacing.sm, paddingLeft: spacing.lg },
   words: { flex: 1, paddingRight: spacing.sm },
+  options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
 })

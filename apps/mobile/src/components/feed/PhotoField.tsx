@@ -33,13 +33,14 @@ export function PhotoField({ control, disabled, preparing, onPreparing }: Props)
   const { field, fieldState } = useController({ control, name: 'photos' })
   const { value: photos, onChange } = field
   const [refusal, setRefusal] = useState<Refusal>()
-  const problem = refusal ?? (fieldState.error && 'needsPhoto')
+  const miscount = photos.length > 0 ? 'tooManyPhotos' : 'needsPhoto'
+  const problem = refusal ?? (fieldState.error && miscount)
   const locked = disabled || preparing > 0
 
   async function add(source: PhotoSource) {
     const room = MAX_POST_PHOTOS - photos.length
     setRefusal(room > 0 ? undefined : 'tooManyPhotos')
-    if (room === 0) return
+    if (room <= 0) return
     const picked = await pickPhotos(source, room)
     if (!picked) return setRefusal('cameraRefused')
     // Browsers and some galleries ignore the limit that they were given.

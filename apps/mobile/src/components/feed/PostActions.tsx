@@ -1,33 +1,33 @@
 import type { Post } from '@adoption/shared'
 import { useNavigation } from '@react-navigation/native'
+import Ban from 'lucide-react-native/icons/ban'
 import Flag from 'lucide-react-native/icons/flag'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Trash from 'lucide-react-native/icons/trash'
-import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { IconButton } from '@/components/ui/IconButton'
+import { askToBlock } from '@/hooks/feed/blocks'
 import { deletePost } from '@/hooks/feed/posts'
 import { useOnline } from '@/hooks/network/use-online'
 import { useRequireMember } from '@/hooks/account/use-require-member'
 import { confirm } from '@/store/ui/confirmation'
 import { useMember } from '@/store/account/session'
 import { showFailure, showToast } from '@/store/ui/toast'
-import { ReportDialog } from './ReportDialog'
 
 interface Props {
-  /** Missing while it reloads after a sign-in, which a report that led there has to outlast. */
-  readonly post?: Post
-  readonly onDeleted: () => void
+  readonly post: Post
+  readonly onReport: () => void
+  /** After a deletion or a block, when there is nothing left to show. */
+  readonly onGone: () => void
 }
 
-/** Edit and Delete for the author, Report for anyone else. */
-export function PostActions({ post, onDeleted }: Props) {
+/** Edit and Delete for the author, Block and Report for anyone else. */
+export function PostActions({ post, onReport, onGone }: Props) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const member = useMember()
   const online = useOnline()
   const requireMember = useRequireMember()
-  const [reporting, setReporting] = useState(false)
 
   async function remove(id: string) {
     const confirmed = await confirm({
@@ -39,24 +39,31 @@ export function PostActions({ post, onDeleted }: Props) {
     try {
       await deletePost(id)
       showToast(t('feed.deletePost.done'))
-      if (navigation.isFocused()) onDeleted()
+      if (navigation.isFocused()) onGone()
     } catch (error) {
       showFailure(error)
     }
   }
 
-  if (!post) return null
+  async function block() {
+    if ((await askToBlock(post)) && navigation.isFocused()) onGone()
+  }
 
   if (member?.id !== post.authorId) {
     return (
       <>
         <IconButton
-          icon={Flag}
-          label={t('feed.report.label')}
+          icon={Ban}
+          label={t('feed.block.label', { name: post.authorNickname })}
           disabled={!online}
-          onPress={() => requireMember(() => setReporting(true))}
+          onPress={() => requireMember(() => void block())}
         />
-        {reporting && <ReportDialog postId={post.id} onClose={() => setReporting(false)} />}
+        <IconButton
+          icon={Flag}
+          label={t('feed.report.post')}
+          disabled={!online}
+          onPress={onReport}
+        />
       </>
     )
   }

@@ -24,10 +24,10 @@ export function PostForm({ edited, onSaved }: Props) {
   const { t } = useTranslation()
   const online = useOnline()
   const requireMember = useRequireMember()
-  const { form, progress, submit } = usePostForm(edited)
+  const { form, progress, submit, leaving } = usePostForm(edited)
   const { isDirty, isSubmitting, errors } = form.formState
   const [preparing, setPreparing] = useState(0)
-  const leaveUnasked = useDiscardGuard(isDirty)
+  const leaveUnasked = useDiscardGuard(isDirty, leaving)
   const failure = errors.root?.message
   const field = { control: form.control, disabled: isSubmitting }
 

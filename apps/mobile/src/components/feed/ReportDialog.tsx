@@ -5,22 +5,22 @@ import { Button } from '@/components/ui/Button'
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup'
 import { Dialog } from '@/components/ui/Dialog'
 import { Problem } from '@/components/ui/Problem'
-import { reportPost } from '@/hooks/feed/posts'
+import { sendReport, type Reported } from '@/hooks/feed/reports'
 import { describeFailure } from '@/i18n'
 import { showToast } from '@/store/ui/toast'
 
 const reasons = ['spam', 'sale', 'cruelty', 'abuse', 'other'] as const
 
 interface Props {
-  readonly postId: string
+  readonly reported: Reported
   readonly onClose: () => void
 }
 
-export function ReportDialog({ postId, onClose }: Props) {
+export function ReportDialog({ reported, onClose }: Props) {
   const { t } = useTranslation()
   const [reason, setReason] = useState('')
   const { mutate, isPending, error } = useMutation({
-    mutationFn: () => reportPost(postId, reason),
+    mutationFn: () => sendReport(reported, reason),
     onSuccess() {
       showToast(t('feed.report.done'))
       onClose()
@@ -28,7 +28,10 @@ export function ReportDialog({ postId, onClose }: Props) {
   })
 
   return (
-    <Dialog title={t('feed.report.label')} onClose={onClose}>
+    <Dialog
+      title={t(reported.commentId ? 'feed.report.comment' : 'feed.report.post')}
+      onClose={onClose}
+    >
       <ChoiceGroup<string>
         label={t('feed.report.reason')}
         choices={reasons.map(value => ({ value, label: t(`feed.report.reasons.${value}`) }))}

@@ -5,7 +5,7 @@ import {
   type InfiniteData,
   type QueryKey,
 } from '@tanstack/react-query'
-import { request } from '@/lib/network/api'
+import { failureCode, request } from '@/lib/network/api'
 import { queryClient } from '@/lib/cache/query-client'
 import { useSession } from '@/store/account/session'
 import { revise } from '../../lib/cache/revise'
@@ -33,6 +33,8 @@ export const postQuery = (id: string) =>
   queryOptions({
     queryKey: ['member', 'post', id],
     queryFn: ({ signal }) => request(api.getPost, { params: { id } }, { signal }),
+    // As its comments, so that the two are fetched together and the count agrees with them.
+    staleTime: 0,
     gcTime: 0,
   })
 
@@ -40,7 +42,7 @@ export const commentsQuery = (id: string) =>
   infiniteQueryOptions({
     queryKey: ['member', 'comments', id],
     queryFn: ({ pageParam: cursor, signal }) =>
-      request(api.listComments, { params: { id }, query: { cursor } }, { signal }),
+      onPost(id, request(api.listComments, { params: { id }, query: { cursor } }, { signal })),
     staleTime: 0,
     ...paging,
   })
@@ -96,6 +98,24 @@ export function unlistPost(id: string) {
   for (const key of listKeys) revisePages<Post>(key, posts => without(posts, id))
 }
 
+/** Any call on a post can be the first to learn that it is gone, or under review. */
+export const onPost = <Answer>(id: string, call: Promise<Answer>) =>
+  call.catch((error: unknown) => {
+    if (['not_found', 'forbidden'].includes(failureCode(error))) {
+      unlistPost(id)
+      // Its author still has one that is under review.
+      void queryClient.invalidateQueries(postLists.own)
+      void queryClient.invalidateQueries(postQuery(id))
+    }
+    throw error
+  })
+
+/** Fetches an open post with its comments, which others may have changed too. */
+export function refreshThread(id: string) {
+  void queryClient.invalidateQueries(postQuery(id))
+  void queryClient.invalidateQueries(commentsQuery(id))
+}
+
 export const listComment = (comment: Comment) =>
   revisePages<Comment>(commentsQuery(comment.postId).queryKey, (comments, page, lastPage) => [
     ...without(comments, comment.id),
@@ -104,6 +124,14 @@ export const listComment = (comment: Comment) =>
 
 export const unlistComment = ({ id, postId }: Comment) =>
   revisePages<Comment>(commentsQuery(postId).queryKey, comments => without(comments, id))
+
+/** Also from threads that are not open, which are saved for offline use. */
+export function unlistAuthor(authorId: string) {
+  const threads = queryClient.getQueryCache().findAll({ queryKey: ['member', 'comments'] })
+  for (const key of [...listKeys, ...threads.map(({ queryKey }) => queryKey)]) {
+    revisePages<Post | Comment>(key, items => items.filter(item => item.authorId !== authorId))
+  }
+}
 
 /** Caches an answer, unless the member who asked has signed out since. */
 export async function keepAnswer<Answer>(call: Promise<Answer>, keep: (answer: Answer) => void) {

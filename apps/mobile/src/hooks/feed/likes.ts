@@ -4,7 +4,7 @@ import { create } from 'zustand'
 import { request } from '@/lib/network/api'
 import { onMemberChange } from '@/store/account/session'
 import { showFailure } from '@/store/ui/toast'
-import { keepAnswer, updatePost } from './cache'
+import { keepAnswer, onPost, updatePost } from './cache'
 
 /** The last tap on each post, until the server has answered it. The cache holds only answers. */
 const useWanted = create<Record<string, boolean | undefined>>(() => ({}))
@@ -19,9 +19,8 @@ export function useLikeState({ id, liked, likeCount }: Post): LikeState {
 
 /** One call at a time for a post, so that the server hears the last tap last. */
 async function send(id: string, liked: boolean): Promise<void> {
-  await keepAnswer(request(api.likePost, { params: { id }, body: { liked } }), state =>
-    updatePost(id, state)
-  )
+  const call = request(api.likePost, { params: { id }, body: { liked } })
+  await keepAnswer(onPost(id, call), state => updatePost(id, state))
   if (useWanted.getState()[id] === !liked) return send(id, !liked)
 }
 

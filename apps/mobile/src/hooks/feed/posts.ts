@@ -1,4 +1,4 @@
-import { api, type NewPost } from '@adoption/shared'
+import { api, type NewPost, type PostChanges } from '@adoption/shared'
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import { useEffect, useSyncExternalStore } from 'react'
 import { failureCode, request } from '@/lib/network/api'
@@ -8,6 +8,7 @@ import {
   keepAnswer,
   listedPost,
   listPost,
+  onPost,
   postLists,
   postQuery,
   unlistPost,
@@ -26,7 +27,8 @@ export const refreshIfStale = (list: ListName) =>
 export const usePosts = (list: ListName) =>
   useInfiniteQuery({
     ...postLists[list],
-    select: ({ pages }) => pages.flatMap(page => page.items),
+    select: ({ pages }) =>
+      pages.flatMap(page => page.items).filter(post => list === 'own' || !post.hidden),
   })
 
 const watchCache = (listener: () => void) => queryClient.getQueryCache().subscribe(listener)
@@ -46,16 +48,7 @@ export function usePost(id: string) {
   return { post: gone ? undefined : (data ?? listed), gone, query }
 }
 
-/** Fetches a post whose counts or state the server has just changed. */
-export const refreshPost = (id: string) =>
-  keepAnswer(request(api.getPost, { params: { id } }), ({ liked, likeCount, ...post }) =>
-    // A like that was tapped since has the newer word on those two.
-    updatePost(id, post)
-  ).catch((error: unknown) => {
-    if (failureCode(error) !== 'not_found') return
-    unlistPost(id)
-    void queryClient.invalidateQueries(postQuery(id))
-  })
+export const fetchPost = (id: string) => onPost(id, request(api.getPost, { params: { id } }))
 
 type Content = Required<Omit<NewPost, 'id'>>
 
@@ -64,11 +57,17 @@ const published = createListeners<[]>()
 /** Hears that this device put a post at the top of the feed. Returns how to stop. */
 export const onPublished = published.add
 
-export const editPost = (id: string, body: Content) =>
-  keepAnswer(request(api.editPost, { params: { id }, body }), post => updatePost(id, post))
+export const editPost = (id: string, body: PostChanges) =>
+  keepAnswer(onPost(id, request(api.editPost, { params: { id }, body })), post =>
+    updatePost(id, post)
+  )
 
-export async function publishPost(id: string, content: Content) {
-  const post = await keepAnswer(request(api.createPost, { body: { id, ...content } }), listPost)
+/** `left` does not cancel the call: only its answer tells when the post can be taken back. */
+export async function publishPost(id: string, content: Content, left: AbortSignal) {
+  const post = await keepAnswer(request(api.createPost, { body: { id, ...content } }), made => {
+    if (!left.aborted) listPost(made)
+  })
+  if (left.aborted) return
   // An earlier try whose answer was lost made the post, and the form may have changed since.
   const unchanged =
     post.text === content.text &&
@@ -86,9 +85,4 @@ export function ignoreNotFound(error: unknown) {
 export async function deletePost(id: string) {
   await request(api.deletePost, { params: { id } }).catch(ignoreNotFound)
   unlistPost(id)
-}
-
-export async function reportPost(id: string, reason: string) {
-  await request(api.reportPost, { params: { id }, body: { reason } }).catch(ignoreNotFound)
-  void refreshPost(id)
 }

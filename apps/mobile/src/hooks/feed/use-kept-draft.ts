@@ -1,8 +1,8 @@
-import { MAX_POST_PHOTOS } from '@adoption/shared'
+import { MAX_POST_PHOTOS, type Post } from '@adoption/shared'
 import { useEffect, useEffectEvent } from 'react'
 import type { UseFormReturn } from 'react-hook-form'
 import { AppState } from 'react-native'
-import type { Draft } from '@/lib/feed/post-draft'
+import { changesSince, draftOf, type Draft } from '@/lib/feed/post-draft'
 import { compressPhoto, interruptedPicks } from '@/lib/feed/pick'
 import { forgetDraft, keepDraft, readDraft, type DraftSlot } from '@/store/feed/kept-drafts'
 import { useMember } from '@/store/account/session'
@@ -12,15 +12,20 @@ import { showFailure } from '@/store/ui/toast'
  * Stores the draft while the app is in the background, where the system may end it, as Android does
  * behind its camera. The same form gets it back the next time that it opens.
  */
-export function useKeptDraft(form: UseFormReturn<Draft>, editedId?: string) {
+export function useKeptDraft(form: UseFormReturn<Draft>, edited?: Post) {
+  const editedId = edited?.id
   const memberId = useMember()?.id
   const { isDirty } = form.formState
 
-  const keep = useEffectEvent((slot: DraftSlot) => isDirty && keepDraft(slot, form.getValues()))
+  // Only its changes, since another device may edit the rest meanwhile.
+  const keep = useEffectEvent(
+    (slot: DraftSlot) =>
+      isDirty && keepDraft(slot, changesSince([draftOf(edited)], form.getValues()))
+  )
 
   const restore = useEffectEvent(async (slot: DraftSlot) => {
     const draft = await readDraft(slot)
-    if (draft) form.reset(draft, { keepDefaultValues: true })
+    if (draft) form.reset({ ...form.getValues(), ...draft }, { keepDefaultValues: true })
     await forgetDraft(slot)
 
     const uris = await Promise.all((await interruptedPicks()).map(compressPhoto))

@@ -3,47 +3,53 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import { randomUUID } from 'expo-crypto'
 import { useEffect, useRef, useState } from 'react'
 import { useForm } from 'react-hook-form'
-import { describeFailure } from '@/i18n'
-import { failureCode } from '@/lib/network/api'
-import { finishedDraftSchema, type Draft } from '@/lib/feed/post-draft'
-import { uploadPhoto } from '@/lib/feed/upload'
-import { editPost, publishPost } from './posts'
+import type { Leaving } from '@/hooks/ui/use-discard-guard'
+import { describeFailure, i18n } from '@/i18n'
+import { failureCode, isTemporary } from '@/lib/network/api'
+import { draftOf, finishedDraftSchema, type Draft } from '@/lib/feed/post-draft'
+import { withdrawalOf } from '@/store/feed/withdrawals'
+import { publishPost } from './posts'
 import { useKeptDraft } from './use-kept-draft'
+import { usePhotoUploads } from './use-photo-uploads'
+import { usePostEdit } from './use-post-edit'
 
 /** The form of a new post, or of the given one. A failure leaves all of it for another try. */
 export function usePostForm(edited?: Post) {
   const form = useForm({
     resolver: zodResolver(finishedDraftSchema),
     mode: 'onChange',
-    defaultValues: {
-      photos: edited?.imageUrls.map(uri => ({ uri, onServer: true })) ?? [],
-      text: edited?.text ?? '',
-      linkedNoticeNo: edited?.linkedNoticeNo ?? null,
-    },
+    defaultValues: draftOf(edited),
   })
-  const keptDraft = useKeptDraft(form, edited?.id)
+  const keptDraft = useKeptDraft(form, edited)
+  const edit = usePostEdit(edited)
+  const { progress, uploadAll, forgetUploads } = usePhotoUploads()
   // The same on every try, so the server makes one post however many of them reach it.
   // A kept draft does not carry it: rewritten days later, it would replace a published post.
   const [id] = useState(randomUUID)
-  const [uploaded] = useState(() => new Map<string, string[]>())
-  const [progress, setProgress] = useState(0)
+  const [stage, setStage] = useState<Leaving['stage']>('unsent')
   const underWay = useRef<AbortController>(null)
+  const withdraw = useRef<() => void>(null)
 
   useEffect(() => () => underWay.current?.abort(), [])
 
-  async function save({ photos, ...fields }: Draft, signal: AbortSignal) {
-    const imageUrls: string[] = []
-    for (const [index, { uri, onServer }] of photos.entries()) {
-      const show = (share: number) => setProgress((index + share) / photos.length)
-      show(0)
-      const urls = onServer ? [uri] : (uploaded.get(uri) ?? (await uploadPhoto(uri, signal, show)))
-      uploaded.set(uri, urls)
-      imageUrls.push(...urls)
+  /** Answers whether it was saved. */
+  async function save(draft: Draft, signal: AbortSignal) {
+    const merged = await edit?.mergedPhotos(draft)
+    if (merged) {
+      form.setValue('photos', merged, { shouldDirty: true })
+      form.setError('root', { message: i18n.t('feed.compose.changedElsewhere') })
+      return false
     }
-    setProgress(1)
-    const content = { ...fields, imageUrls }
-    await (edited ? editPost(edited.id, content) : publishPost(id, content))
+    const { photos, ...fields } = draft
+    const content = { ...fields, imageUrls: await uploadAll(photos, signal) }
+    if (signal.aborted) return false
+
+    const call = edit ? edit.save(content) : publishPost(id, content, signal)
+    if (!edit) withdraw.current = withdrawalOf(call, id)
+    setStage(edit ? 'sentEdit' : 'sent')
+    await call
     keptDraft.forget()
+    return true
   }
 
   async function submit(onSaved: () => void) {
@@ -52,15 +58,20 @@ export function usePostForm(edited?: Post) {
     const { signal } = (underWay.current = new AbortController())
     await form.handleSubmit(async draft => {
       try {
-        await save(draft, signal)
-        if (!signal.aborted) onSaved()
+        if ((await save(draft, signal)) && !signal.aborted) onSaved()
       } catch (error) {
-        if (failureCode(error) === 'unknown_upload') uploaded.clear()
+        if (failureCode(error) === 'unknown_upload') forgetUploads()
+        if (!isTemporary(error)) setStage(stage)
         form.setError('root', { message: describeFailure(error) })
       }
     })()
     underWay.current = null
   }
 
-  return { form, progress, submit }
+  function onDiscard() {
+    underWay.current?.abort()
+    withdraw.current?.()
+  }
+
+  return { form, progress, submit, leaving: { stage, onDiscard } }
 }

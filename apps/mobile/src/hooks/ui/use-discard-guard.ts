@@ -2,24 +2,44 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
 import { askBeforeUnload } from '@/lib/platform/ask-before-unload'
-import { confirm } from '@/store/ui/confirmation'
+import { confirm, useConfirmation } from '@/store/ui/confirmation'
 
-/** Asks before the screen closes on unsent work. Returns how to leave without the question. */
-export function useDiscardGuard(unsent: boolean) {
+export interface Leaving {
+  /** How far the work has got, which decides what the question can promise. */
+  stage: 'unsent' | 'sent' | 'sentEdit'
+  onDiscard: () => void
+}
+
+/** Asks before the screen closes on unsaved work. Returns how to leave without the question. */
+export function useDiscardGuard(
+  unsaved: boolean,
+  { stage = 'unsent', onDiscard }: Partial<Leaving> = {}
+) {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const waived = useRef(false)
+  const asking = useRef(false)
 
-  useEffect(() => (unsent ? askBeforeUnload() : undefined), [unsent])
-  usePreventRemove(unsent, async ({ data }) => {
-    const leave =
-      waived.current ||
-      (await confirm({
-        title: t('feed.discard.title'),
-        message: t('feed.discard.message'),
-        confirmLabel: t('feed.discard.confirm'),
-      }))
-    if (leave) navigation.dispatch(data.action)
+  useEffect(() => (unsaved ? askBeforeUnload() : undefined), [unsaved])
+
+  // Work that gets beyond recall while the question is open makes its promise untrue.
+  const isFinal = stage === 'sentEdit'
+  useEffect(
+    () => () => {
+      if (asking.current) useConfirmation.getState().pending?.answer(false)
+    },
+    [unsaved, isFinal]
+  )
+
+  usePreventRemove(unsaved, async ({ data }) => {
+    if (!waived.current) {
+      asking.current = true
+      const confirmed = await confirm(t(`feed.discard.${stage}`, { returnObjects: true }))
+      asking.current = false
+      if (!confirmed) return
+      onDiscard?.()
+    }
+    navigation.dispatch(data.action)
   })
 
   return (leave: () => void) => {

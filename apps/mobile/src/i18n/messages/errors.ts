@@ -1,6 +1,7 @@
+import type { ErrorReason } from '@adoption/shared'
 import type { FailureCode } from '@/lib/network/api'
 
-export const en: Record<FailureCode, string> = {
+export const en: Record<FailureCode | ErrorReason, string> = {
   unreachable: 'The server cannot be reached. Check your connection and try again.',
   invalid_request: 'Something in what was sent is not valid.',
   unknown_region: 'That region is no longer listed. Choose another.',
@@ -31,6 +32,12 @@ export const en: Record<FailureCode, string> = {
   unavailable: 'The service is briefly unavailable. Try again soon.',
   email_not_configured: 'E-mail sign-in is not set up on this server.',
   storage_full: 'The server has run out of space. Try again later.',
+  abusive_words: 'Abusive words are not allowed. Reword it and try again.',
+  sale_offer: 'This reads as an offer of sale, which is not allowed. Reword it and try again.',
+  suspended: 'Your account is suspended from the feed. To appeal, see Help in Profile.',
+  under_review: 'A post cannot be edited while it is under review.',
+  nickname_disallowed: 'Your nickname is no longer allowed. Change it in Profile.',
+  nickname_reserved: 'That nickname is reserved for staff or shelters. Choose another.',
 }
 
 export const ko: typeof en = {
@@ -63,4 +70,10 @@ export const ko: typeof en = {
   unavailable: '잠시 서비스를 이용할 수 없어요. 조금 뒤에 다시 시도해 주세요.',
   email_not_configured: '이 서버에는 이메일 로그인이 설정되어 있지 않아요.',
   storage_full: '서버 저장 공간이 부족해요. 나중에 다시 시도해 주세요.',
+  abusive_words: '욕설이나 혐오 표현은 쓸 수 없어요. 표현을 바꿔 주세요.',
+  sale_offer: '판매나 거래를 제안하는 표현은 쓸 수 없어요. 표현을 바꿔 주세요.',
+  suspended: '피드 이용이 정지된 계정이에요. 프로필의 도움말에서 운영자에게 문의할 수 있어요.',
+  under_review: '검토 중인 게시물은 수정할 수 없어요.',
+  nickname_disallowed: '더 이상 쓸 수 없는 닉네임이에요. 프로필에서 닉네임을 바꿔 주세요.',
+  nickname_reserved: '운영자나 보호소로 오해할 수 있는 닉네임은 쓸 수 없어요.',
 }

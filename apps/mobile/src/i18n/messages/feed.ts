@@ -17,7 +17,10 @@ export const en = {
   commentCount_other: '{{count}} comments',
   underReview: 'Under review',
   underReviewHint: 'Members reported this post. Only you can see it until it has been reviewed.',
-  gone: { title: 'This post is not available', text: 'It was deleted, or it is under review.' },
+  gone: {
+    title: 'This post is not available',
+    text: 'It was deleted or is under review, or its author is hidden from you.',
+  },
   deletePost: {
     label: 'Delete post',
     title: 'Delete this post?',
@@ -25,9 +28,22 @@ export const en = {
     done: 'Post deleted',
   },
   discard: {
-    title: 'Discard what you wrote?',
-    message: 'It has not been sent, and will not be kept.',
-    confirm: 'Discard',
+    unsent: {
+      title: 'Discard what you wrote?',
+      message: 'It has not been sent, and will not be kept.',
+      confirmLabel: 'Discard',
+    },
+    sent: {
+      title: 'Discard what you wrote?',
+      message:
+        'It may have arrived already. If so, it will be deleted as soon as the server can be reached.',
+      confirmLabel: 'Discard',
+    },
+    sentEdit: {
+      title: 'Leave before it is confirmed?',
+      message: 'Your changes were sent, and may be saved even if you leave.',
+      confirmLabel: 'Leave',
+    },
   },
   compose: {
     photos: 'Photos',
@@ -48,6 +64,7 @@ export const en = {
     unlink: 'Remove the linked animal',
     publish: 'Post',
     uploading: 'Uploading photos',
+    changedElsewhere: 'The photos were changed on another device. Check them, and save again.',
     kept: 'Your photos and text are still here.',
   },
   tooLong: 'Use at most {{max, number}} characters.',
@@ -58,12 +75,16 @@ export const en = {
     field: 'Add a comment',
     send: 'Send comment',
     signIn: 'Sign in to comment',
+    more: 'Options for the comment by {{name}}',
+    report: 'Report',
+    block: 'Block',
     delete: 'Delete comment',
     deleteTitle: 'Delete this comment?',
     deleteMessage: 'This cannot be undone.',
   },
   report: {
-    label: 'Report post',
+    post: 'Report post',
+    comment: 'Report comment',
     reason: 'What is wrong with it?',
     reasons: {
       spam: 'Spam',
@@ -73,7 +94,21 @@ export const en = {
       other: 'Something else',
     },
     send: 'Report',
-    done: 'Thank you. We will look at this post.',
+    done: 'Thank you. We will look into it.',
+  },
+  block: {
+    label: 'Block {{name}}',
+    title: 'Block {{name}}?',
+    message:
+      "You will not see each other's posts or comments. They are not told, and you can unblock them in Profile.",
+    confirm: 'Block',
+    done: 'Blocked {{name}}',
+    list: 'Blocked members',
+    empty: 'You have not blocked anyone',
+    hint: 'You can block a member from their post or comment.',
+    lift: 'Unblock',
+    liftLabel: 'Unblock {{name}}',
+    lifted: 'Unblocked {{name}}',
   },
 }
 
@@ -100,7 +135,10 @@ export const ko: typeof en = {
   commentCount_other: '댓글 {{count}}',
   underReview: '검토 중',
   underReviewHint: '신고가 접수된 게시물이에요. 검토가 끝날 때까지 나만 볼 수 있어요.',
-  gone: { title: '볼 수 없는 게시물이에요', text: '삭제되었거나 검토 중이에요.' },
+  gone: {
+    title: '볼 수 없는 게시물이에요',
+    text: '삭제되었거나 검토 중이거나, 볼 수 없는 회원의 게시물이에요.',
+  },
   deletePost: {
     label: '게시물 삭제',
     title: '게시물을 삭제할까요?',
@@ -108,9 +146,21 @@ export const ko: typeof en = {
     done: '게시물을 삭제했어요',
   },
   discard: {
-    title: '작성을 그만둘까요?',
-    message: '아직 올리지 않은 내용은 사라져요.',
-    confirm: '그만두기',
+    unsent: {
+      title: '작성을 그만둘까요?',
+      message: '아직 올리지 않은 내용은 사라져요.',
+      confirmLabel: '그만두기',
+    },
+    sent: {
+      title: '작성을 그만둘까요?',
+      message: '이미 올라갔을 수도 있어요. 올라갔다면 서버에 연결되는 대로 삭제할게요.',
+      confirmLabel: '그만두기',
+    },
+    sentEdit: {
+      title: '저장을 확인하지 않고 나갈까요?',
+      message: '수정한 내용을 이미 보내서, 지금 나가도 저장될 수 있어요.',
+      confirmLabel: '나가기',
+    },
   },
   compose: {
     photos: '사진',
@@ -131,6 +181,7 @@ export const ko: typeof en = {
     unlink: '동물 연결 해제',
     publish: '올리기',
     uploading: '사진 올리는 중',
+    changedElsewhere: '다른 기기에서 사진을 바꿨어요. 사진을 확인하고 다시 저장해 주세요.',
     kept: '사진과 글은 그대로 남아 있어요.',
   },
   tooLong: '{{max, number}}자까지 쓸 수 있어요.',
@@ -141,12 +192,16 @@ export const ko: typeof en = {
     field: '댓글 달기',
     send: '댓글 보내기',
     signIn: '로그인하고 댓글 달기',
+    more: '{{name}} 님의 댓글 메뉴',
+    report: '신고',
+    block: '차단',
     delete: '댓글 삭제',
     deleteTitle: '댓글을 삭제할까요?',
     deleteMessage: '삭제하면 되돌릴 수 없어요.',
   },
   report: {
-    label: '게시물 신고',
+    post: '게시물 신고',
+    comment: '댓글 신고',
     reason: '어떤 문제가 있나요?',
     reasons: {
       spam: '스팸·광고',
@@ -156,6 +211,20 @@ export const ko: typeof en = {
       other: '기타',
     },
     send: '신고하기',
-    done: '신고해 주셔서 고마워요. 게시물을 살펴볼게요.',
+    done: '신고해 주셔서 고마워요. 내용을 살펴볼게요.',
+  },
+  block: {
+    label: '{{name}} 님 차단',
+    title: '{{name}} 님을 차단할까요?',
+    message:
+      '서로의 게시물과 댓글이 보이지 않아요. 상대에게는 알리지 않고, 프로필에서 해제할 수 있어요.',
+    confirm: '차단하기',
+    done: '{{name}} 님을 차단했어요',
+    list: '차단한 회원',
+    empty: '차단한 회원이 없어요',
+    hint: '게시물이나 댓글에서 작성자를 차단할 수 있어요.',
+    lift: '차단 해제',
+    liftLabel: '{{name}} 님 차단 해제',
+    lifted: '{{name}} 님의 차단을 해제했어요',
   },
 }

@@ -27,6 +27,7 @@ export type RootRoutes = {
   Compare: { animals?: string[] } | undefined
   SignIn: undefined
   Nickname: undefined
+  BlockedMembers: undefined
   PostDetail: { postId: string }
   /** With a post's id, it edits that post. */
   ComposePost: { postId?: string } | undefined

@@ -4,6 +4,7 @@ import {
   type AnswerOf,
   type Endpoint,
   type ErrorCode,
+  type ErrorReason,
   type RequestOf,
 } from '@adoption/shared'
 import axios, { isAxiosError, isCancel, type AxiosRequestConfig } from 'axios'
@@ -18,7 +19,8 @@ export type FailureCode = ErrorCode | 'unreachable'
 export class ApiFailure extends Error {
   constructor(
     readonly code: FailureCode,
-    readonly status?: number
+    readonly status?: number,
+    readonly reason?: ErrorReason
   ) {
     super(code)
   }
@@ -26,6 +28,10 @@ export class ApiFailure extends Error {
 
 export const failureCode = (error: unknown) =>
   error instanceof ApiFailure ? error.code : 'internal'
+
+/** The finest cause that this release knows. */
+export const failureCause = (error: unknown) =>
+  (error instanceof ApiFailure && error.reason) || failureCode(error)
 
 /** Whether the same call may succeed later. */
 export const isTemporary = (error: unknown) =>
@@ -78,9 +84,12 @@ export async function request<E extends Endpoint>(
       throw error
     // An answer without our error body comes from a proxy, not from the server.
     const answer = error.response?.data
-    const code = answer?.error?.code ? conform(errorAnswerSchema, answer)?.error.code : undefined
+    const refusal = answer?.error?.code ? conform(errorAnswerSchema, answer)?.error : undefined
+    const { code, reason } = refusal ?? {}
     connection.setState({ serverReachable: code !== undefined })
     if (code === 'unauthorized' && token) credentials?.onRefused(token)
-    throw code ? new ApiFailure(code, error.response?.status) : new ApiFailure('unreachable')
+    throw code
+      ? new ApiFailure(code, error.response?.status, reason)
+      : new ApiFailure('unreachable')
   }
 }

@@ -8,17 +8,19 @@ import { CommentRow } from '@/components/feed/CommentRow'
 import { PostActions } from '@/components/feed/PostActions'
 import { PostCard } from '@/components/feed/PostCard'
 import { PostPending } from '@/components/feed/PostPending'
+import { ReportDialog } from '@/components/feed/ReportDialog'
 import { PagedList } from '@/components/ui/PagedList'
 import { Screen } from '@/components/ui/Screen'
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton'
 import { Text } from '@/components/ui/Text'
+import { useRequireMember } from '@/hooks/account/use-require-member'
 import { useComments } from '@/hooks/feed/comments'
 import { usePost } from '@/hooks/feed/posts'
+import type { Reported } from '@/hooks/feed/reports'
+import { useCommentDraft } from '@/hooks/feed/use-comment-draft'
 import { useDiscardGuard } from '@/hooks/ui/use-discard-guard'
 import type { ScreenProps } from '@/lib/navigation/routes'
 import { spacing } from '@/theme'
-
-const renderItem = ({ item }: { item: Comment }) => <CommentRow comment={item} />
 
 export function PostDetailScreen({ route, navigation }: ScreenProps<'PostDetail'>) {
   const { postId } = route.params
@@ -27,9 +29,14 @@ export function PostDetailScreen({ route, navigation }: ScreenProps<'PostDetail'
   const comments = useComments(postId)
   const list = useRef<FlashListRef<Comment>>(null)
   const input = useRef<ComponentRef<typeof TextInput>>(null)
-  const [unsent, setUnsent] = useState(false)
+  const draft = useCommentDraft(postId)
   const { post, gone, query } = found
-  const leaveUnasked = useDiscardGuard(unsent && !gone)
+  const leaveUnasked = useDiscardGuard(draft.unsent && !gone, draft.leaving)
+
+  // Kept here, since a report that led to Sign-in has to outlast the reload after it.
+  const [reported, setReported] = useState<Reported>()
+  const requireMember = useRequireMember()
+  const report = (commentId?: string) => requireMember(() => setReported({ postId, commentId }))
 
   // A new comment is the last one, so the pages before it are loaded first.
   const justSent = useRef(false)
@@ -41,27 +48,37 @@ export function PostDetailScreen({ route, navigation }: ScreenProps<'PostDetail'
     list.current?.scrollToEnd({ animated: false })
   }, [data, isFetching, isError, hasNextPage, fetchNextPage])
 
+  async function send(text: string) {
+    await draft.send(text)
+    justSent.current = true
+  }
+
   // The form stays while the post reloads after a sign-in, and its text with it.
   const form = !gone && !post?.hidden && (
-    <CommentForm
-      ref={input}
-      postId={postId}
-      onTyping={setUnsent}
-      onSent={() => (justSent.current = true)}
-    />
+    <CommentForm ref={input} onTyping={draft.setUnsent} onSend={send} />
   )
 
   return (
     <Screen
       title={t('feed.post')}
-      actions={<PostActions post={post} onDeleted={() => leaveUnasked(navigation.goBack)} />}
+      actions={
+        post && (
+          <PostActions
+            post={post}
+            onReport={() => report()}
+            onGone={() => leaveUnasked(navigation.goBack)}
+          />
+        )
+      }
       footer={form}
     >
       {post ? (
         <PagedList
           ref={list}
           query={comments}
-          renderItem={renderItem}
+          renderItem={({ item }) => (
+            <CommentRow comment={item} post={post} onReport={() => report(item.id)} />
+          )}
           reloadHeader={query.refetch}
           ListHeaderComponent={
             <View style={styles.header}>
@@ -85,6 +102,7 @@ export function PostDetailScreen({ route, navigation }: ScreenProps<'PostDetail'
       ) : (
         <PostPending {...found} />
       )}
+      {reported && <ReportDialog reported={reported} onClose={() => setReported(undefined)} />}
     </Screen>
   )
 }

@@ -7,15 +7,15 @@ export interface DraftSlot {
   editedId: string | undefined
 }
 
-const prefixOf = (memberId: string) => `post-draft:${memberId}:`
+export const prefixOf = (memberId: string) => `post-draft:${memberId}:`
 const keyOf = ({ memberId, editedId = 'new' }: DraftSlot) => prefixOf(memberId) + editedId
 
-export const keepDraft = (slot: DraftSlot, draft: Draft) =>
+export const keepDraft = (slot: DraftSlot, draft: Partial<Draft>) =>
   AsyncStorage.setItem(keyOf(slot), JSON.stringify(draft))
 
 export async function readDraft(slot: DraftSlot) {
   const kept = await AsyncStorage.getItem(keyOf(slot))
-  return kept ? draftSchema.parse(JSON.parse(kept)) : null
+  return kept ? draftSchema.partial().parse(JSON.parse(kept)) : null
 }
 
 export const forgetDraft = (slot: DraftSlot) => AsyncStorage.removeItem(keyOf(slot))

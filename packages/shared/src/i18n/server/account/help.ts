@@ -40,7 +40,9 @@ export const en = {
     {
       title: 'Someone is abusive, or is selling animals',
       lines: [
-        'Report it in the feed. The operator reviews it, and its author is not told who reported.',
+        'Report the post or comment. The operator reviews it, and its author is not told who reported.',
+        "You can also block its author there. You then do not see each other's posts or comments. To undo it, open Blocked members in Profile.",
+        'You can delete any comment under your own posts.',
       ],
     },
     {
@@ -96,7 +98,9 @@ export const ko: typeof en = {
     {
       title: '욕설이나 동물 판매 글을 봤어요',
       lines: [
-        '피드에서 신고해 주세요. 운영자가 검토하고, 누가 신고했는지는 작성자에게 알리지 않아요.',
+        '게시물이나 댓글을 신고해 주세요. 운영자가 검토하고, 누가 신고했는지는 작성자에게 알리지 않아요.',
+        '작성자를 차단하면 서로의 게시물과 댓글이 보이지 않아요. 프로필의 ‘차단한 회원’에서 해제할 수 있어요.',
+        '내 게시물에 달린 댓글은 직접 삭제할 수 있어요.',
       ],
     },
     {

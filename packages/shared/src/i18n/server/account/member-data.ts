@@ -1,7 +1,7 @@
 /** The privacy page's line for each kind of data that the server stores about a member. */
 export const en = {
   account:
-    'Your account: a random member number, your nickname and language, when you joined and agreed to the terms, and your e-mail address if you sign in with one.',
+    'Your account: a random member number, your nickname and language, when you joined and agreed to the terms, since when you are suspended if you are, and your e-mail address if you sign in with one.',
   socialAccounts:
     'A social sign-in: which service it is, the number that it knows you by and, for Kakao and Apple, a token to undo the link when you leave. We ask it for no name, address or photo.',
   sessions:
@@ -23,17 +23,19 @@ export const en = {
   notifications: 'The alerts that you got in the last 90 days, and whether you read them.',
   noticeReminders:
     'Which ending notices you were reminded of in the last 90 days, so that you are told only once.',
-  posts: 'Your posts: their text, the animal that they link to, and when you wrote or edited them.',
+  posts:
+    'Your posts: their text, the animal that they link to, and when you wrote or edited them. If you edit a reported post, its earlier text and photos are kept until the operator has reviewed it.',
   photos:
     'The photos that you upload, without their location or camera details. One that you do not post is deleted after a day.',
   comments: 'Your comments, and when you wrote them.',
   likes: 'The posts that you liked.',
-  reports: 'The posts that you reported, why and when, for the operator to review.',
+  reports: 'The posts and comments that you reported, why and when, for the operator to review.',
+  blocks: 'The members that you blocked, and when. They are not told.',
 }
 
 export const ko: typeof en = {
   account:
-    '계정: 무작위 회원 번호, 닉네임, 언어, 가입 및 약관 동의 일시, 이메일 주소(이메일로 로그인하는 경우)',
+    '계정: 무작위 회원 번호, 닉네임, 언어, 가입 및 약관 동의 일시, 이용 정지 일시(정지된 경우), 이메일 주소(이메일로 로그인하는 경우)',
   socialAccounts:
     '소셜 로그인: 이용한 서비스, 그 서비스의 회원 식별 번호, 탈퇴할 때 연결을 끊기 위한 토큰(카카오, Apple). 이름, 이메일 주소, 사진은 요청하지 않습니다.',
   sessions:
@@ -50,10 +52,12 @@ export const ko: typeof en = {
   alertPrefs: '알림 설정: 알림 및 메일 수신 여부, 메일 발송 기록, 수신 거부 링크의 키',
   notifications: '받은 알림: 최근 90일 동안의 알림과 읽음 여부',
   noticeReminders: '공고 종료 안내 기록: 같은 안내를 두 번 보내지 않도록 90일 동안 보관합니다.',
-  posts: '게시물: 본문, 연결한 동물, 작성 및 수정 일시',
+  posts:
+    '게시물: 본문, 연결한 동물, 작성 및 수정 일시. 신고된 게시물을 수정하면 수정 전의 글과 사진을 운영자가 검토할 때까지 보관합니다.',
   photos:
     '올린 사진: 촬영 위치와 카메라 정보는 지우고 저장합니다. 게시하지 않은 사진은 하루 뒤에 삭제합니다.',
   comments: '댓글: 내용과 작성 일시',
   likes: '좋아요: 좋아요를 누른 게시물',
-  reports: '게시물 신고: 신고한 게시물, 사유, 일시. 운영자가 검토하는 데 씁니다.',
+  reports: '신고: 신고한 게시물과 댓글, 사유, 일시. 운영자가 검토하는 데 씁니다.',
+  blocks: '차단: 차단한 회원과 일시. 상대에게는 알리지 않습니다.',
 }

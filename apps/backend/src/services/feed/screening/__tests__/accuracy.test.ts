@@ -1,0 +1,22 @@
+import { readFileSync } from 'node:fs'
+import { describe, expect, test } from 'vitest'
+import { objectionToText } from '..'
+
+// Both sets are model-written and model-labelled. docs/feed.md has the figures that this prints.
+describe.each(['tuning.tsv', 'held-out.tsv'])('%s', file => {
+  const texts = readFileSync(new URL(file, import.meta.url), 'utf8')
+    .trim()
+    .split('\n')
+    .map(line => line.split('\t'))
+
+  test.each([
+    ['none', 0.95],
+    ['abusive_words', 0.9],
+    ['sale_offer', 0.85],
+  ])('texts with the objection %s are judged so, in a share of %s', (kind, share) => {
+    const all = texts.filter(([label]) => label === kind).map(([, text]) => text)
+    const wrong = all.filter(text => (objectionToText(text) ?? 'none') !== kind)
+    console.log(`${all.length - wrong.length} of ${all.length}`, wrong)
+    expect(1 - wrong.length / all.length).toBeGreaterThanOrEqual(share)
+  })
+})
