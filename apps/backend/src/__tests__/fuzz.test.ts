@@ -45,8 +45,12 @@ async function prepare({ path }) {
   return { member, known }
 }
 
-function expectDeclaredAnswer(endpoint, { status, body }) {
+function expectDeclaredAnswer(endpoint, { status, headers, body }) {
   if (status < 400) return void endpoint.response?.parse(body)
+  // Someone who follows a dead link is told so by a page.
+  if (headers.get('content-type').startsWith('text/html')) {
+    return void expect([endpoint.produces, status]).toEqual(['text/html', 404])
+  }
   const { code } = errorAnswerSchema.parse(body).error
   expect(status).toBe(errorStatuses[code])
   if (!OTHERS_FAULTS.includes(code)) expect(status, code).toBeLessThan(500)

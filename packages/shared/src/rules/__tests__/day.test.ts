@@ -55,6 +55,7 @@ describe.each(['Asia/Seoul', 'UTC', 'America/Los_Angeles', 'Pacific/Kiritimati']
           foundDate: today,
           noticeStart: today,
           noticeEnd: later(today, days),
+          noticeChanges: [],
         }
         expect(countdown(animal, localDay(at)).daysLeft).toBe(days)
       }),
