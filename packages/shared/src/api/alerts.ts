@@ -30,7 +30,10 @@ const newSubscriptionSchema = z
   .object({
     filter: searchSchema.optional().describe("The list's parameters"),
     regionCode: keySchema.optional().describe('In place of `filter`, a search of one region'),
-    kind: z.enum(kindChoices).optional().meta({ description: 'Goes with `regionCode`', default: 'all' }),
+    kind: z
+      .enum(kindChoices)
+      .optional()
+      .meta({ description: 'Goes with `regionCode`', default: 'all' }),
   })
   .refine(
     ({ filter, regionCode, kind }) => (filter ? !regionCode && !kind : regionCode),
