@@ -1,4 +1,4 @@
-import { addAnimal, cards, expect, openAnimal, test } from '../support/fixtures'
+import { addAnimal, blockApi, cacheSaved, cards, expect, openAnimal, test } from '../support/fixtures'
 import { button, heading, shown } from '../support/locators'
 
 const EVE = new Date('2027-03-12T23:58:00+09:00')
@@ -115,4 +115,25 @@ test('Detail is no part of the first screen, and is fetched right after it', asy
   await cards(page).click()
   await button(page, 'See the shelter and its animals').click()
   await expect(heading(page, '1 animal in care')).toBeVisible()
+})
+
+test('offline, the related animals are those on the device', async ({ page, server }) => {
+  server.standIn.insertAnimal(whiteDog(4, '들꽃 공원'))
+  server.standIn.insertAnimal({ ...whiteDog(5, '들꽃 공원'), status: 'adopted' })
+  server.standIn.insertAnimal(whiteDog(6, '버들 시장'))
+  server.standIn.insertAnimal({ ...whiteDog(7, '솔밭 학교'), breed: '비글' })
+  const first = await addAnimal(server, whiteDog(3, '들꽃 공원'))
+  await page.goto('/')
+  await cacheSaved(page, first.noticeNo)
+
+  await blockApi(page)
+  await openAnimal(page, first)
+  await expect(tiles(page)).toHaveText([/4\skg/, /6\skg/])
+  await expect(shown(page, /^2 others came in/)).toBeVisible()
+  await expect(button(page, 'Load them again')).toBeVisible()
+
+  await page.unrouteAll()
+  await page.clock.fastForward('00:05')
+  await expect(tiles(page)).toHaveText([/4\skg/, /5\skg/, /6\skg/, /7\skg/])
+  await expect(button(page, 'Load them again')).toBeHidden()
 })

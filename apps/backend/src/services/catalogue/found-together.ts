@@ -1,19 +1,11 @@
-import { foldText, type Listed } from '@adoption/shared'
+import type { Listed } from '@adoption/shared'
+import { companyOf } from '@adoption/shared/related'
 import { hash } from 'node:crypto'
 
-const lettersOf = (text: string) => foldText(text).replace(/[^\p{L}\p{N}]/gu, '')
-
-/** What shelters write where they know no place, or were handed the animal at their desk. */
-const NO_PLACE = /^(미상|불명|없음|모름|기타|(유기)?(동물|견)?(보호소|보호센터|센터))?$/
-
-/** The same for animals of one shelter, day, place and type. Null where the place tells nothing. */
-export function groupKeyOf({ shelter, foundDate, foundPlace, kind }: Listed) {
-  const place = lettersOf(foundPlace)
-  const [name, spot] = [lettersOf(shelter.name), place.replace(/(내|안|입소|접수)$/, '')]
-  if (NO_PLACE.test(spot) || name.endsWith(spot) || place === lettersOf(shelter.address))
-    return null
-  // A digest takes a third of the memory.
-  return hash('md5', [shelter.placeId, foundDate, kind, place].join(), 'binary')
+/** A digest of its company, which takes a third of the memory. */
+export function groupKeyOf(animal: Listed) {
+  const company = companyOf(animal)
+  return company && hash('md5', company, 'binary')
 }
 
 /** The listed animals that came in together. */

@@ -36,7 +36,7 @@ export function AnimalDetail({ animal, syncedAt, onPull }: Props) {
   const language = useLanguage()
   const largeText = useLargeText()
   const online = useOnline()
-  const related = useRelated(animal.noticeNo)
+  const related = useRelated(animal)
   const similar = <SimilarAnimals animal={animal} related={related} />
   // A sync that lacks the record has confirmed nothing about it.
   const checkedAt = animal.missingSince ? null : syncedAt

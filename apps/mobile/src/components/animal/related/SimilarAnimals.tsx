@@ -19,10 +19,10 @@ export function SimilarAnimals({ animal, related: { similar, query } }: RelatedP
     return region ? regionName(region, language) : ''
   }
 
-  if (!query.isPending && similar.length === 0) return isInCare(animal) ? null : <BrowseButton />
+  if (query.isFetched && similar.length === 0) return isInCare(animal) ? null : <BrowseButton />
   return (
     <Card title={t('detail.related.similar')} icon={MapPin}>
-      <TileGrid animals={similar} query={query} factOf={whereItIs} />
+      <TileGrid animals={similar} loading={!query.isFetched} factOf={whereItIs} />
     </Card>
   )
 }

@@ -3,10 +3,7 @@ import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton'
-import { Text } from '@/components/ui/Text'
 import { TextButton } from '@/components/ui/TextButton'
-import type { Related } from '@/hooks/animal/use-related'
-import { describeFailure } from '@/i18n'
 import { spacing, useLargeText } from '@/theme'
 import { AnimalTile } from './AnimalTile'
 
@@ -16,12 +13,12 @@ const ROWS_AT_FIRST = 2
 
 interface Props {
   readonly animals: Animal[]
-  readonly query: Related['query']
+  readonly loading: boolean
   readonly factOf: (animal: Animal) => string
 }
 
 /** Two rows of related animals, and the rest on request. */
-export function TileGrid({ animals, query, factOf }: Props) {
+export function TileGrid({ animals, loading, factOf }: Props) {
   const { t } = useTranslation()
   const narrowest = NARROWEST[useLargeText() ? 'large' : 'usual']
   const [width, setWidth] = useState(3 * NARROWEST.usual)
@@ -31,21 +28,11 @@ export function TileGrid({ animals, query, factOf }: Props) {
   // Just short of a whole row, which rounding could else push onto the next.
   const share = { width: `${99.9 / columns}%` } as const
 
-  if (query.isPending) {
+  if (loading) {
     return (
       <Skeleton>
         <SkeletonBlock height={1.5 * narrowest} />
       </Skeleton>
-    )
-  }
-  if (!query.data) {
-    return (
-      <View>
-        <Text variant="small" color="textSecondary">
-          {describeFailure(query.error)}
-        </Text>
-        <TextButton label={t('detail.related.retry')} onPress={() => void query.refetch()} />
-      </View>
     )
   }
   return (
