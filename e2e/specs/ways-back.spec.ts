@@ -51,12 +51,13 @@ test("a link that is cut short gets the app's own screen, and a way to the list"
   page,
 }) => {
   const link = `/app/animals/${encodeURIComponent('서울-강남-2027-00001')}`
-  for (const [length, title] of [
-    [17, 'This link leads nowhere'],
-    [22, 'No such animal'],
-    [9, 'This link leads nowhere'],
+  for (const [damaged, title] of [
+    [link.slice(0, 17), 'This link leads nowhere'],
+    [link.slice(0, 22), 'No such animal'],
+    [link.slice(0, 9), 'This link leads nowhere'],
+    [link + '-and-the-rest-of-the-message'.repeat(4), 'No such animal'],
   ]) {
-    await page.goto(link.slice(0, length))
+    await page.goto(damaged)
     await expect(heading(page, title)).toBeVisible()
     await button(page, 'Browse animals').click()
     await expect(cards(page).first()).toBeVisible()

@@ -8,6 +8,7 @@ import { Message } from '@/components/ui/Message'
 import { Screen } from '@/components/ui/Screen'
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton'
 import { failureCode } from '@/lib/network/api'
+import { isBadLink } from '@/lib/sharing/bad-link'
 import { CARD_PHOTO_HEIGHT, spacing } from '@/theme'
 
 interface Props {
@@ -31,7 +32,7 @@ export function Pending({ subject, title, query }: Props) {
         </Skeleton>
       )
     }
-    if (failureCode(query.error) === 'not_found') {
+    if (failureCode(query.error) === 'not_found' || isBadLink(query.error)) {
       return (
         <Message
           icon={SearchX}
