@@ -1,6 +1,6 @@
 import { cacheSaved, cards, expect, test } from '../support/fixtures'
 import { setVisibility } from '../support/lifecycle'
-import { button } from '../support/locators'
+import { button, offlineBanner } from '../support/locators'
 
 test.use({ serverOptions: { standIn: { animals: 0 } } })
 
@@ -44,7 +44,7 @@ async function scrollTo(page, { weightKg }) {
     await page.mouse.wheel(0, 400)
     await page.evaluate(() => new Promise(requestAnimationFrame))
     throw new Error(`Not yet at ${weightKg} kg`)
-  }).toPass({ intervals: [30] })
+  }).toPass({ intervals: [30], timeout: 30_000 })
   return passed
 }
 
@@ -106,4 +106,21 @@ test('a relaunch keeps every saved card until all that replaces them has come', 
   await page.route('**/animals?*', () => {})
   await page.reload()
   expect(await scrollTo(page, listed.at(-1))).toEqual(listed.map(animal => animal.weightKg))
+})
+
+test('a reader who reached the end offline gets the next cards on reconnecting', async ({
+  page,
+  server,
+  context,
+}) => {
+  const listed = await addWeighing(server, 1, 30)
+  await page.goto('/')
+  await expect(cards(page).first()).toBeVisible()
+  await context.setOffline(true)
+  await expect(page.getByText('Offline: 20 of 20 saved animals')).toBeVisible()
+  await scrollTo(page, listed[19])
+
+  await context.setOffline(false)
+  await expect(offlineBanner(page)).toBeHidden()
+  await scrollTo(page, listed.at(-1))
 })

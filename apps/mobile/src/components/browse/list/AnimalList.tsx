@@ -68,7 +68,7 @@ export function AnimalList({
         }}
         onCommitLayoutEffect={place.onCommitLayoutEffect}
         onEndReachedThreshold={3}
-        onEndReached={() => state.hasMore && void list.loadMore()}
+        onEndReached={() => !state.loading && void list.loadMore()}
         ListHeaderComponent={
           <>
             {header?.(state)}

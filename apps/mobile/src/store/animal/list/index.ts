@@ -10,6 +10,7 @@ import { useSearchReader } from '../search-reader'
 import { extendListing, listingOf, renewListing, useListings } from './listings'
 import { above, TOP } from './place'
 import { sceneOf, stateOf } from './state'
+import { withinListing } from './view'
 
 export type { ListState } from './state'
 
@@ -18,9 +19,9 @@ export function createList(filter: AnimalFilter, atlas: Atlas, meanwhile: Animal
   const reader = { atlas, meanwhile, place: TOP, error: null as unknown }
   const store = createStore(() => stateOf(filter, reader))
   let isOpen = false
-  /** Outlasts a failure, since the screen reports reaching the end only once. */
-  let wantsMore = false
   let turn = Promise.resolve()
+  /** How many cards the reader waits for. It outlasts a failure, so they come on reconnecting. */
+  let wanted = 0
 
   function update() {
     if (!isOpen) return
@@ -40,33 +41,24 @@ export function createList(filter: AnimalFilter, atlas: Atlas, meanwhile: Animal
 
   async function renew(anyway = false) {
     await renewListing(filter, anyway)
-    await confirmCopies(reader.place.passed)
-  }
-
-  function loadMore() {
-    wantsMore = true
-    const { length } = store.getState().animals
-    return inTurn(async () => {
-      await renew()
-      // A whole page may hold only animals that are passed or waiting.
-      let hasMore = true
-      while (hasMore && isOpen && store.getState().animals.length <= length) {
-        hasMore = await extendListing(filter)
-      }
-      wantsMore = false
-    })
+    // A whole page may hold only animals that are passed or waiting.
+    while (isOpen && store.getState().animals.length < wanted) {
+      if (!(await extendListing(filter))) break
+    }
+    if (isOpen) wanted = 0
+    const within = withinListing(filter, sceneOf(filter, reader.atlas), listingOf(filter))
+    await confirmCopies([...reader.place.passed, ...keysOf(within)])
   }
 
   function catchUp() {
     update()
-    return wantsMore ? loadMore() : inTurn(renew)
+    return inTurn(renew)
   }
 
   return {
     filter,
     store,
     catchUp,
-    loadMore,
 
     /** Returns how to close it. A closed list rests as it is. */
     open(current: Atlas) {
@@ -85,6 +77,11 @@ export function createList(filter: AnimalFilter, atlas: Atlas, meanwhile: Animal
     },
 
     reload: () => inTurn(() => checkFreshness().then(() => renew(true))),
+
+    loadMore() {
+      wanted = store.getState().animals.length + 1
+      return inTurn(renew)
+    },
 
     /** The reader has scrolled down to this card. */
     reach(noticeNo: string) {
@@ -107,6 +104,7 @@ export function createList(filter: AnimalFilter, atlas: Atlas, meanwhile: Animal
     reachTop() {
       if (reader.place === TOP) return
       reader.place = TOP
+      wanted = 0
       update()
     },
   }

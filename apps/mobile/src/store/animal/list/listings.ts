@@ -11,7 +11,7 @@ import {
 import { create } from 'zustand'
 import { request } from '@/lib/network/api'
 import { useToday } from '@/store/device/today'
-import { confirmCopies, markConfirmed } from '../confirm'
+import { markConfirmed } from '../confirm'
 import { keepAnimals, keysOf } from '../copies'
 import { knownFreshness, noticeSync } from '../freshness'
 
@@ -76,8 +76,6 @@ export async function renewListing(filter: AnimalFilter, anyway = false) {
   } else if (old.syncedAt !== freshness.syncedAt) {
     put(filter, { ...old, syncedAt: freshness.syncedAt })
   }
-  // Those that have left it would otherwise be back in it offline.
-  await confirmCopies(old?.noticeNos ?? [])
 }
 
 /** False when there is no further page. */

@@ -1,6 +1,7 @@
 import {
   matcherOf,
   NO_FILTER,
+  orderOf,
   sortAnimals,
   type Animal,
   type AnimalFilter,
@@ -8,6 +9,7 @@ import {
 } from '@adoption/shared'
 import { copyOf, savedAnimals } from '../copies'
 import { isWhole, type Listing } from './listings'
+import { above } from './place'
 
 /** A filter's animals and their counts, from one look at the copies. */
 export interface View {
@@ -45,6 +47,18 @@ export function viewOfListing(filter: AnimalFilter, scene: Scene, listing: Listi
     hasMore: !isWhole(listing),
     syncedAt: listing.syncedAt,
   }
+}
+
+/**
+ * The listed copies, and those that seem to belong among them. The latter are out of date, and
+ * would join the list offline unless they are confirmed.
+ */
+export function withinListing(filter: AnimalFilter, scene: Scene, listing?: Listing) {
+  if (!listing) return []
+  const listed = savedAnimals(listing.noticeNos)
+  const last = isWhole(listing) ? undefined : listed.at(-1)
+  const nearby = last ? savedAnimals().filter(above(last, orderOf(filter, scene))) : savedAnimals()
+  return [...listed, ...nearby.filter(matcherOf(filter, scene))]
 }
 
 /** The answer of the animals on the device, which is as old as the oldest of them. */
