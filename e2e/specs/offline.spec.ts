@@ -1,5 +1,6 @@
-import { addAnimal, blockApi, cacheSaved, cards, expect, test } from '../support/fixtures'
+import { addAnimal, blockApi, cacheSaved, cards, expect, openTab, test } from '../support/fixtures'
 import { button, offlineBanner, shown } from '../support/locators'
+import { signInThroughApp } from '../support/sign-in'
 
 test('the cached list shows under the Offline banner', async ({ page, context }) => {
   await page.goto('/')
@@ -148,4 +149,19 @@ test('scrolling a cached list does not cancel its refresh, which asks for one pa
   await held[0].continue()
   await expect(page.getByText(`${total - 1} animals`)).toBeAttached()
   await expect.poll(() => held[1]?.request().url()).toContain('cursor')
+})
+
+test('a heart from another device brings its animal, which is there offline though never shown', async ({
+  page,
+  server,
+}) => {
+  const { noticeNo } = await addAnimal(server, { breed: '페키니즈', status: 'adopted' })
+  const { token } = await signInThroughApp(page, server, 'mina@example.com')
+  await server.call('PUT', `/wishlist/${encodeURIComponent(noticeNo)}`, { token })
+  await page.waitForFunction(key => localStorage['animals.shelf.0']?.includes(key), noticeNo)
+
+  await blockApi(page)
+  await page.reload()
+  await openTab(page, 'Wishlist')
+  await expect(cards(page)).toHaveText([/Pekingese/])
 })
