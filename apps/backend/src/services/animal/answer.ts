@@ -49,4 +49,5 @@ export const animalOf = (row: AnimalRow, photoSet: PhotoSet, shelters: Shelters)
   updatedAt: new Date(
     Math.max(+row.updatedAt, shelters.updatedAt(row.shelterId, row))
   ).toISOString(),
+  digest: '',
 })

@@ -1,5 +1,6 @@
 import type { Animal } from '@adoption/shared'
 import { LRUCache } from 'lru-cache'
+import { hash } from 'node:crypto'
 import type { Context } from '../context'
 import { isAnyOf } from '../../db/any-of'
 import { animals } from '../../db/schema/animals'
@@ -10,6 +11,8 @@ import { animalOf } from './answer'
 /** About 10,000 animals. */
 const CACHE_BYTES = 16 * 2 ** 20
 const BATCH_SIZE = 250
+/** It only has to differ from the same animal's earlier ones. */
+const DIGEST_LENGTH = 8
 
 const NO_PHOTOS = { imageUrls: [], imageInfo: [] }
 
@@ -35,6 +38,7 @@ export function createRecords(
     return rows.map((row, index) => {
       const animal = animalOf(row, photoSets[index] ?? NO_PHOTOS, shelters)
       animal.foundWithCount = countFoundWith(animal)
+      animal.digest = hash('md5', JSON.stringify(animal), 'base64url').slice(0, DIGEST_LENGTH)
       const json = encoder.encode(JSON.stringify(animal))
       // What was read while something changed may already be stale.
       if (drops === dropsBefore) cache.set(row.noticeNo, json)

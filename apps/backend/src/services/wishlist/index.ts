@@ -149,11 +149,12 @@ export function createWishlist(
       return readSnapshot(db, userId)
     },
 
-    async lookUp(items: { noticeNo: string; updatedAt?: string }[]) {
+    async lookUp(items: { noticeNo: string; updatedAt?: string; digest?: string }[]) {
       const animals = await catalogue.findMany(keysOf(items))
-      return onceEach(items).flatMap(({ noticeNo, updatedAt }) => {
+      return onceEach(items).flatMap(({ noticeNo, updatedAt, digest }) => {
         const animal = animals.get(noticeNo)
-        return animal && animal.updatedAt !== updatedAt ? animal : []
+        const isSame = digest ? animal?.digest === digest : animal?.updatedAt === updatedAt
+        return animal && !isSame ? animal : []
       })
     },
   }

@@ -58,6 +58,7 @@ export const anAnimal = (fields = {}) => ({
   firstSeenAt: '2027-01-04T03:00:00.000Z',
   missingSince: null,
   updatedAt: '2027-01-04T03:00:00.000Z',
+  digest: 'Zm91bmQx',
   ...fields,
   shelter: { ...shelter, ...fields.shelter },
 })

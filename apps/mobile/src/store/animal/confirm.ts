@@ -18,10 +18,7 @@ async function lookUp(noticeNos: string[]) {
     .filter(noticeNo => keySchema.safeParse(noticeNo).success)
   while (due.length > 0) {
     const asked = due.splice(0, MAX_WISHLIST_ITEMS)
-    const items = asked.map(noticeNo => ({
-      noticeNo,
-      updatedAt: copyOf(noticeNo)?.animal.updatedAt,
-    }))
+    const items = asked.map(noticeNo => ({ noticeNo, digest: copyOf(noticeNo)?.animal.digest }))
     keepAnimals((await request(api.lookUpAnimals, { body: { items } })).items)
     markConfirmed(asked, freshness)
   }

@@ -22,7 +22,7 @@ afterAll(() => server.close())
 
 const sync = () => server.sync().then(checkFreshness)
 
-test('a copy learns of a littermate that is registered later', async () => {
+test('a copy learns of a littermate that is registered later, and is then not sent again', async () => {
   const admit = () => server.standIn.insertAnimal({ fields: { happenPlace: '들꽃 공원' } })
   const { noticeNo } = admit()
   for (const foundWithCount of [0, 1]) {
@@ -31,6 +31,8 @@ test('a copy learns of a littermate that is registered later', async () => {
     expect(copyOf(noticeNo).animal).toMatchObject({ foundWithCount })
     admit()
   }
+  const body = { items: [{ noticeNo, digest: copyOf(noticeNo).animal.digest }] }
+  expect((await server.call('POST', '/animals/lookup', { body })).body.items).toEqual([])
 })
 
 test('an animal from another list that has closed since does not turn up offline', async () => {

@@ -22,7 +22,7 @@ const herd = (size, name) =>
   Array.from({ length: size }, (_, at) =>
     whole({ noticeNo: `${name}-2027-${10_000 + at}`, specialMarks: '순함 '.repeat(100) })
   )
-const [dog, cat] = ['dog', 'cat'].map(noticeNo => whole({ noticeNo }))
+const [dog, cat] = ['dog', 'cat'].map(noticeNo => whole({ noticeNo, digest: `of ${noticeNo}` }))
 const later = (status, day) => ({ ...dog, status, updatedAt: `2027-02-0${day}T00:00:00.000Z` })
 const bytes = keys => keys.reduce((sum, key) => sum + Buffer.byteLength(disk.get(key)), 0)
 const answerLookUps = (items = []) => answerCalls({ 'post /animals/lookup': { items } })
@@ -90,11 +90,20 @@ test("0.1.0's wishlist cards open whole, and are then fetched for the fields tha
   expect(copyOf('confirmed')).toMatchObject({ seenStatus: 'protecting', animal: { tags: [] } })
   expect([...disk.keys()].filter(key => key.startsWith('wishlist.animals'))).toEqual([])
 
-  const { syncedAt: updatedAt } = copyOf('ahead')
+  const { updatedAt } = copyOf('ahead').animal
   const calls = answerLookUps([whole({ noticeNo: 'ahead', tags: ['shy'], updatedAt })])
   await confirmCopies(['ahead'])
-  expect(calls[0].body.items[0].updatedAt).not.toBe(updatedAt)
+  expect(calls[0].body.items).toEqual([{ noticeNo: 'ahead', digest: '' }])
   expect(copyOf('ahead').animal.tags).toEqual(['shy'])
+})
+
+test('of two copies that 0.1.0 had of an animal, the later one opens', async () => {
+  for (const [key, value] of Object.entries(release1)) disk.set(key, JSON.stringify(value))
+  const data = { ...release1['wishlist.animals.3'].value[0].animal, noticeNo: 'confirmed' }
+  const queries = [{ queryKey: ['animal', 'confirmed'], state: { data } }]
+  disk.set('query-cache', JSON.stringify({ clientState: { queries } }))
+  await relaunch()
+  expect(copyOf('confirmed').animal.status).toBe('adopted')
 })
 
 test('animals that cannot be read are fetched again', async () => {
@@ -115,7 +124,7 @@ test('copies are confirmed in one request, once for each edition', async () => {
   await Promise.all([confirmCopies(['dog']), confirmCopies(['cat', 'x'.repeat(200)])])
   await confirmCopies(['dog', 'cat'])
   expect(calls.map(call => call.body.items)).toEqual([
-    [dog, cat].map(({ noticeNo, updatedAt }) => ({ noticeNo, updatedAt })),
+    [dog, cat].map(({ noticeNo, digest }) => ({ noticeNo, digest })),
   ])
   expect(copyOf('dog').syncedAt).toBe(SYNCED)
 

@@ -31,24 +31,12 @@ const listingSchema = api.listAnimals.response
   .omit({ items: true, nextCursor: true })
   .extend({ query: z.string(), noticeNos: z.array(z.string()), day: daySchema })
 
-const LONG_AGO = new Date(0).toISOString()
-
-/** A copy that lacked something is backdated, so that the server sends the whole animal again. */
-function readCopy(stored: Copy): Copy | [] {
-  const copy = conform(copySchema, stored)
-  if (!copy || copy.animal === stored.animal) return copy ?? []
-  const syncedAt = copy.syncedAt ?? copy.animal.updatedAt
-  return { ...copy, syncedAt, animal: { ...copy.animal, updatedAt: LONG_AGO } }
-}
+const entrySchema = z.object({ copies: z.array(copySchema), listings: z.array(listingSchema) })
 
 /** What cannot be read counts as missing, since the server has it all. */
 export async function readEntry(key: string): Promise<Entry | undefined> {
   try {
-    const { copies, listings } = JSON.parse((await AsyncStorage.getItem(key)) ?? '') as Entry
-    return {
-      copies: copies.flatMap(readCopy),
-      listings: listings.flatMap(listing => conform(listingSchema, listing) ?? []),
-    }
+    return conform(entrySchema, JSON.parse((await AsyncStorage.getItem(key)) ?? ''))
   } catch {
     return undefined
   }
