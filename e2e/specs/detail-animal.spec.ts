@@ -1,4 +1,12 @@
-import { addAnimal, blockApi, cacheSaved, cards, expect, openAnimal, test } from '../support/fixtures'
+import {
+  addAnimal,
+  blockApi,
+  cacheSaved,
+  cards,
+  expect,
+  openAnimal,
+  test,
+} from '../support/fixtures'
 import { button, heading, shown } from '../support/locators'
 
 const EVE = new Date('2027-03-12T23:58:00+09:00')

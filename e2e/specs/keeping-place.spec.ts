@@ -4,13 +4,20 @@ import { button, offlineBanner } from '../support/locators'
 
 test.use({ serverOptions: { standIn: { animals: 0 } } })
 
+/** Cards of one height, since a row is as tall as whichever card moves into it. */
+const ALIKE = {
+  breed: '비글',
+  fields: { colorCd: '흰색', age: '2024(년생)', specialMark: '순함', happenPlace: '미상' },
+}
+
 /** Each is known by its weight, which its card shows. */
-async function addWeighing(server, from, to) {
+async function addWeighing(server, from, to, looks = ALIKE) {
   for (let nth = from; nth <= to; nth++) {
     server.standIn.insertAnimal({
       kind: 'dog',
       photos: 0,
-      fields: { weight: `${1 + nth / 2}(Kg)` },
+      ...looks,
+      fields: { ...looks.fields, weight: `${1 + nth / 2}(Kg)` },
     })
   }
   await server.sync()
@@ -29,6 +36,12 @@ const inView = page =>
       .filter(card => card.shows)
       .sort((a, b) => a.y - b.y || a.x - b.x)
   )
+
+const overlaps = page =>
+  cards(page).evaluateAll(elements => {
+    const boxes = elements.map(card => card.getBoundingClientRect())
+    return boxes.some(a => boxes.some(b => a !== b && a.x === b.x && a.y <= b.y && b.y < a.bottom))
+  })
 
 /** Gives the cards as they came into view. */
 async function scrollTo(page, { weightKg }) {
@@ -76,11 +89,8 @@ test('a sync leaves the cards in view where they are, and new animals wait at th
   await expect(button(page, '12 new')).toBeHidden()
 })
 
-test('the place is kept behind Detail, also when the first card in view leaves', async ({
-  page,
-  server,
-}) => {
-  const listed = await addWeighing(server, 1, 30)
+/** It leaves while Detail is open. Gives the other cards, as they were in view before. */
+async function loseFirstInView(page, server, listed) {
   await page.goto('/')
   await scrollTo(page, listed[14])
   const [first, ...others] = await inView(page)
@@ -91,7 +101,20 @@ test('the place is kept behind Detail, also when the first card in view leaves',
   await page.mouse.click(others[0].x + 40, Math.max(others[0].y + 80, 205))
   await button(page, 'Back').click()
   await expect(button(page, '3 new')).toBeVisible()
+  return others
+}
+
+test('the place is kept behind Detail, also when the first card in view leaves', async ({
+  page,
+  server,
+}) => {
+  const others = await loseFirstInView(page, server, await addWeighing(server, 1, 30))
   await expect.poll(() => inView(page)).toEqual(expect.arrayContaining(others))
+})
+
+test('cards of unequal heights do not overlap after they have moved', async ({ page, server }) => {
+  await loseFirstInView(page, server, await addWeighing(server, 1, 30, {}))
+  await expect.poll(() => overlaps(page)).toBe(false)
 })
 
 test('a relaunch keeps every saved card until all that replaces them has come', async ({

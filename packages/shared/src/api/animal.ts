@@ -115,7 +115,10 @@ export const animalSchema = z.object({
     .default(null)
     .describe('Since when the national list lacks it. It keeps its last status'),
   updatedAt: instantSchema,
-  digest: z.string().default('').describe('Changes with any field, also one that `updatedAt` misses'),
+  digest: z
+    .string()
+    .default('')
+    .describe('Changes with any field, also one that `updatedAt` misses'),
 })
 
 export type Animal = z.infer<typeof animalSchema>

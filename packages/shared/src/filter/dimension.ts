@@ -4,7 +4,8 @@ import type { Atlas } from '../places/atlas'
 import type { Day } from '../rules/day'
 import type { Reading } from './search/reading'
 
-type Unlisted = 'adoptionSteps' | 'digest' | 'foundWithCount' | 'sharePath' | 'statusChanges' | 'updatedAt'
+type Unlisted =
+  'adoptionSteps' | 'digest' | 'foundWithCount' | 'sharePath' | 'statusChanges' | 'updatedAt'
 
 /** As much of an animal as filters and sorts may read. */
 export type Listed = Omit<Animal, keyof PhotoSet | Unlisted>

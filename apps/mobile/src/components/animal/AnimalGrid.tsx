@@ -7,23 +7,21 @@ import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton'
 import { CARD_PHOTO_HEIGHT, spacing } from '@/theme'
 import { AnimalCard } from './AnimalCard'
 import { CompactCards, photoFrame } from './card/compact'
+import { rowsOf, type Row } from './grid-rows'
 
 const NARROWEST = { compact: 190, large: 320 }
-const ROWS_BEFORE_INTERLUDE = 2
 
-function useColumns() {
+export function useColumns() {
   const { width } = useWindowDimensions()
   return use(CompactCards)
     ? Math.max(2, Math.floor(width / NARROWEST.compact))
     : Math.max(1, Math.floor(width / NARROWEST.large))
 }
 
-type Cell = Animal | { interlude: true; above?: string; heading?: ReactElement }
-
-export type AnimalGridRef = FlashListRef<Cell>
+export type AnimalGridRef = FlashListRef<Row>
 
 export interface AnimalGridProps extends Omit<
-  PullListProps<Cell>,
+  PullListProps<Row>,
   'data' | 'renderItem' | 'numColumns'
 > {
   readonly data: readonly Animal[] | undefined
@@ -32,18 +30,13 @@ export interface AnimalGridProps extends Omit<
   readonly interlude?: ReactElement
   /** Each takes a row of its own, above the animal with that key. */
   readonly headings?: ReadonlyMap<string, ReactElement>
+  /** How many places of the first row stay empty. */
+  readonly gaps?: number
 }
 
 const plainCard = (animal: Animal) => <AnimalCard animal={animal} />
-const keyOf = (cell: Cell) => ('interlude' in cell ? `interlude${cell.above ?? ''}` : cell.noticeNo)
-const typeOf = (cell: Cell) => ('interlude' in cell ? 'interlude' : 'card')
-
-const underHeading = (animal: Animal, heading?: ReactElement): Cell[] =>
-  heading ? [{ interlude: true, above: animal.noticeNo, heading }, animal] : [animal]
-
-function spanOf(layout: { span?: number }, cell: Cell, _index: number, columns: number) {
-  layout.span = 'interlude' in cell ? columns : 1
-}
+const keyOf = (row: Row) => row.key
+const typeOf = (row: Row) => (row.animals.length > 0 ? 'cards' : 'other')
 
 // The web build takes any scroll for a drag, also the one to the top while a search is typed.
 const dismissingKeyboard =
@@ -51,39 +44,46 @@ const dismissingKeyboard =
     ? { onTouchMove: () => Keyboard.dismiss() }
     : ({ keyboardDismissMode: 'on-drag' } as const)
 
-/** Animal cards, in as many columns as the window has room for. */
+/**
+ * Animal cards, in as many columns as the window has room for. FlashList is given whole rows, since
+ * its own columns keep old heights when cards move, and then overlap.
+ */
 export function AnimalGrid({
   data,
   renderCard = plainCard,
   interlude,
   headings,
+  gaps = 0,
   ...props
 }: AnimalGridProps) {
   const columns = useColumns()
   const hasInterlude = Boolean(interlude)
   // FlashList reports the end again for every new array, which would retry a failed page for ever.
-  const cells = useMemo(() => {
-    if (headings) return data?.flatMap(it => underHeading(it, headings.get(it.noticeNo)))
-    if (!data?.length || !hasInterlude) return data
-    const at = ROWS_BEFORE_INTERLUDE * columns
-    return [...data.slice(0, at), { interlude: true } as const, ...data.slice(at)]
-  }, [data, hasInterlude, headings, columns])
+  const rows = useMemo(
+    () => data && rowsOf(data, { columns, gaps, hasInterlude, headings }),
+    [data, columns, gaps, hasInterlude, headings]
+  )
   const renderItem = useCallback(
-    ({ item }: { item: Cell }) => (
-      <View style={styles.cell}>
-        {'interlude' in item ? (item.heading ?? interlude) : renderCard(item)}
-      </View>
-    ),
-    [interlude, renderCard]
+    ({ item: { animals, heading } }: { item: Row }) =>
+      animals.length === 0 ? (
+        <View style={styles.cell}>{heading ?? interlude}</View>
+      ) : (
+        <View style={styles.row}>
+          {animals.map((animal, column) => (
+            <View key={column} style={[styles.cell, { width: `${100 / columns}%` }]}>
+              {renderCard(animal)}
+            </View>
+          ))}
+        </View>
+      ),
+    [columns, interlude, renderCard]
   )
   return (
-    <PullList<Cell>
-      data={cells}
+    <PullList<Row>
+      data={rows}
       keyExtractor={keyOf}
       getItemType={typeOf}
-      overrideItemLayout={spanOf}
       renderItem={renderItem}
-      numColumns={columns}
       drawDistance={2 * CARD_PHOTO_HEIGHT}
       contentContainerStyle={styles.content}
       ListHeaderComponentStyle={styles.header}
@@ -117,7 +117,8 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg - GUTTER, paddingBottom: spacing.sm },
   // A header lines up with the cards when it has a padding of `spacing.sm`.
   header: { marginHorizontal: GUTTER - spacing.sm },
-  cell: { flexGrow: 1, padding: GUTTER },
+  row: { flexDirection: 'row' },
+  cell: { padding: GUTTER },
   skeleton: { flexDirection: 'row', flexWrap: 'wrap' },
   skeletonCell: { gap: spacing.sm, padding: GUTTER, paddingBottom: spacing.xl },
 })

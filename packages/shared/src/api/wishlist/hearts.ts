@@ -76,7 +76,11 @@ export const heartApi = {
         .array(
           noticeNoParams.extend({
             updatedAt: instantSchema.optional().describe('That of the copy you hold'),
-            digest: z.string().max(100).optional().describe('Likewise, and decides where it is given'),
+            digest: z
+              .string()
+              .max(100)
+              .optional()
+              .describe('Likewise, and decides where it is given'),
           })
         )
         .max(MAX_WISHLIST_ITEMS),

@@ -233,7 +233,11 @@ test('a start corrects what an older word list read, without the provider', asyn
   await server.services.sync.between(async () => {})
 
   const [corrected, ...untouched] = await walkAnimals(server)
-  expect(corrected).toEqual({ ...misread, updatedAt: corrected.updatedAt, digest: corrected.digest })
+  expect(corrected).toEqual({
+    ...misread,
+    updatedAt: corrected.updatedAt,
+    digest: corrected.digest,
+  })
   expect(corrected.updatedAt > misread.updatedAt).toBe(true)
   expect(untouched).toEqual(others)
 })

@@ -1,8 +1,7 @@
 import type { Animal, AnimalFilter } from '@adoption/shared'
 import { useScrollToTop } from '@react-navigation/native'
-import { useCallback, useMemo, useRef, type ReactElement, type ReactNode } from 'react'
+import { useRef, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View, type ScrollViewProps } from 'react-native'
-import { AnimalCard } from '@/components/animal/AnimalCard'
 import { AnimalGrid, type AnimalGridRef } from '@/components/animal/AnimalGrid'
 import { useAnimals } from '@/hooks/browse/use-animals'
 import type { ListState } from '@/store/animal/list'
@@ -21,32 +20,12 @@ interface Props extends Pick<ScrollViewProps, 'onScroll'> {
   readonly renderCard?: (animal: Animal) => ReactElement
 }
 
-const GAP = 'gap '
-
-const plainCard = (animal: Animal) => <AnimalCard animal={animal} />
-
 /** The animals of a filter, kept current and in place, online or not. */
-export function AnimalList({
-  filter,
-  header,
-  interlude,
-  empty,
-  renderCard = plainCard,
-  onScroll,
-}: Props) {
+export function AnimalList({ filter, header, interlude, empty, renderCard, onScroll }: Props) {
   const { list, state } = useAnimals(filter)
   const grid = useRef<AnimalGridRef>(null)
   const { gaps, ...place } = useKeptPlace(grid, list)
   useScrollToTop(grid)
-
-  const cells = useMemo(() => {
-    const fillers = state.animals.slice(0, gaps)
-    return [...fillers.map((animal, at) => ({ ...animal, noticeNo: GAP + at })), ...state.animals]
-  }, [state.animals, gaps])
-  const renderCell = useCallback(
-    (animal: Animal) => (animal.noticeNo.startsWith(GAP) ? <View /> : renderCard(animal)),
-    [renderCard]
-  )
 
   async function reload() {
     await list.reload()
@@ -58,8 +37,9 @@ export function AnimalList({
     <View style={styles.list}>
       <AnimalGrid
         ref={grid}
-        data={cells}
-        renderCard={renderCell}
+        data={state.animals}
+        gaps={gaps}
+        renderCard={renderCard}
         interlude={interlude?.(state)}
         onPull={reload}
         onScroll={event => {
