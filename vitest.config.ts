@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs'
 import { fileURLToPath } from 'node:url'
 import { globSync } from 'tinyglobby'
 import { defineConfig } from 'vitest/config'
-import { canMountDisks } from './apps/backend/src/__tests__/support/small-disk'
+import { canMountDisks } from './apps/backend/src/__tests__/support/small-disk.js'
 
 const { CAPTURES_DIR, TEST_DATABASE_URL } = process.env
 
