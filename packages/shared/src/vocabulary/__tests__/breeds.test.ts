@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs'
 import { expect, test } from 'vitest'
 import { breedByKey, breedOf, BREEDS, NAMED_BREEDS } from '../breeds'
 
@@ -30,4 +31,11 @@ test('each key and each spelling names one breed', () => {
   for (const { kind, key, spellings } of NAMED_BREEDS) {
     for (const spelling of spellings) expect(breedOf(kind, spelling).key, spelling).toBe(key)
   }
+})
+
+test('a key that saved searches and alerts may hold is never renamed', () => {
+  const held = readFileSync(new URL('breed-keys.txt', import.meta.url), 'utf8').match(/\S+/g)
+  expect(held.filter(key => !breedByKey(key))).toEqual([])
+  const added = NAMED_BREEDS.map(({ key }) => key).filter(key => !held.includes(key))
+  expect(added, 'Add these to breed-keys.txt').toEqual([])
 })
