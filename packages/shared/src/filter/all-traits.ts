@@ -1,3 +1,4 @@
+import { birthYearOf, gramsOf, recordedAgeOf } from './amounts'
 import type { Trait } from './dimension'
 import { byKind, facets } from './facets'
 import { byListing, byStage } from './standing'
@@ -10,4 +11,7 @@ export const allTraits: Trait[] = [
   ...sharedTexts,
   foundDayOf,
   whereaboutsOf,
+  gramsOf,
+  recordedAgeOf,
+  birthYearOf,
 ]

@@ -1,7 +1,9 @@
+import type { Day } from '../rules/day'
+import { birthYearOf, exactly, gramsOf, monthsOn, overlaps, recordedAgeOf } from './amounts'
 import type { Dimension, Scene, Trait } from './dimension'
 import { byKind, facetNames, facets, type FacetName } from './facets'
 import type { AnimalFilter } from './schema'
-import type { Reading, Term } from './search/reading'
+import type { Range, Reading, Term } from './search/reading'
 import { byListing, byStage } from './standing'
 import { readLiterally, sharedTexts } from './texts'
 import { dayNumber, foundDayOf, kmFrom, whereaboutsOf } from './traits'
@@ -27,22 +29,31 @@ export const where = <T>(trait: Trait<T>, accepts: (trait: T) => boolean): Condi
   accepts,
 })
 
-function meaningsOf({ text: patterns = [], kind, ...chosen }: Term): Condition[] {
+const within = <T>(trait: Trait<T>, rangeOf: (trait: T) => Range | null, ranges: Range[] = []) =>
+  ranges.map(range => where(trait, value => overlaps(range, rangeOf(value))))
+
+function meaningsOf(term: Term, today: Day): Condition[] {
+  const { text: patterns = [], kind, grams, months, birthYear, ...chosen } = term
   const meanings = Object.entries(chosen).map(([name, values]) =>
     has(facets[name as keyof typeof chosen], values)
   )
   if (kind) meanings.push(has(byKind, kind))
+  meanings.push(
+    ...within(gramsOf, exactly, grams),
+    ...within(birthYearOf, exactly, birthYear),
+    ...within(recordedAgeOf, age => monthsOn(today, age), months)
+  )
   if (patterns.length === 0) return meanings
   const expression = new RegExp(patterns.join('|'))
   const inSharedText = sharedTexts.map(trait => where(trait, text => expression.test(text)))
   return [...meanings, ...inSharedText, { type: 'ownText', patterns, expression }]
 }
 
-const conditionOfText = ({ terms, without }: Reading): Condition => ({
+const conditionOfText = ({ terms, without }: Reading, today: Day): Condition => ({
   type: 'all',
   of: [
-    ...terms.map((term): Condition => ({ type: 'any', of: meaningsOf(term) })),
-    { type: 'none', of: meaningsOf(without) },
+    ...terms.map((term): Condition => ({ type: 'any', of: meaningsOf(term, today) })),
+    { type: 'none', of: meaningsOf(without, today) },
   ],
 })
 
@@ -53,7 +64,7 @@ export const rankingFacets = (filter: AnimalFilter): FacetName[] =>
     : []
 
 /** All must hold. Each goes by its parameter's name, so that a count can leave its own out. */
-export function conditionsOf(filter: AnimalFilter, { atlas, reading }: Scene) {
+export function conditionsOf(filter: AnimalFilter, { atlas, reading, today }: Scene) {
   const { kind, stage, q, near, withinKm, foundFrom } = filter
   const ranking = rankingFacets(filter)
   const conditions: Conditions = {}
@@ -74,6 +85,6 @@ export function conditionsOf(filter: AnimalFilter, { atlas, reading }: Scene) {
       at => (kmFrom(near, at, atlas) ?? Infinity) <= withinKm
     )
   }
-  if (q) conditions.q = conditionOfText(reading ?? readLiterally(q))
+  if (q) conditions.q = conditionOfText(reading ?? readLiterally(q), today)
   return conditions
 }

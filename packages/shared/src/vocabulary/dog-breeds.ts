@@ -32,7 +32,7 @@ export const DOG_BREEDS = `
   Karelian Bear Dog: 카레리안 베어독; Thai Ridgeback: 타이 리지벡 독, 타이 리지백
   Wolfdog: 울프독, 늑대개; Czechoslovakian Wolfdog: 체코슬로바이칸 울프독
 
-  Retriever: 리트리버, 레트리버; Golden Retriever: 골든 리트리버, 골든 레트리버, 골리
+  Retriever: 리트리버, 레트리버; Golden Retriever: 골든 리트리버, 골든 레트리버, 골리, 골댕이
   Labrador Retriever: 라브라도 리트리버, 래브라도 리트리버, 래브라도 레트리버, 라브라도, 래브라도, labrador, lab
   Flat-Coated Retriever: 플랫 코티드 리트리버; White Retriever: 화이트 리트리버
   Spaniel: 스파니엘, 스패니얼; Cocker Spaniel: 코카 스파니엘, 코커 스패니얼, 코커 스파니엘, 코카, 코커, cocker

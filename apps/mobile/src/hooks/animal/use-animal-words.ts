@@ -1,8 +1,8 @@
 import {
   ageGroupsOf,
-  daysBetween,
   distanceTo,
   isInCare,
+  monthsSince,
   type Animal,
   type Day,
   type Standing,
@@ -13,7 +13,6 @@ import { useAtlas } from '@/hooks/browse/use-regions'
 import { useLanguage } from '@/i18n'
 import { useToday } from '@/store/device/today'
 
-const MONTH_DAYS = 30.4
 const GROWN_MONTHS = 12
 const COUNTED_MONTHS = 24
 
@@ -22,7 +21,7 @@ export const statusKey = ({ status, otherOutcome }: Standing) =>
 
 /** The note's age at intake, plus the time since. */
 const monthsOn = (today: Day, { ageMonths, foundDate }: Animal) =>
-  (ageMonths ?? Infinity) + Math.trunc(daysBetween(foundDate, today) / MONTH_DAYS)
+  (ageMonths ?? Infinity) + monthsSince(foundDate, today)
 
 /** No line breaks between a weight and its unit. */
 const keepingUnit = (title: string) => title.replace(/ (?=k?g$)/, '\u00a0')

@@ -1,10 +1,11 @@
 import { removeLastCharacter } from 'es-hangul'
+import { literalPattern } from '../texts'
 import { completionsOf, outlineOf } from './completions'
 import { continuationsOf, isHangul } from './hangul'
 import { splitsOf, type Lexicon, type Piece } from './lexicon'
 import type { Term } from './reading'
 import { nearestTo } from './slips'
-import { either, literal, textTerm } from './terms'
+import { either, textTerm } from './terms'
 
 export interface Clues {
   lexicon: Lexicon
@@ -15,7 +16,7 @@ export interface Clues {
 }
 
 function begunText(word: string): Term {
-  const [head, last] = [literal(word.slice(0, -1)), word.slice(-1)]
+  const [head, last] = [literalPattern(word.slice(0, -1)), word.slice(-1)]
   return isHangul(last) ? { text: continuationsOf(last).map(rest => head + rest) } : textTerm(word)
 }
 

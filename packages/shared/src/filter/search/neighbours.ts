@@ -33,5 +33,5 @@ export function joinNeighbours(pieces: Piece[]) {
       wanted.splice(-2, 2, { typed: piece.typed, terms: terms.slice(0, MOST_TERMS) })
     } else wanted.push(piece)
   }
-  return { wanted, without: either(denied) }
+  return { wanted, without: either([...denied, ...wanted.flatMap(piece => piece.without ?? [])]) }
 }

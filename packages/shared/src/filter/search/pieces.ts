@@ -8,7 +8,10 @@ const LONGEST_PHRASE = 6
 
 function knownWordsIn(word: string, { lexicon, occurs }: Clues) {
   const pieces = splitsOf(lexicon, word)[word.length]
-  // Shelters are named after animals: 하얀비둘기 is a white pigeon, and one of them.
+  // Shelters are named after towns: 부산동물보호소 is not all of Busan.
+  const isOnlyPlace = pieces?.[1] && pieces.every(({ terms }) => terms.length === 0)
+  if (isOnlyPlace && !pieces.every(({ places }) => places) && occurs(word)) return undefined
+  // And after animals: 하얀비둘기 is a white pigeon, and one of them.
   const mayBeName = pieces?.[1] && pieces.some(({ terms }) => terms[0]?.breed) && occurs(word)
   if (!mayBeName) return pieces
   return pieces.map(piece => ({

@@ -34,10 +34,12 @@ export function readSearch(
   { regions, occurs }: { regions: RegionList } & Pick<Clues, 'occurs'>
 ): Reading {
   const pieces = piecesOf(tokensOf(text), lexiconFor(regions), occurs)
-  const saysSomething = ({ terms, places }: Piece) => terms.length > 0 || places
+  const saysSomething = ({ terms, places, without }: Piece) => terms.length > 0 || (places ?? without)
   if (!pieces.some(saysSomething)) {
     const typed = foldText(text).replace(/[ ,|]/g, '')
-    return { terms: typed ? [textTerm(typed)] : [], without: {}, corrections: [] }
+    // "Animals near me" asks for nothing, while 보호소 may well be a part of a name.
+    const isSmallTalk = pieces.length > 0 && !pieces.some(({ role }) => role) && !occurs(typed)
+    return { terms: typed && !isSmallTalk ? [textTerm(typed)] : [], without: {}, corrections: [] }
   }
 
   const { wanted, without } = joinNeighbours(pieces.filter(one => one.role ?? saysSomething(one)))

@@ -2,6 +2,11 @@ import { z } from 'zod'
 
 const values = z.array(z.string()).optional()
 
+const rangeSchema = z
+  .object({ min: z.number(), max: z.number().optional() })
+  .describe('Both ends are included')
+const ranges = z.array(rangeSchema).optional()
+
 const termSchema = z
   .object({
     kind: values,
@@ -13,6 +18,9 @@ const termSchema = z
     colour: values,
     tag: values,
     region: values,
+    grams: ranges,
+    months: ranges,
+    birthYear: ranges,
     text: values.describe("Regular expressions over the record's text, less its spaces"),
   })
   .describe('Holds if any one of its values does')
@@ -23,5 +31,6 @@ export const readingSchema = z.object({
   corrections: z.array(z.object({ typed: z.string(), meant: z.string() })),
 })
 
+export type Range = z.infer<typeof rangeSchema>
 export type Term = z.infer<typeof termSchema>
 export type Reading = z.infer<typeof readingSchema>

@@ -1,14 +1,11 @@
+import { literalPattern } from '../texts'
 import type { Term } from './reading'
 
 /** The term that holds whenever one of these does. */
-export function either(terms: Term[]) {
-  const merged: Term = {}
-  for (const key of new Set(terms.flatMap(term => Object.keys(term) as (keyof Term)[]))) {
-    merged[key] = [...new Set(terms.flatMap(term => term[key] ?? []))]
-  }
-  return merged
+export function either(terms: Term[]): Term {
+  const keys = new Set(terms.flatMap(term => Object.keys(term) as (keyof Term)[]))
+  const valuesOf = (key: keyof Term) => new Set(terms.flatMap<unknown>(term => term[key] ?? []))
+  return Object.fromEntries([...keys].map(key => [key, [...valuesOf(key)]]))
 }
 
-export const literal = (word: string) => word.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')
-
-export const textTerm = (word: string): Term => ({ text: [literal(word)] })
+export const textTerm = (word: string): Term => ({ text: [literalPattern(word)] })

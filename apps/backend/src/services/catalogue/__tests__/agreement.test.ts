@@ -25,6 +25,7 @@ const SEARCHES = [
     '버스 정류ㅈ',
   ],
   ...['2027', '-0', '1', '앞', '(', '학교앞 순함', '없는말'],
+  ...['3개월', 'under 7 kg', '2020년생', 'healthy tuxedo', 'cute'],
 ]
 
 let clock = new Date('2027-06-29T03:00:00Z')

@@ -37,6 +37,11 @@ test.each([
   ['jindo', breed('진도견')],
   ['gentle', a => a.tags.includes('gentle')],
   ['입질 없는 푸들', a => a.breed.includes('푸들') && !a.tags.includes('mayBite')],
+  ['3kg 이하 강아지', a => isDog(a) && a.weightKg !== null && a.weightKg <= 3],
+  ['under 3 kg', a => a.weightKg !== null && a.weightKg < 3],
+  ['over 20kg', a => a.weightKg >= 20],
+  ['born 2020', a => a.birthYear === 2020],
+  ['cataracts', a => (a.specialMarks + a.healthNotes).includes('백내장')],
   ['골절', a => (a.specialMarks + a.healthNotes).includes('골절')],
 ])('%s finds just the animals meant', async (q, fits) => {
   const expected = keysOf(all.filter(fits))
@@ -52,6 +57,13 @@ test.each([
   const cats = keysOf(all.filter(animal => isCat(animal) && coat.test(animal.colour)))
   expect(cats.length).toBeGreaterThan(68)
   expect(await found(q)).toEqual(expect.arrayContaining(cats))
+})
+
+test('an age finds the animals that may be so old, and none that its note rules out', async () => {
+  const listed = await walkAnimals(server, { q: '4-6 months', stage: 'any' })
+  expect(keysOf(listed)).toEqual(expect.arrayContaining(keysOf(all.filter(a => a.ageMonths === 5))))
+  expect(listed.filter(a => a.ageMonths === 0 || a.ageMonths > 6)).toEqual([])
+  expect(await found('8살 이상')).toEqual(await found('senior'))
 })
 
 const totalOf = async q => (await listAnimals(server, { q, limit: 1 })).total

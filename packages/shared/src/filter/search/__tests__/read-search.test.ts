@@ -12,6 +12,17 @@ test.each([
   ['서울에서 순한 강아지를', 'a gentle dog in Seoul'],
   ['목줄 없는', 'without a collar'],
   ['개 또는 고양이', 'dog or cat'],
+  ['작고 하얗고 얌전하고 어린 강아지', 'small white calm young dog'],
+  ['안 무는 개', "a dog that doesn't bite"],
+  ['물지 않는 건강한 고양이', 'not aggressive, healthy cat'],
+  ['소형견 분양 추천해 주세요', "I'm looking for a small rescue dog near me"],
+  ['서울 보호소 동물', 'pets at Seoul shelters'],
+  ['3개월강아지', '3-month-old dog'],
+  ['2~3살', '2 to 3 years old'],
+  ['7키로 미만', 'less than 7 kg'],
+  ['10세 이상인 고양이', 'over 10 years, cat'],
+  ['2024년생', 'born in 2024'],
+  ['올블랙', 'solid black'],
   ['검정·흰색'.normalize('NFD'), 'ＢＬＡＣＫ & white!'],
 ])('%s reads as %s', (korean, english) => {
   expect(read(korean)).toEqual(read(english))
@@ -43,6 +54,10 @@ test('a word of the notes is no slip', () => {
   })
 })
 
+test("a shelter's name is not taken for its town", () => {
+  expect(read('부산동물보호소', '부산동물보호소').terms).toEqual([{ text: ['부산동물보호소'] }])
+})
+
 test.each([
   ['중구', 'Seoul/Jung-gu Busan/Jung-gu'],
   ['부산서구', 'Busan/Seo-gu'],
@@ -72,6 +87,12 @@ test.each([
   ['입질없음', { tag: 'shy' }, { tag: 'mayBite' }],
   ['기력 없음', { text: '기력이없어요' }, { text: '기력좋음' }],
   ['사상충 음성', { text: '사상충음성' }, { text: '사상충양성' }],
+  ['상자 안에 고양이', { kind: 'cat', text: '상자안에유기' }, { kind: 'dog', text: '상자안에유기' }],
+  ['blind', { text: '좌안실명' }, { text: '결막염' }],
+  ['car accident', { text: '교통사고' }, { breed: 'cardigan-welsh-corgi' }],
+  ['long-haired', { text: '장모' }, { text: '단모' }],
+  ['조용한', { text: '조용하고순함' }, { text: '순함' }],
+  ['tuxedo', { colour: ['black', 'white'] }, { colour: ['black', 'white', 'calico'] }],
   ['.*', { text: '.*' }, { text: '순함' }],
 ])('%s finds %j and not %j', (text, meant, other) => {
   expect([finds(text, meant), finds(text, other)]).toEqual([true, false])

@@ -1,7 +1,8 @@
+import { colours, type Colour } from '../../../api/animal'
 import type { Sense, Word } from '../lexicon'
 import type { Term } from '../reading'
 
-const named = (names: string, sense: Sense): Word[] =>
+export const named = (names: string, sense: Sense): Word[] =>
   names.split(/,\s+/).map(name => [name, sense])
 
 export const meaning = (names: string, ...terms: Term[]) => named(names, { terms })
@@ -9,10 +10,16 @@ export const meaning = (names: string, ...terms: Term[]) => named(names, { terms
 const worn = (names: string, term: Term) => named(names, { terms: [term], role: 'worn' })
 
 const [dog, cat, young] = [{ kind: ['dog'] }, { kind: ['cat'] }, { age: ['young'] }]
-const colour = (...colours: string[]) => ({ colour: colours })
+const colour = (...any: Colour[]) => ({ colour: any })
+
+const onlyIn = (names: string, coat: Colour[], maybe?: Colour) =>
+  named(names, {
+    terms: coat.map(one => colour(one)),
+    without: colour(...colours.filter(one => !coat.includes(one) && one !== maybe)),
+  })
 
 export const EVERYDAY_WORDS = [
-  meaning('dog, doggy, doggie, 개, 강아지, 멍멍이, 댕댕이, 견, 유기견, 반려견', dog),
+  meaning('dog, doggy, doggie, 개, 강아지, 멍멍이, 댕댕이, 강쥐, 견, 유기견, 반려견', dog),
   meaning(
     'cat, kitty, 고양이, 냥이, 냥, 야옹이, 고냥이, 묘, 유기묘, 반려묘, 길고양이, 길냥이',
     cat
@@ -33,10 +40,8 @@ export const EVERYDAY_WORDS = [
   meaning('노견, 노령견', dog, { age: ['senior'] }),
   meaning('노묘, 노령묘', cat, { age: ['senior'] }),
 
-  meaning('tiny, very small, under 5 kg, 초소형, 아주 작은, 5kg 미만, 5kg 이하', {
-    size: ['tiny'],
-  }),
-  meaning('small, little, under 10 kg, 소형, 작은, 10kg 미만, 10kg 이하', { size: ['small'] }),
+  meaning('tiny, very small, 초소형, 아주 작은', { size: ['tiny'] }),
+  meaning('small, little, 소형, 작은', { size: ['small'] }),
   meaning('중소형', { size: ['small', 'medium'] }),
   meaning('medium, midsize, 중형, 중간 크기', { size: ['medium'] }),
   meaning('중대형', { size: ['medium', 'large'] }),
@@ -45,6 +50,8 @@ export const EVERYDAY_WORDS = [
   meaning('male, boy, 수컷, 숫컷, 남아, 남자', { sex: ['M'] }),
   meaning('female, girl, 암컷, 여아, 여자', { sex: ['F'] }),
   meaning('neutered, spayed, 중성화', { neutered: ['Y'] }),
+  meaning('intact, unneutered, unspayed, 미중성화', { neutered: ['N'] }),
+  named('healthy, 건강한', { terms: [], without: { tag: ['needsCare'] } }),
 
   meaning('백구, 흰둥이', dog, colour('white')),
   meaning('golden dog, 황구, 누렁이', dog, colour('ginger')),
@@ -61,6 +68,11 @@ export const EVERYDAY_WORDS = [
     colour('calico', 'brown', 'ginger')
   ),
   meaning('깜냥이, 깜냥, 깜고', cat, colour('black')),
+  // Every ginger cat is a tabby, and few records say so.
+  meaning('orange tabby, ginger tabby, red tabby, 치즈 태비, 치즈 테비', cat, colour('ginger')),
+  onlyIn('all black, solid black, pure black, 올블랙, 올검', ['black']),
+  onlyIn('all white, solid white, pure white, 올화이트, 올백, 순백, 순백색', ['white']),
+  onlyIn('tuxedo, cow, 턱시도', ['black', 'white'], 'spotted'),
   meaning('흑백, 검흰, 흰검', colour('black'), colour('white')),
   meaning('갈백, 갈흰, 흰갈', colour('brown'), colour('white')),
 
@@ -68,17 +80,4 @@ export const EVERYDAY_WORDS = [
   worn('harness, 하네스, 가슴줄', { text: ['하네스', '가슴줄'] }),
   worn('lead, leash, 리드줄', { text: ['리드줄', '산책줄'] }),
   worn('clothes, 옷', { text: ['옷'] }),
-
-  named('or, 또는, 혹은, 아니면', { terms: [], role: 'or' }),
-  named("no, not, non, without, except, doesn't, does not", { terms: [], role: 'deniesNext' }),
-  named(
-    '없는, 없음, 없고, 안 하는, 안 함, 안 한, 안 된, 안 됨, 않는, 않은, 아닌, 제외, 빼고, 말고',
-    {
-      terms: [],
-      role: 'deniesLast',
-    }
-  ),
-  meaning(`a, an, the, and, with, in, near, from, that, is, has, wearing, colour, color, coloured,
-    colored, coat, fur, size, sized, breed, 색, 색깔, 털, 무늬, 크기, 성격, 그리고, 근처, 지역, 있는, 있음,
-    많은, 많음, 착용, 완료, 된, 입양, 찾아요, adopt, for adoption`),
 ].flat()

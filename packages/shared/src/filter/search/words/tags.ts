@@ -11,8 +11,8 @@ const NAMES: Record<Tag, string> = {
     장난꾸러기, 개구쟁이`,
   shy: `shy, timid, wary, scared, fearful, 겁, 겁 많음, 겁이 많아요, 겁쟁이, 소심, 소심한, 소심함, 경계, 경계심,
     낯가림, 수줍은`,
-  mayBite:
-    'may bite, bite, biting, aggressive, 입질, 입질 주의, 물 수 있음, 사나운, 사나움, 공격성',
+  mayBite: `may bite, bite, biting, aggressive, 입질, 입질 주의, 물 수 있음, 무는, 물지, 사나운, 사나움, 사납지,
+    공격성, 공격적`,
   needsCare: 'needs care, sick, ill, injured, weak, 아픈, 치료 필요, 돌봄 필요, 치료가 필요한',
   collar: 'collar, 목줄, 목걸이',
   microchip: 'microchip, microchipped, chip, chipped, 칩, 내장칩, 인식칩, 마이크로칩',
