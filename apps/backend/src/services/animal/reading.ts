@@ -1,4 +1,4 @@
-import { addDays, tags } from '@adoption/shared'
+import { addDays, monthsSince, tags } from '@adoption/shared'
 import { breedOf } from '@adoption/shared/vocabulary'
 import type { AnimalRow } from '../../db/schema/animals'
 import { parseWeight } from '../../provider/measures'
@@ -6,6 +6,7 @@ import {
   breedInEnglish,
   colourInEnglish,
   readAgeMonths,
+  readBirthDay,
   readColours,
   readTags,
 } from '../vocabulary'
@@ -45,10 +46,11 @@ function isOwnAge(months: number, { birthYear, foundDate }: Typed) {
 
 /** What we make of the words that a shelter typed. It needs only what is stored. */
 export function readingOf(typed: Typed): Reading {
-  const { kind, breed, colour } = typed
+  const { kind, breed, colour, foundDate } = typed
   const notes = [typed.specialMarks, typed.temperament, typed.healthNotes] as const
   const noted = readTags(...notes)
-  const months = readAgeMonths(...notes)
+  const born = readBirthDay(foundDate, ...notes)
+  const months = born ? monthsSince(born, foundDate) : readAgeMonths(...notes)
   return {
     breedKey: breedOf(kind, breed).key,
     breedEn: breedInEnglish(breed),

@@ -1,4 +1,5 @@
 export { readAgeMonths } from './age'
+export { readBirthDay } from './birth-day'
 export { breedInEnglish } from './breeds'
 export { colourInEnglish, readColours } from './colours'
 export { readTags } from './tags'

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest'
-import { readAgeMonths } from '..'
+import { readAgeMonths, readBirthDay } from '..'
 
 test.each([
   ['약 9개월로 보임', 9],
@@ -22,4 +22,17 @@ test.each([
   ['', null],
 ])('%j gives %j months', (note, months) => {
   expect(readAgeMonths(note)).toBe(months)
+})
+
+test.each([
+  ['25년2월7일 출생', '2025-02-07'],
+  ['2024.11.3생, 순함', '2024-11-03'],
+  ['12월 24일에 태어남', '2024-12-24'],
+  ['생년월일: 2025-04-01', '2025-04-01'],
+  ['자견 5-3 태어난 지 2주', null],
+  ['2월 30일생', null],
+  ['4월 20일 생활관 앞에서 발견', null],
+  ['4월 20일 출산', null],
+])('%j gives the birth day %j', (note, day) => {
+  expect(readBirthDay('2025-05-20', note)).toBe(day)
 })
