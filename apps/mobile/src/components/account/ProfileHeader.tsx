@@ -47,6 +47,8 @@ export function ProfileHeader() {
         {t('account.version', { version: Constants.expoConfig?.version })}
         {'\n'}
         {t('common.credit')}
+        {'\n'}
+        {t('common.placesCredit')}
       </Text>
     </View>
   )

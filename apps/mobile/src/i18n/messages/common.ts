@@ -22,6 +22,8 @@ export const en = {
   errorTitle: 'Could not load this',
   credit:
     'Animal data and photos: 국가동물보호정보시스템 (National Animal Protection Information System), Animal and Plant Quarantine Agency, through data.go.kr.',
+  placesCredit:
+    'District boundaries: Statistics Korea (SGIS), under the Korea Open Government Licence type 1.',
 }
 
 export const ko: typeof en = {
@@ -41,4 +43,5 @@ export const ko: typeof en = {
   sampleData: '예시 데이터',
   errorTitle: '불러오지 못했어요',
   credit: '동물 정보 및 사진 출처: 농림축산검역본부 국가동물보호정보시스템 (공공데이터포털)',
+  placesCredit: '행정구역 경계 출처: 통계청 통계지리정보서비스(SGIS), 공공누리 제1유형',
 }
