@@ -10,7 +10,8 @@ type Aged = Pick<Listed, 'ageMonths' | 'birthYear' | 'foundDate' | 'under60Days'
 const BABY_MONTHS = 6
 const MONTH_DAYS = 30.4
 
-export const monthsSince = (day: Day, today: Day) => Math.trunc(daysBetween(day, today) / MONTH_DAYS)
+export const monthsSince = (day: Day, today: Day) =>
+  Math.trunc(daysBetween(day, today) / MONTH_DAYS)
 
 /** The day on which it is six months old, as far as the record and its note tell. */
 function outgrowsOn(animal: Aged) {

@@ -1,6 +1,7 @@
 import { countdown, tags } from '@adoption/shared'
 import { memo, use } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 import { CountdownBadge } from '@/components/notice/CountdownBadge'
 import { useAnimalWords, useDistanceText } from '@/hooks/animal/use-animal-words'
 import { usePlaceName } from '@/hooks/browse/use-regions'
@@ -8,8 +9,10 @@ import { useLanguage } from '@/i18n'
 import { formatDay } from '@/i18n/dates'
 import { isSignOfOwner } from '@/lib/browse/lost-pet'
 import { useToday } from '@/store/device/today'
+import { spacing } from '@/theme'
 import { CardFrame, type CardProps } from './card/CardFrame'
 import { CardLine, typeAndBreed } from './card/CardLine'
+import { CardRecord } from './card/CardRecord'
 import { CompactCards } from './card/compact'
 
 interface Props extends CardProps {
@@ -43,13 +46,20 @@ export const AnimalCard = memo(function AnimalCard({ near, ...props }: Props) {
       countdown={<CountdownBadge animal={animal} small={compact} />}
       highlights={[...best, words.growing]}
     >
+      <View style={styles.flow}>
+        <CardLine color="text" facts={[words.sex, words.months || words.born]} />
+        <CardLine facts={typeAndBreed(words)} />
+      </View>
       {hasNoWait && <CardLine strong color="success" facts={[t('browse.card.noWait')]} />}
-      <CardLine color="text" facts={typeAndBreed(words)} />
-      <CardLine color="text" facts={[words.sex, words.months || words.born]} />
-      <CardLine facts={[found]} />
-      <CardLine lines={1} facts={[place]} />
-      <CardLine lines={1} facts={[animal.shelter.name]} />
-      <CardLine strong color="text" facts={[away]} />
+      <CardRecord standing={animal} found={found}>
+        <CardLine lines={1} facts={[place]} />
+        <CardLine lines={1} facts={[animal.shelter.name]} />
+        <CardLine strong color="text" facts={[away]} />
+      </CardRecord>
     </CardFrame>
   )
+})
+
+const styles = StyleSheet.create({
+  flow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 })

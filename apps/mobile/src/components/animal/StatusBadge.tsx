@@ -7,7 +7,8 @@ import { statusKey } from '@/hooks/animal/use-animal-words'
 const home = { fill: 'successTint', ink: 'success' } as const
 
 const looks: Partial<Record<Status, Pick<ComponentProps<typeof Badge>, 'fill' | 'ink'>>> = {
-  protecting: { fill: 'brandTint', ink: 'brandText' },
+  // Nearly every animal is, so it must not outshine what tells them apart.
+  protecting: { fill: 'card', ink: 'textSecondary' },
   adopted: home,
   returned: home,
 }

@@ -27,7 +27,8 @@ const ROUGHLY = 0.15
 const NUMBER = String.raw`\d{1,3}(?:\.\d{1,2})?`
 const UNDER = 'under|below|(?:less|younger|lighter|smaller)than|미만인?|안되는|안된'
 const UP_TO = 'upto|max|atmost|(?:or|and)(?:less|under|younger)|이[하내]인?|까지'
-const FROM = 'over|above|atleast|(?:more|older|heavier)than|(?:or|and)(?:more|over|older)|이상인?|넘[는은]'
+const FROM =
+  'over|above|atleast|(?:more|older|heavier)than|(?:or|and)(?:more|over|older)|이상인?|넘[는은]'
 const BOUND = `(${UNDER}|${UP_TO}|${FROM}|about|around|약|생후|정도|쯤|추정)?`
 const AMOUNT = new RegExp(
   `^${BOUND}(?:(${NUMBER})(?:[-~]|to))?(${NUMBER})(${UNITS.map(({ names }) => names).join('|')})` +

@@ -34,7 +34,8 @@ export function readSearch(
   { regions, occurs }: { regions: RegionList } & Pick<Clues, 'occurs'>
 ): Reading {
   const pieces = piecesOf(tokensOf(text), lexiconFor(regions), occurs)
-  const saysSomething = ({ terms, places, without }: Piece) => terms.length > 0 || (places ?? without)
+  const saysSomething = ({ terms, places, without }: Piece) =>
+    terms.length > 0 || (places ?? without)
   if (!pieces.some(saysSomething)) {
     const typed = foldText(text).replace(/[ ,|]/g, '')
     // "Animals near me" asks for nothing, while 보호소 may well be a part of a name.

@@ -8,7 +8,6 @@ import { Tappable, type TappableProps } from '@/components/ui/Tappable'
 import { Text } from '@/components/ui/Text'
 import { HeartButton } from '@/components/wishlist/HeartButton'
 import { cardSurface, makeStyles, spacing } from '@/theme'
-import { StatusBadge } from '../StatusBadge'
 import { CardLine } from './CardLine'
 import { CompactCards, photoFrame } from './compact'
 
@@ -24,12 +23,12 @@ export interface CardProps extends Pick<
 interface Props extends CardProps {
   readonly title: string
   readonly countdown: ReactNode
-  /** The words beside the status. */
+  /** The words below the title. */
   readonly highlights: string[]
   readonly children: ReactNode
 }
 
-/** What every animal's card has: its photo, countdown, heart, title and status. */
+/** What every animal's card has: its photo, countdown, heart and title. */
 export function CardFrame({
   animal,
   title,
@@ -66,10 +65,7 @@ export function CardFrame({
           >
             {title}
           </Text>
-          <View style={styles.standing}>
-            <StatusBadge standing={animal} />
-            <CardLine strong color={closed ? 'textSecondary' : 'brandText'} facts={highlights} />
-          </View>
+          <CardLine strong color={closed ? 'textSecondary' : 'brandText'} facts={highlights} />
           {animal.missingSince && !closed ? (
             <CardLine strong color="danger" facts={[t('browse.card.missing')]} />
           ) : null}
@@ -99,14 +95,6 @@ const useStyles = makeStyles(colors => ({
     alignItems: 'flex-start',
   },
   heart: { position: 'absolute', top: spacing.xs, right: spacing.xs },
-  facts: { gap: 2, padding: 10, paddingTop: spacing.sm },
+  facts: { flexGrow: 1, gap: 2, padding: 10, paddingTop: spacing.sm },
   roomy: { padding: spacing.lg, paddingTop: spacing.md },
-  standing: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 6,
-    rowGap: 2,
-    marginVertical: 2,
-  },
 }))

@@ -3,6 +3,7 @@ import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { CardFrame } from '@/components/animal/card/CardFrame'
 import { CardLine, typeAndBreed } from '@/components/animal/card/CardLine'
+import { CardRecord } from '@/components/animal/card/CardRecord'
 import { useAnimalWords } from '@/hooks/animal/use-animal-words'
 import { usePlaceName } from '@/hooks/browse/use-regions'
 import { useLanguage } from '@/i18n'
@@ -27,11 +28,12 @@ export const FoundCard = memo(function FoundCard({ animal }: { readonly animal: 
       highlights={signs}
     >
       <CardLine strong color="text" lines={3} facts={[animal.foundPlace]} />
-      <CardLine color="text" facts={[t('animal.found', { date })]} />
       <CardLine color="text" lines={1} facts={[region]} />
       <CardLine facts={[...typeAndBreed(words), words.sex]} />
       {signs.length === 0 && <CardLine facts={[t('lost.noMarks')]} />}
-      <CardLine lines={1} facts={[animal.shelter.name]} />
+      <CardRecord standing={animal} found={t('animal.found', { date })}>
+        <CardLine lines={1} facts={[animal.shelter.name]} />
+      </CardRecord>
     </CardFrame>
   )
 })

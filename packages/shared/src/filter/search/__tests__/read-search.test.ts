@@ -87,7 +87,11 @@ test.each([
   ['입질없음', { tag: 'shy' }, { tag: 'mayBite' }],
   ['기력 없음', { text: '기력이없어요' }, { text: '기력좋음' }],
   ['사상충 음성', { text: '사상충음성' }, { text: '사상충양성' }],
-  ['상자 안에 고양이', { kind: 'cat', text: '상자안에유기' }, { kind: 'dog', text: '상자안에유기' }],
+  [
+    '상자 안에 고양이',
+    { kind: 'cat', text: '상자안에유기' },
+    { kind: 'dog', text: '상자안에유기' },
+  ],
   ['blind', { text: '좌안실명' }, { text: '결막염' }],
   ['car accident', { text: '교통사고' }, { breed: 'cardigan-welsh-corgi' }],
   ['long-haired', { text: '장모' }, { text: '단모' }],
