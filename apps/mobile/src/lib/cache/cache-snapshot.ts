@@ -4,7 +4,7 @@ import type { PersistedClient } from '@tanstack/react-query-persist-client'
 /** Android cannot read back an AsyncStorage entry of 2 MB or more. */
 export const SNAPSHOT_BYTES = 1_500_000
 export const SNAPSHOT_PAGES = 10
-/** About a page of animals. Filling less is not worth serialising the rest of a long session. */
+/** About a page of posts. Filling less is not worth serialising the rest of a long session. */
 const LEAST_ROOM = 50_000
 
 type SavedQuery = DehydratedState['queries'][number]

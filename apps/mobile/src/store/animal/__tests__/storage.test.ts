@@ -11,7 +11,7 @@ import { listingOf, renewListing } from '../list/listings'
 import { SAVED_ANIMALS } from '../storage/layout'
 import { restoreFirstScreen, restoreRest } from '../storage/restore'
 import { forgetAnimals, keepSaving } from '../storage/save'
-import { disk, touched } from './support/disk'
+import storage, { disk, touched } from './support/disk'
 
 vi.mock('@/lib/platform/on-foreground', () => ({}))
 vi.mock('@react-native-async-storage/async-storage', () => import('./support/disk'))
@@ -104,6 +104,20 @@ test('of two copies that 0.1.0 had of an animal, the later one opens', async () 
   disk.set('query-cache', JSON.stringify({ clientState: { queries } }))
   await relaunch()
   expect(copyOf('confirmed').animal.status).toBe('adopted')
+})
+
+test("a first launch that is ended midway leaves 0.1.0's wishlist cards to the next", async () => {
+  for (const [key, value] of Object.entries(release1)) disk.set(key, JSON.stringify(value))
+  disk.set('query-cache', JSON.stringify({ clientState: { queries: [] } }))
+  const { setItem } = storage
+  const writes = vi.spyOn(storage, 'setItem').mockImplementation(() => new Promise(() => {}))
+  writes.mockImplementationOnce(setItem)
+  void restoreFirstScreen()
+  await expect.poll(() => writes.mock.calls.length).toBeGreaterThan(1)
+  writes.mockRestore()
+
+  await relaunch()
+  expect(savedAnimals(['unsent', 'of-guest', 'ahead', 'confirmed'])).toHaveLength(4)
 })
 
 test('animals that cannot be read are fetched again', async () => {

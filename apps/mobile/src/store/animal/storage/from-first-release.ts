@@ -17,7 +17,7 @@ async function moveShard(key: string) {
   await AsyncStorage.removeItem(key)
 }
 
-async function copyQueries() {
+async function readQueries() {
   const front: Entry = { copies: [], listings: [] }
   const { clientState } = await read<PersistedClient>('query-cache')
   for (const { queryKey, state } of clientState.queries) {
@@ -36,11 +36,14 @@ async function copyQueries() {
       front.listings.unshift({ ...first, query, noticeNos })
     }
   }
-  await writeEntry(FRONT, front)
+  return front
 }
 
 /** 0.1.0 kept animals in its query cache, and again in entries of the wishlist's. */
 export async function upgradeFirstRelease() {
+  const front = await readQueries().catch(() => undefined)
   const keys = await AsyncStorage.getAllKeys().catch(() => [])
-  await Promise.allSettled([copyQueries(), ...keys.map(moveShard)])
+  await Promise.allSettled(keys.map(moveShard))
+  // Last, since the next launch takes it to mean that all is moved.
+  if (front) await writeEntry(FRONT, front).catch(() => {})
 }
