@@ -1,8 +1,8 @@
 import { StatusBar } from 'expo-status-bar'
 import { useEffect } from 'react'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { ConfirmationHost } from '@/components/ui/ConfirmationHost'
+import { GestureRoot } from '@/components/ui/motion'
 import { ToastHost } from '@/components/ui/ToastHost'
 import { onForeground } from './lib/platform/on-foreground'
 import { watchConnection } from './lib/network/watch-connection'
@@ -27,7 +27,7 @@ export function App() {
   useEffect(() => onForeground(applyLanguage), [])
 
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
+    <GestureRoot style={{ flex: 1, backgroundColor: colors.page }}>
       <SafeAreaProvider>
         <QueryProvider>
           <StatusBar style="auto" />
@@ -42,6 +42,6 @@ export function App() {
           <ConfirmationHost />
         </QueryProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   )
 }

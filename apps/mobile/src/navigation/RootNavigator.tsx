@@ -7,42 +7,31 @@ import { AccountEffects } from '@/providers/AccountEffects'
 import { AlertEffects } from '@/providers/AlertEffects'
 import { useColors, useScheme } from '@/theme'
 import { linking } from './linking'
-import { onDemand, preloadScreens } from '@/components/ui/on-demand'
+import { usePreload } from '@/components/ui/on-demand'
 import { navigationRef } from '@/lib/navigation/ref'
+import { screen } from './screen'
 import { TabNavigator } from './TabNavigator'
 import type { RootRoutes } from '@/lib/navigation/routes'
 
-const LostPet = onDemand(async () => (await import('@/screens/browse/LostPetScreen')).LostPetScreen)
-const animalScreens = () => import('@/screens/animal')
-const AnimalDetail = onDemand(async () => (await animalScreens()).AnimalDetailScreen)
-const ShelterMap = onDemand(async () => (await animalScreens()).ShelterMapScreen)
-const Shelter = onDemand(async () => (await animalScreens()).ShelterScreen)
-const PlaceMap = onDemand(async () => (await animalScreens()).PlaceMapScreen)
-const SharedAnimal = onDemand(async () => (await animalScreens()).SharedAnimalScreen)
-const SharedPicks = onDemand(async () => (await animalScreens()).SharedPicksScreen)
-const SharedSearch = onDemand(async () => (await animalScreens()).SharedSearchScreen)
-const AnimalNote = onDemand(async () => (await animalScreens()).NoteScreen)
-const Compare = onDemand(async () => (await animalScreens()).CompareScreen)
-const PhotoViewer = onDemand(
-  async () => (await import('@/screens/gallery/PhotoViewerScreen')).PhotoViewerScreen
-)
-const SignIn = onDemand(async () => (await import('@/screens/account/SignInScreen')).SignInScreen)
-const Nickname = onDemand(
-  async () => (await import('@/screens/account/NicknameScreen')).NicknameScreen
-)
-const PostDetail = onDemand(
-  async () => (await import('@/screens/feed/PostDetailScreen')).PostDetailScreen
-)
-const ComposePost = onDemand(
-  async () => (await import('@/screens/feed/ComposePostScreen')).ComposePostScreen
-)
-const BlockedMembers = onDemand(
-  async () => (await import('@/screens/feed/BlockedMembersScreen')).BlockedMembersScreen
-)
-const NotFound = onDemand(async () => (await import('@/screens/NotFoundScreen')).NotFoundScreen)
+const LostPet = screen(later => later.LostPetScreen)
+const AnimalDetail = screen(later => later.AnimalDetailScreen)
+const ShelterMap = screen(later => later.ShelterMapScreen)
+const Shelter = screen(later => later.ShelterScreen)
+const PlaceMap = screen(later => later.PlaceMapScreen)
+const SharedAnimal = screen(later => later.SharedAnimalScreen)
+const SharedPicks = screen(later => later.SharedPicksScreen)
+const SharedSearch = screen(later => later.SharedSearchScreen)
+const AnimalNote = screen(later => later.NoteScreen)
+const Compare = screen(later => later.CompareScreen)
+const PhotoViewer = screen(later => later.PhotoViewerScreen)
+const SignIn = screen(later => later.SignInScreen)
+const Nickname = screen(later => later.NicknameScreen)
+const PostDetail = screen(later => later.PostDetailScreen)
+const ComposePost = screen(later => later.ComposePostScreen)
+const BlockedMembers = screen(later => later.BlockedMembersScreen)
+const NotFound = screen(later => later.NotFoundScreen)
 
 const Stack = createNativeStackNavigator<RootRoutes>()
-const PRELOAD_AFTER_MS = 1500
 
 const overlay = {
   presentation: 'transparentModal',
@@ -63,6 +52,7 @@ function useNavigationTheme() {
 const useIsReady = create(() => false)
 
 function NavigatingEffects() {
+  usePreload()
   useEffect(() => () => useIsReady.setState(false), [])
   if (!useIsReady()) return null
   return (
@@ -76,13 +66,6 @@ function NavigatingEffects() {
 export function RootNavigator() {
   const { t } = useTranslation()
   const theme = useNavigationTheme()
-
-  useEffect(() => {
-    // Any card leads to Detail, so it does not wait with the rest, which try it again.
-    animalScreens().catch(() => {})
-    const timer = setTimeout(() => void preloadScreens(), PRELOAD_AFTER_MS)
-    return () => clearTimeout(timer)
-  }, [])
 
   return (
     <NavigationContainer

@@ -11,15 +11,13 @@ import { Icon } from '@/components/ui/Icon'
 import { useUnreadCount } from '@/hooks/alerts/use-unread-count'
 import { AnimalListScreen } from '@/screens/browse/AnimalListScreen'
 import { useColors } from '@/theme'
-import { onDemand } from '@/components/ui/on-demand'
 import type { TabRoutes } from '@/lib/navigation/routes'
+import { screen } from './screen'
 
-const Wishlist = onDemand(async () => (await import('@/screens/animal')).WishlistScreen)
-const Alerts = onDemand(async () => (await import('@/screens/alerts/AlertsScreen')).AlertsScreen)
-const Feed = onDemand(async () => (await import('@/screens/feed/FeedScreen')).FeedScreen)
-const Profile = onDemand(
-  async () => (await import('@/screens/account/ProfileScreen')).ProfileScreen
-)
+const Wishlist = screen(later => later.WishlistScreen)
+const Alerts = screen(later => later.AlertsScreen)
+const Feed = screen(later => later.FeedScreen)
+const Profile = screen(later => later.ProfileScreen)
 
 const Tab = createBottomTabNavigator<TabRoutes>()
 const icons = {

@@ -13,10 +13,12 @@ import { useTextScale } from './text-size'
 export type { ColorName } from './palettes'
 export * from './scales'
 
+type Scheme = keyof typeof palettes
+
 const systemScheme = () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light')
 
 /** One listener serves every component, where `useColorScheme` would add one for each. */
-export const useScheme = create<keyof typeof palettes>(systemScheme)
+export const useScheme = create<Scheme>(systemScheme)
 Appearance.addChangeListener(() => useScheme.setState(systemScheme()))
 
 export const useColors = () => palettes[useScheme()]
@@ -31,15 +33,14 @@ export const cardSurface = (colors: Palette) => ({
   backgroundColor: colors.card,
 })
 
-/** Builds a style sheet for each scheme once, and returns the hook that picks between them. */
+/** Returns the hook for the scheme's style sheet, which is built when it is first drawn. */
 export function makeStyles<Styles extends Record<string, ViewStyle | TextStyle | ImageStyle>>(
   build: (colors: Palette) => Styles
 ) {
-  const sheets = {
-    light: StyleSheet.create(build(palettes.light)),
-    dark: StyleSheet.create(build(palettes.dark)),
-  }
+  const sheets: Partial<Record<Scheme, Styles>> = {}
+  const sheetOf = (scheme: Scheme) =>
+    (sheets[scheme] ??= StyleSheet.create(build(palettes[scheme])))
   return function useStyles() {
-    return sheets[useScheme()]
+    return sheetOf(useScheme())
   }
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 import { spacing } from '@/theme'
+import { MovingView, useFold } from './motion'
 
 /** What it leaves above what follows. */
 const MARGIN = spacing.sm
@@ -13,18 +13,15 @@ interface Props {
 
 /** Slides up out of sight, and gives its room to what follows. */
 export function Foldaway({ folded, children }: Props) {
-  const height = useSharedValue(0)
-  const sliding = useAnimatedStyle(() => ({
-    marginTop: withTiming(folded ? MARGIN - height.get() : 0, { duration: 160 }),
-  }))
+  const [sliding, setDistance] = useFold(folded)
   return (
     <View style={styles.window}>
-      <Animated.View
-        onLayout={event => height.set(event.nativeEvent.layout.height)}
+      <MovingView
+        onLayout={event => setDistance(event.nativeEvent.layout.height - MARGIN)}
         style={sliding}
       >
         {children}
-      </Animated.View>
+      </MovingView>
     </View>
   )
 }

@@ -1,9 +1,6 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native'
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated'
+import type { PressableProps, StyleProp, ViewStyle } from 'react-native'
 import { tapHaptic } from '@/lib/platform/haptics'
-
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable)
-const SPRING = { duration: 180, dampingRatio: 0.7 }
+import { MovingPressable, usePress } from './motion'
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   readonly onPress: () => void
@@ -12,20 +9,16 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'>
   readonly shrink?: number
 }
 
-/** Every control's press: a small spring and a haptic. Reanimated obeys Reduce Motion. */
+/** Every control's press: a small spring and a haptic. */
 export function Tappable({ onPress, style, shrink = 0.04, disabled, ...props }: TappableProps) {
-  const pressure = useSharedValue(0)
-  const pressed = useAnimatedStyle(() => ({
-    transform: [{ scale: 1 - shrink * pressure.get() }],
-    opacity: disabled ? 0.45 : 1 - 0.2 * pressure.get(),
-  }))
+  const [pressed, press] = usePress(shrink, Boolean(disabled))
   return (
-    <AnimatedPressable
+    <MovingPressable
       role="button"
       {...props}
       disabled={disabled}
-      onPressIn={() => pressure.set(withSpring(1, SPRING))}
-      onPressOut={() => pressure.set(withSpring(0, SPRING))}
+      onPressIn={() => press(1)}
+      onPressOut={() => press(0)}
       onPress={() => {
         tapHaptic()
         onPress()

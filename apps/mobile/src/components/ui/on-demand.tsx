@@ -1,4 +1,5 @@
 import { useEffect, useState, type ComponentType } from 'react'
+import { useOnline } from '@/hooks/network/use-online'
 import { ApiFailure } from '@/lib/network/api'
 import { ErrorMessage } from './ErrorMessage'
 
@@ -41,5 +42,16 @@ export function onDemand<Props extends object>(
   }
 }
 
-/** Fetches the other screens and sheets ahead, so that they open at once and after going offline. */
-export const preloadScreens = () => Promise.allSettled(loaders.map(load => load()))
+/** In turn, since what one loads may add another, as Detail does with its map. */
+async function loadAll() {
+  for (const load of loaders) await load()
+}
+
+/** Loads them all once the first screen is drawn, so that they open at once and after going offline. */
+export function usePreload() {
+  const online = useOnline()
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setTimeout(() => void loadAll().catch(() => {})))
+    return () => cancelAnimationFrame(frame)
+  }, [online])
+}

@@ -10,7 +10,7 @@ import { saveSearch } from '@/store/browse/saved-search'
 import { SearchBar } from './SearchBar'
 
 const SearchPanel = onDemand(
-  async () => (await import('./SearchPanel')).SearchPanel,
+  async () => (await import('@/later')).SearchPanel,
   () => null
 )
 

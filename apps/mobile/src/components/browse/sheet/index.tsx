@@ -20,8 +20,7 @@ function NotLoaded({ onRetry, onClose }: Closable & { readonly onRetry: () => vo
   )
 }
 
-// All come from one import, since the web build loads at launch whatever two imports have in common.
-const load = () => import('./sheets')
+const load = () => import('@/later')
 
 const sheet = <Props extends Closable>(
   pick: (sheets: Awaited<ReturnType<typeof load>>) => ComponentType<Props>

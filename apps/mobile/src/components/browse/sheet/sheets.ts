@@ -1,6 +1,0 @@
-export { ApplySheet } from './ApplySheet'
-export { FilterSheet } from './FilterSheet'
-export { LostPetSheet } from './lost/LostPetSheet'
-export { NameDialog } from './NameDialog'
-export { DistrictPicker } from './place/DistrictPicker'
-export { SortSheet } from './SortSheet'
