@@ -4,6 +4,10 @@ const PINCH_STEPS = 32
 
 const between = ([x1, y1], [x2, y2], share) => [x1 + (x2 - x1) * share, y1 + (y2 - y1) * share]
 
+/** A locator's click waits by itself for the spot of the last tap. Input by coordinates needs this. */
+export const unguarded = page =>
+  page.getByTestId('tap-guard').first().waitFor({ state: 'detached' })
+
 /** Real touch events, through the DevTools protocol. A point is `[x, y]`. */
 export async function fingersOn(page) {
   const session = await page.context().newCDPSession(page)
@@ -18,9 +22,16 @@ export async function fingersOn(page) {
   async function hold(...paths) {
     const at = share => paths.map(([from, to]) => between(from, to, share))
     const steps = paths.length > 1 ? PINCH_STEPS : SWIPE_STEPS
+    await unguarded(page)
     await send('touchStart', at(0))
     // A gesture counts from where it is recognised, so it gets that far in small steps.
     for (let step = 1; step <= steps; step++) await send('touchMove', at((step / steps) ** 2))
+  }
+
+  /** Sent without waiting in between, or a busy machine would part the taps. */
+  async function tap(...points) {
+    await unguarded(page)
+    await Promise.all(points.flatMap(point => [send('touchStart', [point]), lift()]))
   }
 
   return {
@@ -43,9 +54,7 @@ export async function fingersOn(page) {
       await hold(finger(-1), finger(1))
       await lift()
     },
-    // Sent without waiting in between, or a busy machine would part the taps.
-    tap: point => Promise.all([send('touchStart', [point]), lift()]),
-    doubleTap: point =>
-      Promise.all([send('touchStart', [point]), lift(), send('touchStart', [point]), lift()]),
+    tap,
+    doubleTap: point => tap(point, point),
   }
 }

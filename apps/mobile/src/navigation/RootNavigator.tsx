@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next'
 import { create } from 'zustand'
 import { AccountEffects } from '@/providers/AccountEffects'
 import { AlertEffects } from '@/providers/AlertEffects'
+import { TapGuard } from '@/components/ui/TapGuard'
+import { ignoreSecondTap } from '@/store/ui/second-tap'
 import { useColors, useScheme } from '@/theme'
 import { linking } from './linking'
 import { usePreload } from '@/components/ui/on-demand'
@@ -72,10 +74,14 @@ export function RootNavigator() {
       ref={navigationRef}
       linking={linking}
       theme={theme}
+      onStateChange={ignoreSecondTap}
       documentTitle={{ formatter: () => t('common.appName') }}
       onReady={() => useIsReady.setState(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        layout={({ children }) => <TapGuard>{children}</TapGuard>}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {/* No `getId`: it reorders the routes, which the native stack does not support. */}
         <Stack.Screen name="AnimalDetail" component={AnimalDetail} />

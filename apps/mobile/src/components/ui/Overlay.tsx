@@ -1,5 +1,6 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react'
 import { Modal } from 'react-native'
+import { TapGuard } from './TapGuard'
 
 export interface OverlayProps {
   readonly title: string
@@ -30,7 +31,9 @@ export function Overlay({ title, onClose, children }: OverlayProps) {
       aria-hidden={covered || undefined}
       onRequestClose={onClose}
     >
-      <Cover value={setCovered}>{children}</Cover>
+      <TapGuard>
+        <Cover value={setCovered}>{children}</Cover>
+      </TapGuard>
     </Modal>
   )
 }

@@ -7,6 +7,7 @@ import { State } from 'react-native-gesture-handler'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 import { create } from 'zustand'
 import { renderInApp } from '@/__tests__/support/render'
+import { TapGuard } from '@/components/ui/TapGuard'
 import { PhotoViewerScreen } from '@/screens/gallery/PhotoViewerScreen'
 import { PhotoCarousel } from '../PhotoCarousel'
 import { image, photoSet, requested, setPage, spokenPosition } from './support'
@@ -44,13 +45,16 @@ beforeEach(async () => {
   jest.clearAllMocks()
   usePhotos.setState(photoSet('bori', 3))
   await renderInApp(
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="Detail" component={Detail} />
-      <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
-    </Stack.Navigator>
+    <TapGuard>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Detail" component={Detail} />
+        <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+      </Stack.Navigator>
+    </TapGuard>
   )
   await press('Photo 2 of 3')
 })
+afterEach(() => jest.useRealTimers())
 
 test('it opens at the tapped photo, and asks for the full size once the smaller one shows', async () => {
   expect(spokenPosition()).toBe('Photo 2 of 3')
@@ -69,11 +73,16 @@ test("a swipe pages, and Android's Back leaves the carousel there", async () => 
   expect(setPage.mock.lastCall[1]).toBe(2)
 })
 
-test("Android's Back while it fades out closes only the viewer", async () => {
-  await press('Close')
-  expect(screen.getByTestId('viewer')).toHaveStyle({ pointerEvents: 'box-only' })
-  await pressBack()
-  await expectClosed()
+test('Close is at once, and for a moment the spot under the finger takes no second tap', async () => {
+  jest.useFakeTimers()
+  const close = screen.getByRole('button', { name: 'Close' })
+  const nativeEvent = { pageX: 30, pageY: 70 }
+  await fireEvent(close, 'startShouldSetResponderCapture', { nativeEvent })
+  await fireEvent.press(close)
+  expect(screen.queryByTestId('viewer-backdrop', { includeHiddenElements: true })).toBeNull()
+  expect(screen.getByTestId('tap-guard')).toHaveStyle({ left: 30, top: 70 })
+  await act(() => jest.advanceTimersByTime(300))
+  expect(screen.queryByTestId('tap-guard')).toBeNull()
   expect(spokenPosition()).toBe('Photo 2 of 3')
 })
 

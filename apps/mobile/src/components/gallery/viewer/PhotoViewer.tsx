@@ -4,13 +4,13 @@ import { GestureDetector } from 'react-native-gesture-handler'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context'
 import { scheduleOnUI } from 'react-native-worklets'
+import { TapGuard } from '@/components/ui/TapGuard'
 import { usePhotoFailures } from '@/hooks/gallery/use-photo-failures'
 import { bookmarkAt, markedPage } from '@/lib/gallery/bookmark'
 import { isNear } from '@/lib/gallery/photos'
 import { zoomWithin, type Size } from '@/lib/gallery/zoom'
 import type { Viewing } from '@/store/gallery/photo-viewer'
 import { turnPage } from '../paging'
-import { useFadeOut } from './use-fade-out'
 import { useGestures } from './use-gestures'
 import { useStage } from './use-stage'
 import { ViewerControls } from './ViewerControls'
@@ -24,7 +24,6 @@ interface Props extends Readonly<Viewing> {
 
 export function PhotoViewer({ photos, bookmark, opener, onMove, onClose }: Props) {
   const index = markedPage(photos, bookmark)
-  const fadeOut = useFadeOut(onClose)
   const [controlsHidden, setControlsHidden] = useState(false)
   const [measured, setMeasured] = useState<Record<string, Size>>({})
   const failures = usePhotoFailures()
@@ -55,7 +54,7 @@ export function PhotoViewer({ photos, bookmark, opener, onMove, onClose }: Props
   return (
     <ViewerWindow onClose={onClose} onTurn={by => turnPage(paging, by)} onZoom={zoomBy}>
       <ViewerStatusBar hidden={!controlsVisible} opener={opener} />
-      <Animated.View testID="viewer" style={fadeOut.style}>
+      <TapGuard>
         <Animated.View
           testID="viewer-backdrop"
           style={[StyleSheet.absoluteFill, styles.backdrop, backdrop]}
@@ -85,9 +84,9 @@ export function PhotoViewer({ photos, bookmark, opener, onMove, onClose }: Props
           failures={failures}
           paging={paging}
           dismissal={dismissal}
-          onClose={fadeOut.start}
+          onClose={onClose}
         />
-      </Animated.View>
+      </TapGuard>
     </ViewerWindow>
   )
 }
