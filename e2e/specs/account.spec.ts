@@ -20,6 +20,7 @@ test('a first sign-in explains each mistake and ends where it began', async ({ p
   await signIn(server, 'other@example.com', { nickname: 'Bori' })
   await page.goto('/app/profile')
   await expect(page.getByText('국가동물보호정보시스템')).toBeVisible()
+  await expect(page.getByText('Statistics Korea')).toBeVisible()
   await expectAccessible(page)
   await button(page, 'Sign in').click()
 
