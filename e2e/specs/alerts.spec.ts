@@ -9,7 +9,7 @@ import {
 } from '../support/alerts'
 import { checkbox, unfold } from '../support/filters'
 import { addAnimal, cards, expect, expectAccessible, openTab, test } from '../support/fixtures'
-import { button, radio } from '../support/locators'
+import { button, radio, shown } from '../support/locators'
 import { completeSignIn, signInThroughApp, signOutThroughApp } from '../support/sign-in'
 
 const alertsTab = page => page.getByRole('tab', { name: 'Alerts' })
@@ -28,7 +28,7 @@ async function addGangnamDogs(page) {
 }
 
 const expectOpen = (page, { displayNoticeNo }) =>
-  expect(page.getByText(displayNoticeNo).filter({ visible: true })).toBeVisible()
+  expect(shown(page, `Notice ${displayNoticeNo}`)).toBeVisible()
 
 test('a new dog in a subscribed district arrives as a push that opens it', async ({
   page,
@@ -159,6 +159,32 @@ test('a double tap adds once, a duplicate is explained, and edits are saved', as
     .poll(async () => (await member.call('GET', '/alert-prefs')).body)
     .toMatchObject({ interestedAlerts: false })
   await expect(alertSwitch(page, 'Interested-animal alerts')).not.toBeChecked()
+})
+
+test('a double tap removes one alert, and not the one that takes its place', async ({
+  page,
+  server,
+}) => {
+  const member = await signInForAlerts(page, server)
+  for (const q of ['poodle', 'beagle']) await member.call('POST', '/subscriptions', { filter: { q } })
+  await openMyAlerts(page)
+  const remove = button(page, /^Remove alert.*poodle/)
+  await remove.hover()
+  // However slow the machine, the second tap comes before any long timer.
+  await page.evaluate(() => {
+    const wait = window.setTimeout
+    Object.assign(window, { setTimeout: (run, ms) => wait(run, ms > 300 ? 60_000 : ms) })
+  })
+  const { x, y } = await remove.boundingBox()
+  const removals = []
+  page.on('request', request => request.method() === 'DELETE' && removals.push(request.url()))
+  await page.mouse.click(x + 20, y + 20)
+  await expect(remove).toBeHidden()
+  await page.mouse.click(x + 20, y + 20)
+
+  await button(page, 'Undo').click()
+  await expect(searches(page)).toHaveCount(2)
+  expect(removals).toHaveLength(1)
 })
 
 test("the next member sees none of the last one's alerts", async ({ page, server }) => {

@@ -8,6 +8,7 @@ import { ErrorMessage } from '@/components/ui/ErrorMessage'
 import { PullList } from '@/components/ui/PullList'
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton'
 import { Text } from '@/components/ui/Text'
+import { useTapShield } from '@/components/ui/use-tap-shield'
 import { useAlertSettings } from '@/hooks/alerts/use-alert-settings'
 import { spacing } from '@/theme'
 import { AlertSwitch } from './AlertSwitch'
@@ -17,6 +18,7 @@ import { SubscriptionRow } from './SubscriptionRow'
 export function AlertSettings({ onEdit }: { readonly onEdit: (alert: Subscription) => void }) {
   const { t } = useTranslation()
   const { data, error, refetch } = useAlertSettings()
+  const { once, shield } = useTapShield()
   const list = useRef(null)
   useScrollToTop(list)
 
@@ -39,13 +41,14 @@ export function AlertSettings({ onEdit }: { readonly onEdit: (alert: Subscriptio
           {data.subscriptions.length > 0 && (
             <View role="list" style={styles.list}>
               {data.subscriptions.map(each => (
-                <SubscriptionRow key={each.id} subscription={each} onEdit={() => onEdit(each)} />
+                <SubscriptionRow key={each.id} subscription={each} onEdit={() => onEdit(each)} once={once} />
               ))}
             </View>
           )}
         </Card>
         <AlertSwitch name="interestedAlerts" prefs={data} />
         {data.mailAvailable && <AlertSwitch name="mailAlerts" prefs={data} />}
+        {shield}
       </View>
     )
   }

@@ -13,9 +13,11 @@ import { makeStyles, spacing } from '@/theme'
 interface Props {
   readonly subscription: Subscription
   readonly onEdit: () => void
+  /** Runs a removal, unless it is the second tap of a double tap. */
+  readonly once: (remove: () => void) => void
 }
 
-export function SubscriptionRow({ subscription, onEdit }: Props) {
+export function SubscriptionRow({ subscription, onEdit, once }: Props) {
   const { t } = useTranslation()
   const styles = useStyles()
   const removing = useRemoveSubscription()
@@ -39,7 +41,7 @@ export function SubscriptionRow({ subscription, onEdit }: Props) {
         color="textSecondary"
         label={t('alerts.searches.remove', { name })}
         disabled={disabled}
-        onPress={() => removing.mutate(subscription)}
+        onPress={() => once(() => removing.mutate(subscription))}
         style={styles.last}
       />
     </View>
