@@ -1,3 +1,4 @@
+import { openMyAlerts, searches } from '../support/alerts'
 import { addLocal, checkbox, inOrder, pickDistrict, unfold } from '../support/filters'
 import { cards, expect, openTab, test } from '../support/fixtures'
 import { button, field, heading, radio, shown } from '../support/locators'
@@ -85,4 +86,44 @@ test('one tap keeps watching, whatever the shelter guesses, until the search end
   await button(page.getByRole('dialog'), 'End search').click()
   await expect(button(page, 'Describe your pet')).toBeVisible()
   await expect.poll(subscriptions).toEqual([])
+})
+
+async function watchForDog(page, server) {
+  addLocal(server, { region: '부산광역시 중구' })
+  await server.sync()
+  await signInThroughApp(page, server, 'mina@example.com')
+  await openTab(page, 'Animals')
+  await describeDog(page)
+  await button(page, 'Keep watching').click()
+  await expect(shown(page, 'Alert is on')).toBeVisible()
+}
+
+test('the alert follows an edited search', async ({ page, server }) => {
+  await watchForDog(page, server)
+  await button(page, 'Edit').click()
+  await radio(page, 'Cat').click()
+  await button(page, 'Search shelters').click()
+  await expect(heading(page, /^Cat lost/)).toBeVisible()
+  await expect(shown(page, 'Alert is on')).toBeVisible()
+  await button(page, 'Back').click()
+  await openMyAlerts(page)
+  await expect(searches(page)).toHaveText([/^Jongno-gu.*Cat/])
+})
+
+test('a search does not end while its alert cannot be removed', async ({ page, server }) => {
+  await watchForDog(page, server)
+  await page.route('**/subscriptions/*', route => route.abort())
+  const failed = page.waitForEvent('requestfailed', request => request.method() === 'DELETE')
+  await button(page, 'End search').click()
+  await button(page.getByRole('dialog'), 'End search').click()
+  await failed
+  await expect(shown(page, 'Alert is on')).toBeVisible()
+})
+
+test('its alert names no looks, since it tells of every dog', async ({ page, server }) => {
+  await watchForDog(page, server)
+  await button(page, 'Back').click()
+  await openMyAlerts(page)
+  await expect(searches(page)).toHaveText(/^Jongno-gu, Seoul and 6 more regions · Dog/)
+  await expect(searches(page)).not.toHaveText(/White|Maltese/)
 })

@@ -25,14 +25,19 @@ export function fromQueryString(text: string): AnimalFilter | undefined {
   return animalFilterSchema.safeParse(Object.fromEntries(given)).data
 }
 
+/** The same animals in the default order. Wishes that only rank them go with the sort. */
+export const withoutOrder = (filter: AnimalFilter): AnimalFilter => ({
+  ...filter,
+  ...Object.fromEntries(rankingFacets(filter).map(name => [name, []])),
+  sort: NO_FILTER.sort,
+})
+
 /** The same for two filters that differ only in how they are sorted, ordered or typed. */
 export function searchKey(filter: AnimalFilter) {
   const words = new Set(foldText(filter.q ?? '').split(' '))
   return toQueryString({
-    ...filter,
-    ...Object.fromEntries(rankingFacets(filter).map(name => [name, []])),
+    ...withoutOrder(filter),
     q: [...words].sort().join(' '),
     near: filter.withinKm === undefined ? undefined : filter.near,
-    sort: NO_FILTER.sort,
   })
 }

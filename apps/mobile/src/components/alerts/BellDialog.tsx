@@ -33,7 +33,7 @@ export function BellDialog({ alert, onClose }: Props) {
         disabled={Boolean(problem)}
         onPress={() => {
           onClose()
-          if (isOn) turnOff()
+          if (isOn) void turnOff()
           else turnOn()
         }}
       />

@@ -15,11 +15,22 @@ export function useSearchAlert(filter: AnimalFilter) {
   const saving = useSaveSubscription()
   const removing = useRemoveSubscription()
   const search = alertSearchOf(filter)
-  const existing = subscriptions.find(each => searchKey(each.filter) === searchKey(search))
+  const alertOf = (wanted: AnimalFilter) =>
+    subscriptions.find(each => searchKey(each.filter) === searchKey(wanted))
+  const existing = alertOf(search)
 
   function onSettled(_saved: unknown, error: Error | null) {
     if (error && failureCode(error) !== 'subscription_exists') showFailure(error)
     else showToast(t('alerts.bell.added'))
+  }
+
+  /** The alert, if there is one, follows an edit of its search. */
+  function moveTo(edited: AnimalFilter) {
+    const filter = alertSearchOf(edited)
+    const there = alertOf(filter)
+    if (!existing || existing === there) return
+    if (there) removing.mutate(existing)
+    else saving.save({ id: existing.id, filter }, { onError: showFailure })
   }
 
   return {
@@ -28,7 +39,9 @@ export function useSearchAlert(filter: AnimalFilter) {
     isFull: subscriptions.length >= MAX_SUBSCRIPTIONS,
     isBusy: saving.isPending || removing.isPending,
     turnOn: () => requireMember(() => saving.save({ filter: search }, { onSettled })),
-    turnOff: () => existing && removing.mutate(existing),
+    /** Resolves to whether it is off. */
+    turnOff: async () => !existing || removing.mutateAsync(existing).then(() => true, () => false),
+    moveTo,
   }
 }
 

@@ -1,9 +1,17 @@
 import type { AnimalFilter } from '@adoption/shared'
 import { useTranslation } from 'react-i18next'
 import { useFilterName } from '../browse/use-filter-chips'
+import { usePlaceName } from '../browse/use-regions'
 
-/** A search in the words of its chips. */
+const REGIONS_NAMED = 3
+
+/** A search in the words of its chips. A district with all its neighbours would fill a screen. */
 export function useSearchName(filter: AnimalFilter) {
   const { t } = useTranslation()
-  return useFilterName(filter) || t('alerts.searches.everything')
+  const { region, near } = filter
+  const hasMany = region.length > REGIONS_NAMED
+  const place = usePlaceName(region.find(code => code === near) ?? region[0])
+  const places = hasMany && t('alerts.searches.regions', { place, others: region.length - 1 })
+  const rest = useFilterName(hasMany ? { ...filter, region: [] } : filter)
+  return [places, rest].filter(Boolean).join(' · ') || t('alerts.searches.everything')
 }

@@ -40,13 +40,16 @@ export function useSaveSubscription() {
 
 export const useRemoveSubscription = () =>
   useMutation({
-    mutationFn: ({ id }: Subscription) => request(api.unsubscribe, { params: { id } }),
+    mutationFn: ({ id }: Subscription) =>
+      request(api.unsubscribe, { params: { id } }).catch((error: unknown) => {
+        // Another device may have removed it first, which is as good.
+        if (failureCode(error) !== 'not_found') throw error
+      }),
     onSuccess: (_answer, { filter }) =>
       showToast(i18n.t('alerts.searches.removed'), {
         label: i18n.t('wishlist.undo'),
         onPress: () => void send({ filter }).then(refreshAlertSettings, showFailure),
       }),
-    // Another device may have removed it first, which is as good.
-    onError: error => void (failureCode(error) === 'not_found' || showFailure(error)),
+    onError: showFailure,
     onSettled: refreshAlertSettings,
   })

@@ -1,11 +1,10 @@
-import { NO_FILTER, type AnimalFilter } from '@adoption/shared'
+import { NO_FILTER, withoutOrder, type AnimalFilter } from '@adoption/shared'
 
 /**
  * A list's search as an alert. A new animal is at the start of its notice, so a later stage would
- * silence the alert. Of the sorts, only `bestMatch` changes which animals are found.
+ * silence the alert.
  */
 export const alertSearchOf = (filter: AnimalFilter): AnimalFilter => ({
-  ...filter,
+  ...withoutOrder(filter),
   stage: filter.stage === 'any' ? 'any' : NO_FILTER.stage,
-  sort: filter.sort === 'bestMatch' ? 'bestMatch' : NO_FILTER.sort,
 })

@@ -21,37 +21,35 @@ import { confirm } from '@/store/ui/confirmation'
 const renderCard = (animal: Animal) => <FoundCard animal={animal} />
 
 export function LostPetScreen() {
-  const { t } = useTranslation()
   const { pet } = useLostPet()
+  return pet ? <FoundAnimals pet={pet} /> : <Invitation />
+}
+
+function Invitation() {
+  const { t } = useTranslation()
   const [asking, setAsking] = useState(false)
-  const ask = () => setAsking(true)
 
   return (
-    <>
-      {pet ? (
-        <FoundAnimals pet={pet} onEdit={ask} />
-      ) : (
-        <Screen title={t('lost.title')}>
-          <Message icon={PawPrint} title={t('lost.intro.title')}>
-            <Button label={t('lost.intro.action')} onPress={ask} />
-          </Message>
-        </Screen>
-      )}
+    <Screen title={t('lost.title')}>
+      <Message icon={PawPrint} title={t('lost.intro.title')}>
+        <Button label={t('lost.intro.action')} onPress={() => setAsking(true)} />
+      </Message>
       {asking && <LostPetSheet onClose={() => setAsking(false)} />}
-    </>
+    </Screen>
   )
 }
 
-function FoundAnimals({ pet, onEdit }: { readonly pet: LostPet; readonly onEdit: () => void }) {
+function FoundAnimals({ pet }: { readonly pet: LostPet }) {
   const { t } = useTranslation()
-  const filter = lostPetFilter(pet, useAtlas())
+  const atlas = useAtlas()
+  const filter = lostPetFilter(pet, atlas)
   const alert = useSearchAlert(filter)
+  const [editing, setEditing] = useState(false)
 
   async function end() {
     const [title, message] = [t('lost.end.title'), t('lost.end.message')]
     if (!(await confirm({ title, message, confirmLabel: t('lost.end.action') }))) return
-    alert.turnOff()
-    saveLostPet(null)
+    if (await alert.turnOff()) saveLostPet(null)
   }
 
   return (
@@ -65,7 +63,7 @@ function FoundAnimals({ pet, onEdit }: { readonly pet: LostPet; readonly onEdit:
               pet={pet}
               filter={filter}
               total={total}
-              onEdit={onEdit}
+              onEdit={() => setEditing(true)}
               onEnd={() => void end()}
             />
           )}
@@ -74,6 +72,12 @@ function FoundAnimals({ pet, onEdit }: { readonly pet: LostPet; readonly onEdit:
           }
         />
       </ChosenCardSize>
+      {editing && (
+        <LostPetSheet
+          onSaved={edited => alert.moveTo(lostPetFilter(edited, atlas))}
+          onClose={() => setEditing(false)}
+        />
+      )}
     </Screen>
   )
 }

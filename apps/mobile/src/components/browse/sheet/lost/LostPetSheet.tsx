@@ -7,6 +7,7 @@ import { ChoiceGroup } from '@/components/ui/ChoiceGroup'
 import { Problem } from '@/components/ui/Problem'
 import { Section } from '@/components/ui/Section'
 import { Sheet } from '@/components/ui/Sheet'
+import type { LostPet } from '@/lib/browse/lost-pet'
 import { saveLostPet, useLostPet } from '@/store/browse/lost-pet'
 import { useHome } from '@/store/browse/saved-search'
 import { useToday } from '@/store/device/today'
@@ -15,7 +16,7 @@ import { DayField } from './DayField'
 import { Looks } from './Looks'
 
 interface Props {
-  readonly onSaved?: () => void
+  readonly onSaved?: (pet: LostPet) => void
   readonly onClose: () => void
 }
 
@@ -33,9 +34,10 @@ export function LostPetSheet({ onSaved, onClose }: Props) {
 
   function search() {
     if (!hasKind || !district) return setTried(true)
-    saveLostPet({ looks, district, lostOn })
+    const described = { looks, district, lostOn }
+    saveLostPet(described)
     onClose()
-    onSaved?.()
+    onSaved?.(described)
   }
 
   return (
