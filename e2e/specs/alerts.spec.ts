@@ -166,7 +166,8 @@ test('a double tap removes one alert, and not the one that takes its place', asy
   server,
 }) => {
   const member = await signInForAlerts(page, server)
-  for (const q of ['poodle', 'beagle']) await member.call('POST', '/subscriptions', { filter: { q } })
+  for (const q of ['poodle', 'beagle'])
+    await member.call('POST', '/subscriptions', { filter: { q } })
   await openMyAlerts(page)
   const remove = button(page, /^Remove alert.*poodle/)
   await remove.hover()

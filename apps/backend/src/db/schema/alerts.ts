@@ -23,7 +23,7 @@ export const subscriptions = pgTable(
   {
     id: uuid('id').primaryKey().defaultRandom(),
     userId: owner(),
-    /** It lacks the facets that were added since it was stored. */
+    /** What it lacks has its default. */
     filter: jsonb('filter').$type<Partial<AnimalFilter>>().notNull(),
     active: boolean('active').notNull().default(true),
     createdAt: instant('created_at'),

@@ -1,4 +1,5 @@
 import { koreaDay, type AlertReason, type Animal } from '@adoption/shared'
+import { setImmediate } from 'node:timers/promises'
 import type { Db } from '../../db/database'
 import { pendingNews } from '../../db/schema/alerts'
 import type { Catalogue } from '../catalogue'
@@ -34,7 +35,9 @@ export function createPublisher({ db, now }: Context, { catalogue, regions }: De
     const noted = (change: Pending['change']) =>
       pending.filter(each => each.change === change).map(each => each.noticeNo)
 
-    function addStory(reason: AlertReason, animal: Animal) {
+    async function addStory(reason: AlertReason, animal: Animal) {
+      // Wording hundreds in one go would hold up every request.
+      await setImmediate()
       const wording = wordingOf({
         reason,
         animal,
@@ -48,14 +51,14 @@ export function createPublisher({ db, now }: Context, { catalogue, regions }: De
       const animals = await catalogue.findMany(watched.map(({ noticeNo }) => noticeNo))
       for (const { noticeNo, memberIds } of watched) {
         const animal = animals.get(noticeNo)
-        const places = animal ? [addStory(reasonFor(animal), animal)] : []
+        const places = animal ? [await addStory(reasonFor(animal), animal)] : []
         for (const memberId of memberIds) tell(round, memberId, places)
       }
     }
 
     await catalogue.refresh()
     const arrivals = [...(await catalogue.findMany(noted('added'))).values()]
-    for (const animal of arrivals) addStory('arrived', animal)
+    for (const animal of arrivals) await addStory('arrived', animal)
     for await (const { memberId, places } of subscribersOf(db, catalogue, arrivals)) {
       tell(round, memberId, places)
     }

@@ -1,11 +1,12 @@
 import type { DeviceToken, Notification } from '@adoption/shared'
-import { and, eq, gt, type SQL } from 'drizzle-orm'
+import { and, between, eq, gt, sql, type Column } from 'drizzle-orm'
 import type { Logger } from 'pino'
 import { isAnyOf } from '../../db/any-of'
 import type { Db } from '../../db/database'
 import { sessions } from '../../db/schema/account'
 import { deviceTokens, notifications, unpushedRounds } from '../../db/schema/alerts'
 import type { Context } from '../context'
+import { inParts } from './in-parts'
 import { readUnread } from './unread'
 
 const MEMBERS_AT_ONCE = 1000
@@ -27,10 +28,12 @@ export const withoutVendor =
   async pushes =>
     log.debug({ pushes: pushes.length }, 'No push vendor: devices will fetch these themselves')
 
-/** A round's pushes for those of these members who have a signed-in device. */
-async function addressPushes(db: Db, memberIds: string[], inRound: SQL, now: Date) {
+/** A round's pushes for those of these sorted members who have a signed-in device. */
+async function addressPushes(db: Db, memberIds: string[], round: number, now: Date) {
+  // The planner has no statistics of a new round, and without a range reads all of it for each share.
+  const inShare = (id: Column) => between(id, memberIds[0], memberIds.at(-1))
   const [inboxes, devices] = await Promise.all([
-    readUnread(db, memberIds, inRound),
+    readUnread(db, memberIds, eq(notifications.round, round), inShare(notifications.userId)),
     db
       .select({
         userId: sessions.userId,
@@ -39,7 +42,13 @@ async function addressPushes(db: Db, memberIds: string[], inRound: SQL, now: Dat
       })
       .from(deviceTokens)
       .innerJoin(sessions, eq(sessions.id, deviceTokens.sessionId))
-      .where(and(isAnyOf(sessions.userId, memberIds), gt(sessions.expiresAt, now))),
+      .where(
+        and(
+          isAnyOf(sessions.userId, memberIds),
+          inShare(sessions.userId),
+          gt(sessions.expiresAt, now)
+        )
+      ),
   ])
   const pushes = new Map<string, Push>()
   for (const { userId, ...device } of devices) {
@@ -52,25 +61,28 @@ async function addressPushes(db: Db, memberIds: string[], inRound: SQL, now: Dat
   return [...pushes.values()]
 }
 
+async function membersLeft(db: Db, { round, pushedThrough }: typeof unpushedRounds.$inferSelect) {
+  const { userId } = notifications
+  const [left] = await db
+    .select({ ids: sql<string[] | null>`json_agg(${userId} order by ${userId})` })
+    .from(notifications)
+    .where(and(eq(notifications.round, round), gt(userId, pushedThrough)))
+  return left?.ids ?? []
+}
+
 /** Hands every waiting round to the dispatcher, a share of its members at a time. */
 export async function pushRounds({ db, now, stopping }: Context, dispatch: Dispatcher) {
-  while (!stopping.aborted) {
-    const [next] = await db.select().from(unpushedRounds).orderBy(unpushedRounds.round).limit(1)
-    if (!next) return
-    const inRound = eq(notifications.round, next.round)
-    const share = await db
-      .select({ id: notifications.userId })
-      .from(notifications)
-      .where(and(inRound, gt(notifications.userId, next.pushedThrough)))
-      .orderBy(notifications.userId)
-      .limit(MEMBERS_AT_ONCE)
-    const memberIds = share.map(({ id }) => id)
-    const pushes = await addressPushes(db, memberIds, inRound, now())
-    if (pushes.length > 0) await dispatch(pushes)
-
-    const waiting = eq(unpushedRounds.round, next.round)
-    const pushedThrough = memberIds[MEMBERS_AT_ONCE - 1]
-    if (pushedThrough) await db.update(unpushedRounds).set({ pushedThrough }).where(waiting)
-    else await db.delete(unpushedRounds).where(waiting)
+  for (const waiting of await db.select().from(unpushedRounds).orderBy(unpushedRounds.round)) {
+    const itsRow = eq(unpushedRounds.round, waiting.round)
+    for (const share of inParts(await membersLeft(db, waiting), MEMBERS_AT_ONCE)) {
+      if (stopping.aborted) return
+      const pushes = await addressPushes(db, share, waiting.round, now())
+      if (pushes.length > 0) await dispatch(pushes)
+      await db
+        .update(unpushedRounds)
+        .set({ pushedThrough: share.at(-1) })
+        .where(itsRow)
+    }
+    await db.delete(unpushedRounds).where(itsRow)
   }
 }

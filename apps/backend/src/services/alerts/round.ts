@@ -3,6 +3,7 @@ import pLimit from 'p-limit'
 import type { Db } from '../../db/database'
 import { users } from '../../db/schema/account'
 import { news, notifications, unpushedRounds } from '../../db/schema/alerts'
+import { inParts } from './in-parts'
 import type { News } from './notification'
 
 export const ROUND_CHANNEL = 'alert_round'
@@ -23,10 +24,6 @@ export function tell({ audience }: Round, memberId: string, places: number[]) {
   if (places.length > 0) audience.set(memberId, audience.get(memberId)?.concat(places) ?? places)
 }
 
-function* inParts<Item>(items: Item[]) {
-  for (let at = 0; at < items.length; at += ROWS_AT_ONCE) yield items.slice(at, at + ROWS_AT_ONCE)
-}
-
 /** A member's row counts only once its news is stored. Those that a crash leaves never do. */
 export const isPublished = sql`exists (select from ${news} where ${news.number} = ${notifications.round})`
 
@@ -45,7 +42,7 @@ export async function prepareRound(db: Db, { stories, audience }: Round, sentAt:
   const numbers = await reserveNumbers(db, stories.length)
   const round = Number(numbers.at(-1))
 
-  await pLimit(WRITERS).map(inParts([...audience]), async part => {
+  await pLimit(WRITERS).map(inParts([...audience], ROWS_AT_ONCE), async part => {
     const rows = part.map(([id, places]) => ({ id, news: places.map(place => numbers[place]) }))
     // The lock passes over an account that is being deleted, which would fail the whole round.
     await db.execute(sql`
@@ -64,7 +61,7 @@ export async function prepareRound(db: Db, { stories, audience }: Round, sentAt:
       id: crypto.randomUUID(),
       sentAt,
     }))
-    for (const part of inParts(rows)) await tx.insert(news).values(part)
+    for (const part of inParts(rows, ROWS_AT_ONCE)) await tx.insert(news).values(part)
     await tx.insert(unpushedRounds).values({ round })
     await tx.execute(sql`select pg_notify(${ROUND_CHANNEL}, ${String(round)})`)
   }

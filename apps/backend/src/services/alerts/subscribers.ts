@@ -1,9 +1,10 @@
-import { NO_FILTER, type Animal, type AnimalFilter } from '@adoption/shared'
+import type { Animal, AnimalFilter } from '@adoption/shared'
 import { and, eq, gt, sql } from 'drizzle-orm'
 import type { Db } from '../../db/database'
 import { subscriptions } from '../../db/schema/alerts'
 import type { Catalogue } from '../catalogue'
 import { memoise } from '../catalogue/memoise'
+import { fromStored } from './stored-search'
 
 const MEMBERS_AT_ONCE = 250
 
@@ -25,7 +26,7 @@ export async function* subscribersOf(db: Db, catalogue: Catalogue, arrivals: Ani
   const listedBy = catalogue.matching(arrivals)
   const placeOf = new Map(arrivals.map((animal, place) => [animal, place]))
   const placesFor = memoise((search: string) =>
-    listedBy({ ...NO_FILTER, ...(JSON.parse(search) as Partial<AnimalFilter>) }).map(animal =>
+    listedBy(fromStored(JSON.parse(search) as Partial<AnimalFilter>)).map(animal =>
       Number(placeOf.get(animal))
     )
   )

@@ -14,9 +14,10 @@ import { ApiError } from '../../lib/api-error'
 import type { Catalogue } from '../catalogue'
 import type { Context } from '../context'
 import { holding } from './holding'
+import { fromStored, toStored } from './stored-search'
 
 function toSubscription(row: typeof subscriptions.$inferSelect): Subscription {
-  const filter = { ...NO_FILTER, ...row.filter }
+  const filter = fromStored(row.filter)
   return {
     id: row.id,
     filter,
@@ -57,7 +58,13 @@ export const createSubscriptions = ({ db, now }: Context, catalogue: Catalogue) 
       if (held.length >= MAX_SUBSCRIPTIONS) {
         throw new ApiError('subscription_limit', `At most ${MAX_SUBSCRIPTIONS} alerts`)
       }
-      const row = { id: crypto.randomUUID(), userId, filter, active: true, createdAt: now() }
+      const row = {
+        id: crypto.randomUUID(),
+        userId,
+        filter: toStored(filter),
+        active: true,
+        createdAt: now(),
+      }
       await tx.insert(subscriptions).values(row)
       return toSubscription(row)
     })
@@ -68,7 +75,7 @@ export const createSubscriptions = ({ db, now }: Context, catalogue: Catalogue) 
     return holding(db, users, userId, async tx => {
       const [row] = await tx
         .update(subscriptions)
-        .set({ filter })
+        .set({ filter: toStored(filter) })
         .where(one(userId, id))
         .returning()
       if (!row) throw new ApiError('not_found', 'No such alert')

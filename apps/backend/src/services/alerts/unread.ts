@@ -1,4 +1,4 @@
-import type { Notification } from '@adoption/shared'
+import type { Language, Notification } from '@adoption/shared'
 import { and, eq, sql, type SQL } from 'drizzle-orm'
 import { isAnyOf } from '../../db/any-of'
 import type { Db } from '../../db/database'
@@ -11,12 +11,13 @@ const { userId, round } = notifications
 const unread = sql<number[]>`to_json(${notifications.unread})`
 
 /** What each of these members has yet to read from some rounds, in their language, round by round. */
-export async function readUnread(db: Db, memberIds: string[], rounds: SQL) {
+export async function readUnread(db: Db, memberIds: string[], ...only: SQL[]) {
+  // Not a join, for which the planner would read every member.
+  const language = db.select({ language: users.language }).from(users).where(eq(users.id, userId))
   const rows = await db
-    .select({ userId, unread, language: users.language })
+    .select({ userId, unread, language: sql<Language>`${language}` })
     .from(notifications)
-    .innerJoin(users, eq(users.id, userId))
-    .where(and(isAnyOf(userId, memberIds), rounds))
+    .where(and(isAnyOf(userId, memberIds), ...only))
     .orderBy(round)
   const stored = await readNews(db, [...new Set(rows.flatMap(row => row.unread))])
   const worded = new Map(

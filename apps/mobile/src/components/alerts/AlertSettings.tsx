@@ -41,7 +41,12 @@ export function AlertSettings({ onEdit }: { readonly onEdit: (alert: Subscriptio
           {data.subscriptions.length > 0 && (
             <View role="list" style={styles.list}>
               {data.subscriptions.map(each => (
-                <SubscriptionRow key={each.id} subscription={each} onEdit={() => onEdit(each)} once={once} />
+                <SubscriptionRow
+                  key={each.id}
+                  subscription={each}
+                  onEdit={() => onEdit(each)}
+                  once={once}
+                />
               ))}
             </View>
           )}

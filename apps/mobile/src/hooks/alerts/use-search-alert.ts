@@ -40,7 +40,12 @@ export function useSearchAlert(filter: AnimalFilter) {
     isBusy: saving.isPending || removing.isPending,
     turnOn: () => requireMember(() => saving.save({ filter: search }, { onSettled })),
     /** Resolves to whether it is off. */
-    turnOff: async () => !existing || removing.mutateAsync(existing).then(() => true, () => false),
+    turnOff: async () =>
+      !existing ||
+      removing.mutateAsync(existing).then(
+        () => true,
+        () => false
+      ),
     moveTo,
   }
 }

@@ -25,7 +25,13 @@ export function KeepWatching({ alert }: { readonly alert: SearchAlert }) {
           <TextButton label={t('lost.stop')} disabled={!online || isBusy} onPress={flip} />
         </View>
       ) : (
-        <Button icon={BellPlus} label={t('lost.watch')} disabled={!online} busy={isBusy} onPress={flip} />
+        <Button
+          icon={BellPlus}
+          label={t('lost.watch')}
+          disabled={!online}
+          busy={isBusy}
+          onPress={flip}
+        />
       )}
       {shield}
     </View>
