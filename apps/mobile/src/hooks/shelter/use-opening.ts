@@ -28,6 +28,9 @@ export function useOpening(shelter: Shelter) {
   function describe(opening: Opening) {
     const hours = opening.isOpen ? opening.hours : opening.next
     if (!hours) return t('shelter.opening.closed')
+    // Small pounds give these hours too, so they are no promise of an answer at night.
+    const isAllDay = hours.opens === '00:00' && hours.closes === '24:00'
+    if (opening.isOpen && isAllDay) return t('shelter.opening.allDay')
     const words = `shelter.opening.${hours.forAdoption ? 'adoption' : 'general'}` as const
     return opening.isOpen
       ? t(`${words}.until`, { time: hours.closes })

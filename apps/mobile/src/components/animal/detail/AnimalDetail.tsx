@@ -49,10 +49,12 @@ export function AnimalDetail({ animal, syncedAt, onPull }: Props) {
         <>
           <Headline animal={animal} />
           <Advice animal={animal} />
-          <StaleNotice
-            syncedAt={online ? syncedAt : (syncedAt ?? animal.updatedAt)}
-            always={!online}
-          />
+          {isInCare(animal) && (
+            <StaleNotice
+              syncedAt={online ? syncedAt : (syncedAt ?? animal.updatedAt)}
+              always={!online}
+            />
+          )}
           <ShelterNotes animal={animal} />
           {largeText && (
             <Card>

@@ -24,11 +24,11 @@ jest.mock('react-native-maps', () => ({
   Marker: jest.fn(() => null),
 }))
 
-async function open(Screen, shelter) {
-  const animal = anAnimal({ shelter })
+async function open(Screen, shelter, { syncedAt, ...fields } = {}) {
+  const animal = anAnimal({ shelter, ...fields })
   queryClient.setDefaultOptions({ queries: { enabled: false, gcTime: Infinity } })
   queryClient.setQueryData(['about'], { publicUrl: 'https://pets.example' })
-  keepAnimals([animal])
+  keepAnimals([animal], syncedAt)
   answerCalls({})
   const params = { noticeNo: animal.noticeNo, shelterId: animal.shelter.id }
   await renderInApp(<Screen route={{ params }} />)
@@ -61,10 +61,20 @@ test.each([
   ['08T18:00', { closedOn: ['sat', 'sun'] }, /^Closed now · opens Monday 09:00/],
   ['10T10:00', adoptionHours, /^Adoption desk closed until Monday 14:00/],
   ['08T18:00', {}, /^Closed for today/],
+  ['07T03:00', { weekdayHours: { opens: '00:00', closes: '24:00' } }, /^Listed as open 24 hours/],
 ])('on January %s in Korea, a shelter with %j says %s', async (time, shelter, words) => {
   useNow.setState(Date.parse(`2027-01-${time}+09:00`))
   await open(AnimalDetailScreen, shelter)
   expect(screen.getByTestId('opening')).toHaveTextContent(words)
+})
+
+test.each([
+  ['protecting', 1],
+  ['deceased', 0],
+])('an old copy of a %s animal asks %i times for a call to be sure', async (status, times) => {
+  useNow.setState(Date.parse('2027-01-08T00:00Z'))
+  await open(AnimalDetailScreen, {}, { noticeNo: status, status, syncedAt: '2027-01-04T00:00Z' })
+  expect(screen.queryAllByText(/Call the shelter to be sure/)).toHaveLength(times)
 })
 
 test('nothing is said of hours that are unknown', async () => {
