@@ -29,7 +29,7 @@ test('the list and its details survive one offline launch after another', async 
     await expect(offlineBanner(page)).toBeVisible()
     await expect(page.getByText(/Last updated .* ago/)).toBeVisible()
     await cards(page).first().click()
-    await expect(page.getByText(first.displayNoticeNo)).toBeVisible()
+    await expect(page.getByText(first.displayNoticeNo, { exact: true })).toBeVisible()
     // The cache must be written again after the failed calls, which must not empty it.
     await page.waitForFunction(
       since => JSON.parse(localStorage.getItem('query-cache')).timestamp > since,
