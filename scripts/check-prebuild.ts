@@ -144,6 +144,14 @@ await describe('the native projects that `expo prebuild` writes', () => {
     )
   })
 
+  test("Android's storage may grow to 64 MB, by a property that AsyncStorage reads", () => {
+    assert.match(read('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=64$/m)
+    assert.match(
+      read('node_modules/@react-native-async-storage/async-storage/android/config.gradle'),
+      /'AsyncStorage_db_size_in_MB'/
+    )
+  })
+
   test("Android's map gets its key", () => {
     assert.ok(
       read(`${ANDROID}/AndroidManifest.xml`).includes(`API_KEY" android:value="${MAPS_KEY}"`)

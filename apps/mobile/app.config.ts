@@ -55,6 +55,7 @@ export default {
   web: { output: 'single', favicon: './assets/favicon.png', themeColor: brand },
   plugins: [
     './plugins/background-launch',
+    './plugins/storage-size',
     'expo-background-task',
     [
       'expo-image-picker',

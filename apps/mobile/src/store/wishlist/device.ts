@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
+import { Platform } from 'react-native'
+import { splitStorage } from '@/lib/platform/split-storage'
 import type { Ports } from './engine/ports'
 
 export const device: Omit<Ports, 'report'> = {
-  storage: AsyncStorage,
+  storage: Platform.OS === 'android' ? splitStorage : AsyncStorage,
   clock: {
     now: () => Date.now(),
     after(ms, callback) {

@@ -3,7 +3,7 @@ import { copyOf, useCopies, type Copy } from '../copies'
 import { useListings } from '../list/listings'
 import { FRONT, isShelf, LISTINGS, shelfKey, type Entry } from './format'
 
-/** Beside the wishlist's. With 1,000 of those, that is about half of the 6 MB that Android gives. */
+/** Beside the wishlist's. With 1,000 of those, that is about 3 MB of the 5 that a browser gives. */
 export const SAVED_ANIMALS = 600
 const SAVED_OF_A_LIST = 300
 const SAVED_LISTINGS = 12
