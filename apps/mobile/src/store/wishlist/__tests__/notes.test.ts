@@ -98,6 +98,18 @@ test('a refused text is told of and kept, also through a relaunch', async () => 
   expect((await agreed(device, await writer(ara))).texts).toEqual(['All in one'])
 })
 
+test('a note on an animal that the server lacks stays, and stops waiting once deleted', async () => {
+  const device = await writer(ara)
+  const state = () => device.wishlist.store.getState()
+  device.wishlist.edit('unlisted', { texts: ['Sweet'], replaces: [] })
+  await device.sync()
+  expect(state().notes.get('unlisted').texts).toEqual(['Sweet'])
+  device.wishlist.edit('unlisted', { ...BLANK_NOTE, replaces: ['Sweet'] })
+  await device.sync()
+  expect(state().lists.local.queues).toEqual({})
+  expect(device.problems).toEqual(['refused'])
+})
+
 test('three devices end alike, on the latest step, with every text that nobody wrote over', async () => {
   const actions = ['write', 'write', 'erase', 'choose', 'sync', 'sync', 'loseAnswer', 'launch']
   const step = fc.tuple(fc.constantFrom(...actions), fc.nat(2), fc.constantFrom(...noteSteps))

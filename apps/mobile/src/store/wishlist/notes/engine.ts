@@ -41,6 +41,8 @@ function nextCall(
     changes: [edit],
     make: caller => transport.send(caller, edit),
     onRefusal({ code }) {
+      // Deleting a note that the server never had leaves nothing to send.
+      if (code === 'not_found' && !writesSomething(edit)) return 'rollBack'
       report(problemOf(code))
       return 'keep'
     },
