@@ -63,6 +63,9 @@ export const en = {
     markCalled: 'Mark as called',
     marked_one: 'Marked as called',
     marked_other: 'Marked {{count}} animals as called',
+    unmarked_one: '1 animal was not marked. You can have notes on {{max, number}} at most.',
+    unmarked_other:
+      '{{count}} animals were not marked. You can have notes on {{max, number}} at most.',
   },
   note: {
     title: 'My note',
@@ -177,6 +180,9 @@ export const ko: typeof en = {
     markCalled: '통화 완료로 표시',
     marked_one: '통화 완료로 표시했어요',
     marked_other: '{{count}}마리를 통화 완료로 표시했어요',
+    unmarked_one: '메모는 {{max, number}}마리까지 남길 수 있어서 1마리는 표시하지 못했어요.',
+    unmarked_other:
+      '메모는 {{max, number}}마리까지 남길 수 있어서 {{count}}마리는 표시하지 못했어요.',
   },
   note: {
     title: '내 메모',

@@ -1,3 +1,4 @@
+import { MAX_NOTES } from '@adoption/shared'
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native'
 import { impactAsync, performAndroidHapticsAsync } from 'expo-haptics'
@@ -11,8 +12,13 @@ import { keepAnimals } from '@/store/animal/copies'
 import { restoreRest } from '@/store/animal/storage/restore'
 import { wishlist } from '@/store/wishlist'
 import { followHearted } from '@/store/wishlist/animals'
+import { notebook } from '@/store/wishlist/notes'
 import { HeartButton } from '../HeartButton'
 
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}))
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   impactAsync: jest.fn(async () => {}),
@@ -98,4 +104,19 @@ test("a card is one checkbox while animals are chosen, and Android's Back ends t
   if (Platform.OS === 'android') await act(() => listening.mock.lastCall[1]())
   else await fireEvent.press(button('Done'))
   expect(screen.queryByRole('checkbox')).toBeNull()
+})
+
+test('"Mark as called" stops at the limit of notes, and says so', async () => {
+  const others = Array.from({ length: MAX_NOTES - 2 }, (_, at) => `other-${at}`)
+  for (const key of ['noted', ...others]) notebook.edit(key, { texts: ['Sweet'], replaces: [] })
+  wishlist.add(['a', 'b', 'noted'].map(noticeNo => ({ animal: anAnimal({ noticeNo }) })))
+  await renderTab()
+  await fireEvent.press(screen.getByRole('radio', { name: 'By shelter' }))
+  await fireEvent.press(button(/^What to say/))
+  await fireEvent.press(await screen.findByRole('button', { name: 'Mark as called' }))
+
+  const { notes } = notebook.store.getState()
+  expect(notes.size).toBe(MAX_NOTES)
+  expect(notes.get('noted')).toEqual({ texts: ['Sweet'], step: 'called' })
+  expect(screen.getByText(/^1 animal was not marked.*1,000/)).toBeOnTheScreen()
 })

@@ -8,11 +8,11 @@ import { Sheet } from '@/components/ui/Sheet'
 import { Text } from '@/components/ui/Text'
 import type { ShelterGroup } from '@/lib/wishlist/groups'
 import { keysOf } from '@/store/animal/copies'
-import { showToast } from '@/store/ui/toast'
-import { notebook, useNotes } from '@/store/wishlist/notes'
+import { useNotes } from '@/store/wishlist/notes'
 import { spacing } from '@/theme'
 import { AnimalLine } from '../AnimalLine'
 import { NoteSummary } from '../notes/NoteSummary'
+import { markCalled } from './mark-called'
 
 interface Props {
   readonly group: ShelterGroup
@@ -28,13 +28,12 @@ export function GroupCallSheet({ group: { shelter, animals }, onClose }: Props) 
     key => (notes.get(key)?.step ?? 'interested') === 'interested'
   )
 
-  function markCalled() {
-    for (const key of uncalled) notebook.edit(key, { texts: [], replaces: [], step: 'called' })
+  function finish() {
     onClose()
-    showToast(t('wishlist.group.marked', { count: uncalled.length }))
+    markCalled(uncalled)
   }
 
-  const mark = { label: t('wishlist.group.markCalled'), onPress: markCalled }
+  const mark = { label: t('wishlist.group.markCalled'), onPress: finish }
   const footer = (
     <View style={styles.footer}>
       <ContactButtons shelter={shelter} beside={uncalled.length > 0 ? mark : undefined} />

@@ -13,15 +13,19 @@ const entries = async () =>
 
 beforeEach(() => AsyncStorage.clear())
 
-test.each(['[', '["'])('every full note after %s is stored in entries that can be read', async start => {
-  await storage.setItem(KEY, start + notes)
-  for (const text of await entries()) {
-    // Half of an emoji would not survive the way into the phone's UTF-8.
-    expect(text.isWellFormed()).toBe(true)
-    if (Platform.OS === 'android') expect(Buffer.byteLength(text)).toBeLessThan(ANDROID_READS_BYTES)
+test.each(['[', '["'])(
+  'every full note after %s is stored in entries that can be read',
+  async start => {
+    await storage.setItem(KEY, start + notes)
+    for (const text of await entries()) {
+      // Half of an emoji would not survive the way into the phone's UTF-8.
+      expect(text.isWellFormed()).toBe(true)
+      if (Platform.OS === 'android')
+        expect(Buffer.byteLength(text)).toBeLessThan(ANDROID_READS_BYTES)
+    }
+    expect((await storage.getItem(KEY)) === start + notes).toBe(true)
   }
-  expect((await storage.getItem(KEY)) === start + notes).toBe(true)
-})
+)
 
 test('nothing stays of a long text that is replaced or removed', async () => {
   await storage.setItem(KEY, notes)

@@ -1,6 +1,7 @@
 import {
   editedNote,
   isBlankNote,
+  MAX_NOTES,
   MAX_REPLACED_TEXTS,
   type AnimalNote,
   type NoteContent,
@@ -36,6 +37,9 @@ export function notesOf(lists: NoteLists): Notes {
   }
   return notes
 }
+
+export const hasRoomFor = (notes: Notes, noticeNo: string) =>
+  notes.has(noticeNo) || notes.size < MAX_NOTES
 
 export const writesSomething = (edit: Edit) => !isBlankNote(editedNote(undefined, edit))
 

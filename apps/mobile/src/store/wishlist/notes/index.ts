@@ -1,7 +1,7 @@
-import { MAX_NOTES } from '@adoption/shared'
 import { useStore } from 'zustand'
 import { i18n } from '@/i18n'
 import { showToast } from '@/store/ui/toast'
+import { hasRoomFor } from '../core/notes'
 import { device } from '../device'
 import { noteTransport } from '../transport'
 import { createNotebook } from './engine'
@@ -18,4 +18,4 @@ export const useNote = (noticeNo: string) =>
   useStore(notebook.store, ({ notes }) => notes.get(noticeNo))
 
 export const useHasRoomForNote = (noticeNo: string) =>
-  useStore(notebook.store, ({ notes }) => notes.has(noticeNo) || notes.size < MAX_NOTES)
+  useStore(notebook.store, ({ notes }) => hasRoomFor(notes, noticeNo))
