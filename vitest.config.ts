@@ -31,6 +31,8 @@ export default defineConfig({
     // Optimising the embedded database's WebAssembly takes longer than a test uses it.
     execArgv: ['--liftoff-only'],
     unstubEnvs: true,
+    // In CI other suites run alongside.
+    maxWorkers: process.env.CI ? '25%' : '50%',
     testTimeout: 180_000,
     hookTimeout: 180_000,
   },

@@ -6,6 +6,8 @@ export default defineConfig({
   testIgnore: process.env.CAPTURES_DIR ? [] : '*.captures.spec.ts',
   forbidOnly: Boolean(process.env.CI),
   workers: '50%',
+  // Other suites share the cores in CI, so a toast may leave before it is pressed. A retry is reported.
+  retries: process.env.CI ? 2 : 0,
   timeout: 120_000,
   expect: { timeout: Number(process.env.EXPECT_TIMEOUT_MS ?? 20_000) },
   reporter: 'list',

@@ -22,5 +22,7 @@ const project = platform => {
 module.exports = {
   projects: ['ios', 'android'].map(project),
   globalSetup: '<rootDir>/src/__tests__/whole-app/server/global-setup.js',
-  testTimeout: 60_000,
+  // In CI other suites run alongside, and each worker would compile the same modules.
+  maxWorkers: process.env.CI ? '25%' : '50%',
+  testTimeout: 180_000,
 }

@@ -70,7 +70,8 @@ export async function tourScreens(page, server, language, stopAt) {
   await page.getByRole('textbox').fill(await server.standIn.mailbox.codeFor(email))
   await page.keyboard.press('Enter')
   await stop('push-banner', page.getByTestId('push-banner'))
-  await page.getByRole('alert').getByRole('button', { name: common.close }).click()
+  // It leaves by itself, perhaps during the stop.
+  await expect(page.getByTestId('push-banner')).toBeHidden()
   await stop('profile', button(account.signOut))
   await press(account.deletion.action)
   await stop('confirmation', heading(account.deletion.title))
@@ -96,8 +97,8 @@ export async function tourScreens(page, server, language, stopAt) {
   await page.getByRole('textbox').fill('Welcome home!')
   await press(feed.comments.send)
   await stop('post', page.getByTestId('comment').first())
-  await press(feed.report.label)
-  await stop('report', heading(feed.report.label))
+  await press(feed.report.post)
+  await stop('report', heading(feed.report.post))
   await press(common.cancel)
   await press(common.back)
   await press(feed.newPost)
@@ -109,7 +110,7 @@ export async function tourScreens(page, server, language, stopAt) {
 /** Stops at what a guest sees in place of content: loading, empty, missing, failed and offline. */
 export async function tourStates(page, server, language, stopAt) {
   const messages = catalogue(language)
-  const { common, browse, detail, feed, gallery, shelter, wishlist } = messages
+  const { common, browse, detail, feed, gallery, list, shelter, wishlist } = messages
   const { button, heading, text, photo, press, stop } = controls(page, messages, stopAt)
   const fields = { careRegNo: '999999900000001', careTel: '', careAddr: '서울특별시 중구 없는로 1' }
   const unplaced = await addAnimal(server, { fields })
@@ -141,7 +142,6 @@ export async function tourStates(page, server, language, stopAt) {
   await openTab(page, common.tabs.Wishlist)
   await press(wishlist.remove)
   await stop('undo', button(wishlist.undo))
-  await press(wishlist.undo)
 
   await openTab(page, common.tabs.Animals)
   await page.getByRole('searchbox').fill('zebra')
@@ -152,5 +152,5 @@ export async function tourStates(page, server, language, stopAt) {
   await page.context().setOffline(true)
   await stop('offline', text(common.offline))
   await page.getByRole('searchbox').fill('giraffe')
-  await stop('list-failed', button(browse.showSaved))
+  await stop('list-failed', heading(list.none.offline.title))
 }

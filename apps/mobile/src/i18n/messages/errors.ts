@@ -55,7 +55,7 @@ export const ko: typeof en = {
   nickname_required: '먼저 닉네임을 정해 주세요.',
   not_found: '더 이상 볼 수 없는 내용이에요.',
   nickname_taken: '이미 사용 중인 닉네임이에요.',
-  wishlist_full: '관심 동물이 가득 찼어요. 하나를 지우고 추가해 주세요.',
+  wishlist_full: '관심 동물이 가득 찼어요. 한 마리를 빼고 추가해 주세요.',
   notes_full: '메모는 1,000마리까지 남길 수 있어요. 하나를 지우고 다시 저장해 주세요.',
   subscription_exists: '이미 등록한 알림이에요.',
   subscription_limit:
