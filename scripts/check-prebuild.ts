@@ -122,6 +122,10 @@ await describe('the native projects that `expo prebuild` writes', () => {
     )
   })
 
+  test('iOS does not unwrap the default dev menu, which is nil in a release build', () => {
+    assert.match(read(`${IOS}/AppDelegate.swift`), /RCTDevMenuConfiguration\.default\(\) \?\? /)
+  })
+
   test("Android asks only for what is used, with its libraries' manifests merged in", () => {
     const own = read(`${ANDROID}/AndroidManifest.xml`)
     const libraries = globSync('node_modules/{*,@*/*}/android/src/main/AndroidManifest.xml')

@@ -9,7 +9,8 @@ const START_WITHOUT_SCENE = `    // A launch for a background task connects no s
       factory.rootViewFactory.initializeReactHost(
         launchOptions: nil,
         bundleConfiguration: factory.bundleConfiguration,
-        devMenuConfiguration: RCTDevMenuConfiguration.default()
+        // The default is nil in a release build, and Swift would trap on passing that.
+        devMenuConfiguration: RCTDevMenuConfiguration.default() ?? RCTDevMenuConfiguration()
       )
     }
 
