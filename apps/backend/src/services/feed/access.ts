@@ -2,13 +2,13 @@ import { and, eq, not, or, type SQL } from 'drizzle-orm'
 import { ApiError } from '../../lib/api-error'
 import type { Db } from '../../db/database'
 import { posts } from '../../db/schema/feed'
-import { isApartFrom } from './blocks'
+import { isPostBlocked } from './blocks'
 
 export const noSuchPost = () => new ApiError('not_found', 'No such post')
 
 /** The posts in a reader's feed. */
 export const shownTo = (viewerId?: string) =>
-  and(not(posts.hidden), not(isApartFrom(viewerId, posts.authorId)))
+  and(not(posts.hidden), not(isPostBlocked(viewerId)))
 
 /** A hidden post is there only for its author. */
 export const visibleTo = (viewerId?: string) =>

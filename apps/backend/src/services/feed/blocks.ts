@@ -1,20 +1,34 @@
-import { and, desc, eq, isNotNull, sql, type Column } from 'drizzle-orm'
+import { and, desc, eq, isNotNull, sql, type Column, type SQL } from 'drizzle-orm'
 import { createLimiter } from '../../db/limiter'
 import { users } from '../../db/schema/account'
-import { blocks } from '../../db/schema/feed'
+import { blocks, comments, posts } from '../../db/schema/feed'
 import { ApiError } from '../../lib/api-error'
 import { writeAs } from '../account/write-as'
 import type { Context } from '../context'
 import { nickname, noSuchMember } from './members'
 
-/** Whether the viewer has blocked the author, or the author the viewer. */
-export const isApartFrom = (viewerId: string | undefined, author: Column) =>
-  viewerId
-    ? sql`(${author} = any(array(
-        select ${blocks.blockedId} from ${blocks} where ${blocks.userId} = ${viewerId}
-        union all
-        select ${blocks.userId} from ${blocks} where ${blocks.blockedId} = ${viewerId})))`
-    : sql`false`
+const blockersOf = (member: string | Column) =>
+  sql`select ${blocks.userId} from ${blocks} where ${blocks.blockedId} = ${member}`
+
+const blockedBy = (memberId: string) =>
+  sql`select ${blocks.blockedId} from ${blocks} where ${blocks.userId} = ${memberId}`
+
+const apartFrom = (viewerId?: string) =>
+  viewerId ? [blockedBy(viewerId), blockersOf(viewerId)] : []
+
+const isAmong = (author: Column, groups: SQL[]) =>
+  sql`(${author} = any(array(${sql.join(groups, sql` union all `)})))`
+
+/** Whether the viewer has blocked a post's author, or the author the viewer. */
+export const isPostBlocked = (viewerId?: string) =>
+  viewerId ? isAmong(posts.authorId, apartFrom(viewerId)) : sql`false`
+
+/**
+ * The same for a comment. One whose writer has blocked the post's author is shown to nobody, since
+ * that author could neither see nor remove it.
+ */
+export const isCommentBlocked = (postAuthor: string | Column, viewerId?: string) =>
+  isAmong(comments.authorId, [...apartFrom(viewerId), blockersOf(postAuthor)])
 
 export function createBlocks({ database, db, now }: Context) {
   const limiter = createLimiter(database, 'blocks', 100)

@@ -8,7 +8,7 @@ import { users } from '../../db/schema/account'
 import { comments, posts } from '../../db/schema/feed'
 import { writeAs } from '../account/write-as'
 import { lockPost, lockShownPost, noSuchPost, visibleTo } from './access'
-import { isApartFrom } from './blocks'
+import { isCommentBlocked } from './blocks'
 import { nickname } from './members'
 import { byTime, toPage, type PageQuery } from './paging'
 import { screenText } from './screening'
@@ -59,9 +59,12 @@ export function createComments({ db, now }: Context) {
   }
 
   async function page(postId: string, query: PageQuery, viewerId?: string) {
-    if (!(await db.$count(posts, and(eq(posts.id, postId), visibleTo(viewerId)))))
-      throw noSuchPost()
-    const seen = and(eq(comments.postId, postId), not(isApartFrom(viewerId, comments.authorId)))
+    const [post] = await db
+      .select({ authorId: posts.authorId })
+      .from(posts)
+      .where(and(eq(posts.id, postId), visibleTo(viewerId)))
+    if (!post) throw noSuchPost()
+    const seen = and(eq(comments.postId, postId), not(isCommentBlocked(post.authorId, viewerId)))
     return pageWhere(seen, query, byTime(comments, 'oldest'))
   }
 

@@ -6,7 +6,7 @@ import { comments, likes, posts, uploads } from '../../db/schema/feed'
 import type { Catalogue } from '../catalogue'
 import { uploadAddress, uploadUrl } from '../uploads'
 import { noSuchPost, shownTo, visibleTo } from './access'
-import { isApartFrom } from './blocks'
+import { isCommentBlocked } from './blocks'
 import { nickname } from './members'
 import { byTime, toPage, type PageQuery } from './paging'
 
@@ -25,9 +25,9 @@ const likedBy = (viewerId: string) => sql<boolean>`coalesce((
   select true from ${likes} where ${likes.postId} = ${posts.id} and ${likes.userId} = ${viewerId}
 ), false)`
 
-const commentsSeenBy = (viewerId: string) => sql<number>`${posts.commentCount} - (
+const commentsSeenBy = (viewerId?: string) => sql<number>`${posts.commentCount} - (
   select count(*)::int from ${comments}
-  where ${comments.postId} = ${posts.id} and ${isApartFrom(viewerId, comments.authorId)}
+  where ${comments.postId} = ${posts.id} and ${isCommentBlocked(posts.authorId, viewerId)}
 )`
 
 const newestFirst = byTime(posts, 'newest')
@@ -39,7 +39,7 @@ export function createReading({ db }: Context, catalogue: Catalogue) {
         ...getTableColumns(posts),
         authorNickname: nickname,
         photos,
-        commentCount: viewerId ? commentsSeenBy(viewerId) : posts.commentCount,
+        commentCount: commentsSeenBy(viewerId),
         liked: viewerId ? likedBy(viewerId) : sql<boolean>`false`,
       })
       .from(posts)

@@ -45,6 +45,24 @@ test('a block parts two members in both directions, and nobody else', async () =
   expect(await sora.read(shared)).toMatchObject({ commentCount: 3 })
 })
 
+test("a comment is not left in public, out of reach of a post's author whom its writer blocks", async () => {
+  const [mina, joon, sora] = await joinMany(server, 3)
+  const post = await mina.post()
+  for (const member of [joon, sora]) await member.comment(post)
+  const expectShown = async (reader, writers) => {
+    const ids = writers.map(({ id }) => id)
+    expect(await authorsIn(reader, `/posts/${post.id}/comments`)).toEqual(ids)
+    expect((await reader.call('GET', `/posts/${post.id}`)).body.commentCount).toBe(ids.length)
+  }
+
+  await joon.block(mina)
+  for (const reader of [mina, sora, server]) await expectShown(reader, [sora])
+
+  await joon.call('DELETE', `/blocks/${mina.id}`)
+  await mina.block(joon)
+  for (const reader of [sora, server]) await expectShown(reader, [joon, sora])
+})
+
 test('only the member who blocked sees the block and can lift it', async () => {
   const [mina, joon] = await joinMany(server, 2)
   const post = await mina.post()
