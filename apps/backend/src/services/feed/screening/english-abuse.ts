@@ -17,9 +17,9 @@ const INNOCENT = anyOf(
 
 const INSULTS = anyOf(
   /\b(piss off|screw you|kill your ?self|kys|stfu|go (die|to hell)|hope (you|your \w+) dies?)\b/,
-  /\byou('re| are)? ((an?|such|so|fat|ugly|stupid) )*(idiot|moron|prick|scum|loser)s?\b/,
+  /\byou( people| lot)?('re| are)? ((an?|such|so|fat|ugly|stupid) )*(idiot|moron|prick|scum|loser)s?\b/,
   /\b(dumbass|jackass|scumbag|sh\*t|b\*tch|f\*{2,}|a\*\*hole)/,
-  /\bi('ll| will|'m going to|'m gonna) (find (you )?and )?kill you/
+  /\bi('ll| will|'m going to|'m gonna) (find (you )?and )?(kill|poison) you/
 )
 
 /** No innocent word holds these. The others count only at the start of a word. */

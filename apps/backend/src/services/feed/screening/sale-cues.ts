@@ -35,30 +35,39 @@ export const OFFER = anyOf(
 export const SELLING = anyOf(
   /팔아요|팔아용|팜(?![가-힣])|팔게요|팔려고|팔고 ?(있|싶)|넘깁니다|넘겨요|양도|(사|사가|구매하|구입하)실 ?분/,
   /(^|[.!?\n] ?|\b(i|we)('m|'re| am| are)? )sell(ing)?\b|\b(want|need|have|looking) to sell\b/,
-  /\bbuy (my|our|one of|now|an? \w+ (today|now))\b|\b(deposit (secures|required|to)|taking deposits)|\b(who wants|anyone wants?) to buy\b/
+  /\bbuy (my|our|one of|now|(an?|your)( \w+){1,2} (today|now))\b|\b(deposit (secures|required|to)|taking deposits)|\b(who wants|anyone wants?) to buy\b/
+)
+
+/** A dealer's words, which stand in for a price that is not named. */
+export const DEALING = anyOf(
+  /최저가|전국 ?(배송|탁송)|직분양|급매|매매 ?원[합해]|싸게 ?드[립려]|가격 ?(제시|협의)|분양가 ?(문의|협의|상담)/,
+  /\b(open to offers|serious buyers|nationwide delivery|taking reservations)\b/
 )
 
 export const TERMS = anyOf(
-  /분양|판매|교배|책임비|예약금|마리 ?당|마리에|네고|흥정|직거래|입금|데려가실|데려가세요|원에 ?드(려요|립니다)/,
-  /\b(each|per (pup|kitten)\w*|asking|deposit|available|negotiable|obo|ono|ready to (go|leave))\b/,
+  /분양|판매|매매|급매|교배|책임비|[예계]약금|마리 ?당|마리에|(마리|각) \d|네고|흥정|직거래|입금|(데려|가져)(가실|가세요)|원에 ?드(려요|립니다)/,
+  /\b(each|apiece|per (pup|kitten)\w*|asking|deposits?|offers|buyers|deliver|available|negotiable|obo|ono|ready to (go|leave))\b/,
   /가격|\bpriced?\b/
 )
 
 export const PRICE = anyOf(
-  /\d ?[십백천만]* ?원|\d ?만(?![가-힣])|[십백]만 ?원|(분양가|판매가|가격|책임비|마리 ?당)[은는 :]*\d/,
-  /[$₩€£] ?\d|\dk? ?(won|krw|usd|dollars|bucks)\b|\d{3}k\b|\d\$|\b(price|asking)[ :]*\d/
+  /\d ?[십백천만]* ?원|\d ?만(?![가-힣])|[일이삼사오육칠팔구십백][천만] ?원|(분양가|판매가|가격|책임비|마리 ?당)[은는 :]*\d/,
+  /[남여]아 ?\d{2,3},? [남여]아 ?\d{2,3}/,
+  /[$₩€£] ?\d|\d(k|m| million)? ?(won|krw|usd|dollars|bucks)\b|\d{3}k\b|\d\$|\b(price|asking)[ :]*\d/
 )
 
 export const CONTACT = anyOf(
-  /01\d[ .-]?\d{3,4}[ .-]?\d{4}|카톡|오픈 ?(채팅|톡)|디엠|쪽지|문의|연락/,
+  /01\d[ .-]?\d{3,4}[ .-]?\d{4}|카톡|오픈 ?(채팅|톡)|톡 ?주|디엠|쪽지|문의|연락/,
   /\b(dm|pm me|whatsapp|kakao\w*|telegram|(call|text|message|contact) (me|us))\b/
 )
 
 export const ANIMAL = anyOf(
   /강아지|고양이|새끼|토끼|햄스터|[자애모]견|[자모]묘|아깽|냥이|댕댕|퍼피|마리|[남여]아|암컷|수컷|개월|혈통|순종/,
-  /[말몰]티|푸들|포메|비숑|치와와|시츄|시바|진[돗도]|리트리버|코기|닥스|스피츠|불독|허스키|랙돌|먼치킨|페르시안|러시안|폴드|[뱅벵]갈/,
+  /[말몰]티|푸들|포메|비숑|치와와|시츄|시바|진[돗도]|리트리버|코기|닥스|스피츠|불독|허스키|콜리|비글|요크|도베르만|사모예드/,
+  /랙돌|먼치킨|페르시안|러시안|폴드|[뱅벵]갈|숏헤어|스핑크스|앵무/,
   /\b(pup(py|pie)?|kitt(en|y|ie)|dog|cat|rabbit|bunn(y|ie)|hamster|litter|(fe)?male|purebred|pedigree)s?\b/,
-  /\b(malt(ese|ipoo)|poodle|pomeranian|bichon|chihuahua|shiba|jindo|retriever|corgi|bulldog|husky|ragdoll|persian|bengal)/
+  /\b(malt(ese|ipoo)|poodle|pomeranian|bichon|chihuahua|shiba|jindo|retriever|corgi|bulldog|husky)/,
+  /\b(frenchie|yorkie|beagle|collie|dachshund|labrador|samoyed|ragdoll|persian|bengal|sphynx|parrot)/
 )
 
 /** An advertisement's heading, which has no verb: 푸들 분양, #강아지판매. */

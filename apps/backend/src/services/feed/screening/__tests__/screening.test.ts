@@ -15,6 +15,8 @@ const texts = {
     불이 꺼져 있었어요 | 다친 놈이 밥은 잘 먹어요 | 오줌싸개 | 안개같은 털 | 매일 땅을 팝니다
     펫샵에서 50만원에 판매되던 강아지예요 | 이 강아지 간식 어디서 팔아요? | 고양이 병원비 30만원, 문의는 병원에
     강아지를 찾습니다. 사례금 50만원. 010-4551-7175 | 응급처치를 받았어요
+    겨울이 닥쳐 오네요 | 죽어라 짖어요 | 목욕을 죽어라 싫어해요 | 밤길 조심하세요 | 강아지 사료 최저가 어디예요
+    주둥이 닫아 주고 약을 먹여요 | 고양이 두 마리 3개월이에요 | 강아지 미용 가격 문의드려요 | 고양이 중성화 가격 문의해 봤어요
     My shitzu and my pussycat | Her anal glands are fine | Sex: female | A cocker with prick ears
     She is not for sale! | He was for sale in a pet shop | The adoption fee is $50, call me about the dog
     Scunthorpe class assistant | A spayed bitch | Shot on a Galaxy A55
