@@ -2,6 +2,8 @@ import { inFeed, joinFeed } from '@adoption/backend/__tests__/support/feed'
 import { OPERATOR_TOKEN } from '@adoption/backend/__tests__/support/server'
 import {
   comments,
+  expectHeart,
+  heart,
   openFeedAsMember,
   openPost,
   photoFiles,
@@ -93,4 +95,17 @@ test('a refusal names its cause and keeps the draft', async ({ page, server }) =
   await operatorOf(server).call('PUT', `/operator/suspensions/${mina.id}`)
   await sendComment(page, 'Sorry')
   await expect(page.getByText('Your account is suspended')).toBeVisible()
+})
+
+test("a suspended member's like is refused, and the post stays in the feed", async ({
+  page,
+  server,
+}) => {
+  await postByAnother(server)
+  const mina = await openFeedAsMember(page, server)
+  await operatorOf(server).call('PUT', `/operator/suspensions/${mina.id}`)
+
+  await heart(page).click()
+  await expect(page.getByText('Your account is suspended')).toBeVisible()
+  await expectHeart(page, /^Like, 0/)
 })

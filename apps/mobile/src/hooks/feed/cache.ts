@@ -5,7 +5,7 @@ import {
   type InfiniteData,
   type QueryKey,
 } from '@tanstack/react-query'
-import { failureCode, request } from '@/lib/network/api'
+import { failureCause, request } from '@/lib/network/api'
 import { queryClient } from '@/lib/cache/query-client'
 import { useSession } from '@/store/account/session'
 import { revise } from '../../lib/cache/revise'
@@ -101,7 +101,7 @@ export function unlistPost(id: string) {
 /** Any call on a post can be the first to learn that it is gone, or under review. */
 export const onPost = <Answer>(id: string, call: Promise<Answer>) =>
   call.catch((error: unknown) => {
-    if (['not_found', 'forbidden'].includes(failureCode(error))) {
+    if (['not_found', 'under_review'].includes(failureCause(error))) {
       unlistPost(id)
       // Its author still has one that is under review.
       void queryClient.invalidateQueries(postLists.own)
