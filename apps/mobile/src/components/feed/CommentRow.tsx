@@ -4,8 +4,9 @@ import Ban from 'lucide-react-native/icons/ban'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import Flag from 'lucide-react-native/icons/flag'
 import Trash from 'lucide-react-native/icons/trash'
+import X from 'lucide-react-native/icons/x'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import { IconButton } from '@/components/ui/IconButton'
 import { Text } from '@/components/ui/Text'
 import { TextButton } from '@/components/ui/TextButton'
@@ -16,7 +17,7 @@ import { useOnline } from '@/hooks/network/use-online'
 import { confirm } from '@/store/ui/confirmation'
 import { useMember } from '@/store/account/session'
 import { showFailure } from '@/store/ui/toast'
-import { spacing } from '@/theme'
+import { makeStyles, spacing } from '@/theme'
 import { Byline } from './Byline'
 
 interface Props {
@@ -27,6 +28,7 @@ interface Props {
 
 export function CommentRow({ comment, post, onReport }: Props) {
   const { t } = useTranslation()
+  const styles = useStyles()
   const memberId = useMember()?.id
   const disabled = !useOnline()
   const requireMember = useRequireMember()
@@ -49,7 +51,7 @@ export function CommentRow({ comment, post, onReport }: Props) {
   }
 
   return (
-    <View testID="comment" style={styles.row}>
+    <View testID="comment" style={[styles.row, expanded && styles.expanded]}>
       <View style={styles.words}>
         {expanded ? (
           <View style={styles.options}>
@@ -80,7 +82,7 @@ export function CommentRow({ comment, post, onReport }: Props) {
         <IconButton color="textSecondary" {...removal} />
       ) : (
         <IconButton
-          icon={Ellipsis}
+          icon={expanded ? X : Ellipsis}
           color="textSecondary"
           label={t('feed.comments.more', { name })}
           aria-expanded={expanded}
@@ -91,8 +93,9 @@ export function CommentRow({ comment, post, onReport }: Props) {
   )
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(colors => ({
   row: { flexDirection: 'row', padding: spacing.sm, paddingLeft: spacing.lg },
+  expanded: { backgroundColor: colors.card },
   words: { flex: 1, paddingRight: spacing.sm },
   options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
-})
+}))
