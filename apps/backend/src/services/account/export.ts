@@ -3,7 +3,7 @@ import type { Context } from '../context'
 import { memberData } from './member-data'
 
 /** Returns how to read all of a member's data, as of one instant. */
-export function createExport({ database, db, now }: Context) {
+export function createExport({ database, db, now, publicUrl }: Context) {
   const limiter = createLimiter(database, 'exports', 20)
 
   return async function exportData(memberId: string) {
@@ -12,7 +12,11 @@ export function createExport({ database, db, now }: Context) {
     await db.transaction(
       async tx => {
         for (const [kind, { table, fields, of }] of Object.entries(memberData)) {
-          data[kind] = await tx.select(fields).from(table).where(of(memberId))
+          data[kind] = await tx
+            .select(fields)
+            .from(table)
+            .where(of(memberId))
+            .execute({ publicUrl })
         }
       },
       { isolationLevel: 'repeatable read', accessMode: 'read only' }

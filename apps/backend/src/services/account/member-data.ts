@@ -39,7 +39,7 @@ function rowsBy(column: PgColumn, { through, omit = [], add }: Options = {}) {
   }
 }
 
-const photoUrl = sql`'/media/' || case
+const photoUrl = sql`${sql.placeholder('publicUrl')}::text || '/media/' || case
   when withheld or (select hidden from posts where posts.id = uploads.post_id)
   then review_id else id end`
 

@@ -7,8 +7,7 @@ import { isPostBlocked } from './blocks'
 export const noSuchPost = () => new ApiError('not_found', 'No such post')
 
 /** The posts in a reader's feed. */
-export const shownTo = (viewerId?: string) =>
-  and(not(posts.hidden), not(isPostBlocked(viewerId)))
+export const shownTo = (viewerId?: string) => and(not(posts.hidden), not(isPostBlocked(viewerId)))
 
 /** A hidden post is there only for its author. */
 export const visibleTo = (viewerId?: string) =>

@@ -15,7 +15,7 @@ export const en = {
   wishlistTaps:
     'When you last added or removed each heart, so that your latest tap wins on every device.',
   notes:
-    'Your private notes and steps on animals, with when you made them and which of your devices edited them. No other member sees them.',
+    'Your private notes and steps on animals, with when you made them and which of your devices edited them. No other member sees them. Deleting a note erases its words, but not which animal had one.',
   subscriptions:
     'The alerts that you set up, each with its search: the places, traits and words that it looks for.',
   alertPrefs:
@@ -29,7 +29,8 @@ export const en = {
     'The photos that you upload, without their location or camera details. One that you do not post is deleted after a day.',
   comments: 'Your comments, and when you wrote them.',
   likes: 'The posts that you liked.',
-  reports: 'The posts and comments that you reported, why and when, for the operator to review.',
+  reports:
+    'The posts and comments that you reported, why and when, for the operator to review. A report of a post that stays up is kept after the review, so that it does not count twice.',
   blocks: 'The members that you blocked, and when. They are not told.',
 }
 
@@ -47,7 +48,7 @@ export const ko: typeof en = {
     '관심 동물 변경 기록: 동물별로 마지막에 등록하거나 해제한 기기(무작위 번호)와 일시. 늦게 오거나 중복된 요청을 가려내는 데 씁니다.',
   wishlistTaps: '하트를 마지막으로 누른 일시: 여러 기기에서 가장 최근 선택을 반영하는 데 씁니다.',
   notes:
-    '메모: 동물별로 남긴 메모와 진행 단계, 작성 일시, 수정한 기기(무작위 번호). 다른 회원에게 공개하지 않습니다.',
+    '메모: 동물별로 남긴 메모와 진행 단계, 작성 일시, 수정한 기기(무작위 번호). 다른 회원에게 공개하지 않습니다. 메모를 지우면 내용은 삭제되지만, 어느 동물에 메모했는지는 남습니다.',
   subscriptions: '알림 조건: 알림으로 등록한 검색 조건(지역, 동물의 특징, 검색어)',
   alertPrefs: '알림 설정: 알림 및 메일 수신 여부, 메일 발송 기록, 수신 거부 링크의 키',
   notifications: '받은 알림: 최근 90일 동안의 알림과 읽음 여부',
@@ -58,6 +59,7 @@ export const ko: typeof en = {
     '올린 사진: 촬영 위치와 카메라 정보는 지우고 저장합니다. 게시하지 않은 사진은 하루 뒤에 삭제합니다.',
   comments: '댓글: 내용과 작성 일시',
   likes: '좋아요: 좋아요를 누른 게시물',
-  reports: '신고: 신고한 게시물과 댓글, 사유, 일시. 운영자가 검토하는 데 씁니다.',
+  reports:
+    '신고: 신고한 게시물과 댓글, 사유, 일시. 운영자가 검토하는 데 씁니다. 게시물이 유지되면 같은 신고를 두 번 세지 않도록 검토 뒤에도 보관합니다.',
   blocks: '차단: 차단한 회원과 일시. 상대에게는 알리지 않습니다.',
 }

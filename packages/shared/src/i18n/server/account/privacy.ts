@@ -15,16 +15,18 @@ export const en = {
     {
       title: 'What stays on your device',
       lines: [
-        "You can browse without an account. Saved searches, drafts and a guest's wishlist and notes are stored only on your device.",
-        'Your exact position is never sent to the server. A search sends the places that you chose, and is stored there only if you make it an alert.',
+        "You can browse without an account. Saved and recent searches, the description of a lost pet, the animals that you have looked at, drafts, and a guest's wishlist and notes are stored only on your device. Deleting your account leaves the searches and animals there.",
+        'Your exact position is never sent to the server. A search sends the places, traits and words that you chose, and is stored there only if you make it an alert.',
       ],
     },
     {
       title: 'Who else sees it',
       lines: [
-        'Anyone can see your nickname, posts, photos and comments. Other members never see your e-mail address, wishlist, alerts or reports.',
+        'Anyone can see your nickname, posts, photos and comments. Other members never see your e-mail address, wishlist, notes, alerts, reports or blocks.',
+        'The operator runs the database, and so can read what is stored. A report shows the operator who made it.',
         "The operator's mail service carries the mail that is sent to you.",
         'Kakao, Google or Apple learns that you use this app if you sign in with it.',
+        "Apple or Google issues your phone's push token, and so knows that the app is on it. No alert passes through them.",
         "A shelter's map may come from Apple, Google or another map service, which then sees your network address.",
       ],
     },
@@ -64,16 +66,18 @@ export const ko: typeof en = {
     {
       title: '기기에만 남는 정보',
       lines: [
-        '계정 없이도 동물을 둘러볼 수 있습니다. 저장한 검색 조건, 작성 중인 글, 로그인 전의 관심 동물과 메모는 기기에만 저장됩니다.',
-        '정확한 위치는 서버로 보내지 않습니다. 검색할 때는 선택한 지역만 보내며, 알림으로 등록하지 않으면 서버에 저장하지 않습니다.',
+        '계정 없이도 동물을 둘러볼 수 있습니다. 저장한 검색 조건과 최근 검색어, 잃어버린 동물의 정보, 살펴본 동물, 작성 중인 글, 로그인 전의 관심 동물과 메모는 기기에만 저장됩니다. 검색 기록과 동물 정보는 계정을 삭제해도 기기에 남습니다.',
+        '정확한 위치는 서버로 보내지 않습니다. 검색할 때는 선택한 지역과 특징, 검색어만 보내며, 알림으로 등록하지 않으면 서버에 저장하지 않습니다.',
       ],
     },
     {
       title: '정보를 볼 수 있는 곳',
       lines: [
-        '닉네임, 게시물, 사진, 댓글은 누구나 볼 수 있습니다. 이메일 주소, 관심 동물, 알림, 신고 내역은 다른 회원에게 공개하지 않습니다.',
+        '닉네임, 게시물, 사진, 댓글은 누구나 볼 수 있습니다. 이메일 주소, 관심 동물, 메모, 알림, 신고 및 차단 내역은 다른 회원에게 공개하지 않습니다.',
+        '운영자는 데이터베이스를 관리하므로 저장된 정보를 볼 수 있으며, 신고를 검토할 때 신고한 회원을 확인합니다.',
         '회원에게 보내는 메일은 운영자가 이용하는 메일 서비스를 거칩니다.',
         '카카오, Google, Apple로 로그인하면 해당 회사가 이 앱을 이용한다는 사실을 알게 됩니다.',
+        '푸시 토큰은 Apple이나 Google이 발급하므로 해당 회사가 앱이 설치된 사실을 알게 됩니다. 알림 내용은 이 회사들을 거치지 않습니다.',
         '보호소 지도를 열면 Apple, Google 등 지도를 제공하는 곳에 IP 주소가 전달될 수 있습니다.',
       ],
     },
