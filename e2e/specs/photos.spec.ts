@@ -150,7 +150,8 @@ test('a photo that arrives late shows that it is loading, and moves nothing', as
 }) => {
   const slow = held(await jpeg(400, 1600))
   const animal = await animalWith([slow])
-  await openAnimal(page, animal)
+  // The page's `load` event waits for the photo.
+  await page.goto(`/app/animals/${animal.noticeNo}`, { waitUntil: 'domcontentloaded' })
   const below = () => page.getByText('Notice number', { exact: true }).boundingBox()
   const before = await settled(page, below)
   const spinner = carousel(page).getByTestId('photo-loading')
