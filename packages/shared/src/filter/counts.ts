@@ -29,10 +29,11 @@ export function listCounts(filter: AnimalFilter, tally: Tally) {
   const dimensions = { ...facets, kind: byKind, stage: byStage, withinKm }
 
   function countsOf(field: CountedField) {
+    if (field === 'withinKm' && !filter.near) return []
     const dimension: Dimension = dimensions[field]
     const counts = tally(field, dimension)
     const counted = (value: string) => ({ value, count: counts.get(value) ?? 0 })
-    if (field === 'withinKm') return filter.near ? distances.map(String).map(counted) : []
+    if (field === 'withinKm') return distances.map(String).map(counted)
     if (dimension.values) return dimension.values.map(counted)
     const values = [...new Set([...counts.keys(), ...[filter[field]].flat()])].sort()
     return values.map(counted).sort((a, b) => b.count - a.count)

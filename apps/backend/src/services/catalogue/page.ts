@@ -3,6 +3,7 @@ import { byStage, conditionsOf } from '@adoption/shared/filter'
 import { answerOf } from './answers'
 import { decodeCursor, encodeCursor } from './cursor'
 import { firstOf } from './listing/order'
+import { unionOf } from './listing/rows'
 import { select } from './listing/select'
 import type { ListQuery, Sources } from './sources'
 
@@ -23,8 +24,10 @@ export async function buildPage({ mirror, records, sceneOf }: Sources, query: Li
   const scene = sceneOf({ q, today: after?.today ?? query.today })
 
   const { stage, ...conditions } = conditionsOf(query, scene)
-  const rows = select(listing, scene, Object.values(conditions))
   const { under } = listing.postingsOf(byStage, scene)
+  // Every urgent stage lies within `inCare`, so no other animal needs judging.
+  const counted = unionOf([...new Set(['inCare', query.stage])].map(under))
+  const rows = select(listing, scene, Object.values(conditions), counted)
   const urgent = {
     endsSoon: rows.intersection_size(under('endsSoon')),
     noticeEnded: rows.intersection_size(under('noticeEnded')),

@@ -1,5 +1,5 @@
 import type { Listed, Trait } from '@adoption/shared/filter'
-import { forEachRow, Rows } from './rows'
+import { numbersOf, Rows } from './rows'
 
 /** One trait of every row. Each distinct value is kept once, and a row holds its number. */
 export class Column {
@@ -48,10 +48,10 @@ export class Column {
   /** How many of the rows have each distinct value. */
   countAmong(rows: Rows) {
     const counts = new Uint32Array(this.distinct.length)
-    forEachRow(rows, row => {
+    for (const row of numbersOf(rows)) {
       const code = this.codeAt(row)
       counts[code] = (counts[code] ?? 0) + 1
-    })
+    }
     return counts
   }
 }

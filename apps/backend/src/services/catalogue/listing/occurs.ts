@@ -1,10 +1,12 @@
 import { literalPattern, sharedTexts } from '@adoption/shared/filter'
 import type { Listing } from '.'
+import { numbersOf } from './rows'
 
 /** Whether any animal's text has this word, which is then no slip of the finger. */
 export function occursIn({ rows, texts, columnOf }: Listing, word: string) {
-  for (const row of texts.sift(rows, literalPattern(word))) {
-    if (texts.at(row).includes(word)) return true
-  }
-  return sharedTexts.some(it => columnOf(it).distinct.some(text => String(text).includes(word)))
+  const hasWord = (text: unknown) => String(text).includes(word)
+  return (
+    sharedTexts.some(trait => columnOf(trait).distinct.some(hasWord)) ||
+    numbersOf(texts.sift(rows, literalPattern(word))).some(row => hasWord(texts.at(row)))
+  )
 }

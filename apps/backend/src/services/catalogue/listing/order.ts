@@ -1,66 +1,63 @@
 import { comparePositions, type Position, type Score } from '@adoption/shared'
 import { allTraits } from '@adoption/shared/filter'
 import type { Listing } from '.'
-import { forEachRow, type Rows } from './rows'
+import { numbersOf, type Rows } from './rows'
 
 /** Where a walk has got to, in the order as it stood at a revision. */
 export type Bookmark = Position & { revision: number }
 
 /** Ranks rows as they stood at a revision, so that none crosses a bookmark by changing. */
-function rankerOf(listing: Listing, scores: Score[], revision = Infinity) {
-  const terms = scores.map(({ trait, of }) => {
-    const column = listing.columnOf(trait)
-    const known = new Array<number>(column.distinct.length).fill(NaN)
-    return { column, at: allTraits.indexOf(trait), of, known }
-  })
+function ranksOf(listing: Listing, rows: Int32Array, scores: Score[], revision = Infinity) {
+  const ranks = new Float64Array(rows.length)
   const earlier = listing.codesAsOf(revision)
-
-  return (row: number) => {
-    const codes = earlier.size > 0 ? earlier.get(row) : undefined
-    let rank = 0
-    for (const { column, at, of, known } of terms) {
-      const code = codes?.[at] ?? column.codeAt(row)
+  for (const { trait, of } of scores) {
+    const [column, place] = [listing.columnOf(trait), allTraits.indexOf(trait)]
+    const known = new Float64Array(column.distinct.length).fill(NaN)
+    for (let at = 0; at < rows.length; at++) {
+      const row = rows[at] ?? 0
+      const former = earlier.size > 0 ? earlier.get(row) : undefined
+      const code = former?.[place] ?? column.codeAt(row)
       if (Number.isNaN(known[code])) known[code] = of(column.distinct[code])
-      rank += known[code] ?? 0
+      ranks[at] = (ranks[at] ?? 0) + (known[code] ?? 0)
     }
-    return rank
   }
+  return ranks
+}
+
+/** The highest of the lowest so many ranks above a floor, or infinity if there are fewer. */
+function ceilingOf(ranks: Float64Array, floor: number, count: number) {
+  const lowest = new Array<number>(count).fill(Infinity)
+  let ceiling = Infinity
+  for (const rank of ranks) {
+    if (rank >= ceiling || rank <= floor) continue
+    let at = count - 1
+    for (; at > 0 && rank < (lowest[at - 1] ?? 0); at--) lowest[at] = lowest[at - 1] ?? 0
+    lowest[at] = rank
+    ceiling = lowest[count - 1] ?? 0
+  }
+  return ceiling
 }
 
 /** The first so many of the rows, in order. Only those whose rank earns them a chance are sorted. */
 export function firstOf(
   listing: Listing,
-  rows: Rows,
+  among: Rows,
   scores: Score[],
   count: number,
   after?: Bookmark
 ) {
-  const rankOf = rankerOf(listing, scores, after?.revision)
-  const rowsByRank = new Map<number, number[]>()
-  const bestRanks = new Array<number>(count).fill(Infinity)
+  const rows = numbersOf(among)
+  const ranks = ranksOf(listing, rows, scores, after?.revision)
+  const floor = after?.rank ?? -Infinity
+  const ceiling = ceilingOf(ranks, floor, count)
 
-  function positionOf(row: number, rank: number): Position {
-    const { firstSeen, noticeNo } = listing.labelAt(row)
-    return { rank, firstSeen, noticeNo }
+  const shortlist: Position[] = []
+  for (let at = 0; at < rows.length; at++) {
+    const rank = ranks[at] ?? 0
+    if (rank > ceiling || rank < floor) continue
+    const { firstSeen, noticeNo } = listing.labelAt(rows[at] ?? 0)
+    const position = { rank, firstSeen, noticeNo }
+    if (!after || comparePositions(position, after) > 0) shortlist.push(position)
   }
-
-  function shortlist(row: number, rank: number) {
-    if (rank === after?.rank && comparePositions(positionOf(row, rank), after) <= 0) return
-    const tied = rowsByRank.get(rank)
-    if (tied) tied.push(row)
-    else rowsByRank.set(rank, [row])
-    const at = bestRanks.findLastIndex(best => best <= rank) + 1
-    bestRanks.splice(at, 0, rank)
-    bestRanks.pop()
-  }
-
-  forEachRow(rows, row => {
-    const rank = rankOf(row)
-    if (rank <= (bestRanks[count - 1] ?? 0) && (!after || rank >= after.rank)) shortlist(row, rank)
-  })
-  const best: Position[] = []
-  for (const rank of new Set(bestRanks)) {
-    for (const row of rowsByRank.get(rank) ?? []) best.push(positionOf(row, rank))
-  }
-  return best.sort(comparePositions).slice(0, count)
+  return shortlist.sort(comparePositions).slice(0, count)
 }

@@ -1,5 +1,5 @@
 import type { Column } from './column'
-import { forEachRow, Rows } from './rows'
+import { numbersOf, Rows } from './rows'
 
 /** The rows under each value of one dimension. */
 export function createPostings(
@@ -24,7 +24,7 @@ export function createPostings(
   const add = (row: number) => setsOf(row).forEach(posted => posted.add(row))
   const remove = (row: number) => setsOf(row).forEach(posted => posted.remove(row))
 
-  forEachRow(rows, add)
+  numbersOf(rows).forEach(add)
   for (const posted of byValue.values()) posted.trim()
   return { add, remove, under: (value: string) => byValue.get(value) ?? new Rows() }
 }

@@ -7,18 +7,19 @@ export { Rows }
 export const unionOf = ([first = new Rows(), ...others]: Rows[]) =>
   others.length === 0 ? first : others.reduce((all, rows) => all.union(rows), first.clone())
 
-/** The library's `forEach` finds each bit by counting, where one instruction will do. */
-export function forEachRow({ words }: Rows, visit: (row: number) => void) {
-  for (let at = 0; at < words.length; at++) {
+/** The library's `array` finds each bit by counting, where one instruction will do. */
+export function numbersOf(rows: Rows) {
+  const { words } = rows
+  const numbers = new Int32Array(rows.size())
+  for (let at = 0, found = 0; at < words.length; at++) {
     for (let word = (words[at] ?? 0) | 0; word !== 0; word &= word - 1) {
-      visit(32 * at + 31 - Math.clz32(word & -word))
+      numbers[found++] = 32 * at + 31 - Math.clz32(word & -word)
     }
   }
+  return numbers
 }
 
 export function keepWhere(rows: Rows, isWanted: (row: number) => boolean) {
-  forEachRow(rows, row => {
-    if (!isWanted(row)) rows.remove(row)
-  })
+  for (const row of numbersOf(rows)) if (!isWanted(row)) rows.remove(row)
   return rows
 }
