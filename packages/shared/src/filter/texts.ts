@@ -12,6 +12,8 @@ export const sharedTexts: Trait<string>[] = [
   ({ shelter }) => searchText(shelter.name),
   ({ breed }) => searchText(breed),
   ({ colour, colourEn }) => searchText(colour, colourEn),
+  // Its own text has this too, but a year or a province would have every animal's text read.
+  ({ displayNoticeNo }) => searchText(displayNoticeNo.replace(/\d{3}$/, '')),
 ]
 
 /** The searched text that is one animal's alone. */

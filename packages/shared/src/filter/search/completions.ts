@@ -1,13 +1,14 @@
 import { isHangul, keysOf } from './hangul'
 import type { Lexicon, Piece, Sense } from './lexicon'
 import type { Term } from './reading'
+import { startingLike } from './slips'
 import { either } from './terms'
 
 /** The words that this one could be the start of. Before the last word, only a breed is cut short. */
 export function completionsOf(word: string, lexicon: Lexicon, isLast: boolean) {
   if (/^\d+$/.test(word) || (!isLast && word.length < (isHangul(word) ? 2 : 3))) return []
   const keys = keysOf(word)
-  return [...lexicon.values()].filter(entry =>
+  return startingLike(word, lexicon).filter(entry =>
     isLast ? entry.keys.startsWith(keys) : entry.terms[0]?.breed && entry.spelling.startsWith(word)
   )
 }

@@ -38,7 +38,7 @@ function asBegun(typed: string, clues: Clues) {
 }
 
 function asSlip(typed: string, { lexicon, occurs }: Clues): Piece[] | undefined {
-  const meant = nearestTo(typed, lexicon.values())
+  const meant = nearestTo(typed, lexicon)
   if (!meant || outlineOf(meant).length === 0) return undefined
   // A whole syllable more is the start of another word.
   if (isHangul(typed) && typed.startsWith(meant.spelling)) return undefined

@@ -18,7 +18,7 @@ export interface Sense {
 
 export type Word = readonly [name: string, sense: Sense]
 
-interface Entry extends Sense {
+export interface Entry extends Sense {
   name: string
   spelling: string
   keys: string

@@ -1,5 +1,7 @@
 import leven from 'leven'
 import { isHangul, keysOf } from './hangul'
+import type { Entry, Lexicon } from './lexicon'
+import { remembered } from './remembered'
 
 /** Korean spells a foreign name with either letter of these pairs. */
 const ALIKE = new Map(
@@ -11,6 +13,17 @@ const ALIKE = new Map(
 const soundOf = (keys: string) =>
   keys.replace(/[ㄲㄸㅃㅆㅉㅐㅑㅒㅕㅖㅛㅠ]/g, key => ALIKE.get(key) ?? key)
 
+const shelves = new WeakMap<Lexicon, (sound: string) => Entry[]>()
+
+/** The known words whose first key sounds like this word's. */
+export function startingLike(word: string, lexicon: Lexicon) {
+  const shelfOf =
+    shelves.get(lexicon) ??
+    remembered(sound => [...lexicon.values()].filter(it => soundOf(it.keys.charAt(0)) === sound))
+  shelves.set(lexicon, shelfOf)
+  return shelfOf(soundOf(keysOf(word).charAt(0)))
+}
+
 const sorted = (word: string) => word.split('').sort().join('')
 
 function slipsBetween(typed: string, known: string) {
@@ -19,17 +32,15 @@ function slipsBetween(typed: string, known: string) {
   return edits === 2 && sorted(typed) === sorted(known) ? 1 : edits
 }
 
-/** The nearest of these words that is a slip away, or two if the word is long. The first wins a tie. */
-export function nearestTo<Known extends { keys: string }>(word: string, known: Iterable<Known>) {
+/** The nearest known word that is a slip away, or two if the word is long. The first wins a tie. */
+export function nearestTo(word: string, lexicon: Lexicon) {
   const typed = soundOf(keysOf(word))
   if (typed.length < (isHangul(word) ? 5 : 4) || /[\dㄱ-ㅎ]/.test(word)) return undefined
   let allowed = typed.length < (isHangul(word) ? 10 : 8) ? 1 : 2
-  let nearest: Known | undefined
-  for (const candidate of known) {
+  let nearest: Entry | undefined
+  // People seldom get the first letter wrong, and trusting it spares most comparisons.
+  for (const candidate of startingLike(word, lexicon)) {
     if (Math.abs(candidate.keys.length - typed.length) > allowed) continue
-    // People seldom get the first letter wrong, and trusting it spares most comparisons.
-    const first = candidate.keys.charAt(0)
-    if ((ALIKE.get(first) ?? first) !== typed[0]) continue
     const slips = slipsBetween(typed, soundOf(candidate.keys))
     if (slips <= allowed) [nearest, allowed] = [candidate, slips - 1]
   }

@@ -1,4 +1,4 @@
-import { Rows } from './rows'
+import { Rows, unionOf } from './rows'
 
 const BUCKETS = 509
 /** A letter falls in two buckets, so that a word of one letter is sifted well too. */
@@ -16,12 +16,19 @@ function forEachBucket(text: string, visit: (bucket: number) => void) {
 
 /** What any match must contain. A reading's patterns hold only literals and classes of letters. */
 const literalsOf = (pattern: string) => pattern.split(/\\.|\[.*?\]/)
+/** Those of its classes that name a few letters, and no range. */
+const choicesOf = (pattern: string) => pattern.match(/(?<=(?<!\\)\[)\p{L}+(?=\])/gu) ?? []
 
 /** Each row's own text, with a sieve that spares a search from reading most of them. */
 export function createTextIndex() {
   const texts: string[] = []
   const buckets = Array.from({ length: BUCKETS }, () => new Rows())
   const at = (row: number) => texts[row] ?? ''
+
+  function keepLikely(rows: Rows, literal: string) {
+    forEachBucket(literal, bucket => rows.intersection(buckets[bucket] as Rows))
+    return rows
+  }
 
   return {
     at,
@@ -33,11 +40,11 @@ export function createTextIndex() {
     },
     /** Those of the rows that the pattern may match. */
     sift(rows: Rows, pattern: string) {
-      const needed = new Set<number>()
-      for (const literal of literalsOf(pattern)) forEachBucket(literal, it => needed.add(it))
-      return buckets
-        .filter((_, bucket) => needed.has(bucket))
-        .reduce((left, bucket) => left.intersection(bucket), rows.clone())
+      const likely = literalsOf(pattern).reduce(keepLikely, rows.clone())
+      for (const letters of choicesOf(pattern)) {
+        likely.intersection(unionOf(Array.from(letters, it => keepLikely(likely.clone(), it))))
+      }
+      return likely
     },
   }
 }
