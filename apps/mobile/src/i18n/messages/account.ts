@@ -67,7 +67,7 @@ export const en = {
 
 export const ko: typeof en = {
   profile: '내 프로필',
-  guest: '로그인하지 않았어요',
+  guest: '로그인 없이 둘러보는 중',
   benefits: '로그인하면 관심 동물을 어느 기기에서나 보고, 알림을 받고, 이야기를 나눌 수 있어요.',
   why: {
     wishlist: '관심 동물을 어느 기기에서나 볼 수 있어요',

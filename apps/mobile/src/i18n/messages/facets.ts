@@ -96,7 +96,7 @@ export const ko: typeof en = {
   },
   tag: {
     title: '성격·특징',
-    hint: '보호소 메모에서 읽은 내용이라 빠진 것도 있어요. 하나만 맞아도 보여 드려요.',
+    hint: '보호소 메모에 적힌 내용으로만 찾아요. 하나만 맞아도 보여 드려요.',
     values: {
       gentle: '온순함',
       friendly: '사람 좋아함',
@@ -110,6 +110,6 @@ export const ko: typeof en = {
   },
   breed: { title: '품종', search: '품종 검색' },
   sex: { title: '성별', values: sexes },
-  neutered: { title: '중성화', values: { Y: '중성화함', N: '중성화 안 함', U: '중성화 미상' } },
+  neutered: { title: '중성화', values: { Y: '중성화 완료', N: '중성화 안 함', U: '중성화 미상' } },
   shelter: { title: '보호소', search: '보호소 검색' },
 }

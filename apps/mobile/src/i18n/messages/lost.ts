@@ -47,8 +47,8 @@ export const en = {
 }
 
 export const ko: typeof en = {
-  entry: '잃어버렸나요?',
-  title: '잃어버린 반려동물 찾기',
+  entry: '실종 동물 찾기',
+  title: '실종 동물 찾기',
   intro: {
     title: '보호소에 들어와 있을지도 몰라요',
     action: '반려동물 정보 입력',

@@ -78,7 +78,7 @@ export const ko: typeof en = {
   opening: {
     general: {
       until: '운영 중 · {{time}}까지',
-      from: '지금은 닫았어요 · {{day}} {{time}}에 열어요',
+      from: '지금은 문을 닫았어요 · {{day}} {{time}}에 열어요',
     },
     adoption: {
       until: '운영 중 · 입양 상담은 {{time}}까지',

@@ -15,7 +15,7 @@ export const ko: typeof en = {
   notice: '공고 {{start}} ~ {{end}}',
   sameDayNotice: '공고 {{start}}',
   estimated: '{{text}} (추정)',
-  missing: '국가 목록에서 내려감',
+  missing: '공고 내려감',
   picks_one: '함께 보고 싶은 구조 동물',
   picks_other: '함께 보고 싶은 구조 동물 {{count}}마리',
   search: {
