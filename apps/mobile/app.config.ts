@@ -18,7 +18,7 @@ const linkHosts = server.protocol === 'https:' ? [server.hostname] : undefined
 export default {
   name: english.ios.CFBundleDisplayName,
   slug: 'animal-adoption-listing',
-  version: '0.1.0',
+  version: '0.2.0',
   scheme: 'adoption',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',

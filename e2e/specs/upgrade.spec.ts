@@ -41,6 +41,11 @@ for (const file of globSync('devices-*.json', { cwd: folder })) {
       await expect(cards(page)).toHaveText([/Siamese/])
       await cards(page).click()
       await expect(page.getByText(/^서울-종로-/).first()).toBeVisible()
+
+      if (file === 'devices-0.1.0.json') return
+      await expect(shown(page, 'Ask about the cough').first()).toBeVisible()
+      await page.goto('/app/')
+      await expect(button(page, 'Saved as “For Mum”')).toBeVisible()
     })
 
     test("a member's tabs open with no server, and the queue is sent later", async ({ page }) => {

@@ -1,5 +1,7 @@
 import { existsSync, readFileSync, writeFileSync } from 'node:fs'
-import { join, resolve } from 'node:path'
+import { join } from 'node:path'
+import { populate } from '@adoption/backend/__tests__/support/community'
+import { startTestServer } from '@adoption/backend/__tests__/support/server'
 import { chromium } from '@playwright/test'
 import { launchOptions, phone } from '../browser'
 import { storeAsOnPhone } from './phone-only'
@@ -8,17 +10,13 @@ import { visitAsGuest, visitAsMember } from './visit'
 /** The app saves at most once a second. */
 const SAVED_WITHIN_MS = 2500
 
-const checkout = resolve(process.argv[2] ?? '.')
-const { version } = JSON.parse(readFileSync(join(checkout, 'package.json'), 'utf8'))
+const { version } = JSON.parse(readFileSync('package.json', 'utf8'))
 const file = join(import.meta.dirname, `../../fixtures/devices-${version}.json`)
 if (existsSync(file)) {
   console.error(`Version ${version} is already recorded, in ${file}`)
   process.exit(1)
 }
 
-const support = name => import(join(checkout, `apps/backend/src/__tests__/support/${name}.ts`))
-const { startTestServer } = await support('server')
-const { populate } = await support('community')
 const server = await startTestServer({ standIn: { animals: 12 } })
 const browser = await chromium.launch(launchOptions)
 try {
@@ -40,7 +38,7 @@ try {
     slot: { memberId: author.id, editedId },
     draft: { photos: [photo], text: '쓰다 만 이야기', linkedNoticeNo: animals[0].noticeNo },
   }))
-  await storeAsOnPhone(page, checkout, drafts)
+  await storeAsOnPhone(page, drafts)
 
   const recording = { recordedAt: new Date(), drafts, guest, member: await stored() }
   writeFileSync(file, `${JSON.stringify(recording, null, 2)}\n`, { flag: 'wx' })

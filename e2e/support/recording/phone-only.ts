@@ -1,18 +1,12 @@
-import { globSync } from 'node:fs'
-import { join } from 'node:path'
 import { build } from 'esbuild'
 
-/**
- * Runs a release's own code for what only a phone stores, on the page's storage. Its files are
- * found by name, since releases keep them in different folders.
- */
-export async function storeAsOnPhone(page, checkout, drafts) {
-  const source = join(checkout, 'apps/mobile/src')
-  const files = globSync(['store/**/kept-drafts.ts', 'lib/*/permission.ts'], { cwd: source })
+/** Runs the app's own code for what only a phone stores, on the page's storage. */
+export async function storeAsOnPhone(page, drafts) {
+  const files = ['store/feed/kept-drafts', 'lib/alerts/permission']
   const { outputFiles } = await build({
     stdin: {
       contents: files.map(file => `export * from './${file}'`).join('\n'),
-      resolveDir: source,
+      resolveDir: 'apps/mobile/src',
     },
     external: ['expo-notifications'],
     bundle: true,

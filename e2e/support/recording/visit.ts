@@ -1,7 +1,7 @@
 import { comments, posts } from '../feed'
 import { checkbox } from '../filters'
 import { cards, expect, openTab } from '../fixtures'
-import { button, radio } from '../locators'
+import { button, field, radio } from '../locators'
 import { signInThroughApp } from '../sign-in'
 
 /** Each step leaves something else on the device. `upgrade.spec.ts` looks for all of it. */
@@ -20,8 +20,15 @@ export async function visitAsGuest(page, server) {
   await page.getByRole('button', { name: /^Apply/ }).click()
   await page.getByRole('searchbox').fill('Siamese')
   await expect(cards(page)).toHaveText([/Siamese/, /Siamese/])
+  await button(page, 'Save this search').click()
+  await field(page, 'Name').fill('For Mum')
+  await button(page, 'Save').click()
   await button(cards(page).first(), 'Add to wishlist').click()
   await cards(page).first().click()
+  await button(page, 'Add a note').click()
+  await field(page, 'Note').fill('Ask about the cough')
+  await button(page, 'Save').click()
+  await expect(button(page, 'Edit note')).toBeVisible()
   await page.waitForLoadState('networkidle')
   await button(page, 'Back').click()
 }

@@ -19,7 +19,7 @@ const releases = join(import.meta.dirname, 'releases')
 
 /** A new release reads the stored animals again, with its own word lists. */
 const withoutReadings = (key, value) =>
-  ['breedEn', 'colourEn', 'updatedAt'].includes(key) ? undefined : value
+  ['breedEn', 'colourEn', 'updatedAt', 'digest'].includes(key) ? undefined : value
 
 async function unpack(file, folder) {
   const archive = createReadStream(file).pipe(createBrotliDecompress()).pipe(extract())
