@@ -11,7 +11,15 @@ import { OPERATOR_TOKEN, startTestServer } from './server'
 import { wishlistOf } from './wishlist'
 
 const OPENAPI_FILE = new URL('../../../../../docs/openapi.json', import.meta.url)
-const MEMBER_PATHS = ['/me', '/wishlist', '/notes', '/blocks', '/subscriptions', '/notifications', '/posts']
+const MEMBER_PATHS = [
+  '/me',
+  '/wishlist',
+  '/notes',
+  '/blocks',
+  '/subscriptions',
+  '/notifications',
+  '/posts',
+]
 
 async function saveFolder(folder, file) {
   const archive = pack()
@@ -34,7 +42,9 @@ if (existsSync(release)) {
 const server = await startTestServer({ standIn: { animals: 20 }, postgresUrl: null })
 const { author, animals, post } = await populate(server)
 await wishlistOf(server, author).note(animals[0], { texts: ['기침을 물어보기'], step: 'called' })
-await author.call('POST', '/subscriptions', { filter: { kind: 'dog', size: ['tiny'], q: '말티즈' } })
+await author.call('POST', '/subscriptions', {
+  filter: { kind: 'dog', size: ['tiny'], q: '말티즈' },
+})
 await author.call('PUT', `/blocks/${(await joinFeed(server, { nickname: 'Kim' })).id}`)
 
 const answers = {}
