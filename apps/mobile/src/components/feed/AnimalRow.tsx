@@ -18,7 +18,7 @@ interface Props extends TappableProps {
 export function AnimalRow({ animal: linked, style, ...props }: Props) {
   const [animal = linked] = useCurrent([linked])
   const styles = useStyles()
-  const { breed, status } = useAnimalWords(animal)
+  const { title, status } = useAnimalWords(animal)
   const photo = photosOf(animal)[animal.coverIndex ?? 0]
   return (
     <Tappable shrink={0.02} {...props} style={[styles.row, style]}>
@@ -27,9 +27,9 @@ export function AnimalRow({ animal: linked, style, ...props }: Props) {
         {photo && <PhotoImage photo={photo} size="thumbnail" />}
       </View>
       <View style={styles.words}>
-        <Text variant="smallStrong">{`${breed} · ${status}`}</Text>
+        <Text variant="smallStrong">{title}</Text>
         <Text variant="caption" color="textSecondary">
-          {animal.displayNoticeNo}
+          {`${status} · ${animal.displayNoticeNo}`}
         </Text>
       </View>
       <Icon icon={ChevronRight} color="textSecondary" />
