@@ -9,7 +9,7 @@ test('a double tap on a heart removes one animal', async ({ page, server }) => {
   const account = await openWishlistOf(page, server, await listed(server, 3))
   const { x, y } = await button(cards(page).first(), REMOVE).boundingBox()
   await (await fingersOn(page)).doubleTap([x + 20, y + 20])
-  await radio(page, 'Ending soonest').click()
+  await radio(page, 'Ends first').click()
   await expect(shown(page, 'Removed from your wishlist')).toBeVisible()
   await expect(cards(page)).toHaveCount(2)
   await expect.poll(account.keys).toHaveLength(2)
@@ -57,7 +57,7 @@ test('neither Undo nor the scroll position outlives a sign-out', async ({ page, 
   await button(cards(page).first(), REMOVE).click()
   await expect(async () => {
     await page.mouse.wheel(0, 900)
-    await expect(radio(page, 'Ending soonest')).not.toBeInViewport({ timeout: 200 })
+    await expect(radio(page, 'Ends first')).not.toBeInViewport({ timeout: 200 })
   }).toPass()
   await expect(button(page, 'Undo')).toBeVisible()
   await signOutThroughApp(page)

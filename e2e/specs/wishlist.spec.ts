@@ -174,7 +174,7 @@ test("a guest's cards come up to date with one request, and sort", async ({ page
   expect(await left('Passed away')).toBeLessThan(await left('In care'))
   expect(requests).toEqual([`${server.url}/animals/lookup`])
 
-  await radio(page, 'Ending soonest').click()
+  await radio(page, 'Ends first').click()
   await expect.poll(async () => (await left('Passed away')) > (await left('In care'))).toBe(true)
 })
 

@@ -46,6 +46,8 @@ const useStyles = makeStyles(colors => ({
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: colors.outline,
+    // The browser's focus ring. In the brand's red it would read as an error.
+    outlineColor: colors.text,
     backgroundColor: colors.card,
     color: colors.text,
   },

@@ -96,7 +96,7 @@ export const ko: typeof en = {
   },
   tag: {
     title: '성격·특징',
-    hint: '보호소 메모에 적힌 내용으로만 찾아요. 하나만 맞아도 보여 드려요.',
+    hint: '보호소 메모 기준이에요. 하나만 맞아도 보여 드려요.',
     values: {
       gentle: '온순함',
       friendly: '사람 좋아함',

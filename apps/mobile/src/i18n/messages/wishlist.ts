@@ -14,7 +14,7 @@ export const en = {
     shortened: 'Changed: notice shortened to {{date}}',
   },
   sortBy: 'Sort by',
-  sort: { newest: 'Recent', endingSoon: 'Ending soonest', shelter: 'By shelter' },
+  sort: { newest: 'Recent', endingSoon: 'Ends first', shelter: 'By shelter' },
   clearClosed: 'Clear {{count}} closed',
   cleared_one: 'Cleared {{count}} animal no longer in care',
   cleared_other: 'Cleared {{count}} animals no longer in care',
