@@ -56,7 +56,7 @@ for (const file of globSync('devices-*.json', { cwd: folder })) {
       await expect(cards(page)).toHaveText([/샴/, /샴/])
 
       await openTab(page, '관심 동물')
-      await expect(page.getByText(/^4마리.*변경 1마리/)).toBeVisible()
+      await expect(page.getByText(/^4마리.*변동 1마리/)).toBeVisible()
       await expect(page.getByText('2건 전송 대기 중')).toBeVisible()
       await expect(cards(page).first()).toContainText('샴')
       await openTab(page, /알림/)
