@@ -8,14 +8,17 @@ import { runCommand } from './run-command'
 export const build = (what: 'server' | 'app' | 'all') =>
   runCommand(`npm run --silent build:${what} 1>&2`, [], { shell: true })
 
+// Most tasks have workers of their own. Every suite starts at once, or the longest might start last.
+const halfTheCores = Math.ceil(availableParallelism() / 2)
+const AT_ONCE = { lint: halfTheCores, check: halfTheCores, test: 3 }
+
 /** Runs a group of Wireit tasks side by side, to the last one even if another has failed. */
-export const runTasks = (group: 'lint' | 'test' | 'check') =>
+export const runTasks = (group: keyof typeof AT_ONCE) =>
   runCommand(`npm run --silent ${group}:all`, [], {
     shell: true,
     env: {
       WIREIT_LOGGER: 'simple',
       WIREIT_FAILURES: 'continue',
-      // Most tasks have workers of their own.
-      WIREIT_PARALLEL: process.env.WIREIT_PARALLEL ?? String(Math.ceil(availableParallelism() / 2)),
+      WIREIT_PARALLEL: String(AT_ONCE[group]),
     },
   })
