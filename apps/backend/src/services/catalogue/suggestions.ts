@@ -19,6 +19,7 @@ export function listSuggestions({ mirror, names, sceneOf }: Sources, query: Date
 
   const items: Suggestion[] = []
   for (const { facet, value, rest } of candidates) {
+    if (query[facet]?.some(chosen => chosen === value)) continue
     const count = countsBeside(rest)(facet).get(value)
     if (count) items.push({ facet, value, count, rest, ...names.nameOf(facet, value) })
     if (items.length === MAX_SUGGESTIONS) break

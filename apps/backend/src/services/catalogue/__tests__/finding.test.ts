@@ -114,6 +114,13 @@ test.each([
   }
 })
 
+test('a value that is already chosen is not suggested', async () => {
+  const offered = async more =>
+    (await ask(server, '/suggestions', { q: 'whi', ...more })).items.map(({ value }) => value)
+  expect(await offered()).toContain('white')
+  expect(await offered({ colour: 'white' })).not.toContain('white')
+})
+
 test.each([
   ['colour=white&colour=pink', 'invalid_request', /colour.*pink/],
   ['breed=dragon', 'invalid_request', /breed.*dragon/],
