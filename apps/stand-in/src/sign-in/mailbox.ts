@@ -26,12 +26,13 @@ export async function startMailbox(now: () => Date) {
   const messages: Message[] = []
   const read = new WeakSet<Message>()
   const arrivals = new EventEmitter().setMaxListeners(0)
-  const unknown = new Set<string>()
+  const refused = new Map<string, 'address' | 'message'>()
   let down = false
 
   async function receive(stream: Readable, recipients: string[]) {
     const { simpleParser } = await import('mailparser')
     const { subject = '', text = '', headerLines } = await simpleParser(stream)
+    if (recipients.some(to => refused.has(to))) throw refusal(554, 'Rejected as spam')
     const headers = Object.fromEntries(
       headerLines.map(({ key, line }) => [key, line.replace(/^[^:]+:\s*|\r?\n/g, '')])
     )
@@ -51,7 +52,7 @@ export async function startMailbox(now: () => Date) {
     closeTimeout: 1,
     onConnect: (_session, done) => done(down ? refusal(421, 'Service not available') : undefined),
     onRcptTo: ({ address }, _session, done) =>
-      done(unknown.has(address) ? refusal(550, `No mailbox ${address}`) : undefined),
+      done(refused.get(address) === 'address' ? refusal(550, `No mailbox ${address}`) : undefined),
     onData(stream, { envelope }, done) {
       const recipients = envelope.rcptTo.map(({ address }) => address.toLowerCase())
       receive(stream, recipients).then(() => done(), done)
@@ -94,8 +95,9 @@ export async function startMailbox(now: () => Date) {
       messages,
       codeFor,
       setDown: (isDown: boolean) => void (down = isDown),
-      /** Answers 550 to this recipient from now on. */
-      refuse: (address: string) => void unknown.add(address),
+      /** From now on refuses this recipient, or each message to it once it is sent. */
+      refuse: (address: string, what: 'address' | 'message' = 'address') =>
+        void refused.set(address, what),
     },
     routes,
     close: () => new Promise<void>(resolve => smtp.close(resolve)),

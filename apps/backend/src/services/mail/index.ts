@@ -5,8 +5,8 @@ import type { Context } from '../context'
 const TIMEOUT_MS = 8000
 
 export class MailFailure extends ApiError {
-  /** `recipientStatus` is the SMTP code, where the server is up and turned down this one address. */
-  constructor(readonly recipientStatus?: number) {
+  /** `refusal` is the SMTP code, where the server is up and turned down this address or message. */
+  constructor(readonly refusal?: number) {
     super('mail_failed', 'The mail server did not take the message')
   }
 }
@@ -30,7 +30,8 @@ export function createMailer({ config, log, publicUrl }: Context) {
       // The error's text may quote the address, which the log must not hold.
       const { code: reason, command, responseCode } = error as Record<string, unknown>
       log.error({ reason, command, responseCode }, 'Could not send a mail')
-      throw new MailFailure(command === 'RCPT TO' ? Number(responseCode) : undefined)
+      const isAboutThisMail = command === 'RCPT TO' || command === 'DATA'
+      throw new MailFailure(isAboutThisMail ? Number(responseCode) : undefined)
     }
   }
 

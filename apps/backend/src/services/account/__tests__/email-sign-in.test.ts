@@ -185,7 +185,7 @@ describe('asking for codes', () => {
   it('tells a refused recipient from an outage, and logs no address', async () => {
     server.standIn.mailbox.refuse('nobody@example.com')
     const sending = server.services.mailer.send({ to: 'nobody@example.com', text: 'Hello' })
-    await expect(sending).rejects.toMatchObject({ code: 'mail_failed', recipientStatus: 550 })
+    await expect(sending).rejects.toMatchObject({ code: 'mail_failed', refusal: 550 })
     expect(logLines.join()).not.toContain('nobody@')
   })
 

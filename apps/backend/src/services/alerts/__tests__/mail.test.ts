@@ -145,20 +145,23 @@ test('a mail server that is down delays mail, also over a restart, and nothing e
   expect(numbersIn(await latestOf(1, member))).toEqual(arrived)
 })
 
-test('a message that is refused for good is given up, and holds up no other', async () => {
-  const [bouncing, other] = [await reader(), await reader()]
-  server.standIn.mailbox.refuse(bouncing.email)
-  await admit()
-  await latestOf(1, other)
-  const owed = () =>
-    server.services.context.database.executeSql(
-      'select from alert_prefs join notifications using (user_id) where user_id = $1 and round > mailed_through',
-      [bouncing.id]
-    )
-  await expect.poll(owed, PATIENTLY).toMatchObject({ rows: [] })
-  expect(lettersTo(bouncing)).toEqual([])
-  expect(await bouncing.inbox()).toHaveLength(1)
-})
+test.each(['address', 'message'])(
+  'a letter whose %s is refused for good is given up, and holds up no other',
+  async what => {
+    const [bouncing, other] = [await reader(), await reader()]
+    server.standIn.mailbox.refuse(bouncing.email, what)
+    await admit()
+    await latestOf(1, other)
+    const owed = () =>
+      server.services.context.database.executeSql(
+        'select from alert_prefs join notifications using (user_id) where user_id = $1 and round > mailed_through',
+        [bouncing.id]
+      )
+    await expect.poll(owed, PATIENTLY).toMatchObject({ rows: [] })
+    expect(lettersTo(bouncing)).toEqual([])
+    expect(await bouncing.inbox()).toHaveLength(1)
+  }
+)
 
 test('mail is refused to a member with no address, and on a server that sends none', async () => {
   const member = await subscriber(server, '서울특별시')

@@ -16,7 +16,7 @@ const LETTERS_AT_ONCE = 5
 const { userId, mailedThrough, unsubscribeToken } = alertPrefs
 
 const isRefusedForGood = (error: unknown) =>
-  error instanceof MailFailure && Number(error.recipientStatus) >= 500
+  error instanceof MailFailure && Number(error.refusal) >= 500
 
 /** Sends each member who wants mail one letter, of all that is unread since their last. */
 export async function mailRounds(context: Context, mailer: Mailer, catalogue: Catalogue) {
