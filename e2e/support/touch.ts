@@ -5,8 +5,7 @@ const PINCH_STEPS = 32
 const between = ([x1, y1], [x2, y2], share) => [x1 + (x2 - x1) * share, y1 + (y2 - y1) * share]
 
 /** A locator's click waits by itself for the spot of the last tap. Input by coordinates needs this. */
-export const unguarded = page =>
-  page.getByTestId('tap-guard').first().waitFor({ state: 'detached' })
+const unguarded = page => page.getByTestId('tap-guard').first().waitFor({ state: 'detached' })
 
 /** Real touch events, through the DevTools protocol. A point is `[x, y]`. */
 export async function fingersOn(page) {
