@@ -236,7 +236,7 @@ test('offline, photos already seen work, and the rest come on reconnecting', asy
   animalWith,
 }) => {
   const animal = await animalWith([photo, photo, photo])
-  const viewerCode = page.waitForResponse(/PhotoViewerScreen/)
+  const viewerCode = page.waitForResponse(/\/later-/)
   await openAnimal(page, animal)
   await expectShown(carousel(page), animal.imageUrls[1])
   await (await viewerCode).finished()
