@@ -54,7 +54,8 @@ export const cacheSaved = (page, text) =>
   )
 
 export async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze()
+  // The other mode opens a second page each time, for frames that the app does not have.
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze()
   expect(
     violations.map(({ id, nodes }) => [id, nodes.map(node => node.html.slice(0, 200))])
   ).toEqual([])
