@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util'
+
 const UPPER_BOUNDS = ['maximum', 'maxLength', 'maxItems']
 const LOWER_BOUNDS = ['minimum', 'exclusiveMinimum', 'minLength', 'minItems']
 
@@ -18,7 +20,7 @@ export function narrowings(was, is, path) {
     ...LOWER_BOUNDS.filter(key => is[key] > (was[key] ?? -Infinity)),
     ...(is.required ?? []).filter(name => !was.required?.includes(name)),
   ]
-  if ('default' in was && is.default !== was.default) broken.push('default')
+  if ('default' in was && !isDeepStrictEqual(is.default, was.default)) broken.push('default')
   if (choicesOf(is) && !choicesOf(was)?.every(value => choicesOf(is).includes(value))) {
     broken.push('choices')
   }

@@ -1,4 +1,5 @@
 import { addDays, koreaDay } from '@adoption/shared'
+import { ne } from 'drizzle-orm'
 import pg from 'pg'
 import { expect, onTestFinished, test } from 'vitest'
 import {
@@ -29,13 +30,14 @@ async function isBlocking(client) {
 }
 
 /** Spawns a server, lets it run into a lock that this statement holds, and kills it there. */
-async function killAtLock(server, ...statement) {
+async function killAtLock(server, statement, isFarEnough = () => true) {
   const holder = new pg.Client(server.settings.DATABASE_URL)
   await holder.connect()
   await holder.query('begin')
-  await holder.query(...statement)
+  await holder.query(statement)
   const doomed = await server.spawnAnother()
   await expect.poll(() => isBlocking(holder), PATIENTLY).toBe(true)
+  await expect.poll(isFarEnough, PATIENTLY).toBeTruthy()
   await doomed.kill()
   await holder.end()
 }
@@ -83,10 +85,13 @@ test('kill -9 in the middle of writing a fan-out neither loses nor doubles an al
   const middle = admit(1, '부산광역시 해운대구')
   const after = admit(100)
 
-  await killAtLock(server, 'select from users where id = $1 for update', [busan.id])
-  // Some members' rows were written, and nobody was told.
   const { db } = server.services.context
-  const [written] = await db.select().from(notifications).limit(1)
+  const rowOfClone = async () =>
+    (await db.select().from(notifications).where(ne(notifications.userId, seoul.id)).limit(1))[0]
+  const lockBusan = { text: 'select from users where id = $1 for update', values: [busan.id] }
+  await killAtLock(server, lockBusan, rowOfClone)
+  // Some members' rows were written, and nobody was told.
+  const written = await rowOfClone()
   const itsNews = () => server.services.alerts.inbox.news(written.userId)
   expect(await itsNews()).toMatchObject({ count: 0 })
   expect([await seoul.inbox(), await busan.inbox()]).toEqual([[], []])
