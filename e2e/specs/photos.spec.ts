@@ -178,7 +178,10 @@ test("a recycled card never shows another animal's photo", async ({ page, server
   await page.mouse.wheel(0, 4000)
   await expect(page.locator('[data-used]').filter({ hasText: items[11].breed })).toBeAttached()
   const shown = await cards(page).evaluateAll(all =>
-    all.map(card => [card.textContent, [...card.querySelectorAll('img')].map(image => image.src)])
+    all.map(card => [
+      card.textContent,
+      [...card.querySelectorAll('img[src]')].map(image => image.src),
+    ])
   )
   for (const [text, sources] of shown) {
     const [own] = items.find(({ breed }) => text.includes(breed)).imageUrls

@@ -1,6 +1,6 @@
 import { startTestServer } from '@adoption/backend/__tests__/support/server'
-import AxeBuilder from '@axe-core/playwright'
 import { test as base, expect } from '@playwright/test'
+import axe from 'axe-core'
 
 export { expect }
 
@@ -54,8 +54,10 @@ export const cacheSaved = (page, text) =>
   )
 
 export async function expectAccessible(page) {
-  // The other mode opens a second page each time, for frames that the app does not have.
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze()
+  if (await page.evaluate('!window.axe')) await page.evaluate(axe.source)
+  const violations = await page.evaluate(
+    async () => (await window.axe.run({ resultTypes: ['violations'] })).violations
+  )
   expect(
     violations.map(({ id, nodes }) => [id, nodes.map(node => node.html.slice(0, 200))])
   ).toEqual([])

@@ -9,6 +9,7 @@ import { watchConnection } from './lib/network/watch-connection'
 import { limitPoster } from './lib/sharing/poster'
 import { RootNavigator } from '@/navigation/RootNavigator'
 import { AnimalEffects } from '@/providers/AnimalEffects'
+import { AtlasProvider } from '@/providers/AtlasProvider'
 import { CrashBoundary } from '@/providers/CrashBoundary'
 import { QueryProvider } from '@/providers/QueryProvider'
 import { RestoreGate } from '@/providers/RestoreGate'
@@ -34,7 +35,9 @@ export function App() {
           <WishlistEffects />
           <RestoreGate>
             <CrashBoundary>
-              <RootNavigator />
+              <AtlasProvider>
+                <RootNavigator />
+              </AtlasProvider>
             </CrashBoundary>
             <AnimalEffects />
           </RestoreGate>

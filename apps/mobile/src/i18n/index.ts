@@ -1,7 +1,8 @@
 import type { Language } from '@adoption/shared'
 import { animalMessages, createI18n } from '@adoption/shared/i18n'
 import { getLocales } from 'expo-localization'
-import { setI18n, useTranslation } from 'react-i18next'
+import { setI18n } from 'react-i18next'
+import { create } from 'zustand'
 import { failureCause } from '@/lib/network/api'
 import { catalogue } from './catalogue'
 import { markLanguage } from './mark-language'
@@ -28,9 +29,8 @@ i18n.on('languageChanged', markLanguage)
 
 export const currentLanguage = () => asLanguage(i18n.language)
 
-export function useLanguage() {
-  return asLanguage(useTranslation().i18n.language)
-}
+export const useLanguage = create<Language>(currentLanguage)
+i18n.on('languageChanged', () => useLanguage.setState(currentLanguage()))
 
 /** Any failure, in words for the reader. */
 export const describeFailure = (error: unknown) => i18n.t(`errors.${failureCause(error)}`)

@@ -1,6 +1,7 @@
 import { toQueryString } from '@adoption/shared'
 import { useEffect, useState } from 'react'
 import { useOnline } from '@/hooks/network/use-online'
+import { afterPaint } from '@/lib/platform/after-paint'
 import { loadSearchReader } from '@/store/animal/search-reader'
 import type { Entry } from '@/store/animal/storage/format'
 import { restoreRest } from '@/store/animal/storage/restore'
@@ -23,10 +24,7 @@ export function AnimalEffects() {
   const [stored, setStored] = useState<Map<string, Entry>>()
   const online = useOnline()
 
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => setTimeout(() => void restoreRest().then(setStored)))
-    return () => cancelAnimationFrame(frame)
-  }, [])
+  useEffect(() => afterPaint(() => void restoreRest().then(setStored)), [])
 
   useEffect(() => {
     if (!stored) return

@@ -4,7 +4,8 @@ import { use, useCallback, useMemo, type ReactElement } from 'react'
 import { Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { PullList, type PullListProps } from '@/components/ui/PullList'
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton'
-import { CARD_PHOTO_HEIGHT, spacing } from '@/theme'
+import { useDrawDistance } from '@/hooks/ui/use-draw-distance'
+import { spacing } from '@/theme'
 import { AnimalCard } from './AnimalCard'
 import { CompactCards, photoFrame } from './card/compact'
 import { rowsOf, type Row } from './grid-rows'
@@ -57,6 +58,7 @@ export function AnimalGrid({
   ...props
 }: AnimalGridProps) {
   const columns = useColumns()
+  const drawDistance = useDrawDistance()
   const hasInterlude = Boolean(interlude)
   // FlashList reports the end again for every new array, which would retry a failed page for ever.
   const rows = useMemo(
@@ -84,7 +86,7 @@ export function AnimalGrid({
       keyExtractor={keyOf}
       getItemType={typeOf}
       renderItem={renderItem}
-      drawDistance={2 * CARD_PHOTO_HEIGHT}
+      drawDistance={drawDistance}
       contentContainerStyle={styles.content}
       ListHeaderComponentStyle={styles.header}
       {...dismissingKeyboard}

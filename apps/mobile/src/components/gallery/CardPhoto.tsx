@@ -53,9 +53,14 @@ export function CardPhoto({ animal, bare }: Props) {
       ))}
       <PhotoImage {...loading(cover)} fades waiting={<PhotoLoading photo={cover} kind={kind} />} />
       {count > 1 && !bare && (
-        <View testID="photo-count" style={styles.count}>
-          <Badge icon={Images} label={String(count)} fill="scrim" ink="onScrim" />
-        </View>
+        <Badge
+          testID="photo-count"
+          icon={Images}
+          label={String(count)}
+          fill="scrim"
+          ink="onScrim"
+          style={styles.count}
+        />
       )}
     </>
   )

@@ -1,11 +1,11 @@
-import type { ImageLoadEventData } from 'expo-image'
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react'
 import { useFailed } from '@/hooks/gallery/use-failed'
 import { useOnline } from '@/hooks/network/use-online'
 import { photoUrl, type Photo, type PhotoSize } from '@/lib/gallery/photos'
 import { loadedUrls, substitutesFor } from '@/lib/gallery/substitutes'
 import { reportPhoto } from '@/store/gallery/dead-photos'
-import { PhotoLayer, type LayerProps } from './PhotoLayer'
+import type { LayerProps } from './layer'
+import { PhotoLayer } from './PhotoLayer'
 
 interface Props extends Pick<LayerProps, 'fit' | 'fades' | 'priority' | 'onLoad'> {
   readonly photo: Photo
@@ -37,11 +37,10 @@ export function PhotoImage({ photo, size, waiting, fades, onLoad, onError, ...ma
     if (lost) giveUp()
   }, [lost])
 
-  function show(uri: string, event: ImageLoadEventData) {
+  function show(uri: string) {
     loadedUrls.add(uri)
     reportPhoto(photo, { dead: false })
     setShown(before => (before === wanted ? before : uri))
-    onLoad?.(event)
   }
 
   return (
@@ -53,7 +52,10 @@ export function PhotoImage({ photo, size, waiting, fades, onLoad, onError, ...ma
           {...manner}
           // A preview would hide the substitute, and a fade would outlast it.
           {...(layers.length === 1 && { fades, preview: photo.info?.preview })}
-          onLoad={event => show(uri, event)}
+          onLoad={event => {
+            show(uri)
+            onLoad?.(event)
+          }}
           onError={() => failed.add(uri)}
         />
       ))}

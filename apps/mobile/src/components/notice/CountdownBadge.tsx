@@ -3,7 +3,6 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock'
 import Calendar from 'lucide-react-native/icons/calendar'
 import Hourglass from 'lucide-react-native/icons/hourglass'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
-import { View } from 'react-native'
 import { Badge } from '@/components/ui/Badge'
 import { useCountdown } from '@/hooks/notice/use-countdown'
 
@@ -23,8 +22,13 @@ export function CountdownBadge({ animal, small }: Props) {
   const notice = useCountdown(animal)
   if (!notice) return null
   return (
-    <View accessible role="img" aria-label={notice.spoken}>
-      <Badge large={!small} label={notice.label} {...looks[notice.urgency]} />
-    </View>
+    <Badge
+      accessible
+      role="img"
+      aria-label={notice.spoken}
+      large={!small}
+      label={notice.label}
+      {...looks[notice.urgency]}
+    />
   )
 }

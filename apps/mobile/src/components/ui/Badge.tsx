@@ -1,11 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native'
 import { memo } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, View, type ViewProps } from 'react-native'
 import { radius, spacing, useColors, type ColorName } from '@/theme'
 import { Icon } from './Icon'
 import { Text } from './Text'
 
-interface Props {
+interface Props extends ViewProps {
   readonly label: string
   readonly icon?: LucideIcon
   readonly fill?: ColorName
@@ -19,14 +19,18 @@ export const Badge = memo(function Badge({
   fill = 'muted',
   ink = 'text',
   large,
+  style,
+  ...props
 }: Props) {
   const colors = useColors()
   return (
     <View
+      {...props}
       style={[
         styles.badge,
         large && styles.large,
         { backgroundColor: colors[fill], borderColor: colors[fill === 'card' ? 'border' : fill] },
+        style,
       ]}
     >
       {icon && <Icon icon={icon} size={large ? 16 : 14} color={ink} />}

@@ -1,6 +1,7 @@
 import { useEffect, useState, type ComponentType } from 'react'
 import { useOnline } from '@/hooks/network/use-online'
 import { ApiFailure } from '@/lib/network/api'
+import { afterPaint } from '@/lib/platform/after-paint'
 import { ErrorMessage } from './ErrorMessage'
 
 interface Retry {
@@ -50,8 +51,5 @@ async function loadAll() {
 /** Loads them all once the first screen is drawn, so that they open at once and after going offline. */
 export function usePreload() {
   const online = useOnline()
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => setTimeout(() => void loadAll().catch(() => {})))
-    return () => cancelAnimationFrame(frame)
-  }, [online])
+  useEffect(() => afterPaint(() => void loadAll().catch(() => {})), [online])
 }

@@ -2,6 +2,7 @@ import type { Animal } from '@adoption/shared'
 import Heart from 'lucide-react-native/icons/heart'
 import { use } from 'react'
 import { useTranslation } from 'react-i18next'
+import type { StyleProp, ViewStyle } from 'react-native'
 import { IconButton } from '@/components/ui/IconButton'
 import { MovingView, useBeat } from '@/components/ui/motion'
 import { useIsHearted, wishlist } from '@/store/wishlist'
@@ -11,9 +12,10 @@ interface Props {
   readonly animal: Animal
   /** Over a photo, it needs a disc behind it. */
   readonly onPhoto?: boolean
+  readonly style?: StyleProp<ViewStyle>
 }
 
-export function HeartButton({ animal, onPhoto }: Props) {
+export function HeartButton({ animal, onPhoto, style }: Props) {
   const { t } = useTranslation()
   const hearted = useIsHearted(animal.noticeNo)
   const removeAnimal = use(RemovalContext)
@@ -27,7 +29,7 @@ export function HeartButton({ animal, onPhoto }: Props) {
   }
 
   return (
-    <MovingView style={beating}>
+    <MovingView style={[style, beating]}>
       <IconButton
         icon={Heart}
         label={t(hearted ? 'wishlist.remove' : 'wishlist.add')}

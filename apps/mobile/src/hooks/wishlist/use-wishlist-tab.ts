@@ -1,8 +1,7 @@
 import { useNavigationState } from '@react-navigation/native'
-import { useEffect, useSyncExternalStore } from 'react'
+import { useEffect, useMemo, useSyncExternalStore } from 'react'
 import { AppState } from 'react-native'
-import { useShallow } from 'zustand/shallow'
-import { useCopies, type Copies } from '@/store/animal/copies'
+import { useCopies } from '@/store/animal/copies'
 import { wishlist } from '@/store/wishlist'
 import { markSeen, refreshWishlist } from '@/store/wishlist/animals'
 import { hasChanged, latestFirst } from '@/store/wishlist/core/copies'
@@ -10,8 +9,6 @@ import { notebook } from '@/store/wishlist/notes'
 import { countUnsent } from '@/store/wishlist/unsent'
 
 const ignoreChanges = () => () => {}
-
-const countChanged = () => [...useCopies.getState().values()].filter(hasChanged).length
 
 /** Refreshes when a visit starts, and counts the changes as seen when it ends. */
 function visit() {
@@ -34,10 +31,11 @@ export function useWishlistTab() {
   const { subscribe, getState } = wishlist.store
   const state = useSyncExternalStore(chosen ? subscribe : ignoreChanges, getState)
   const { hearts, lists, loaded, failure } = state
-  const followCopies = chosen ? useCopies.subscribe : ignoreChanges
-  const hearted = useShallow((copies: Copies) => latestFirst(hearts, copies))
-  const animals = useSyncExternalStore(followCopies, () => hearted(useCopies.getState()))
-  const changedCount = useSyncExternalStore(followCopies, countChanged)
+  const copies = useSyncExternalStore(
+    chosen ? useCopies.subscribe : ignoreChanges,
+    useCopies.getState
+  )
+  const animals = useMemo(() => latestFirst(hearts, copies), [hearts, copies])
   const { notes } = useSyncExternalStore(
     chosen ? notebook.store.subscribe : ignoreChanges,
     notebook.store.getState
@@ -45,7 +43,7 @@ export function useWishlistTab() {
 
   return {
     animals,
-    changedCount,
+    changedCount: [...copies.values()].filter(hasChanged).length,
     waitingCount: countUnsent(),
     /** The animals that have a note and no heart. */
     onlyNoted: [...notes.keys()].filter(noticeNo => !hearts.has(noticeNo)),

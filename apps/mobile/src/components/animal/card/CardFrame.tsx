@@ -72,9 +72,7 @@ export function CardFrame({
           {children}
         </View>
       </Tappable>
-      <View style={styles.heart}>
-        <HeartButton animal={animal} onPhoto />
-      </View>
+      <HeartButton animal={animal} onPhoto style={styles.heart} />
       {footer}
     </View>
   )

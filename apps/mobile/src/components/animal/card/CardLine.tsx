@@ -1,4 +1,5 @@
 import { use } from 'react'
+import type { StyleProp, TextStyle } from 'react-native'
 import { Text } from '@/components/ui/Text'
 import type { AnimalWords } from '@/hooks/animal/use-animal-words'
 import type { ColorName } from '@/theme'
@@ -10,6 +11,7 @@ interface Props {
   readonly color?: ColorName
   readonly strong?: boolean
   readonly lines?: number
+  readonly style?: StyleProp<TextStyle>
 }
 
 const VARIANTS = {
@@ -21,12 +23,12 @@ const VARIANTS = {
 export const typeAndBreed = ({ kind, breed }: AnimalWords) =>
   breed.toLowerCase().split(' ').includes(kind.toLowerCase()) ? [breed] : [kind, breed]
 
-export function CardLine({ facts, color = 'textSecondary', strong, lines }: Props) {
+export function CardLine({ facts, color = 'textSecondary', strong, lines, style }: Props) {
   const variant = VARIANTS[use(CompactCards) ? 'compact' : 'large'][strong ? 'strong' : 'plain']
   const text = facts.filter(Boolean).join(' · ')
   if (!text) return null
   return (
-    <Text variant={variant} color={color} numberOfLines={lines}>
+    <Text variant={variant} color={color} numberOfLines={lines} style={style}>
       {text}
     </Text>
   )

@@ -18,9 +18,7 @@ export function CardRecord({ standing, found, children }: Props) {
     <View style={styles.record}>
       <View style={styles.standing}>
         <StatusBadge standing={standing} />
-        <View style={styles.found}>
-          <CardLine facts={[found]} />
-        </View>
+        <CardLine facts={[found]} style={styles.found} />
       </View>
       {children}
     </View>

@@ -10,6 +10,9 @@ const looks = {
   visitPlanned: { fill: 'successTint', ink: 'success' },
 } as const
 
+/** All of a text is laid out, however few of its lines show. */
+const startOf = (text: string) => text.replace(/^(.{120}).+/su, '$1…')
+
 interface Props {
   readonly note: NoteContent
   /** Shortens each text, and sets it smaller. */
@@ -25,7 +28,7 @@ export function NoteSummary({ note: { step, texts }, lines }: Props) {
       {texts.map(text => (
         <View key={text} style={[styles.text, texts.length > 1 && styles.oneOfSeveral]}>
           <Text variant={lines ? 'caption' : 'body'} numberOfLines={lines}>
-            {text}
+            {lines ? startOf(text) : text}
           </Text>
         </View>
       ))}
