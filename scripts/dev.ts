@@ -1,10 +1,9 @@
 import { createServer, type IncomingMessage } from 'node:http'
 import type { Socket } from 'node:net'
-import { context } from 'esbuild'
 import { createProxyServer } from 'httpxy'
-import manifest from '../package.json'
-import { runCommand, runProgram } from './lib/run-command'
-import { serverBundle } from './lib/server-bundle'
+import { runReloadingDemo } from './lib/reloading-demo'
+import { runProgram } from './lib/run-command'
+import { build } from './lib/tasks'
 
 const HOST = '127.0.0.1'
 const port = Number(process.env.PORT ?? 3000)
@@ -22,22 +21,14 @@ createServer((req, res) => void proxy.web(req, res, routeOf(req)).catch(() => re
   })
   .listen(port, HOST)
 
-const bundle = await context(serverBundle)
-await bundle.rebuild()
-await bundle.watch()
+await build('server')
+Object.assign(process.env, { HOST, PORT: serverPort, PUBLIC_URL: `http://${HOST}:${port}` })
+await runReloadingDemo()
 
 const stop = new AbortController()
 process.on('exit', () => stop.abort())
-const { signal } = stop
-const demo = [manifest.bin.adoption, 'demo', ...process.argv.slice(2)]
-await Promise.race([
-  runCommand(process.execPath, ['--watch', '--watch-preserve-output', ...demo], {
-    signal,
-    env: { HOST, PORT: String(serverPort), PUBLIC_URL: `http://${HOST}:${port}` },
-  }),
-  runProgram('expo/bin/cli', ['start', '--port', String(metroPort)], {
-    signal,
-    cwd: 'apps/mobile',
-  }),
-])
+await runProgram('expo/bin/cli', ['start', '--port', String(metroPort)], {
+  signal: stop.signal,
+  cwd: 'apps/mobile',
+})
 process.exit()
