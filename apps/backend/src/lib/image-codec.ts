@@ -8,6 +8,8 @@ const FORMATS = ['jpeg', 'png', 'webp', 'gif']
 /** WebP ends at 16,383 px, and phones' textures sooner. */
 const MAX_HEIGHT = 8192
 const PREVIEW_SIZE = 16
+/** A reader waits for each new photo. The default takes 60% longer, to save 4% of the bytes. */
+const EFFORT = 2
 const QUALITY: Record<PhotoWidth, number> = {
   [photoWidths.thumbnail]: 70,
   [photoWidths.grid]: 70,
@@ -64,7 +66,7 @@ export const encodeImage = (bytes: Buffer, width: PhotoWidth, maxHeight = MAX_HE
   withImage(bytes, image =>
     image
       .resize(width, maxHeight, { fit: 'inside', withoutEnlargement: true })
-      .webp({ quality: QUALITY[width] })
+      .webp({ quality: QUALITY[width], effort: EFFORT })
       .toBuffer()
   )
 

@@ -1,11 +1,15 @@
 import type { Endpoint } from '@adoption/shared'
 import type { Request } from 'express'
+import { z } from 'zod'
 import { ApiError } from '../lib/api-error'
+import { memoise } from '../lib/memoise'
 
 const MAX_CAUSES = 5
 const MAX_NAME_LENGTH = 50
 /** Pages, photos and sign-in callbacks are reached by links, to which other sites add parameters. */
 const LINKED = /^(text\/html|image\/)/
+
+const compiled = memoise((schema: z.ZodType) => z.compile(schema))
 
 const refusal = (causes: string[]) =>
   new ApiError('invalid_request', causes.slice(0, MAX_CAUSES).join('; '))
@@ -28,7 +32,7 @@ export function parseInput(endpoint: Endpoint, req: Request) {
   }
   const input: Record<string, unknown> = {}
   for (const part of ['params', 'query', 'body'] as const) {
-    const result = endpoint[part]?.safeParse(given[part])
+    const result = endpoint[part] && compiled(endpoint[part]).safeParse(given[part])
     if (result?.error) {
       const { issues } = result.error
       throw refusal(issues.map(({ path, message }) => `${path.join('.') || part}: ${message}`))

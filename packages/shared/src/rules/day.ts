@@ -4,8 +4,13 @@ export type Day = string
 const DAY_MS = 86_400_000
 const KOREA_OFFSET_MS = 9 * 3_600_000
 
-// All arithmetic is in UTC, where every day has 24 hours.
-const utcDay = (ms: number): Day => new Date(ms).toISOString().slice(0, 10)
+const digits = (number: number, count: number) => String(number).padStart(count, '0')
+
+/** All arithmetic is in UTC, where every day has 24 hours. `toISOString` takes several times as long. */
+function utcDay(ms: number): Day {
+  const at = new Date(ms)
+  return `${digits(at.getUTCFullYear(), 4)}-${digits(at.getUTCMonth() + 1, 2)}-${digits(at.getUTCDate(), 2)}`
+}
 
 export const addDays = (day: Day, days: number): Day => utcDay(Date.parse(day) + days * DAY_MS)
 

@@ -3,7 +3,7 @@ import { and, eq, gt, sql } from 'drizzle-orm'
 import type { Db } from '../../db/database'
 import { subscriptions } from '../../db/schema/alerts'
 import type { Catalogue } from '../catalogue'
-import { memoise } from '../catalogue/memoise'
+import { memoise } from '../../lib/memoise'
 import { fromStored } from './stored-search'
 
 const MEMBERS_AT_ONCE = 250

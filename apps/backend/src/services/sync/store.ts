@@ -7,22 +7,19 @@ import { firstRow, revisedRow, type AnimalState } from './history'
 import { keyIssuer } from './keys'
 
 const columns = Object.entries(getTableColumns(animals))
-const recordType = sql.raw(columns.map(([, type], at) => `"${at}" ${type.getSQLType()}`).join())
+const recordType = sql.raw(columns.map(([key, type]) => `"${key}" ${type.getSQLType()}`).join())
 const everyColumn = Object.fromEntries(
   columns
     .filter(([, column]) => !column.primary)
     .map(([key, { name }]) => [key, sql.raw(`excluded."${name}"`)])
 )
 
-/** Keyed by position, since the names of the columns would be half of the text. */
-const numbered = (row: AnimalRow) => ({ ...columns.map(([key]) => row[key as keyof AnimalRow]) })
-
 /** The rows travel as one JSON parameter, which is many times quicker than one for each value. */
 const upsert = (tx: Db, rows: AnimalRow[]) =>
   tx
     .insert(animals)
     .select(
-      sql`select * from json_to_recordset(${JSON.stringify(rows.map(numbered))}::text::json) as r(${recordType})`
+      sql`select * from json_to_recordset(${JSON.stringify(rows)}::text::json) as r(${recordType})`
     )
     .onConflictDoUpdate({ target: animals.providerId, set: everyColumn })
 

@@ -66,7 +66,8 @@ export function createWriter(
     counts.added += stored.added.length
     counts.updated += stored.updated.length
     counts.statusChanged += stored.statusChanged.length
-    await catalogue.refresh()
+    // Otherwise the catalogue catches up by itself, while the next batch is stored.
+    if (followUps.length > 0) await catalogue.refresh()
     for (const followUp of followUps) {
       await followUp?.().catch(err => log.error({ err }, 'Could not pass on a change'))
     }

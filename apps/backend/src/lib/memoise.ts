@@ -1,4 +1,4 @@
-/** It never forgets, so it is for the span of one request or one batch. */
+/** It never forgets, so it is for a fixed set of keys, one request or one batch. */
 export function memoise<Key, Value extends object>(make: (key: Key) => Value) {
   const made = new Map<Key, Value>()
   return (key: Key) => {
