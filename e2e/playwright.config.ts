@@ -5,6 +5,7 @@ export default defineConfig({
   testDir: 'specs',
   testIgnore: process.env.CAPTURES_DIR ? [] : '*.captures.spec.ts',
   forbidOnly: Boolean(process.env.CI),
+  fullyParallel: true,
   workers: '50%',
   // Other suites share the cores in CI, so a toast may leave before it is pressed. A retry is reported.
   retries: process.env.CI ? 2 : 0,

@@ -1,4 +1,5 @@
 import { Router } from 'express'
+import { LRUCache } from 'lru-cache'
 import { readdirSync } from 'node:fs'
 import { readFile } from 'node:fs/promises'
 import { join } from 'node:path'
@@ -23,11 +24,19 @@ function openAlbum(folder: string) {
   }
 }
 
+/** The stand-ins of one process mostly invent the same animals. */
+const rendered = new LRUCache<string, Buffer>({ max: 300 })
+
 async function render({ animal, position }: PhotoOwner, name: string) {
   // Loaded late: most stand-ins are never asked for a photo.
   const { default: sharp } = await import('sharp')
-  const picture = sharp(Buffer.from(drawPicture(animal, position, isUprightPhoto(name))))
-  return (isPngPhoto(name) ? picture.png() : picture.jpeg({ quality: 90 })).toBuffer()
+  const drawing = drawPicture(animal, position, isUprightPhoto(name))
+  const picture = sharp(Buffer.from(drawing))
+  const file =
+    rendered.get(name + drawing) ??
+    (await (isPngPhoto(name) ? picture.png() : picture.jpeg({ quality: 90 })).toBuffer())
+  rendered.set(name + drawing, file)
+  return file
 }
 
 export function photoRoutes(gateway: Gateway, register: Register, folder?: string) {

@@ -13,6 +13,9 @@ export const OPERATOR_TOKEN = 'operator-token-for-tests'
 /** As `npm test` has just built it, and as operators run it. */
 export const COMMAND = fileURLToPath(new URL('../../../dist/adoption.js', import.meta.url))
 
+/** Optimising the embedded database's WebAssembly takes longer than a test uses it. */
+const QUICK_START = '--liftoff-only'
+
 /** Its calls answer `{ status, headers, body }`, with a JSON body parsed. */
 function clientOf(url) {
   return async function call(method, path, { token, body, headers } = {}) {
@@ -38,7 +41,7 @@ function clientOf(url) {
 
 /** The `adoption` command as a process of its own, with only these settings. */
 export const spawnCli = (args, env) =>
-  spawn(process.execPath, [COMMAND, ...args], {
+  spawn(process.execPath, [QUICK_START, COMMAND, ...args], {
     env: { PATH: process.env.PATH, ...env },
   })
 
@@ -91,7 +94,7 @@ export async function startTestServer({
   ...options
 }: TestServerOptions = {}) {
   const standIn = await startStandIn({ animals: 60, now: options.now, ...standInOptions })
-  const storage = await createStorage(postgresUrl)
+  const storage = await createStorage(postgresUrl, { migrated: true })
   const settings = {
     ...standIn.settings,
     ...storage.settings,
@@ -132,6 +135,7 @@ export async function startTestServer({
       await storage.remove()
     },
   }
-  if (synced) await server.sync()
+  // The server has begun one by itself.
+  if (synced) await server.services.sync.runIfDue(Infinity)
   return server
 }

@@ -1,6 +1,6 @@
-import { createHash, randomUUID } from 'node:crypto'
-import { existsSync } from 'node:fs'
-import { cp, mkdtemp, readFile, rename, rm } from 'node:fs/promises'
+import { hash, randomUUID } from 'node:crypto'
+import { cpSync, existsSync, readFileSync } from 'node:fs'
+import { mkdtemp, rename, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import pg from 'pg'
@@ -12,16 +12,16 @@ export const temporaryFolder = () => mkdtemp(join(tmpdir(), 'adoption-'))
 // A photo that was being resized may still be written after its server has closed.
 export const removeFolder = folder => rm(folder, { recursive: true, force: true, maxRetries: 10 })
 
-/** Creating an embedded database takes seconds, so tests copy one that is made once. */
+/** Creating and migrating a database takes seconds, so tests copy one that is made once. */
+const TEMPLATE = `adoption_empty_${hash('sha1', readFileSync(join(migrationsFolder, 'meta/_journal.json')))}`
+
+const migrate = async settings => (await openDatabase(settings, createLog('error'))).close()
+
 async function embeddedTemplate() {
-  const journal = await readFile(join(migrationsFolder, 'meta/_journal.json'))
-  const template = join(
-    tmpdir(),
-    `adoption-empty-${createHash('sha1').update(journal).digest('hex')}`
-  )
+  const template = join(tmpdir(), TEMPLATE)
   if (!existsSync(join(template, 'PG_VERSION'))) {
     const draft = await temporaryFolder()
-    await (await openDatabase({ DATA_DIR: draft }, createLog('error'))).close()
+    await migrate({ DATA_DIR: draft })
     // Another worker may have been quicker.
     await rename(join(draft, 'database'), template).catch(() => {})
     await removeFolder(draft)
@@ -29,23 +29,29 @@ async function embeddedTemplate() {
   return template
 }
 
-async function createPostgresDatabase(adminUrl) {
+async function createPostgresDatabase(adminUrl, migrated) {
   const name = `test_${randomUUID().replaceAll('-', '')}`
   async function run(statement) {
     const admin = new pg.Client(adminUrl)
     await admin.connect()
     await admin.query(statement).finally(() => admin.end())
   }
-  await run(`create database ${name}`)
   const url = Object.assign(new URL(adminUrl), { pathname: name }).href
+  const create = template => run(`create database ${name} template ${template}`)
+  await create(migrated ? TEMPLATE : 'template1').catch(async () => {
+    await create('template1')
+    await migrate({ DATABASE_URL: url })
+    // Another worker may have been quicker.
+    await run(`create database ${TEMPLATE} template ${name}`).catch(() => {})
+  })
   return { url, drop: () => run(`drop database ${name} with (force)`) }
 }
 
 /** A data folder and an empty database: in the PostgreSQL at that address, or else embedded. */
-export async function createStorage(postgresUrl) {
+export async function createStorage(postgresUrl, { migrated = false } = {}) {
   const folder = await temporaryFolder()
-  const database = postgresUrl ? await createPostgresDatabase(postgresUrl) : undefined
-  if (!database) await cp(await embeddedTemplate(), join(folder, 'database'), { recursive: true })
+  const database = postgresUrl ? await createPostgresDatabase(postgresUrl, migrated) : undefined
+  if (!database) cpSync(await embeddedTemplate(), join(folder, 'database'), { recursive: true })
   return {
     settings: { DATA_DIR: folder, DATABASE_URL: database?.url },
     async remove() {
