@@ -43,7 +43,7 @@ export async function tourFinding(page, language, stopAt) {
   await press(browse.named.keep)
   await stop('name', field(page, browse.named.name))
   await press(common.save)
-  await page.getByRole('searchbox').fill(province.slice(0, 1))
+  await page.getByRole('searchbox').fill(province.slice(0, -2))
   await stop('suggestions', page.getByRole('group', { name: browse.suggestions }))
   await page.keyboard.press('Enter')
   await press(browse.clearSearch)

@@ -30,6 +30,8 @@ const cutShort = texts =>
 
 const smallerThan = (controls, least) =>
   controls
+    // A card that has left the list since it was found has no size.
+    .filter(control => control.isConnected)
     .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < least)
     .map(control => control.ariaLabel ?? control.textContent)
 
