@@ -17,10 +17,15 @@ export interface Sources {
   shelters: readonly { id: string; name: string }[]
 }
 
+/** As in Dongnae-gu. They are no word of the name. */
+const PLACE_ENDINGS = ['do', 'si', 'gun', 'gu']
+
 const formsOf = remembered(name => {
   const words = tokensOf(name)
   const spelling = runTogether(words.join(''))
-  const laterKeys = words.slice(1).map((_, at) => keysOf(words.slice(at + 1).join('')))
+  const laterKeys = words.flatMap((word, at) =>
+    at === 0 || PLACE_ENDINGS.includes(word) ? [] : keysOf(words.slice(at).join(''))
+  )
   return { spelling, keys: keysOf(spelling), laterKeys, initials: getChoseong(spelling) }
 })
 

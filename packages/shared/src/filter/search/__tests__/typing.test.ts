@@ -42,6 +42,11 @@ test.each([
   expect(suggest(text, { regions, shelters })[0]).toEqual({ facet, value, rest })
 })
 
+test.each(['gu', 'si', 'do'])('%s does not suggest every place that ends so', text => {
+  const places = suggest(text, { regions, shelters }).filter(({ facet }) => facet === 'region')
+  expect(places.filter(({ value }) => !value.toLowerCase().startsWith(text))).toEqual([])
+})
+
 test.each(['', ' ?', 'zzzz', 'no coll'])('%j suggests nothing', text => {
   expect(suggest(text, { regions, shelters })).toEqual([])
 })
