@@ -160,6 +160,16 @@ test('a code can be entered after Back, a relaunch and a failed resend', async (
   await expect(field(page, 'E-mail address')).toHaveValue('')
 })
 
+test('the address of an expired code is offered again after a relaunch', async ({ page }) => {
+  await page.goto('/app/sign-in')
+  await askForCode(page, EMAIL)
+  await expect(field(page, 'Code')).toBeVisible()
+
+  await page.clock.setFixedTime((await page.evaluate(() => Date.now())) + 3_600_000)
+  await page.reload()
+  await expect(field(page, 'E-mail address')).toHaveValue(EMAIL)
+})
+
 test('a nickname changed on another device shows here, also on posts', async ({ page, server }) => {
   const tablet = await joinFeed(server, { email: EMAIL, nickname: 'Mina' })
   await tablet.post()

@@ -2,6 +2,7 @@ import { useIsRestoring } from '@tanstack/react-query'
 import { useEffect, useState, type ReactNode } from 'react'
 import { usePreferences } from '@/store/device/preferences'
 import { restoreBrowsing } from '@/store/browse'
+import { useAwaitedCode } from '@/store/account/awaited-code'
 import { restoreSession } from '@/store/account/session'
 import { restoreFirstScreen } from '@/store/animal/storage/restore'
 
@@ -15,6 +16,7 @@ export function RestoreGate({ children }: { readonly children: ReactNode }) {
       restoreSession(),
       restoreFirstScreen(),
       usePreferences.persist.rehydrate(),
+      useAwaitedCode.persist.rehydrate(),
       restoreBrowsing(),
     ]).then(() => setRestored(true))
   }, [])

@@ -11,6 +11,7 @@ export const useAwaitedCode = create(
     name: 'awaited-code',
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
   })
 )
 
