@@ -24,5 +24,7 @@ module.exports = {
   globalSetup: '<rootDir>/src/__tests__/whole-app/server/global-setup.js',
   // In CI other suites run alongside, and each worker would compile the same modules.
   maxWorkers: process.env.CI ? '25%' : '50%',
+  // An app never ends by itself, so a test may leave one of its timers running.
+  forceExit: true,
   testTimeout: 180_000,
 }

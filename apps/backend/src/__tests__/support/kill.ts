@@ -1,5 +1,5 @@
 import { once } from 'node:events'
-import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises'
+import { setTimeout as sleep } from 'node:timers/promises'
 
 /** For the signal to arrive, and for a system call that was under way to end. */
 const FREEZE_MS = 50
@@ -7,7 +7,7 @@ const FREEZE_MS = 50
 /** `kill -9` at a moment when `isMidway` holds, as is checked while the process stands frozen. */
 export async function killWhile(child, isMidway) {
   while (child.exitCode === null) {
-    await nextTurn()
+    await sleep(1)
     if (!isMidway()) continue
     child.kill('SIGSTOP')
     await sleep(FREEZE_MS)

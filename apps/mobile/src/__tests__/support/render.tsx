@@ -5,13 +5,16 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import '@/i18n'
 import { queryClient } from '@/lib/cache/query-client'
 import { navigationRef } from '@/lib/navigation/ref'
+import { AtlasProvider } from '@/providers/AtlasProvider'
 
 /** Renders inside the providers that the app gives every screen. */
 export const renderInApp = element =>
   render(
     <GestureHandlerRootView>
       <QueryClientProvider client={queryClient}>
-        <NavigationContainer ref={navigationRef}>{element}</NavigationContainer>
+        <AtlasProvider>
+          <NavigationContainer ref={navigationRef}>{element}</NavigationContainer>
+        </AtlasProvider>
       </QueryClientProvider>
     </GestureHandlerRootView>
   )

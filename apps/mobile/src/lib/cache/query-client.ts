@@ -26,7 +26,8 @@ export const queryClient = new QueryClient({
       retry: (failures, error) =>
         failures < 1 && isTemporary(error) && connection.getState().deviceOnline,
     },
-    mutations: { networkMode: 'always', gcTime: 0 },
+    // Not 0, at which one that outlives its screen is looked at in every turn until it settles.
+    mutations: { networkMode: 'always', gcTime: 1000 },
   },
 })
 
