@@ -1,9 +1,14 @@
 import { createServer, type IncomingMessage } from 'node:http'
 import type { Socket } from 'node:net'
+import { parseArgs } from 'node:util'
 import { createProxyServer } from 'httpxy'
 import { runReloadingDemo } from './lib/reloading-demo'
 import { runProgram } from './lib/run-command'
 import { build } from './lib/tasks'
+
+const { values: folders } = parseArgs({
+  options: { captures: { type: 'string' }, photos: { type: 'string' } },
+})
 
 const HOST = '127.0.0.1'
 const port = Number(process.env.PORT ?? 3000)
@@ -23,7 +28,7 @@ createServer((req, res) => void proxy.web(req, res, routeOf(req)).catch(() => re
 
 await build('server')
 Object.assign(process.env, { HOST, PORT: serverPort, PUBLIC_URL: `http://${HOST}:${port}` })
-await runReloadingDemo()
+await runReloadingDemo(folders)
 
 const stop = new AbortController()
 process.on('exit', () => stop.abort())

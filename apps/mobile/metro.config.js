@@ -1,10 +1,17 @@
+const { readdirSync } = require('node:fs')
+const { join } = require('node:path')
 const { getDefaultConfig } = require('expo/metro-config')
 
 const config = getDefaultConfig(__dirname)
 
-// A module runs when it is first used, so a launch waits for none that it does without.
+// A library's module runs on first use, so a launch waits for none that it does without. Some of
+// the app's own set things up at their import, and so cannot wait.
+const source = join(__dirname, 'src')
+const blockList = Object.fromEntries(
+  readdirSync(source, { recursive: true }).map(file => [join(source, file), true])
+)
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: true, inlineRequires: { blockList } },
 })
 
 config.resolver.resolveRequest = (context, name, platform) => {

@@ -13,8 +13,8 @@ const ANIMALS = 600
 const QUIET_MS = 50
 
 /** Only our own code is loaded again. The process, the libraries and the stand-in stay. */
-export async function runReloadingDemo() {
-  const demo = await openDemo({ animals: ANIMALS })
+export async function runReloadingDemo(folders: { captures?: string; photos?: string }) {
+  const demo = await openDemo({ animals: ANIMALS, ...folders })
   const bundler = await context({
     entryPoints: [`${SOURCES.server}/server/index.ts`],
     outfile: BUNDLE,

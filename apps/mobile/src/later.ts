@@ -1,9 +1,5 @@
 // All that the first screen does without, for `onDemand` alone to import. It is one script, since
 // the web build loads at launch whatever two on-demand scripts have in common.
-
-// The web's map joins the preload when this runs, which would else be at its first use.
-import './components/shelter/map/PinMap'
-
 export { SearchPanel } from './components/browse/search/SearchPanel'
 export { ApplySheet } from './components/browse/sheet/ApplySheet'
 export { FilterSheet } from './components/browse/sheet/FilterSheet'

@@ -1,7 +1,6 @@
 import type { Language } from '@adoption/shared'
 import { animalMessages, createI18n } from '@adoption/shared/i18n'
 import { getLocales } from 'expo-localization'
-import { setI18n } from 'react-i18next'
 import { create } from 'zustand'
 import { failureCause } from '@/lib/network/api'
 import { catalogue } from './catalogue'
@@ -23,14 +22,18 @@ const asLanguage = (code: string | null | undefined): Language => (code === 'ko'
 export const deviceLanguage = () => asLanguage(getLocales()[0].languageCode)
 
 export const i18n = createI18n(messages, deviceLanguage())
-setI18n(i18n)
 markLanguage(i18n.language)
 i18n.on('languageChanged', markLanguage)
 
 export const currentLanguage = () => asLanguage(i18n.language)
 
-export const useLanguage = create<Language>(currentLanguage)
-i18n.on('languageChanged', () => useLanguage.setState(currentLanguage()))
+const translation = () => ({ language: currentLanguage(), t: i18n.getFixedT(currentLanguage()) })
+
+/** One listener and one `t` serve every component. react-i18next makes them anew for each. */
+export const useTranslation = create(translation)
+i18n.on('languageChanged', () => useTranslation.setState(translation()))
+
+export const useLanguage = () => useTranslation().language
 
 /** Any failure, in words for the reader. */
 export const describeFailure = (error: unknown) => i18n.t(`errors.${failureCause(error)}`)

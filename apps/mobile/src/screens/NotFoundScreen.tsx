@@ -1,9 +1,9 @@
 import SearchX from 'lucide-react-native/icons/search-x'
-import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 import { BrowseButton } from '@/components/animal/BrowseButton'
 import { Message } from '@/components/ui/Message'
 import { Screen } from '@/components/ui/Screen'
+import { useTranslation } from '@/i18n'
 
 export function NotFoundScreen() {
   const { t } = useTranslation()

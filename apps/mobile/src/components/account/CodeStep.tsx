@@ -1,12 +1,12 @@
 import { CODE_LENGTH, CODE_MINUTES, codeSchema } from '@adoption/shared'
 import { useMutation } from '@tanstack/react-query'
 import Inbox from 'lucide-react-native/icons/inbox'
-import { useTranslation } from 'react-i18next'
 import { Linking, View } from 'react-native'
 import { Button } from '@/components/ui/Button'
 import { Card } from '@/components/ui/Card'
 import { Text } from '@/components/ui/Text'
 import { describeSendFailure, sendCode, signInWithCode } from '@/hooks/account/use-sign-in'
+import { useTranslation } from '@/i18n'
 import { showToast } from '@/store/ui/toast'
 import { FieldForm } from './FieldForm'
 

@@ -6,10 +6,10 @@ import {
   type Profile,
 } from '@adoption/shared'
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Checkbox } from '@/components/ui/Checkbox'
 import { Problem } from '@/components/ui/Problem'
+import { useTranslation } from '@/i18n'
 import { updateProfile } from '@/store/account/profile'
 import { FieldForm } from './FieldForm'
 import { PageLinks } from './PageLinks'

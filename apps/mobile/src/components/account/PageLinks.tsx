@@ -1,8 +1,8 @@
 import { servicePageNames } from '@adoption/shared'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { TextButton } from '@/components/ui/TextButton'
 import { openPage } from '@/hooks/account/open-page'
+import { useTranslation } from '@/i18n'
 import { spacing } from '@/theme'
 
 export function PageLinks() {

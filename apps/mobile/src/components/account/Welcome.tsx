@@ -2,11 +2,11 @@ import Bell from 'lucide-react-native/icons/bell'
 import Heart from 'lucide-react-native/icons/heart'
 import MessagesSquare from 'lucide-react-native/icons/messages-square'
 import PawPrint from 'lucide-react-native/icons/paw-print'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
 import { Note } from '@/components/ui/Note'
 import { Text } from '@/components/ui/Text'
+import { useTranslation } from '@/i18n'
 import { makeStyles, radius, spacing } from '@/theme'
 
 const reasons = [

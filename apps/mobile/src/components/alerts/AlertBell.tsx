@@ -2,9 +2,9 @@ import type { AnimalFilter } from '@adoption/shared'
 import BellPlus from 'lucide-react-native/icons/bell-plus'
 import BellRing from 'lucide-react-native/icons/bell-ring'
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { IconButton } from '@/components/ui/IconButton'
 import { useSearchAlert } from '@/hooks/alerts/use-search-alert'
+import { useTranslation } from '@/i18n'
 import { BellDialog } from './BellDialog'
 
 /** Shows whether a search has an alert, and offers to change that. */

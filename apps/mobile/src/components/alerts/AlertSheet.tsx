@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next'
 import { FilterSheet } from '@/components/browse/sheet'
 import type { AlertDraft } from '@/hooks/alerts/use-subscriptions'
+import { useTranslation } from '@/i18n'
 import { showSection } from '@/store/alerts/section'
 import { SaveAlert } from './SaveAlert'
 

@@ -1,10 +1,10 @@
 import type { AlertPrefs, AlertPrefsChange } from '@adoption/shared'
-import { useTranslation } from 'react-i18next'
 import { Pressable, StyleSheet, Switch } from 'react-native'
 import { Card } from '@/components/ui/Card'
 import { Text } from '@/components/ui/Text'
 import { useSetAlertPrefs } from '@/hooks/alerts/use-alert-settings'
 import { useOnline } from '@/hooks/network/use-online'
+import { useTranslation } from '@/i18n'
 import { spacing, useColors } from '@/theme'
 
 interface Props {

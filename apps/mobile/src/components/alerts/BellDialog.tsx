@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/Button'
 import { Dialog } from '@/components/ui/Dialog'
 import { Problem } from '@/components/ui/Problem'
@@ -6,6 +5,7 @@ import { Text } from '@/components/ui/Text'
 import type { SearchAlert } from '@/hooks/alerts/use-search-alert'
 import { useSearchName } from '@/hooks/alerts/use-search-name'
 import { useOnline } from '@/hooks/network/use-online'
+import { useTranslation } from '@/i18n'
 import { WeeklyEstimate } from './WeeklyEstimate'
 
 interface Props {

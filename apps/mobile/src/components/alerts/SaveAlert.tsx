@@ -1,11 +1,10 @@
 import { searchKey } from '@adoption/shared'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Button } from '@/components/ui/Button'
 import { Problem } from '@/components/ui/Problem'
 import { useSaveSubscription, type AlertDraft } from '@/hooks/alerts/use-subscriptions'
 import { useOnline } from '@/hooks/network/use-online'
-import { describeFailure } from '@/i18n'
+import { describeFailure, useTranslation } from '@/i18n'
 import { spacing, useLargeText } from '@/theme'
 import { WeeklyEstimate } from './WeeklyEstimate'
 

@@ -1,13 +1,13 @@
 import type { Subscription } from '@adoption/shared'
 import Pencil from 'lucide-react-native/icons/pencil'
 import X from 'lucide-react-native/icons/x'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { IconButton } from '@/components/ui/IconButton'
 import { Text } from '@/components/ui/Text'
 import { useSearchName } from '@/hooks/alerts/use-search-name'
 import { useRemoveSubscription } from '@/hooks/alerts/use-subscriptions'
 import { useOnline } from '@/hooks/network/use-online'
+import { useTranslation } from '@/i18n'
 import { makeStyles, spacing } from '@/theme'
 
 interface Props {

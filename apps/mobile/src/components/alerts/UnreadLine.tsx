@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Text } from '@/components/ui/Text'
 import { TextButton } from '@/components/ui/TextButton'
 import { markAllRead } from '@/hooks/alerts/use-inbox'
 import { useUnreadCount } from '@/hooks/alerts/use-unread-count'
 import { useOnline } from '@/hooks/network/use-online'
+import { useTranslation } from '@/i18n'
 import { showFailure } from '@/store/ui/toast'
 import { spacing } from '@/theme'
 

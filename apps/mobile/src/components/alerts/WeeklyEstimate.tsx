@@ -1,7 +1,7 @@
 import { api, searchKey, type AnimalFilter } from '@adoption/shared'
 import { keepPreviousData, useQuery } from '@tanstack/react-query'
-import { useTranslation } from 'react-i18next'
 import { Text } from '@/components/ui/Text'
+import { useTranslation } from '@/i18n'
 import { request } from '@/lib/network/api'
 
 /** Past ten a day, alerts are noise. */

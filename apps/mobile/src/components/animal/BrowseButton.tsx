@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
-import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/Button'
+import { useTranslation } from '@/i18n'
 
 /** The way from a dead end to the list. */
 export function BrowseButton() {

@@ -1,7 +1,7 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical'
-import { useTranslation } from 'react-i18next'
 import { Badge } from '@/components/ui/Badge'
 import { useAbout } from '@/hooks/network/use-about'
+import { useTranslation } from '@/i18n'
 
 export function SampleDataBadge() {
   const { t } = useTranslation()

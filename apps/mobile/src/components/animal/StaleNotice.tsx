@@ -1,7 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock'
-import { useTranslation } from 'react-i18next'
 import { Caveat } from '@/components/ui/Caveat'
-import { useLanguage } from '@/i18n'
+import { useLanguage, useTranslation } from '@/i18n'
 import { formatAgo } from '@/i18n/dates'
 import { useNow } from '@/store/device/today'
 

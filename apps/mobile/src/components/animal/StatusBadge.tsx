@@ -1,8 +1,8 @@
 import type { Standing, Status } from '@adoption/shared'
 import type { ComponentProps } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Badge } from '@/components/ui/Badge'
 import { statusKey } from '@/hooks/animal/use-animal-words'
+import { useTranslation } from '@/i18n'
 
 const home = { fill: 'successTint', ink: 'success' } as const
 

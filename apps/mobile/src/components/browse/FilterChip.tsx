@@ -1,10 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native'
 import X from 'lucide-react-native/icons/x'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
 import { Tappable } from '@/components/ui/Tappable'
 import { Text } from '@/components/ui/Text'
+import { useTranslation } from '@/i18n'
 import { makeStyles, radius, spacing, TOUCH_TARGET } from '@/theme'
 
 interface Props {

@@ -1,11 +1,11 @@
 import type { AnimalFilter } from '@adoption/shared'
 import SearchX from 'lucide-react-native/icons/search-x'
-import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/Button'
 import { Message } from '@/components/ui/Message'
 import { useChoiceLabel } from '@/hooks/browse/use-choice-label'
 import { useFilterChips } from '@/hooks/browse/use-filter-chips'
 import { useWiderSearch } from '@/hooks/browse/use-wider-search'
+import { useTranslation } from '@/i18n'
 import { cleared, type FilterChange } from '@/lib/browse/choices'
 
 interface Props {

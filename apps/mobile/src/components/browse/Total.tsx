@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native'
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Text } from '@/components/ui/Text'
 import { useAnnouncement } from '@/hooks/ui/use-announcement'
+import { useTranslation } from '@/i18n'
 
 export function Total({ total }: { readonly total: number | undefined }) {
   const { t } = useTranslation()

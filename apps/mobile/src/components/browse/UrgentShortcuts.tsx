@@ -1,11 +1,11 @@
 import { ENDS_SOON_DAYS, type AnimalPage } from '@adoption/shared'
 import Hourglass from 'lucide-react-native/icons/hourglass'
 import HouseHeart from 'lucide-react-native/icons/house-heart'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
 import { Tappable } from '@/components/ui/Tappable'
 import { Text } from '@/components/ui/Text'
+import { useTranslation } from '@/i18n'
 import type { FilterChange } from '@/lib/browse/choices'
 import { makeStyles, radius, spacing, useLargeText } from '@/theme'
 

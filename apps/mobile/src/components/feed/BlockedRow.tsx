@@ -1,11 +1,11 @@
 import type { BlockedMember } from '@adoption/shared'
 import { useMutation } from '@tanstack/react-query'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Button } from '@/components/ui/Button'
 import { Text } from '@/components/ui/Text'
 import { unblock } from '@/hooks/feed/blocks'
 import { useOnline } from '@/hooks/network/use-online'
+import { useTranslation } from '@/i18n'
 import { showFailure } from '@/store/ui/toast'
 import { makeStyles, spacing } from '@/theme'
 

@@ -1,8 +1,7 @@
 import type { Comment } from '@adoption/shared'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Text } from '@/components/ui/Text'
-import { useLanguage } from '@/i18n'
+import { useLanguage, useTranslation } from '@/i18n'
 import { formatAgo } from '@/i18n/dates'
 import { spacing } from '@/theme'
 

@@ -1,9 +1,9 @@
 import Images from 'lucide-react-native/icons/images'
 import type { ReactElement } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Message } from '@/components/ui/Message'
 import { Text } from '@/components/ui/Text'
+import { useTranslation } from '@/i18n'
 import { spacing } from '@/theme'
 import { PostList } from './PostList'
 

@@ -1,9 +1,9 @@
 import ImageOff from 'lucide-react-native/icons/image-off'
-import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 import { ErrorMessage } from '@/components/ui/ErrorMessage'
 import { Message } from '@/components/ui/Message'
 import type { usePost } from '@/hooks/feed/posts'
+import { useTranslation } from '@/i18n'
 import { PostSkeleton } from './PostSkeleton'
 
 /** What stands for a post that is loading, gone or out of reach. */

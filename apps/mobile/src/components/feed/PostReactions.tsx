@@ -1,7 +1,6 @@
 import type { Post } from '@adoption/shared'
 import Heart from 'lucide-react-native/icons/heart'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
 import { Tappable } from '@/components/ui/Tappable'
@@ -9,6 +8,7 @@ import { Text } from '@/components/ui/Text'
 import { setLiked, useLikeState } from '@/hooks/feed/likes'
 import { useOnline } from '@/hooks/network/use-online'
 import { useRequireMember } from '@/hooks/account/use-require-member'
+import { useTranslation } from '@/i18n'
 import { spacing, TOUCH_TARGET } from '@/theme'
 
 interface Props {

@@ -1,12 +1,11 @@
 import { useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/Button'
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup'
 import { Dialog } from '@/components/ui/Dialog'
 import { Problem } from '@/components/ui/Problem'
 import { sendReport, type Reported } from '@/hooks/feed/reports'
-import { describeFailure } from '@/i18n'
+import { describeFailure, useTranslation } from '@/i18n'
 import { showToast } from '@/store/ui/toast'
 
 const reasons = ['spam', 'sale', 'cruelty', 'abuse', 'other'] as const

@@ -1,9 +1,9 @@
 import { countCharacters, MAX_POST_LENGTH as max } from '@adoption/shared'
 import { useController, type Control } from 'react-hook-form'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Text } from '@/components/ui/Text'
 import { TextField } from '@/components/ui/TextField'
+import { useTranslation } from '@/i18n'
 import type { Draft } from '@/lib/feed/post-draft'
 import { spacing } from '@/theme'
 

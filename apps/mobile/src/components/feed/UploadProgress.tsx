@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next'
 import { ProgressBar } from '@/components/ui/ProgressBar'
+import { useTranslation } from '@/i18n'
 
 export function UploadProgress({ share }: { readonly share: number }) {
   const { t } = useTranslation()

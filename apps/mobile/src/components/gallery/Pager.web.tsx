@@ -1,9 +1,9 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { useLayoutEffect, useRef, type CSSProperties, type FocusEvent } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { IconButton } from '@/components/ui/IconButton'
+import { useTranslation } from '@/i18n'
 import { spacing, TOUCH_TARGET } from '@/theme'
 import { turnPage, type PagerProps } from './paging'
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next'
 import { View, type StyleProp, type ViewStyle } from 'react-native'
 import { Badge } from '@/components/ui/Badge'
+import { useTranslation } from '@/i18n'
 import { counterAccess } from './counter-access'
 import type { Paging } from './paging'
 

@@ -1,10 +1,10 @@
 import ImageOff from 'lucide-react-native/icons/image-off'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Button } from '@/components/ui/Button'
 import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
 import { useOnline } from '@/hooks/network/use-online'
+import { useTranslation } from '@/i18n'
 import { spacing, useLargeText } from '@/theme'
 
 interface Props {

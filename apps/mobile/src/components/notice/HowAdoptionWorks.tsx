@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Badge } from '@/components/ui/Badge'
 import { Sheet } from '@/components/ui/Sheet'
 import { Text } from '@/components/ui/Text'
+import { useTranslation } from '@/i18n'
 import { spacing } from '@/theme'
 
 const STEPS = ['notice', 'opens', 'call', 'visit'] as const

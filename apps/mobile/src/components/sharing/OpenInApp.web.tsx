@@ -1,7 +1,7 @@
 import { openURL } from 'expo-linking'
 import Smartphone from 'lucide-react-native/icons/smartphone'
-import { useTranslation } from 'react-i18next'
 import { TextButton } from '@/components/ui/TextButton'
+import { useTranslation } from '@/i18n'
 import { pathByNumber } from '@/lib/sharing/paths'
 
 /** Leads from a shared link in a phone's browser to the installed app. */

@@ -1,8 +1,8 @@
 import type { Animal } from '@adoption/shared'
 import Share2 from 'lucide-react-native/icons/share-2'
-import { useTranslation } from 'react-i18next'
 import { IconButton } from '@/components/ui/IconButton'
 import { useShareAnimals } from '@/hooks/sharing/use-share'
+import { useTranslation } from '@/i18n'
 
 export function ShareButton({ animal }: { readonly animal: Animal }) {
   const { t } = useTranslation()

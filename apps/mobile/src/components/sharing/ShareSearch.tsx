@@ -1,10 +1,10 @@
 import type { AnimalFilter } from '@adoption/shared'
 import Share2 from 'lucide-react-native/icons/share-2'
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/Button'
 import { useFilterName } from '@/hooks/browse/use-filter-chips'
 import { useShare } from '@/hooks/sharing/use-share'
+import { useTranslation } from '@/i18n'
 import { searchPath } from '@/lib/sharing/paths'
 
 /** A search is sent in the words of its chips. The name that its owner gave it stays private. */

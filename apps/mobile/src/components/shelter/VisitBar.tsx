@@ -1,7 +1,7 @@
 import type { Shelter } from '@adoption/shared'
 import { openURL } from 'expo-linking'
 import Navigation from 'lucide-react-native/icons/navigation'
-import { useTranslation } from 'react-i18next'
+import { useTranslation } from '@/i18n'
 import { navigationLink } from '@/lib/shelter/navigation-link'
 import { showToast } from '@/store/ui/toast'
 import { useLargeText } from '@/theme'

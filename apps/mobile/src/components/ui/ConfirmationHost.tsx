@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next'
+import { useTranslation } from '@/i18n'
 import { useConfirmation } from '@/store/ui/confirmation'
 import { Button } from './Button'
 import { Dialog } from './Dialog'

@@ -1,7 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
-import { describeFailure } from '@/i18n'
+import { describeFailure, useTranslation } from '@/i18n'
 import { Button } from './Button'
 import { Message } from './Message'
 

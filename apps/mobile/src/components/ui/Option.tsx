@@ -1,6 +1,6 @@
 import { useId, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Pressable, type StyleProp, type ViewStyle } from 'react-native'
+import { useTranslation } from '@/i18n'
 import { tapHaptic } from '@/lib/platform/haptics'
 import { makeStyles } from '@/theme'
 import { Text } from './Text'

@@ -1,7 +1,7 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down'
 import { useRef, useState, type CSSProperties, type TouchEvent } from 'react'
-import { useTranslation } from 'react-i18next'
 import { ActivityIndicator, View, type RefreshControlProps } from 'react-native'
+import { useTranslation } from '@/i18n'
 import { cardSurface, makeStyles, radius, TOUCH_TARGET, useColors } from '@/theme'
 import { Icon } from './Icon'
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { View, type StyleProp, type ViewStyle } from 'react-native'
+import { useTranslation } from '@/i18n'
 import { radius, useColors } from '@/theme'
 
 type BlockProps = Readonly<Pick<ViewStyle, 'width' | 'height' | 'aspectRatio'>>

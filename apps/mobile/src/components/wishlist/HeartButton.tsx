@@ -1,10 +1,10 @@
 import type { Animal } from '@adoption/shared'
 import Heart from 'lucide-react-native/icons/heart'
 import { use } from 'react'
-import { useTranslation } from 'react-i18next'
 import type { StyleProp, ViewStyle } from 'react-native'
 import { IconButton } from '@/components/ui/IconButton'
 import { MovingView, useBeat } from '@/components/ui/motion'
+import { useTranslation } from '@/i18n'
 import { useIsHearted, wishlist } from '@/store/wishlist'
 import { RemovalContext } from './removal-context'
 

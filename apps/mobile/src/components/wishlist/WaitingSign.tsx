@@ -1,7 +1,7 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload'
 import { useEffect, useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Note } from '@/components/ui/Note'
+import { useTranslation } from '@/i18n'
 
 /** Most changes are confirmed sooner, and the sign would only flicker. */
 const SHOWN_AFTER_MS = 700

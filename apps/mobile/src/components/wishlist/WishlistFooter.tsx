@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native'
 import Heart from 'lucide-react-native/icons/heart'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { AnimalGridSkeleton } from '@/components/animal/AnimalGrid'
 import { Button } from '@/components/ui/Button'
 import { ErrorMessage } from '@/components/ui/ErrorMessage'
 import { Message } from '@/components/ui/Message'
 import type { useWishlistTab } from '@/hooks/wishlist/use-wishlist-tab'
+import { useTranslation } from '@/i18n'
 import { refreshWishlist } from '@/store/wishlist/animals'
 import { NotesLink } from './notes/NotesLink'
 

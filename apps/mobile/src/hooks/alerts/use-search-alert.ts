@@ -1,5 +1,5 @@
 import { MAX_SUBSCRIPTIONS, searchKey, type AnimalFilter } from '@adoption/shared'
-import { useTranslation } from 'react-i18next'
+import { useTranslation } from '@/i18n'
 import { alertSearchOf } from '@/lib/alerts/search'
 import { failureCode } from '@/lib/network/api'
 import { showFailure, showToast } from '@/store/ui/toast'

@@ -1,5 +1,5 @@
 import type { AnimalFilter } from '@adoption/shared'
-import { useTranslation } from 'react-i18next'
+import { useTranslation } from '@/i18n'
 import { useFilterName } from '../browse/use-filter-chips'
 import { usePlaceName } from '../browse/use-regions'
 

@@ -8,9 +8,8 @@ import {
   type Standing,
 } from '@adoption/shared'
 import { animalTitle, weightText } from '@adoption/shared/i18n'
-import { useTranslation } from 'react-i18next'
 import { useAtlas } from '@/hooks/browse/use-regions'
-import { useLanguage } from '@/i18n'
+import { useLanguage, useTranslation } from '@/i18n'
 import { useToday } from '@/store/device/today'
 
 const GROWN_MONTHS = 12

@@ -1,6 +1,5 @@
 import { placeName, type KindChoice, type NamedValue, type Stage } from '@adoption/shared'
-import { useTranslation } from 'react-i18next'
-import { useLanguage } from '@/i18n'
+import { useLanguage, useTranslation } from '@/i18n'
 import { formatDay } from '@/i18n/dates'
 import type { Choice } from '@/lib/browse/choices'
 import { useToday } from '@/store/device/today'

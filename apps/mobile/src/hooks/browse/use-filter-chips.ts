@@ -1,6 +1,5 @@
 import { regionName, type AnimalFilter } from '@adoption/shared'
-import { useTranslation } from 'react-i18next'
-import { useLanguage } from '@/i18n'
+import { useLanguage, useTranslation } from '@/i18n'
 import { choicesOf, type Choice } from '@/lib/browse/choices'
 import { useChoiceLabel } from './use-choice-label'
 import { useAtlas } from './use-regions'

@@ -1,5 +1,5 @@
 import { countdown, type Animal } from '@adoption/shared'
-import { useTranslation } from 'react-i18next'
+import { useTranslation } from '@/i18n'
 import { useToday } from '@/store/device/today'
 
 /** Today's countdown with its wording, to be seen and to be heard. Null for a closed animal. */

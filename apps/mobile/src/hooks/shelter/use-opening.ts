@@ -1,7 +1,6 @@
 import { daysBetween, type Day, type Shelter } from '@adoption/shared'
 import { openingAt, type Opening } from '@adoption/shared/shelter'
-import { useTranslation } from 'react-i18next'
-import { useLanguage } from '@/i18n'
+import { useLanguage, useTranslation } from '@/i18n'
 import { formatDay } from '@/i18n/dates'
 import { useNow } from '@/store/device/today'
 import { useShelterDay } from './use-shelter-day'

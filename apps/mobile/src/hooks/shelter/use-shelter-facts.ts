@@ -1,5 +1,5 @@
 import type { Shelter } from '@adoption/shared'
-import { useTranslation } from 'react-i18next'
+import { useTranslation } from '@/i18n'
 
 type Hours = Shelter['weekdayHours']
 

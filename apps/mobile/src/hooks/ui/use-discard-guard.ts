@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useEffect, useRef } from 'react'
-import { useTranslation } from 'react-i18next'
+import { useTranslation } from '@/i18n'
 import { askBeforeUnload } from '@/lib/platform/ask-before-unload'
 import { confirm, useConfirmation } from '@/store/ui/confirmation'
 

@@ -40,7 +40,8 @@ function blank(schema: Schema): unknown {
 
 function fitFields(shape: Record<string, Schema>, given: Record<string, unknown>) {
   let fitted = given
-  for (const [name, schema] of Object.entries(shape)) {
+  for (const name in shape) {
+    const schema = shape[name] as Schema
     let field = fit(schema, given[name])
     if (field === UNFIT) field = blank(schema)
     if (field === UNFIT) return UNFIT

@@ -1,11 +1,11 @@
 import type { Profile } from '@adoption/shared'
 import { useEffect, useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { NicknameForm } from '@/components/account/NicknameForm'
 import { FormBody } from '@/components/ui/FormBody'
 import { Screen } from '@/components/ui/Screen'
 import { Text } from '@/components/ui/Text'
 import { useSignInExit } from '@/hooks/account/use-sign-in-exit'
+import { useTranslation } from '@/i18n'
 import type { ScreenProps } from '@/lib/navigation/routes'
 import { useMember } from '@/store/account/session'
 

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next'
 import { ProfileHeader } from '@/components/account/ProfileHeader'
 import { OwnPosts } from '@/components/feed/OwnPosts'
 import { Screen } from '@/components/ui/Screen'
 import { TabScroll } from '@/components/ui/TabScroll'
+import { useTranslation } from '@/i18n'
 import { useMember } from '@/store/account/session'
 
 export function ProfileScreen() {

@@ -1,11 +1,11 @@
 import Bell from 'lucide-react-native/icons/bell'
-import { useTranslation } from 'react-i18next'
 import { MemberAlerts } from '@/components/alerts/MemberAlerts'
 import { Button } from '@/components/ui/Button'
 import { Message } from '@/components/ui/Message'
 import { Screen } from '@/components/ui/Screen'
 import { TabScroll } from '@/components/ui/TabScroll'
 import { useRequireMember } from '@/hooks/account/use-require-member'
+import { useTranslation } from '@/i18n'
 import { useSession } from '@/store/account/session'
 
 export function AlertsScreen() {

@@ -1,5 +1,4 @@
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { AlertBell } from '@/components/alerts/AlertBell'
 import { LostPetButton } from '@/components/browse/lost/LostPetButton'
@@ -9,6 +8,7 @@ import { SearchResults } from '@/components/browse/SearchResults'
 import { ApplySheet } from '@/components/browse/sheet'
 import { Screen } from '@/components/ui/Screen'
 import { useScrolledAway } from '@/hooks/browse/use-scrolled-away'
+import { useTranslation } from '@/i18n'
 import { followShortcut, saveSearch, useSavedSearch } from '@/store/browse/saved-search'
 
 export function AnimalListScreen() {

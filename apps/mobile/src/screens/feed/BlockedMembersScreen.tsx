@@ -1,5 +1,4 @@
 import Ban from 'lucide-react-native/icons/ban'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { BlockedRow } from '@/components/feed/BlockedRow'
 import { Button } from '@/components/ui/Button'
@@ -10,6 +9,7 @@ import { Screen } from '@/components/ui/Screen'
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton'
 import { useRequireMember } from '@/hooks/account/use-require-member'
 import { useBlocks } from '@/hooks/feed/blocks'
+import { useTranslation } from '@/i18n'
 import { useMember } from '@/store/account/session'
 import { spacing } from '@/theme'
 

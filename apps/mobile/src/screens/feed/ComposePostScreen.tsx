@@ -1,9 +1,9 @@
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { PostForm } from '@/components/feed/PostForm'
 import { PostPending } from '@/components/feed/PostPending'
 import { Screen } from '@/components/ui/Screen'
 import { usePost } from '@/hooks/feed/posts'
+import { useTranslation } from '@/i18n'
 import type { ScreenProps } from '@/lib/navigation/routes'
 
 function EditPost({ postId, onSaved }: Readonly<{ postId: string; onSaved: () => void }>) {

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import MessagesSquare from 'lucide-react-native/icons/messages-square'
 import Plus from 'lucide-react-native/icons/plus'
-import { useTranslation } from 'react-i18next'
 import { PostList } from '@/components/feed/PostList'
 import { Button } from '@/components/ui/Button'
 import { IconButton } from '@/components/ui/IconButton'
@@ -9,6 +8,7 @@ import { Message } from '@/components/ui/Message'
 import { Screen } from '@/components/ui/Screen'
 import { useOnline } from '@/hooks/network/use-online'
 import { useRequireMember } from '@/hooks/account/use-require-member'
+import { useTranslation } from '@/i18n'
 
 export function FeedScreen() {
   const { t } = useTranslation()

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next'
 import { Pending } from '@/components/animal/detail/Pending'
 import { Redirect } from '@/components/sharing/Redirect'
 import { usePosterUntil } from '@/hooks/sharing/use-poster-until'
 import { useSharedAnimals } from '@/hooks/sharing/use-shared-animals'
+import { useTranslation } from '@/i18n'
 import type { ScreenProps } from '@/lib/navigation/routes'
 
 /** Finds the animal of a short link, and gives way to its Detail. */

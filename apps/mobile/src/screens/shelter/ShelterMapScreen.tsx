@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next'
 import { Pending } from '@/components/animal/detail/Pending'
 import { ShelterMap } from '@/components/shelter/map/ShelterMap'
 import { useAnimal } from '@/hooks/animal/use-animal'
 import { useShelter } from '@/hooks/shelter/use-shelter'
+import { useTranslation } from '@/i18n'
 import type { ScreenProps } from '@/lib/navigation/routes'
 
 /** Where an animal is, by the address on its own record. */

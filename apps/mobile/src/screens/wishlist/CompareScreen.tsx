@@ -1,11 +1,11 @@
 import Columns from 'lucide-react-native/icons/columns-2'
-import { useTranslation } from 'react-i18next'
 import { Button } from '@/components/ui/Button'
 import { Message } from '@/components/ui/Message'
 import { Screen } from '@/components/ui/Screen'
 import { CompareTable } from '@/components/wishlist/compare/CompareTable'
 import { useFollowed } from '@/hooks/animal/use-copies'
 import { COMPARED } from '@/hooks/wishlist/use-compared-facts'
+import { useTranslation } from '@/i18n'
 import type { ScreenProps } from '@/lib/navigation/routes'
 import { useAllRestored } from '@/store/animal/storage/restore'
 

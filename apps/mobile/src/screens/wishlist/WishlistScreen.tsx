@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next'
 import { Screen } from '@/components/ui/Screen'
 import { TextButton } from '@/components/ui/TextButton'
 import { SelectionBar } from '@/components/wishlist/selection/SelectionBar'
 import { WishlistGrid } from '@/components/wishlist/WishlistGrid'
 import { SelectionContext, useSelection } from '@/hooks/wishlist/use-selection'
 import { useWishlistTab } from '@/hooks/wishlist/use-wishlist-tab'
+import { useTranslation } from '@/i18n'
 import { useMember } from '@/store/account/session'
 
 /** The scroll position, the order and the selection do not pass from one member to the next. */

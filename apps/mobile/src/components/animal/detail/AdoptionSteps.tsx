@@ -1,10 +1,10 @@
 import { adoptionStepsOn, type Animal } from '@adoption/shared'
 import ListChecks from 'lucide-react-native/icons/list-checks'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Card } from '@/components/ui/Card'
 import { Text } from '@/components/ui/Text'
 import { useShelterDay } from '@/hooks/shelter/use-shelter-day'
+import { useTranslation } from '@/i18n'
 
 /** The shelter's own steps and conditions, as it wrote them. */
 export function AdoptionSteps({ animal }: { readonly animal: Animal }) {

@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Card } from '@/components/ui/Card'
 import { Text } from '@/components/ui/Text'
+import { useTranslation } from '@/i18n'
 import type { en } from '@/i18n/messages/detail'
 import { spacing, useLargeText } from '@/theme'
 

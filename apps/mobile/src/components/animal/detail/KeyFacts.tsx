@@ -1,8 +1,8 @@
 import type { Animal } from '@adoption/shared'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Text } from '@/components/ui/Text'
 import { useAnimalWords } from '@/hooks/animal/use-animal-words'
+import { useTranslation } from '@/i18n'
 import { useToday } from '@/store/device/today'
 import { cardSurface, makeStyles, spacing, useLargeText } from '@/theme'
 

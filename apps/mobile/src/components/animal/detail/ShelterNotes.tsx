@@ -1,11 +1,11 @@
 import { tags, type Animal, type Tag } from '@adoption/shared'
 import NotebookPen from 'lucide-react-native/icons/notebook-pen'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Badge } from '@/components/ui/Badge'
 import { Card } from '@/components/ui/Card'
 import { Note } from '@/components/ui/Note'
 import { Text } from '@/components/ui/Text'
+import { useTranslation } from '@/i18n'
 import { spacing } from '@/theme'
 
 const NOTES = ['specialMarks', 'temperament', 'healthNotes'] as const

@@ -1,12 +1,11 @@
 import { isInCare } from '@adoption/shared'
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Card } from '@/components/ui/Card'
 import { Text } from '@/components/ui/Text'
 import { TextButton } from '@/components/ui/TextButton'
 import { statusKey } from '@/hooks/animal/use-animal-words'
-import { describeFailure } from '@/i18n'
+import { describeFailure, useTranslation } from '@/i18n'
 import type { RelatedProps } from './props'
 import { TileGrid } from './TileGrid'
 

@@ -1,9 +1,9 @@
 import type { Animal } from '@adoption/shared'
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton'
 import { TextButton } from '@/components/ui/TextButton'
+import { useTranslation } from '@/i18n'
 import { spacing, useLargeText } from '@/theme'
 import { AnimalTile } from './AnimalTile'
 

@@ -1,8 +1,8 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Button } from '@/components/ui/Button'
 import { useAnnouncement } from '@/hooks/ui/use-announcement'
+import { useTranslation } from '@/i18n'
 import { radius, spacing, TOUCH_TARGET } from '@/theme'
 
 interface Props {

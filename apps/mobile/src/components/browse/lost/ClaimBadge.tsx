@@ -1,8 +1,8 @@
 import { ENDS_SOON_DAYS, type Animal } from '@adoption/shared'
 import { use } from 'react'
-import { useTranslation } from 'react-i18next'
 import { CompactCards } from '@/components/animal/card/compact'
 import { Badge } from '@/components/ui/Badge'
+import { useTranslation } from '@/i18n'
 import { daysToClaim } from '@/lib/browse/lost-pet'
 import { useToday } from '@/store/device/today'
 

@@ -1,6 +1,5 @@
 import BellPlus from 'lucide-react-native/icons/bell-plus'
 import BellRing from 'lucide-react-native/icons/bell-ring'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Button } from '@/components/ui/Button'
 import { Note } from '@/components/ui/Note'
@@ -8,6 +7,7 @@ import { TextButton } from '@/components/ui/TextButton'
 import { useTapShield } from '@/components/ui/use-tap-shield'
 import type { SearchAlert } from '@/hooks/alerts/use-search-alert'
 import { useOnline } from '@/hooks/network/use-online'
+import { useTranslation } from '@/i18n'
 import { spacing } from '@/theme'
 
 export function KeepWatching({ alert }: { readonly alert: SearchAlert }) {

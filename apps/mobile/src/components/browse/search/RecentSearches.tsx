@@ -1,10 +1,10 @@
 import History from 'lucide-react-native/icons/history'
-import { useTranslation } from 'react-i18next'
 import { OptionRow } from '@/components/ui/OptionRow'
 import { TextButton } from '@/components/ui/TextButton'
 import { useChoiceLabel } from '@/hooks/browse/use-choice-label'
 import { useAtlas } from '@/hooks/browse/use-regions'
 import { useValueNames } from '@/hooks/browse/value-names'
+import { useTranslation } from '@/i18n'
 import { withChoice } from '@/lib/browse/choices'
 import {
   forgetRecentSearches,

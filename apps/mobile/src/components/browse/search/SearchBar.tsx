@@ -3,11 +3,11 @@ import Search from 'lucide-react-native/icons/search'
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
 import X from 'lucide-react-native/icons/x'
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { TextInput, View } from 'react-native'
 import { Icon } from '@/components/ui/Icon'
 import { IconButton } from '@/components/ui/IconButton'
 import { Text } from '@/components/ui/Text'
+import { useTranslation } from '@/i18n'
 import {
   cardSurface,
   makeStyles,

@@ -1,7 +1,7 @@
 import type { AnimalFilter } from '@adoption/shared'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Button } from '@/components/ui/Button'
+import { useTranslation } from '@/i18n'
 import { checkQuietly } from '@/store/animal/freshness'
 import { useLargeText } from '@/theme'
 import { FilterSheet } from './FilterSheet'

@@ -1,11 +1,11 @@
 import type { AnimalFilter } from '@adoption/shared'
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { ShareSearch } from '@/components/sharing/ShareSearch'
 import { Button } from '@/components/ui/Button'
 import { Dialog } from '@/components/ui/Dialog'
 import { TextField } from '@/components/ui/TextField'
 import { useFilterName } from '@/hooks/browse/use-filter-chips'
+import { useTranslation } from '@/i18n'
 import {
   dropSearch,
   keepSearch,

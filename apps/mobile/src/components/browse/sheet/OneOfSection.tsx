@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next'
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup'
 import { useChoiceLabel } from '@/hooks/browse/use-choice-label'
 import { countIn } from '@/hooks/browse/use-facet-counts'
+import { useTranslation } from '@/i18n'
 import type { SectionProps } from './props'
 
 interface Props extends SectionProps {

@@ -1,8 +1,8 @@
 import { sorts, type Sort } from '@adoption/shared'
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup'
 import { Section } from '@/components/ui/Section'
+import { useTranslation } from '@/i18n'
 import { DistrictField } from './place/DistrictField'
 import type { SectionProps } from './props'
 

@@ -1,7 +1,7 @@
 import type { AnimalFilter } from '@adoption/shared'
-import { useTranslation } from 'react-i18next'
 import { ChoiceGroup } from '@/components/ui/ChoiceGroup'
 import { Sheet } from '@/components/ui/Sheet'
+import { useTranslation } from '@/i18n'
 import type { FilterChange } from '@/lib/browse/choices'
 import { cardSizes, chooseCardSize, useCardSize } from '@/store/browse/card-size'
 import { useLargeText } from '@/theme'

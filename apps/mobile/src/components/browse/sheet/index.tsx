@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next'
 import type { ComponentType } from 'react'
 import { Button } from '@/components/ui/Button'
 import { Dialog } from '@/components/ui/Dialog'
 import { onDemand } from '@/components/ui/on-demand'
 import { Text } from '@/components/ui/Text'
+import { useTranslation } from '@/i18n'
 
 interface Closable {
   readonly onClose: () => void

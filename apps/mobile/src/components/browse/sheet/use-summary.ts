@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next'
+import { useTranslation } from '@/i18n'
 
 /** Gives several choices in a few words: "Maltese +2". */
 export function useSummary() {

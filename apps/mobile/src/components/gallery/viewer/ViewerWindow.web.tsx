@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Modal } from 'react-native'
+import { useTranslation } from '@/i18n'
 import type { ViewerWindowProps } from './window-props'
 
 const TURNS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 }

@@ -1,9 +1,9 @@
 import type { Shelter } from '@adoption/shared'
 import Phone from 'lucide-react-native/icons/phone'
 import type { ComponentProps } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Button } from '@/components/ui/Button'
+import { useTranslation } from '@/i18n'
 import { spacing } from '@/theme'
 import { dial } from './dial'
 

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Text } from '@/components/ui/Text'
-import { useLanguage } from '@/i18n'
+import { useLanguage, useTranslation } from '@/i18n'
 import type { en } from '@/i18n/messages/shelter'
 import { spacing } from '@/theme'
 

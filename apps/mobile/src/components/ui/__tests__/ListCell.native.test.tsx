@@ -1,6 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native'
 import { Text } from 'react-native'
-import '@/i18n'
 import { PullList } from '../PullList'
 
 const list = names => (

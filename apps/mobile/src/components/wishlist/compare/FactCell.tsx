@@ -1,9 +1,9 @@
 import type { Animal } from '@adoption/shared'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Text } from '@/components/ui/Text'
 import { useAnimalWords } from '@/hooks/animal/use-animal-words'
 import { useComparedFacts, type ComparedFact } from '@/hooks/wishlist/use-compared-facts'
+import { useTranslation } from '@/i18n'
 
 interface Props {
   readonly animal: Animal

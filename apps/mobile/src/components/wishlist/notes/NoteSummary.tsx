@@ -1,8 +1,8 @@
 import type { NoteContent } from '@adoption/shared'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { Badge } from '@/components/ui/Badge'
 import { Text } from '@/components/ui/Text'
+import { useTranslation } from '@/i18n'
 import { makeStyles, spacing } from '@/theme'
 
 const looks = {

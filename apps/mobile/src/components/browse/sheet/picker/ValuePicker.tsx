@@ -1,12 +1,12 @@
 import { MAX_FACET_VALUES, type FacetName } from '@adoption/shared'
 import Square from 'lucide-react-native/icons/square'
 import SquareCheck from 'lucide-react-native/icons/square-check'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Button } from '@/components/ui/Button'
 import { OptionRow } from '@/components/ui/OptionRow'
 import { Text } from '@/components/ui/Text'
 import { countIn, type ValueCounts } from '@/hooks/browse/use-facet-counts'
+import { useTranslation } from '@/i18n'
 import { MAX_ROWS, PickerSheet } from './PickerSheet'
 
 interface Props {

@@ -1,8 +1,7 @@
 import { placeName } from '@adoption/shared'
-import { useTranslation } from 'react-i18next'
 import { Text } from '@/components/ui/Text'
 import { useAtlas } from '@/hooks/browse/use-regions'
-import { useLanguage } from '@/i18n'
+import { useLanguage, useTranslation } from '@/i18n'
 
 /** Says why a saved region that was merged or split shows under another name. */
 export function FormerRegions({ codes }: { readonly codes: string[] }) {

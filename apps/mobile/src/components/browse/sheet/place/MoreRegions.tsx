@@ -1,13 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus'
 import Search from 'lucide-react-native/icons/search'
 import { useState } from 'react'
-import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { TextButton } from '@/components/ui/TextButton'
 import { useChoiceLabel } from '@/hooks/browse/use-choice-label'
 import { useFinder } from '@/hooks/browse/use-finder'
 import { useAtlas } from '@/hooks/browse/use-regions'
-import { useLanguage } from '@/i18n'
+import { useLanguage, useTranslation } from '@/i18n'
 import { choosing } from '@/lib/browse/choices'
 import {
   codesOf,

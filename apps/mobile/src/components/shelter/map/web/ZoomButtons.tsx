@@ -1,8 +1,8 @@
 import Minus from 'lucide-react-native/icons/minus'
 import Plus from 'lucide-react-native/icons/plus'
-import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { IconButton } from '@/components/ui/IconButton'
+import { useTranslation } from '@/i18n'
 import { cardSurface, makeStyles, radius, spacing } from '@/theme'
 
 export function ZoomButtons({ onZoom }: { readonly onZoom: (by: number) => void }) {
