@@ -29,7 +29,8 @@ export function AnimalEffects() {
   useEffect(() => {
     if (!stored) return
     const { saveNow, saveSoon, stop } = keepSaving(stored, needs)
-    const stops = [stop, followHearted(() => void saveNow()), useSavedSearch.subscribe(saveSoon)]
+    const saveAfterTap = () => afterPaint(() => void saveNow())
+    const stops = [stop, followHearted(saveAfterTap), useSavedSearch.subscribe(saveSoon)]
     return () => stops.forEach(each => each())
   }, [stored])
 

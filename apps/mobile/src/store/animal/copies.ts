@@ -30,9 +30,12 @@ export function putCopies(copies: Copy[]) {
   const changed = copies.flatMap(copy => {
     const held = copyOf(copy.animal.noticeNo)
     const next = replaceEqualDeep(held, copy)
-    return next === held ? [] : [[copy.animal.noticeNo, next] as const]
+    return next === held ? [] : next
   })
-  if (changed.length > 0) useCopies.setState(held => new Map([...held, ...changed]), true)
+  if (changed.length === 0) return
+  const all = new Map(useCopies.getState())
+  for (const copy of changed) all.set(copy.animal.noticeNo, copy)
+  useCopies.setState(all, true)
 }
 
 /** Takes what the server said, unless the device has heard something newer since. */

@@ -4,6 +4,7 @@ import { checkFreshness, useFreshness } from '@/store/animal/freshness'
 import { useAllRestored } from '@/store/animal/storage/restore'
 import { wishlist } from '.'
 import { seenAnew } from './core/copies'
+import type { Hearts } from './core/hearts'
 
 const { store } = wishlist
 
@@ -18,9 +19,11 @@ function noteSeen(again = false) {
 /** Clears the "Changed" marks. */
 export const markSeen = () => noteSeen(true)
 
-async function confirmHearted() {
-  if (isReady()) await confirmCopies(store.getState().hearts.keys()).catch(showFailure)
+async function confirmSome(noticeNos: Iterable<string>) {
+  if (isReady()) await confirmCopies(noticeNos).catch(showFailure)
 }
+
+const confirmHearted = () => confirmSome(store.getState().hearts.keys())
 
 /** The hearts and their animals. Resolves when done, or when that has failed. */
 export const refreshWishlist = () =>
@@ -28,13 +31,13 @@ export const refreshWishlist = () =>
 
 /** Keeps the hearted animals' copies current, on screen or not. Returns how to stop. */
 export function followHearted(onHeartsChanged: () => void) {
-  function catchUp() {
+  function catchUp(before?: Hearts) {
     noteSeen()
-    void confirmHearted()
+    void confirmSome([...store.getState().hearts.keys()].filter(noticeNo => !before?.has(noticeNo)))
     onHeartsChanged()
   }
   const stops = [
-    store.subscribe((state, before) => state.hearts !== before.hearts && catchUp()),
+    store.subscribe((state, before) => state.hearts !== before.hearts && catchUp(before.hearts)),
     useCopies.subscribe(() => noteSeen()),
     useFreshness.subscribe(confirmHearted),
   ]
