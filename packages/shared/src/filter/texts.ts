@@ -1,3 +1,4 @@
+import { remembered } from '../rules/remembered'
 import { foldText } from '../rules/text'
 import type { Trait } from './dimension'
 import type { Reading } from './search/reading'
@@ -7,13 +8,15 @@ const searchText = (...fields: (string | null)[]) =>
   // Unlike `replace`, `join` gives a flat string, which takes a fraction of the memory.
   foldText(fields.join('|')).split(' ').join('')
 
+const commonText = remembered(searchText)
+
 /** The searched texts that thousands of animals have in common. */
 export const sharedTexts: Trait<string>[] = [
-  ({ shelter }) => searchText(shelter.name),
-  ({ breed }) => searchText(breed),
-  ({ colour, colourEn }) => searchText(colour, colourEn),
+  ({ shelter }) => commonText(shelter.name),
+  ({ breed }) => commonText(breed),
+  ({ colour, colourEn }) => commonText([colour, colourEn].join('|')),
   // Its own text has this too, but a year or a province would have every animal's text read.
-  ({ displayNoticeNo }) => searchText(displayNoticeNo.replace(/\d{3}$/, '')),
+  ({ displayNoticeNo }) => commonText(displayNoticeNo.replace(/\d{3}$/, '')),
 ]
 
 /** The searched text that is one animal's alone. */

@@ -3,7 +3,6 @@ import { byStage, conditionsOf } from '@adoption/shared/filter'
 import { answerOf } from './answers'
 import { decodeCursor, encodeCursor } from './cursor'
 import { firstOf } from './listing/order'
-import { unionOf } from './listing/rows'
 import { select } from './listing/select'
 import type { ListQuery, Sources } from './sources'
 
@@ -26,7 +25,8 @@ export async function buildPage({ mirror, records, sceneOf }: Sources, query: Li
   const { stage, ...conditions } = conditionsOf(query, scene)
   const { under } = listing.postingsOf(byStage, scene)
   // Every urgent stage lies within `inCare`, so no other animal needs judging.
-  const counted = unionOf([...new Set(['inCare', query.stage])].map(under))
+  const counted =
+    query.stage === 'inCare' ? under('inCare') : under('inCare').new_union(under(query.stage))
   const rows = select(listing, scene, Object.values(conditions), counted)
   const urgent = {
     endsSoon: rows.intersection_size(under('endsSoon')),

@@ -5,7 +5,7 @@ import {
   combineCharacter,
   removeLastCharacter,
 } from 'es-hangul'
-import { remembered } from './remembered'
+import { remembered } from '../../rules/remembered'
 
 export const isHangul = (word: string) => /[가-힣ㄱ-ㅎ]/.test(word)
 

@@ -2,7 +2,7 @@ import { keepOpen } from './completions'
 import { guess, type Clues } from './guess'
 import { lookUp, splitsOf, type Lexicon, type Piece } from './lexicon'
 import { either, textTerm } from './terms'
-import { remembered } from './remembered'
+import { remembered } from '../../rules/remembered'
 
 const LONGEST_PHRASE = 6
 

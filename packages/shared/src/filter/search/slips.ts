@@ -1,7 +1,7 @@
 import leven from 'leven'
 import { isHangul, keysOf } from './hangul'
 import type { Entry, Lexicon } from './lexicon'
-import { remembered } from './remembered'
+import { remembered } from '../../rules/remembered'
 
 /** Korean spells a foreign name with either letter of these pairs. */
 const ALIKE = new Map(

@@ -1,14 +1,17 @@
 import { comparePositions, type Position, type Score } from '@adoption/shared'
 import { allTraits } from '@adoption/shared/filter'
 import type { Listing } from '.'
+import { reusable } from './reusable'
 import { numbersOf, type Rows } from './rows'
 
 /** Where a walk has got to, in the order as it stood at a revision. */
 export type Bookmark = Position & { revision: number }
 
+const roomForRanks = reusable(length => new Float64Array(length))
+
 /** Ranks rows as they stood at a revision, so that none crosses a bookmark by changing. */
 function ranksOf(listing: Listing, rows: Int32Array, scores: Score[], revision = Infinity) {
-  const ranks = new Float64Array(rows.length)
+  const ranks = roomForRanks(rows.length).subarray(0, rows.length).fill(0)
   const earlier = listing.codesAsOf(revision)
   for (const { trait, of } of scores) {
     const [column, place] = [listing.columnOf(trait), allTraits.indexOf(trait)]

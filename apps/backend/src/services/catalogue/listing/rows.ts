@@ -1,22 +1,32 @@
 import { TypedFastBitSet as Rows } from 'typedfastbitset'
+import { reusable } from './reusable'
 
 /** A set of row numbers. Its `intersection`, `union` and `difference` change it in place. */
 export { Rows }
 
-/** One set alone is returned as it is, so the result is only for reading. */
-export const unionOf = ([first = new Rows(), ...others]: Rows[]) =>
-  others.length === 0 ? first : others.reduce((all, rows) => all.union(rows), first.clone())
+const union = new Rows()
 
-/** The library's `array` finds each bit by counting, where one instruction will do. */
+export function keepInAny(rows: Rows, sets: Rows[]) {
+  const [first] = sets
+  if (first && sets.length === 1) return rows.intersection(first)
+  union.words.fill(0)
+  for (const set of sets) union.union(set)
+  return rows.intersection(union)
+}
+
+const roomForNumbers = reusable(length => new Int32Array(length))
+
+/** Good until the next call. The library's `array` counts its way to each bit, where one instruction will do. */
 export function numbersOf(rows: Rows) {
   const { words } = rows
-  const numbers = new Int32Array(rows.size())
-  for (let at = 0, found = 0; at < words.length; at++) {
+  const numbers = roomForNumbers(32 * words.length)
+  let found = 0
+  for (let at = 0; at < words.length; at++) {
     for (let word = (words[at] ?? 0) | 0; word !== 0; word &= word - 1) {
       numbers[found++] = 32 * at + 31 - Math.clz32(word & -word)
     }
   }
-  return numbers
+  return numbers.subarray(0, found)
 }
 
 export function keepWhere(rows: Rows, isWanted: (row: number) => boolean) {

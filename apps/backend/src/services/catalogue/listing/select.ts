@@ -1,6 +1,6 @@
 import type { Condition, Scene } from '@adoption/shared/filter'
 import type { Listing } from '.'
-import { keepWhere, unionOf, type Rows } from './rows'
+import { keepInAny, keepWhere, type Rows } from './rows'
 
 /** The rows for which every condition holds, as the shared matcher would judge them. */
 export function select(
@@ -20,12 +20,15 @@ export function select(
     switch (condition.type) {
       case 'has': {
         const { under } = listing.postingsOf(condition.dimension, scene)
-        return rows.intersection(unionOf(condition.values.map(under)))
+        return keepInAny(rows, condition.values.map(under))
       }
       case 'where':
         return rows.intersection(listing.columnOf(condition.trait).rowsWhere(condition.accepts))
       case 'ownText':
-        rows.intersection(unionOf(condition.patterns.map(pattern => texts.sift(rows, pattern))))
+        keepInAny(
+          rows,
+          condition.patterns.map(pattern => texts.sift(rows, pattern))
+        )
         return keepWhere(rows, row => condition.expression.test(texts.at(row)))
       case 'all':
         return condition.of.reduce(narrow, rows)

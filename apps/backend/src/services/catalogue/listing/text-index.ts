@@ -1,4 +1,4 @@
-import { Rows, unionOf } from './rows'
+import { keepInAny, Rows } from './rows'
 
 const BUCKETS = 509
 /** A letter falls in two buckets, so that a word of one letter is sifted well too. */
@@ -42,7 +42,10 @@ export function createTextIndex() {
     sift(rows: Rows, pattern: string) {
       const likely = literalsOf(pattern).reduce(keepLikely, rows.clone())
       for (const letters of choicesOf(pattern)) {
-        likely.intersection(unionOf(Array.from(letters, it => keepLikely(likely.clone(), it))))
+        keepInAny(
+          likely,
+          Array.from(letters, it => keepLikely(likely.clone(), it))
+        )
       }
       return likely
     },
