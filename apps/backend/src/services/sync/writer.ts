@@ -66,8 +66,7 @@ export function createWriter(
     counts.added += stored.added.length
     counts.updated += stored.updated.length
     counts.statusChanged += stored.statusChanged.length
-    // Otherwise the catalogue catches up by itself, while the next batch is stored.
-    if (followUps.length > 0) await catalogue.refresh()
+    await catalogue.refresh()
     for (const followUp of followUps) {
       await followUp?.().catch(err => log.error({ err }, 'Could not pass on a change'))
     }
