@@ -1,6 +1,6 @@
 import { watch } from 'node:fs'
 import { pathToFileURL } from 'node:url'
-import { context } from 'esbuild'
+import { build } from 'esbuild'
 import { openDemo } from '../../apps/backend/src/cli/demo'
 import type * as Server from '../../apps/backend/src/server'
 
@@ -12,10 +12,8 @@ const ANIMALS = 600
 /** An editor saves in several steps. */
 const QUIET_MS = 50
 
-/** Only our own code is loaded again. The process, the libraries and the stand-in stay. */
-export async function runReloadingDemo(folders: { captures?: string; photos?: string }) {
-  const demo = await openDemo({ animals: ANIMALS, ...folders })
-  const bundler = await context({
+const bundle = () =>
+  build({
     entryPoints: [`${SOURCES.server}/server/index.ts`],
     outfile: BUNDLE,
     bundle: true,
@@ -23,13 +21,16 @@ export async function runReloadingDemo(folders: { captures?: string; photos?: st
     platform: 'node',
     packages: 'external',
     alias: { '@adoption/shared': SOURCES.shared },
-    sourcemap: 'inline',
     logLevel: 'silent',
   })
+
+/** Only our own code is loaded again. The process, the libraries and the stand-in stay. */
+export async function runReloadingDemo(folders: { captures?: string; photos?: string }) {
+  const demo = await openDemo({ animals: ANIMALS, ...folders })
   let server: Awaited<ReturnType<typeof demo.serve>> | undefined
 
   async function reload() {
-    await bundler.rebuild()
+    await bundle()
     const code = (await import(`${pathToFileURL(BUNDLE).href}?${Date.now()}`)) as typeof Server
     await server?.close()
     server = await demo.serve(code.startServer)
