@@ -1,5 +1,5 @@
 import { signIn } from '@adoption/backend/__tests__/support/members'
-import { wishlistOf } from '@adoption/backend/__tests__/support/wishlist'
+import { listAnimals, wishlistOf } from '@adoption/backend/__tests__/support/wishlist'
 import { phone } from '../support/browser'
 import {
   addAnimal,
@@ -11,6 +11,7 @@ import {
   openTab,
   test,
 } from '../support/fixtures'
+import { settled } from '../support/gallery'
 import { button, radio, shown } from '../support/locators'
 import { signInThroughApp, signOutThroughApp } from '../support/sign-in'
 import { fingersOn } from '../support/touch'
@@ -222,6 +223,28 @@ test("an account's list that cannot load offers Retry, and is not called empty",
   await expect(button(page, 'Browse animals')).toBeHidden()
   await page.unrouteAll()
   await expect(button(page, 'Browse animals')).toBeVisible({ timeout: 20_000 })
+})
+
+test('an animal that failed to load comes with the next change of the list', async ({
+  page,
+  server,
+}) => {
+  const account = wishlistOf(server, await signIn(server, EMAIL))
+  // The oldest, of which the device has no copy from its list.
+  const [first, second] = (await listAnimals(server, 60)).reverse()
+  await account.add(first)
+  let refusals = 0
+  await page.route('**/animals/lookup', route => {
+    refusals++
+    return route.fulfill({ status: 500, json: { error: { code: 'internal' } } })
+  })
+  await signInThroughApp(page, server, EMAIL)
+  await Promise.all([page.waitForResponse('**/freshness'), openTab(page, 'Wishlist')])
+  expect(await settled(page, () => refusals)).toBeGreaterThan(0)
+  await page.unrouteAll()
+
+  await account.add(second)
+  await expect(cards(page)).toHaveCount(2)
 })
 
 test("two windows of one browser keep each other's hearts", async ({ page, context }) => {

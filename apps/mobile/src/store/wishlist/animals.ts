@@ -1,5 +1,5 @@
 import { confirmCopies } from '@/store/animal/confirm'
-import { putCopies, useCopies } from '@/store/animal/copies'
+import { copyOf, putCopies, useCopies } from '@/store/animal/copies'
 import { checkFreshness, useFreshness } from '@/store/animal/freshness'
 import { useAllRestored } from '@/store/animal/storage/restore'
 import { wishlist } from '.'
@@ -33,7 +33,8 @@ export const refreshWishlist = () =>
 export function followHearted(onHeartsChanged: () => void) {
   function catchUp(before?: Hearts) {
     noteSeen()
-    void confirmSome([...store.getState().hearts.keys()].filter(noticeNo => !before?.has(noticeNo)))
+    const isDue = (noticeNo: string) => !before?.has(noticeNo) || !copyOf(noticeNo)
+    void confirmSome([...store.getState().hearts.keys()].filter(isDue))
     onHeartsChanged()
   }
   const stops = [
