@@ -4,8 +4,8 @@ const { getDefaultConfig } = require('expo/metro-config')
 
 const config = getDefaultConfig(__dirname)
 
-// A library's module runs on first use, so a launch waits for none that it does without. Some of
-// the app's own set things up at their import, and so cannot wait.
+// What a library imports runs on first use, so a launch waits for none that it does without. Some of
+// the app's modules set things up at their import, and so cannot wait.
 const source = join(__dirname, 'src')
 const blockList = Object.fromEntries(
   readdirSync(source, { recursive: true }).map(file => [join(source, file), true])
