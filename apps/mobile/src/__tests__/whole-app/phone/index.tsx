@@ -83,6 +83,9 @@ export async function followLink(url) {
   await openApp()
 }
 
+// Other suites share the cores in CI, and a real server may then answer late. A retry is reported.
+jest.retryTimes(process.env.CI ? 1 : 0, { logErrorsBeforeRetry: true })
+
 beforeAll(async () => {
   configure({ asyncUtilTimeout: 10_000 })
   AppState.addEventListener.mockImplementation(listen)

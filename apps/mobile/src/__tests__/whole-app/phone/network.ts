@@ -1,6 +1,6 @@
 import '@/__tests__/support/native-form-data'
 import axios, { AxiosError, isAxiosError, isCancel } from 'axios'
-import { node, server } from '../server'
+import { fetchAfresh, node, server } from '../server'
 
 /** React Native reads each file from its address. Here every address has the same photo. */
 async function withFiles(parts) {
@@ -27,7 +27,7 @@ export function createNetwork(phone) {
     const parts = data?.getParts?.()
     if (parts || !data) headers.delete('Content-Type')
     const address = new URL(axios.getUri(config))
-    const answer = await node.fetch(phone.garble(address.href), {
+    const answer = await fetchAfresh(phone.garble(address.href), {
       method: method.toUpperCase(),
       headers: headers.toJSON(),
       body: parts ? await withFiles(parts) : data,
