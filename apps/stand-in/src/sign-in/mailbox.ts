@@ -49,6 +49,7 @@ export async function startMailbox(now: () => Date) {
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    greetingDelay: 0,
     closeTimeout: 1,
     onConnect: (_session, done) => done(down ? refusal(421, 'Service not available') : undefined),
     onRcptTo: ({ address }, _session, done) =>
