@@ -8,6 +8,7 @@ import {
   askForCode,
   completeSignIn,
   enterCode,
+  launchAsMember,
   saveNickname,
   signInThroughApp,
   signOutThroughApp,
@@ -108,7 +109,7 @@ test('a refused token leads to Sign-in, and a guest can go on', async ({ page, s
 })
 
 test('deleting the account asks first', async ({ page, server }) => {
-  const member = await signInThroughApp(page, server, EMAIL)
+  const member = await launchAsMember(page, server, EMAIL)
   await button(page, 'Delete account').click()
   await button(page, 'Cancel').click()
   expect((await me(server, member)).status).toBe(200)
@@ -121,7 +122,7 @@ test('deleting the account asks first', async ({ page, server }) => {
 })
 
 test('a deletion whose answer is lost is still reported as done', async ({ page, server }) => {
-  await signInThroughApp(page, server, EMAIL)
+  await launchAsMember(page, server, EMAIL)
   let lost = false
   await page.route('**/me', async route => {
     if (lost || route.request().method() !== 'DELETE') return route.continue()
@@ -173,7 +174,7 @@ test('the address of an expired code is offered again after a relaunch', async (
 test('a nickname changed on another device shows here, also on posts', async ({ page, server }) => {
   const tablet = await joinFeed(server, { email: EMAIL, nickname: 'Mina' })
   await tablet.post()
-  await signInThroughApp(page, server, EMAIL)
+  await launchAsMember(page, server, EMAIL)
   await expect(page.getByTestId('post')).toContainText('Mina')
   await tablet.call('PATCH', '/me', { nickname: 'Bori' })
   await expect(heading(page, 'Bori')).toBeVisible()
@@ -199,7 +200,7 @@ test('a member of 0.1.0 agrees before a comment, which is then sent', async ({ p
 })
 
 test("Profile gives the version and the member's data", async ({ page, server }) => {
-  await signInThroughApp(page, server, EMAIL)
+  await launchAsMember(page, server, EMAIL)
   await expect(page.getByText(/Version \d+\.\d+\.\d+/)).toBeVisible()
   const download = page.waitForEvent('download')
   await button(page, 'Download my data').click()
@@ -279,6 +280,6 @@ test('the longest nickname leaves room for its Edit button on a small phone', as
   server,
 }) => {
   await page.setViewportSize({ width: 320, height: 640 })
-  await signInThroughApp(page, server, 'long@example.com', { nickname: '너희집강아지는복슬강아지' })
+  await launchAsMember(page, server, 'long@example.com', { nickname: '너희집강아지는복슬강아지' })
   await expect(button(page, 'Edit nickname')).toBeInViewport({ ratio: 1 })
 })

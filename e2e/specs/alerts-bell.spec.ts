@@ -1,6 +1,6 @@
 import { banner, signInForAlerts } from '../support/alerts'
 import { apply, checkbox, openFilters } from '../support/filters'
-import { addAnimal, expect, expectAccessible, openTab, test } from '../support/fixtures'
+import { addAnimal, expect, expectAccessible, test } from '../support/fixtures'
 import { button, radio } from '../support/locators'
 import { completeSignIn } from '../support/sign-in'
 
@@ -43,12 +43,10 @@ test('an eleventh alert is refused with the limit, also if another device added 
   page,
   server,
 }) => {
-  await page.goto('/')
   const loaded = page.waitForResponse('**/subscriptions')
-  const member = await signInForAlerts(page, server)
+  const member = await signInForAlerts(page, server, { path: '' })
   await loaded
   for (const q of 'abcdefghij') await member.call('POST', '/subscriptions', { filter: { q } })
-  await openTab(page, 'Animals')
   await bellOff(page).click()
   await button(page, 'Add alert').click()
   await expect(page.getByText('You have 10 alerts')).toBeVisible()

@@ -1,8 +1,8 @@
 import { openMyAlerts, searches } from '../support/alerts'
 import { addLocal, checkbox, inOrder, pickDistrict, unfold } from '../support/filters'
-import { cards, expect, openTab, test } from '../support/fixtures'
+import { cards, expect, test } from '../support/fixtures'
 import { button, field, heading, radio, shown } from '../support/locators'
-import { signInThroughApp } from '../support/sign-in'
+import { launchAsMember } from '../support/sign-in'
 
 const [JONGNO, NEXT_DOOR] = ['서울특별시 종로구', '서울특별시 중구']
 
@@ -68,10 +68,9 @@ test('one tap keeps watching, whatever the shelter guesses, until the search end
 }) => {
   addLocal(server, { region: '부산광역시 중구' })
   await server.sync()
-  const { token } = await signInThroughApp(page, server, 'mina@example.com')
+  const { token } = await launchAsMember(page, server, 'mina@example.com', { path: '' })
   const subscriptions = async () =>
     (await server.call('GET', '/subscriptions', { token })).body.items
-  await openTab(page, 'Animals')
   await describeDog(page)
   await expect(heading(page, 'None found here yet')).toBeVisible()
   await button(page, 'Keep watching').dblclick()
@@ -91,8 +90,7 @@ test('one tap keeps watching, whatever the shelter guesses, until the search end
 async function watchForDog(page, server) {
   addLocal(server, { region: '부산광역시 중구' })
   await server.sync()
-  await signInThroughApp(page, server, 'mina@example.com')
-  await openTab(page, 'Animals')
+  await launchAsMember(page, server, 'mina@example.com', { path: '' })
   await describeDog(page)
   await button(page, 'Keep watching').click()
   await expect(shown(page, 'Alert is on')).toBeVisible()

@@ -16,7 +16,7 @@ import {
 } from '../support/feed'
 import { expect, test } from '../support/fixtures'
 import { button, field } from '../support/locators'
-import { signInThroughApp } from '../support/sign-in'
+import { launchAsMember } from '../support/sign-in'
 
 const textsAt = async (server, path) =>
   (await server.call('GET', path)).body.items.map(({ text }) => text)
@@ -32,7 +32,7 @@ async function openPostOfAnother(page, server) {
 async function editOwnPost(page, server) {
   const mina = await joinFeed(server, { email: 'mina@example.com' })
   const post = await mina.post({ text: TEXT })
-  await signInThroughApp(page, server, 'mina@example.com')
+  await launchAsMember(page, server, 'mina@example.com')
   await openPost(page)
   await button(page, 'Edit post').click()
   await field(page, 'Your story').fill('Home for good')

@@ -15,7 +15,7 @@ import {
 } from '../support/feed'
 import { expect, expectAccessible, openTab, test } from '../support/fixtures'
 import { button, field, radio } from '../support/locators'
-import { signInThroughApp } from '../support/sign-in'
+import { launchAsMember } from '../support/sign-in'
 
 const operatorOf = server => inFeed(server, { token: OPERATOR_TOKEN })
 
@@ -46,7 +46,7 @@ test("a post's author reports and removes a comment, and blocks its writer", asy
   const post = await (await joinFeed(server, { email: 'mina@example.com' })).post({ text: TEXT })
   const joon = await joinFeed(server, { nickname: 'Joon' })
   for (const text of ['Rude', 'Ruder']) await joon.comment(post, text)
-  await signInThroughApp(page, server, 'mina@example.com')
+  await launchAsMember(page, server, 'mina@example.com')
   await openPost(page)
   const shown = comments(page).filter({ visible: true })
   const openOptions = text =>

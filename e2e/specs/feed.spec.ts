@@ -22,7 +22,12 @@ import {
   test,
 } from '../support/fixtures'
 import { button, field, offlineBanner, radio } from '../support/locators'
-import { completeSignIn, signInThroughApp, signOutThroughApp } from '../support/sign-in'
+import {
+  completeSignIn,
+  launchAsMember,
+  signInThroughApp,
+  signOutThroughApp,
+} from '../support/sign-in'
 
 async function scrollTo(page, target) {
   await page.mouse.move(195, 400)
@@ -193,7 +198,7 @@ test('a comment with a lost answer is stored once, and only its author can delet
 
 test('the author edits and deletes a post from the profile', async ({ page, server }) => {
   await (await joinFeed(server, { email: 'mina@example.com' })).post({ text: TEXT })
-  await signInThroughApp(page, server, 'mina@example.com')
+  await launchAsMember(page, server, 'mina@example.com')
   await openPost(page)
 
   await button(page, 'Edit post').click()

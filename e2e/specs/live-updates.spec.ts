@@ -1,13 +1,13 @@
 import { addAnimal, cards, expect, openTab, test } from '../support/fixtures'
 import { button } from '../support/locators'
-import { signInThroughApp, signOutThroughApp } from '../support/sign-in'
+import { launchAsMember, signInThroughApp, signOutThroughApp } from '../support/sign-in'
 
 test("a hearted animal's change shows on its open detail, and takes it off the list", async ({
   page,
   server,
 }) => {
   const animal = await addAnimal(server)
-  await signInThroughApp(page, server, 'mina@example.com')
+  await launchAsMember(page, server, 'mina@example.com')
   await openTab(page, 'Animals')
   const saved = page.waitForResponse(response => response.request().method() === 'PUT')
   await cards(page).first().getByRole('button').last().click()

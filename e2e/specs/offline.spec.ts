@@ -1,6 +1,6 @@
 import { addAnimal, blockApi, cacheSaved, cards, expect, openTab, test } from '../support/fixtures'
 import { button, offlineBanner, shown } from '../support/locators'
-import { signInThroughApp } from '../support/sign-in'
+import { launchAsMember } from '../support/sign-in'
 
 test('the cached list shows under the Offline banner', async ({ page, context }) => {
   await page.goto('/')
@@ -156,7 +156,7 @@ test('a heart from another device brings its animal, which is there offline thou
   server,
 }) => {
   const { noticeNo } = await addAnimal(server, { breed: '페키니즈', status: 'adopted' })
-  const { token } = await signInThroughApp(page, server, 'mina@example.com')
+  const { token } = await launchAsMember(page, server, 'mina@example.com')
   await server.call('PUT', `/wishlist/${encodeURIComponent(noticeNo)}`, { token })
   await page.waitForFunction(key => localStorage['animals.shelf.0']?.includes(key), noticeNo)
 

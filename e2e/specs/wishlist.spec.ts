@@ -13,7 +13,7 @@ import {
 } from '../support/fixtures'
 import { settled } from '../support/gallery'
 import { button, radio, shown } from '../support/locators'
-import { signInThroughApp, signOutThroughApp } from '../support/sign-in'
+import { launchAsMember, signInThroughApp, signOutThroughApp } from '../support/sign-in'
 import { fingersOn } from '../support/touch'
 import { ADD, EMAIL, listed, REMOVE } from '../support/wishlist'
 
@@ -97,7 +97,7 @@ test('a heart made offline outlives a relaunch, opens, and is sent later', async
   server,
 }) => {
   const [animal] = await listed(server, 1)
-  const account = wishlistOf(server, await signInThroughApp(page, server, EMAIL))
+  const account = wishlistOf(server, await launchAsMember(page, server, EMAIL))
   await openTab(page, 'Animals')
   await expect(cards(page).first()).toBeVisible()
   await blockApi(page)
@@ -118,7 +118,7 @@ test('a closed animal is marked live, cleared in one step, and restored when bac
   server,
 }) => {
   const animals = await listed(server, 2)
-  const account = wishlistOf(server, await signInThroughApp(page, server, EMAIL))
+  const account = wishlistOf(server, await launchAsMember(page, server, EMAIL))
   await openTab(page, 'Wishlist')
   await account.merge(animals)
   await expect(cards(page)).toHaveCount(2)

@@ -1,7 +1,7 @@
 import { inFeed, joinFeed, plainPhoto } from '@adoption/backend/__tests__/support/feed'
-import { expect, openTab } from './fixtures'
+import { expect } from './fixtures'
 import { button, field } from './locators'
-import { signInThroughApp } from './sign-in'
+import { launchAsMember } from './sign-in'
 
 /** The posts on the screen in front; other tabs stay mounted behind it. */
 export const posts = page => page.getByRole('main').getByTestId('post').filter({ visible: true })
@@ -23,11 +23,10 @@ export async function sendComment(page, text) {
   await button(page, 'Send comment').click()
 }
 
-/** Signs in as Mina and opens the feed. Gives her calls to the server. */
+/** Opens the feed as Mina. Gives her calls to the server. */
 export async function openFeedAsMember(page, server) {
-  const member = await signInThroughApp(page, server, 'mina@example.com', { nickname: 'Mina' })
-  await openTab(page, 'Feed')
-  return inFeed(server, member)
+  const options = { path: 'feed', nickname: 'Mina' }
+  return inFeed(server, await launchAsMember(page, server, 'mina@example.com', options))
 }
 
 export const photoFile = async (image = plainPhoto(400, 300)) => ({

@@ -1,6 +1,6 @@
 import { startTestServer } from '@adoption/backend/__tests__/support/server'
 import { test as base, expect } from '@playwright/test'
-import axe from 'axe-core'
+import axe from 'axe-core/axe.min.js'
 
 export { expect }
 

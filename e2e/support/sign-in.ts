@@ -1,4 +1,4 @@
-import { uniqueNickname } from '@adoption/backend/__tests__/support/members'
+import { signIn, uniqueNickname } from '@adoption/backend/__tests__/support/members'
 import { expect, openTab } from './fixtures'
 import { button, field } from './locators'
 
@@ -42,6 +42,19 @@ export async function signInThroughApp(page, server, email, options = {}) {
   else await openTab(page, 'Profile')
   await page.getByTestId('profile-sign-in').click()
   return completeSignIn(page, server, email, options)
+}
+
+/** Launches the English app at this path, as a member who signed in on an earlier visit. */
+export async function launchAsMember(page, server, email, { path = 'profile', nickname } = {}) {
+  const member = await signIn(server, email, { nickname, language: 'en' })
+  const current = { token: member.token, member: (await server.call('GET', '/me', member)).body }
+  const earlierVisit = await page.addInitScript(
+    session => localStorage.setItem('session', JSON.stringify(session)),
+    { version: 1, current, abandoned: [] }
+  )
+  await page.goto(`/app/${path}`)
+  await earlierVisit.dispose()
+  return member
 }
 
 export async function signOutThroughApp(page) {

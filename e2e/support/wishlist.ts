@@ -1,6 +1,6 @@
 import { listAnimals, wishlistOf } from '@adoption/backend/__tests__/support/wishlist'
 import { cards, expect, openTab } from './fixtures'
-import { signInThroughApp } from './sign-in'
+import { launchAsMember } from './sign-in'
 
 export const EMAIL = 'ara@example.com'
 export const ADD = 'Add to wishlist'
@@ -8,9 +8,9 @@ export const REMOVE = 'Remove from wishlist'
 
 export const listed = (server, count) => listAnimals(server, count, 'inCare')
 
-/** Signs in to an account that has hearted these animals, and opens its Wishlist tab. */
+/** Opens the Wishlist tab of a member who has hearted these animals. */
 export async function openWishlistOf(page, server, animals) {
-  const member = await signInThroughApp(page, server, EMAIL)
+  const member = await launchAsMember(page, server, EMAIL)
   const account = wishlistOf(server, member)
   await account.merge(animals)
   await openTab(page, 'Wishlist')
