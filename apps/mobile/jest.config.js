@@ -1,8 +1,15 @@
+const SCRIPTS = '\\.[jt]sx?$'
+
 const project = platform => {
   const preset = require(`jest-expo/${platform}/jest-preset`)
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
+    // It names the cache's folder, and would otherwise follow from the checkout's path.
+    id: `adoption-${platform}`,
+    transform: {
+      [SCRIPTS]: ['<rootDir>/src/__tests__/support/transformer.js', preset.transform[SCRIPTS][1]],
+    },
     testMatch: ['<rootDir>/src/**/*.native.test.{ts,tsx}'],
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
