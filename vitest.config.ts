@@ -4,7 +4,7 @@ import { globSync } from 'tinyglobby'
 import { defineConfig } from 'vitest/config'
 import { canMountDisks } from './apps/backend/src/__tests__/support/small-disk.js'
 
-const { CAPTURES_DIR, TEST_DATABASE_URL } = process.env
+const { CAPTURES_DIR, CI, TEST_DATABASE_URL } = process.env
 
 const files = globSync('{apps,packages}/*/src/**/__tests__/**/*.test.ts', {
   ignore: [
@@ -19,20 +19,33 @@ const files = globSync('{apps,packages}/*/src/**/__tests__/**/*.test.ts', {
 const needsOwnModules = (file: string) =>
   file.startsWith('apps/mobile') || readFileSync(file, 'utf8').includes('vi.mock(')
 
-const project = (name: string, isolate: boolean) => ({
-  extends: true as const,
-  test: { name, isolate, include: files.filter(file => needsOwnModules(file) === isolate) },
-})
+const projectsOf = (name: string, all: string[], env = {}) =>
+  [false, true].map(isolate => ({
+    extends: true as const,
+    test: {
+      name: isolate ? `${name}, apart` : name,
+      include: all.filter(file => needsOwnModules(file) === isolate),
+      isolate,
+      env,
+    },
+  }))
+
+const takesEitherDatabase = (file: string) =>
+  file.startsWith('apps/backend') && !/\.(postgres|embedded)\./.test(file)
+
+const projects = projectsOf(TEST_DATABASE_URL ? 'postgres' : 'embedded', files)
+if (CI && TEST_DATABASE_URL) {
+  projects.push(
+    ...projectsOf('embedded', files.filter(takesEitherDatabase), { TEST_DATABASE_URL: '' })
+  )
+}
 
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('apps/mobile/src', import.meta.url)) } },
   test: {
-    projects: [project('together', false), project('apart', true)],
-    // Optimising the embedded database's WebAssembly takes longer than a test uses it.
-    execArgv: ['--liftoff-only'],
+    projects,
     unstubEnvs: true,
-    // In CI other suites run alongside.
-    maxWorkers: process.env.CI ? '25%' : '50%',
+    maxWorkers: '75%',
     testTimeout: 180_000,
     hookTimeout: 180_000,
   },

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os'
 import { defineConfig } from '@playwright/test'
 import { launchOptions, phone } from './support/browser'
 
@@ -6,7 +7,7 @@ export default defineConfig({
   testIgnore: process.env.CAPTURES_DIR ? [] : '*.captures.spec.ts',
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
-  workers: '50%',
+  workers: Math.ceil(availableParallelism() * 0.75),
   // Other suites share the cores in CI, so a toast may leave before it is pressed. A retry is reported.
   retries: process.env.CI ? 2 : 0,
   timeout: 120_000,

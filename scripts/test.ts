@@ -16,7 +16,7 @@ async function findOrGetChromium() {
   await runProgram(PLAYWRIGHT, ['install', 'chromium'])
 }
 
-const env = realDataFolders()
+const env = { ...realDataFolders(), TEST_QUICK_START: '1' }
 
 /** Each builds only what it needs. */
 const suites: Record<string, (args: string[]) => Promise<void>> = {
@@ -27,7 +27,7 @@ const suites: Record<string, (args: string[]) => Promise<void>> = {
   },
   async native(args) {
     await build('server')
-    await runProgram('jest/bin/jest.js', args, { cwd: 'apps/mobile' })
+    await runProgram('jest/bin/jest.js', args, { cwd: 'apps/mobile', env })
   },
   async browser(args) {
     await build('app')

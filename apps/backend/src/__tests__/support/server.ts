@@ -6,15 +6,13 @@ import { startStandIn, type StandInOptions } from '@adoption/stand-in'
 import { readConfig } from '../../lib/config'
 import { startServer, type ServerOptions } from '../../server'
 import { withoutVendors } from './loopback'
+import { nodeFlags } from './quick-start'
 import { createStorage } from './storage'
 
 export const OPERATOR_TOKEN = 'operator-token-for-tests'
 
 /** As `npm test` has just built it, and as operators run it. */
 export const COMMAND = fileURLToPath(new URL('../../../dist/adoption.js', import.meta.url))
-
-/** Optimising the embedded database's WebAssembly takes longer than a test uses it. */
-const QUICK_START = '--liftoff-only'
 
 /** Its calls answer `{ status, headers, body }`, with a JSON body parsed. */
 function clientOf(url) {
@@ -41,7 +39,7 @@ function clientOf(url) {
 
 /** The `adoption` command as a process of its own, with only these settings. */
 export const spawnCli = (args, env) =>
-  spawn(process.execPath, [QUICK_START, COMMAND, ...args], {
+  spawn(process.execPath, [...nodeFlags, COMMAND, ...args], {
     env: { PATH: process.env.PATH, ...env },
   })
 

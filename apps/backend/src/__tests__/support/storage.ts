@@ -1,5 +1,5 @@
 import { hash, randomUUID } from 'node:crypto'
-import { cpSync, existsSync, readFileSync } from 'node:fs'
+import { existsSync, readFileSync } from 'node:fs'
 import { mkdtemp, rename, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
@@ -7,6 +7,13 @@ import pg from 'pg'
 import { openDatabase } from '../../db/open'
 import { createLog } from '../../lib/log'
 import { migrationsFolder } from '../../lib/paths'
+import { copyEmbeddedDatabase } from './quick-start'
+
+/** For a `*.embedded.*` file, which runs once: each database at hand, by its `postgresUrl`. */
+export const engines = [
+  ['the embedded database', null],
+  ...(process.env.TEST_DATABASE_URL ? [['PostgreSQL', process.env.TEST_DATABASE_URL]] : []),
+]
 
 export const temporaryFolder = () => mkdtemp(join(tmpdir(), 'adoption-'))
 // A photo that was being resized may still be written after its server has closed.
@@ -51,7 +58,7 @@ async function createPostgresDatabase(adminUrl, migrated) {
 export async function createStorage(postgresUrl, { migrated = false } = {}) {
   const folder = await temporaryFolder()
   const database = postgresUrl ? await createPostgresDatabase(postgresUrl, migrated) : undefined
-  if (!database) cpSync(await embeddedTemplate(), join(folder, 'database'), { recursive: true })
+  if (!database) copyEmbeddedDatabase(await embeddedTemplate(), join(folder, 'database'))
   return {
     settings: { DATA_DIR: folder, DATABASE_URL: database?.url },
     async remove() {

@@ -8,12 +8,16 @@ import { operate, runCli } from '../../__tests__/support/cli'
 import { populate } from '../../__tests__/support/community'
 import { inFeed } from '../../__tests__/support/feed'
 import { startTestServer } from '../../__tests__/support/server'
-import { createStorage, removeFolder, temporaryFolder } from '../../__tests__/support/storage'
+import {
+  createStorage,
+  engines,
+  removeFolder,
+  temporaryFolder,
+} from '../../__tests__/support/storage'
 import { storedData } from '../../__tests__/support/stored-data'
 import { entriesOf } from '../../services/backup/read'
 
 const ANIMALS = 250
-const postgresUrl = process.env.TEST_DATABASE_URL
 
 let folder, file, server, community, original
 
@@ -33,56 +37,59 @@ afterAll(async () => {
 
 const refusal = words => ({ code: 1, stderr: expect.stringContaining(words) })
 
-describe(`a backup of the embedded database, on ${postgresUrl ? 'PostgreSQL' : 'a new one'}`, () => {
-  let storage, target, running
+describe.each(engines)(
+  'a backup of the embedded database, restored on %s',
+  (engine, postgresUrl) => {
+    let storage, target, running
 
-  const restore = (...args) => runCli(['restore', ...args], target)
+    const restore = (...args) => runCli(['restore', ...args], target)
 
-  beforeAll(async () => {
-    storage = await createStorage(postgresUrl)
-    target = storage.settings
-  })
-  afterAll(() => server.stop().finally(storage.remove))
+    beforeAll(async () => {
+      storage = await createStorage(postgresUrl)
+      target = storage.settings
+    })
+    afterAll(() => server.stop().finally(storage.remove))
 
-  test('gives back everything', async () => {
-    expect(await restore(file)).toMatchObject({ code: 0, stderr: '' })
-    expect(await storedData(target)).toEqual(original)
-    expect(original.tables.animals).toHaveLength(ANIMALS + 1)
-    expect(original.tables.notifications).not.toEqual([])
-    const names = []
-    for await (const { name } of entriesOf(file)) names.push(name)
-    expect(names.filter(name => name.startsWith('tables/animals/')).length).toBeGreaterThan(1)
+    test('gives back everything', async () => {
+      expect(await restore(file)).toMatchObject({ code: 0, stderr: '' })
+      expect(await storedData(target)).toEqual(original)
+      expect(original.tables.animals).toHaveLength(ANIMALS + 1)
+      expect(original.tables.notifications).not.toEqual([])
+      const names = []
+      for await (const { name } of entriesOf(file)) names.push(name)
+      expect(names.filter(name => name.startsWith('tables/animals/')).length).toBeGreaterThan(1)
 
-    running = await server.startAnother(target)
-    await running.sync()
-    const author = inFeed(running, community.author)
-    expect(await author.read(community.post)).toMatchObject({ likeCount: 1, commentCount: 1 })
-    expect((await running.call('GET', community.post.imageUrls[0])).status).toBe(200)
-    const next = await author.post()
-    expect((await author.call('GET', '/posts')).body.items[0].id).toBe(next.id)
-  })
+      running = await server.startAnother(target)
+      await running.sync()
+      const author = inFeed(running, community.author)
+      expect(await author.read(community.post)).toMatchObject({ likeCount: 1, commentCount: 1 })
+      expect((await running.call('GET', community.post.imageUrls[0])).status).toBe(200)
+      const next = await author.post()
+      expect((await author.call('GET', '/posts')).body.items[0].id).toBe(next.id)
+    })
 
-  test('overwrites data only when the server is stopped and --replace is given', async () => {
-    expect(await restore('--replace', file)).toMatchObject(refusal('is using'))
-    if (postgresUrl) {
-      const elsewhere = { ...target, DATA_DIR: join(folder, 'another-machine') }
-      expect(await runCli(['restore', '--replace', file], elsewhere)).toMatchObject(
-        refusal('is using')
-      )
-    }
-    const later = join(folder, 'later.tar.gz')
-    await operate(running, ['backup', later])
-    await server.stop()
-    const changed = await storedData(target)
-    expect(changed).not.toEqual(original)
-    expect(await restore(file)).toMatchObject(refusal('--replace'))
+    test('overwrites data only when the server is stopped and --replace is given', async () => {
+      expect(await restore('--replace', file)).toMatchObject(refusal('is using'))
+      if (postgresUrl) {
+        const elsewhere = { ...target, DATA_DIR: join(folder, 'another-machine') }
+        expect(await runCli(['restore', '--replace', file], elsewhere)).toMatchObject(
+          refusal('is using')
+        )
+      }
+      const later = join(folder, `later on ${engine}.tar.gz`)
+      await operate(running, ['backup', later])
+      await server.stop()
+      const changed = await storedData(target)
+      expect(changed).not.toEqual(original)
+      expect(await restore(file)).toMatchObject(refusal('--replace'))
 
-    await restore('--replace', file)
-    expect(await storedData(target)).toEqual(original)
-    await restore('--replace', later)
-    expect(await storedData(target)).toEqual(changed)
-  })
-})
+      await restore('--replace', file)
+      expect(await storedData(target)).toEqual(original)
+      await restore('--replace', later)
+      expect(await storedData(target)).toEqual(changed)
+    })
+  }
+)
 
 test('a backup is private, and never overwrites a file', async () => {
   expect((await stat(file)).mode & 0o077).toBe(0)
@@ -134,11 +141,12 @@ test('an abandoned backup leaves the server running', async () => {
   expect(await operate(running, ['backup', join(folder, 'next.tar.gz')])).toMatchObject({ code: 0 })
 })
 
-test("a demo's backup is not restored", async () => {
-  const demo = await startTestServer({ demo: { mailboxUrl: '/' }, synced: false })
+test.each(engines)('the backup of a demo on %s is not restored', async (engine, postgresUrl) => {
+  const demo = await startTestServer({ demo: { mailboxUrl: '/' }, synced: false, postgresUrl })
   onTestFinished(demo.close)
-  await operate(demo, ['backup', join(folder, 'demo.tar.gz')])
+  const invented = join(folder, `demo on ${engine}.tar.gz`)
+  await operate(demo, ['backup', invented])
   const real = { DATA_DIR: join(folder, 'real') }
-  const outcome = await runCli(['restore', join(folder, 'demo.tar.gz')], real)
+  const outcome = await runCli(['restore', invented], real)
   expect(outcome).toMatchObject(refusal('invented animals'))
 })

@@ -13,7 +13,7 @@ import { listAnimals } from './support/animals'
 import { inFeed } from './support/feed'
 import { openToOthers } from './support/modes'
 import { startTestServer } from './support/server'
-import { createStorage, removeFolder, temporaryFolder } from './support/storage'
+import { createStorage, engines, removeFolder, temporaryFolder } from './support/storage'
 
 const releases = join(import.meta.dirname, 'releases')
 
@@ -68,8 +68,8 @@ describe.each(readdirSync(releases))('release %s', version => {
     expect((await openToOthers(folder)).filter(name => left.includes(name))).toEqual([])
   })
 
-  test('its backup is restored', async () => {
-    const { settings, remove } = await createStorage(process.env.TEST_DATABASE_URL)
+  test.each(engines)('its backup is restored on %s', async (_, postgresUrl) => {
+    const { settings, remove } = await createStorage(postgresUrl)
     onTestFinished(remove)
     const log = createLog('silent')
     await restoreBackup(fileOf('backup.tar.gz'), readConfigWithoutKey(settings), { log })

@@ -4,7 +4,7 @@ import { operate, runCli } from './support/cli'
 import { failureOf, joinFeed } from './support/feed'
 import { startTestServer } from './support/server'
 import { mountSmallDisk } from './support/small-disk'
-import { createStorage } from './support/storage'
+import { createStorage, engines, removeFolder, temporaryFolder } from './support/storage'
 import { storedData } from './support/stored-data'
 
 let disk, server, member
@@ -55,13 +55,17 @@ test('when its log cannot grow, the database comes back on its reserve and can b
   expect((await member.call('GET', '/me')).body).toMatchObject({ nickname: 'Before' })
 
   await disk.fill()
-  const { settings: elsewhere, remove } = await createStorage(process.env.TEST_DATABASE_URL)
-  onTestFinished(remove)
-  const file = join(elsewhere.DATA_DIR, 'rescue.tar.gz')
+  const elsewhere = await temporaryFolder()
+  onTestFinished(() => removeFolder(elsewhere))
+  const file = join(elsewhere, 'rescue.tar.gz')
   expect(await operate(server, ['backup', join(disk.folder, 'x')])).toMatchObject(namesTheCause)
   expect(await operate(server, ['backup', file])).toMatchObject({ code: 0 })
-  expect(await runCli(['restore', file], elsewhere)).toMatchObject({ code: 0 })
-  expect((await storedData(elsewhere)).tables.animals).toHaveLength(before)
+  for (const [engine, postgresUrl] of engines) {
+    const { settings, remove } = await createStorage(postgresUrl)
+    onTestFinished(remove)
+    expect(await runCli(['restore', file], settings), engine).toMatchObject({ code: 0 })
+    expect((await storedData(settings)).tables.animals, engine).toHaveLength(before)
+  }
 
   await disk.free()
   expect((await rename('After')).status).toBe(200)
