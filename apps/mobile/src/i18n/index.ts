@@ -33,7 +33,5 @@ const translation = () => ({ language: currentLanguage(), t: i18n.getFixedT(curr
 export const useTranslation = create(translation)
 i18n.on('languageChanged', () => useTranslation.setState(translation()))
 
-export const useLanguage = () => useTranslation().language
-
 /** Any failure, in words for the reader. */
 export const describeFailure = (error: unknown) => i18n.t(`errors.${failureCause(error)}`)

@@ -1,6 +1,6 @@
 import { useEffect, useLayoutEffect } from 'react'
 import { useOnline } from '@/hooks/network/use-online'
-import { i18n, useLanguage } from '@/i18n'
+import { i18n, useTranslation } from '@/i18n'
 import { claimMemberCache, refillMemberCache, refreshMemberCache } from '@/lib/cache/member-cache'
 import { onForeground } from '@/lib/platform/on-foreground'
 import { onForeignWrite } from '@/lib/platform/on-foreign-write'
@@ -80,7 +80,7 @@ function tidyAfterDeletion(memberId: string) {
 export function AccountEffects() {
   const { member, refused } = useSession()
   const online = useOnline()
-  const language = useLanguage()
+  const { language } = useTranslation()
 
   useMemberDataKeptApart()
   useProfileOfOtherDevices()

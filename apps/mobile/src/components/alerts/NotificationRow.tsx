@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import { Badge } from '@/components/ui/Badge'
 import { Tappable } from '@/components/ui/Tappable'
 import { Text } from '@/components/ui/Text'
-import { useLanguage, useTranslation } from '@/i18n'
+import { useTranslation } from '@/i18n'
 import { formatAgo } from '@/i18n/dates'
 import { openAlert } from '@/hooks/alerts/open-alert'
 import { cardSurface, makeStyles, spacing, useLargeText } from '@/theme'
@@ -11,9 +11,8 @@ import { AlertPhoto } from './AlertPhoto'
 
 /** The server words it, so it shows alerts of kinds that this release does not know. */
 export function NotificationRow({ notification }: { readonly notification: InboxItem }) {
-  const { t } = useTranslation()
+  const { t, language } = useTranslation()
   const styles = useStyles()
-  const language = useLanguage()
   const largeText = useLargeText()
   const { animal, noticeNo, title, body, sentAt, read } = notification
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { CountdownBadge } from '@/components/notice/CountdownBadge'
 import { useAnimalWords, useDistanceText } from '@/hooks/animal/use-animal-words'
 import { usePlaceName } from '@/hooks/browse/use-regions'
-import { useLanguage, useTranslation } from '@/i18n'
+import { useTranslation } from '@/i18n'
 import { formatDay } from '@/i18n/dates'
 import { isSignOfOwner } from '@/lib/browse/lost-pet'
 import { useToday } from '@/store/device/today'
@@ -21,8 +21,7 @@ interface Props extends CardProps {
 
 export const AnimalCard = memo(function AnimalCard({ near, ...props }: Props) {
   const { animal } = props
-  const { t } = useTranslation()
-  const language = useLanguage()
+  const { t, language } = useTranslation()
   const today = useToday()
   const compact = use(CompactCards)
   const words = useAnimalWords(animal)

@@ -1,6 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock'
 import { Caveat } from '@/components/ui/Caveat'
-import { useLanguage, useTranslation } from '@/i18n'
+import { useTranslation } from '@/i18n'
 import { formatAgo } from '@/i18n/dates'
 import { useNow } from '@/store/device/today'
 
@@ -14,8 +14,7 @@ interface Props {
 
 /** Says so once the data is over two hours old, whether the device or the server is behind. */
 export function StaleNotice({ syncedAt, always }: Props) {
-  const { t } = useTranslation()
-  const language = useLanguage()
+  const { t, language } = useTranslation()
   const now = useNow()
   if (!syncedAt || (!always && now - Date.parse(syncedAt) <= STALE_AFTER_MS)) return null
   return <Caveat icon={Clock} text={t('list.stale', { ago: formatAgo(syncedAt, language) })} />

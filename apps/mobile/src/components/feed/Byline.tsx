@@ -1,7 +1,7 @@
 import type { Comment } from '@adoption/shared'
 import { StyleSheet, View } from 'react-native'
 import { Text } from '@/components/ui/Text'
-import { useLanguage, useTranslation } from '@/i18n'
+import { useTranslation } from '@/i18n'
 import { formatAgo } from '@/i18n/dates'
 import { spacing } from '@/theme'
 
@@ -10,8 +10,8 @@ interface Props {
 }
 
 export function Byline({ of: { authorNickname, createdAt, editedAt } }: Props) {
-  const { t } = useTranslation()
-  const time = formatAgo(createdAt, useLanguage())
+  const { t, language } = useTranslation()
+  const time = formatAgo(createdAt, language)
   return (
     <View style={styles.byline}>
       <Text variant="bodyStrong" style={styles.part}>

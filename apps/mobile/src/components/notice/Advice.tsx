@@ -6,7 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { StyleSheet } from 'react-native'
 import { Note } from '@/components/ui/Note'
 import { useCountdown } from '@/hooks/notice/use-countdown'
-import { useLanguage, useTranslation } from '@/i18n'
+import { useTranslation } from '@/i18n'
 import { formatDay } from '@/i18n/dates'
 import { useToday } from '@/store/device/today'
 import { radius, spacing, useColors } from '@/theme'
@@ -18,9 +18,8 @@ const OPEN = { icon: HouseHeart, fill: 'successTint', color: 'success' } as cons
 
 /** One line on what the reader can do now. */
 export function Advice({ animal }: { readonly animal: Animal }) {
-  const { t } = useTranslation()
+  const { t, language } = useTranslation()
   const colors = useColors()
-  const language = useLanguage()
   const today = useToday()
   const notice = useCountdown(animal)
 

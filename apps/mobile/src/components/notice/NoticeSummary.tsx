@@ -5,15 +5,14 @@ import { ProgressBar } from '@/components/ui/ProgressBar'
 import { Text } from '@/components/ui/Text'
 import { useCountdown } from '@/hooks/notice/use-countdown'
 import { useShelterDay } from '@/hooks/shelter/use-shelter-day'
-import { useLanguage, useTranslation } from '@/i18n'
+import { useTranslation } from '@/i18n'
 import { formatDay } from '@/i18n/dates'
 import { noticeProgress } from '@/lib/notice/timeline'
 import { useToday } from '@/store/device/today'
 
 /** How far the notice has run. For a closed animal, whose timeline stops early, its dates. */
 export function NoticeSummary({ animal }: { readonly animal: Animal }) {
-  const { t } = useTranslation()
-  const language = useLanguage()
+  const { t, language } = useTranslation()
   const today = useToday()
   const shelterDay = useShelterDay()
   const notice = useCountdown(animal)

@@ -4,7 +4,7 @@ import { use } from 'react'
 import type { StyleProp, ViewStyle } from 'react-native'
 import { CompactCards } from '@/components/animal/card/compact'
 import { Note } from '@/components/ui/Note'
-import { useLanguage, useTranslation } from '@/i18n'
+import { useTranslation } from '@/i18n'
 import { formatDay } from '@/i18n/dates'
 import { useToday } from '@/store/device/today'
 import { useChange } from '@/store/wishlist'
@@ -16,9 +16,8 @@ interface Props {
 }
 
 export function ChangeMark({ animal, style }: Props) {
-  const { t } = useTranslation()
+  const { t, language } = useTranslation()
   const styles = useStyles()
-  const language = useLanguage()
   const today = useToday()
   const change = useChange(animal.noticeNo)
   if (!change) return null

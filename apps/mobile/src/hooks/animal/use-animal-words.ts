@@ -9,7 +9,7 @@ import {
 } from '@adoption/shared'
 import { animalTitle, weightText } from '@adoption/shared/i18n'
 import { useAtlas } from '@/hooks/browse/use-regions'
-import { useLanguage, useTranslation } from '@/i18n'
+import { useTranslation } from '@/i18n'
 import { useToday } from '@/store/device/today'
 
 const GROWN_MONTHS = 12
@@ -27,8 +27,7 @@ const keepingUnit = (title: string) => title.replace(/ (?=k?g$)/, '\u00a0')
 
 /** An animal's facts in the language shown. A fact that is not known is empty. */
 export function useAnimalWords(animal: Animal) {
-  const { t } = useTranslation()
-  const language = useLanguage()
+  const { t, language } = useTranslation()
   const today = useToday()
   const english = language === 'en'
   const kind = t(`animal.kind.${animal.kind}`)

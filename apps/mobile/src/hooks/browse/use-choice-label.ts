@@ -1,5 +1,5 @@
 import { placeName, type KindChoice, type NamedValue, type Stage } from '@adoption/shared'
-import { useLanguage, useTranslation } from '@/i18n'
+import { useTranslation } from '@/i18n'
 import { formatDay } from '@/i18n/dates'
 import type { Choice } from '@/lib/browse/choices'
 import { useToday } from '@/store/device/today'
@@ -7,8 +7,7 @@ import { useAtlas } from './use-regions'
 
 /** Gives what a choice is called. One whose name has not arrived goes by its facet's. */
 export function useChoiceLabel(names: NamedValue[] = []) {
-  const { t } = useTranslation()
-  const language = useLanguage()
+  const { t, language } = useTranslation()
   const atlas = useAtlas()
   const today = useToday()
 

@@ -1,5 +1,5 @@
 import { regionName, type AnimalFilter } from '@adoption/shared'
-import { useLanguage, useTranslation } from '@/i18n'
+import { useTranslation } from '@/i18n'
 import { choicesOf, type Choice } from '@/lib/browse/choices'
 import { useChoiceLabel } from './use-choice-label'
 import { useAtlas } from './use-regions'
@@ -7,8 +7,7 @@ import { useValueNames } from './value-names'
 
 /** Each choice of a filter, with its words. */
 export function useFilterChips(filter: AnimalFilter) {
-  const { t } = useTranslation()
-  const language = useLanguage()
+  const { t, language } = useTranslation()
   const home = useAtlas().find(filter.near)
   const choices = choicesOf(filter)
   const labelOf = useChoiceLabel(useValueNames(choices))

@@ -1,7 +1,7 @@
 import { api, createAtlas, placeName } from '@adoption/shared'
 import { useQuery } from '@tanstack/react-query'
 import { createContext, use } from 'react'
-import { useLanguage } from '@/i18n'
+import { useTranslation } from '@/i18n'
 import { request } from '@/lib/network/api'
 
 const HOUR_MS = 3_600_000
@@ -22,4 +22,4 @@ export const useAtlas = () => use(AtlasContext)
 
 /** A region with its province, or nothing while it is unknown. */
 export const usePlaceName = (code: string | null | undefined) =>
-  placeName(useAtlas().lineage(code), useLanguage())
+  placeName(useAtlas().lineage(code), useTranslation().language)

@@ -1,15 +1,14 @@
 import type { Animal, Day } from '@adoption/shared'
 import { statusKey } from '@/hooks/animal/use-animal-words'
 import { useShelterDay } from '@/hooks/shelter/use-shelter-day'
-import { useLanguage, useTranslation } from '@/i18n'
+import { useTranslation } from '@/i18n'
 import { formatDay } from '@/i18n/dates'
 import { timeline, type Milestone } from '@/lib/notice/timeline'
 import { useToday } from '@/store/device/today'
 
 /** An animal's timeline, in words. */
 export function useTimeline(animal: Animal) {
-  const { t } = useTranslation()
-  const language = useLanguage()
+  const { t, language } = useTranslation()
   const shelterDay = useShelterDay()
   const isAbroad = useToday() !== shelterDay
   const short = (day: Day) => formatDay(day, language, shelterDay)

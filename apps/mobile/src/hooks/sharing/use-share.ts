@@ -1,7 +1,7 @@
 import { MAX_SHARED_ANIMALS, type Animal } from '@adoption/shared'
 import { animalTitle } from '@adoption/shared/i18n'
 import { useAbout } from '@/hooks/network/use-about'
-import { useLanguage, useTranslation } from '@/i18n'
+import { useTranslation } from '@/i18n'
 import { serverUrl } from '@/lib/network/server-url'
 import { animalPath, picksPath } from '@/lib/sharing/paths'
 import { shareLink } from '@/lib/sharing/share-link'
@@ -21,8 +21,7 @@ export function useShare() {
 
 /** Shares one animal or a handful. The link names them, and holds nothing else. */
 export function useShareAnimals() {
-  const { t } = useTranslation()
-  const language = useLanguage()
+  const { t, language } = useTranslation()
   const today = useToday()
   const share = useShare()
 

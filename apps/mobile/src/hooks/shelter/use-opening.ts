@@ -1,6 +1,6 @@
 import { daysBetween, type Day, type Shelter } from '@adoption/shared'
 import { openingAt, type Opening } from '@adoption/shared/shelter'
-import { useLanguage, useTranslation } from '@/i18n'
+import { useTranslation } from '@/i18n'
 import { formatDay } from '@/i18n/dates'
 import { useNow } from '@/store/device/today'
 import { useShelterDay } from './use-shelter-day'
@@ -10,8 +10,7 @@ const KOREA_OFFSET_MINUTES = -9 * 60
 
 /** Whether the shelter is open this minute, in words. Null where its hours are unknown. */
 export function useOpening(shelter: Shelter) {
-  const { t } = useTranslation()
-  const language = useLanguage()
+  const { t, language } = useTranslation()
   const shelterDay = useShelterDay()
   const now = new Date(useNow())
   const isAbroad = now.getTimezoneOffset() !== KOREA_OFFSET_MINUTES

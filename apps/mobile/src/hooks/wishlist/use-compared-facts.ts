@@ -1,7 +1,7 @@
 import { tags, type Animal } from '@adoption/shared'
 import { useAnimalWords, useDistanceText } from '@/hooks/animal/use-animal-words'
 import { useCountdown } from '@/hooks/notice/use-countdown'
-import { useLanguage, useTranslation } from '@/i18n'
+import { useTranslation } from '@/i18n'
 import { formatDay } from '@/i18n/dates'
 import { useHome } from '@/store/browse/saved-search'
 import { useToday } from '@/store/device/today'
@@ -13,8 +13,7 @@ export type ComparedFact = (typeof comparedFacts)[number]
 
 /** An animal's column: each fact, which is empty if unknown, and a quieter remark on it. */
 export function useComparedFacts(animal: Animal): Record<ComparedFact, [string, string?]> {
-  const { t } = useTranslation()
-  const language = useLanguage()
+  const { t, language } = useTranslation()
   const today = useToday()
   const words = useAnimalWords(animal)
   const notice = useCountdown(animal)

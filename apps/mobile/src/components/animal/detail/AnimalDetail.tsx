@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text'
 import { NoteCard } from '@/components/wishlist/notes/NoteCard'
 import { useRelated } from '@/hooks/animal/use-related'
 import { useOnline } from '@/hooks/network/use-online'
-import { useLanguage, useTranslation } from '@/i18n'
+import { useTranslation } from '@/i18n'
 import { formatAgo } from '@/i18n/dates'
 import { useLargeText } from '@/theme'
 import { FoundTogether } from '../related/FoundTogether'
@@ -31,8 +31,7 @@ interface Props {
 
 /** The animal first, then its record, and then where to go from here. */
 export function AnimalDetail({ animal, syncedAt, onPull }: Props) {
-  const { t } = useTranslation()
-  const language = useLanguage()
+  const { t, language } = useTranslation()
   const largeText = useLargeText()
   const online = useOnline()
   const related = useRelated(animal)

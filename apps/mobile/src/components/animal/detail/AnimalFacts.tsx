@@ -2,14 +2,13 @@ import type { Animal } from '@adoption/shared'
 import PawPrint from 'lucide-react-native/icons/paw-print'
 import { usePlaceName } from '@/hooks/browse/use-regions'
 import { useAnimalWords } from '@/hooks/animal/use-animal-words'
-import { useLanguage, useTranslation } from '@/i18n'
+import { useTranslation } from '@/i18n'
 import { formatDay } from '@/i18n/dates'
 import { healthTermsInEnglish } from '@/i18n/health-terms'
 import { Facts } from './Facts'
 
 export function AnimalFacts({ animal }: { readonly animal: Animal }) {
-  const { t } = useTranslation()
-  const language = useLanguage()
+  const { t, language } = useTranslation()
   const words = useAnimalWords(animal)
   const region = usePlaceName(animal.regionCode)
   const unknown = t('detail.unknown')

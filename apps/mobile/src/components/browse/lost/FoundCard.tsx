@@ -5,7 +5,7 @@ import { CardLine, typeAndBreed } from '@/components/animal/card/CardLine'
 import { CardRecord } from '@/components/animal/card/CardRecord'
 import { useAnimalWords } from '@/hooks/animal/use-animal-words'
 import { usePlaceName } from '@/hooks/browse/use-regions'
-import { useLanguage, useTranslation } from '@/i18n'
+import { useTranslation } from '@/i18n'
 import { formatDay } from '@/i18n/dates'
 import { isSignOfOwner } from '@/lib/browse/lost-pet'
 import { useToday } from '@/store/device/today'
@@ -13,10 +13,10 @@ import { ClaimBadge } from './ClaimBadge'
 
 /** An animal as its owner would know it: by where it was found and what it wore. */
 export const FoundCard = memo(function FoundCard({ animal }: { readonly animal: Animal }) {
-  const { t } = useTranslation()
+  const { t, language } = useTranslation()
   const words = useAnimalWords(animal)
   const region = usePlaceName(animal.regionCode)
-  const date = formatDay(animal.foundDate, useLanguage(), useToday())
+  const date = formatDay(animal.foundDate, language, useToday())
   const signs = animal.tags.filter(isSignOfOwner).map(tag => t(`facets.tag.values.${tag}`))
 
   return (

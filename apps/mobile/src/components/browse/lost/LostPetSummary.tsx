@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text'
 import { TextButton } from '@/components/ui/TextButton'
 import { useFilterName } from '@/hooks/browse/use-filter-chips'
 import { usePlaceName } from '@/hooks/browse/use-regions'
-import { useLanguage, useTranslation } from '@/i18n'
+import { useTranslation } from '@/i18n'
 import { formatDay } from '@/i18n/dates'
 import type { LostPet } from '@/lib/browse/lost-pet'
 import { useToday } from '@/store/device/today'
@@ -22,8 +22,7 @@ interface Props {
 }
 
 export function LostPetSummary({ pet, filter, total, onEdit, onEnd }: Props) {
-  const { t } = useTranslation()
-  const language = useLanguage()
+  const { t, language } = useTranslation()
   const today = useToday()
   const place = usePlaceName(pet.district)
   const looks = useFilterName({ ...pet.looks, kind: 'all' })

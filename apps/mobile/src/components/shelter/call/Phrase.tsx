@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 import { Text } from '@/components/ui/Text'
-import { useLanguage, useTranslation } from '@/i18n'
+import { useTranslation } from '@/i18n'
 import type { en } from '@/i18n/messages/shelter'
 import { spacing } from '@/theme'
 
@@ -12,8 +12,7 @@ interface Props {
 
 /** Something to say to a shelter: always in Korean, with its meaning for other readers. */
 export function Phrase({ name, number }: Props) {
-  const { t } = useTranslation()
-  const language = useLanguage()
+  const { t, language } = useTranslation()
   return (
     <View style={styles.phrase}>
       <Text variant="bodyStrong" selectable accessibilityLanguage="ko">

@@ -6,7 +6,7 @@ import { ChoiceGroup } from '@/components/ui/ChoiceGroup'
 import { IconButton } from '@/components/ui/IconButton'
 import { Section } from '@/components/ui/Section'
 import { Text } from '@/components/ui/Text'
-import { useLanguage, useTranslation } from '@/i18n'
+import { useTranslation } from '@/i18n'
 import { formatDay } from '@/i18n/dates'
 import { useToday } from '@/store/device/today'
 import { cardSurface, makeStyles, radius } from '@/theme'
@@ -25,9 +25,8 @@ interface Props {
 
 /** A recent day: a jump to about then, and steps of one day from there. */
 export function DayField({ day, onChange }: Props) {
-  const { t } = useTranslation()
+  const { t, language } = useTranslation()
   const styles = useStyles()
-  const language = useLanguage()
   const today = useToday()
   const ago = daysBetween(day, today)
 

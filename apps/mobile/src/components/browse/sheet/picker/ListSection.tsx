@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { Disclosure } from '@/components/ui/Disclosure'
 import { useFinder } from '@/hooks/browse/use-finder'
 import { isNamed, keepName, useValueNames } from '@/hooks/browse/value-names'
-import { useLanguage, useTranslation } from '@/i18n'
+import { useTranslation } from '@/i18n'
 import { choosing, toggled } from '@/lib/browse/choices'
 import { useSearchReader } from '@/store/animal/search-reader'
 import type { SectionProps } from '../props'
@@ -16,8 +16,8 @@ interface Props extends SectionProps {
 
 /** A facet with too many values for chips, as a row that opens its picker. */
 export function ListSection({ name, draft, counts, onChange }: Props) {
-  const { t } = useTranslation()
-  const spelling = useLanguage() === 'ko' ? 'name' : 'nameEn'
+  const { t, language } = useTranslation()
+  const spelling = language === 'ko' ? 'name' : 'nameEn'
   const { findValues } = useFinder()
   const { breedByKey } = useSearchReader()
   const summarise = useSummary()

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text'
 import { TextButton } from '@/components/ui/TextButton'
 import { useFinder } from '@/hooks/browse/use-finder'
 import { useAtlas } from '@/hooks/browse/use-regions'
-import { useLanguage, useTranslation } from '@/i18n'
+import { useTranslation } from '@/i18n'
 import { codesOf, isDistrict, regionsIn } from '@/lib/browse/regions'
 import { MAX_ROWS, PickerSheet } from '../picker/PickerSheet'
 
@@ -22,8 +22,7 @@ interface Props {
 
 /** One district, by its name or through its province. */
 export function DistrictPicker({ onPick, ...sheet }: Props) {
-  const { t } = useTranslation()
-  const language = useLanguage()
+  const { t, language } = useTranslation()
   const atlas = useAtlas()
   const { findRegions } = useFinder()
   const [province, setProvince] = useState<string | null>(null)

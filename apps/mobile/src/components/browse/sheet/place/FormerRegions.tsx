@@ -1,12 +1,11 @@
 import { placeName } from '@adoption/shared'
 import { Text } from '@/components/ui/Text'
 import { useAtlas } from '@/hooks/browse/use-regions'
-import { useLanguage, useTranslation } from '@/i18n'
+import { useTranslation } from '@/i18n'
 
 /** Says why a saved region that was merged or split shows under another name. */
 export function FormerRegions({ codes }: { readonly codes: string[] }) {
-  const { t } = useTranslation()
-  const language = useLanguage()
+  const { t, language } = useTranslation()
   const atlas = useAtlas()
   return atlas.list.former
     .filter(former => codes.includes(former.code))

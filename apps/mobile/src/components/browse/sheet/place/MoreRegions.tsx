@@ -6,7 +6,7 @@ import { TextButton } from '@/components/ui/TextButton'
 import { useChoiceLabel } from '@/hooks/browse/use-choice-label'
 import { useFinder } from '@/hooks/browse/use-finder'
 import { useAtlas } from '@/hooks/browse/use-regions'
-import { useLanguage, useTranslation } from '@/i18n'
+import { useTranslation } from '@/i18n'
 import { choosing } from '@/lib/browse/choices'
 import {
   codesOf,
@@ -22,8 +22,7 @@ import type { SectionProps } from '../props'
 
 /** The ways beyond one province: a search among all regions, and a district's neighbours. */
 export function MoreRegions({ draft, counts, onChange }: SectionProps) {
-  const { t } = useTranslation()
-  const language = useLanguage()
+  const { t, language } = useTranslation()
   const atlas = useAtlas()
   const { findRegions } = useFinder()
   const labelOf = useChoiceLabel()

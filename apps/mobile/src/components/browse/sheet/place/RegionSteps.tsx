@@ -4,7 +4,7 @@ import { ChoiceGroup } from '@/components/ui/ChoiceGroup'
 import { Disclosure } from '@/components/ui/Disclosure'
 import { countIn } from '@/hooks/browse/use-facet-counts'
 import { useAtlas } from '@/hooks/browse/use-regions'
-import { useLanguage, useTranslation } from '@/i18n'
+import { useTranslation } from '@/i18n'
 import { choosing } from '@/lib/browse/choices'
 import { currentRegions, provincesOf, regionsIn, toggleDistrict } from '@/lib/browse/regions'
 import type { SectionProps } from '../props'
@@ -19,8 +19,7 @@ interface Props extends SectionProps {
 
 /** A province, then any of its districts. A new province clears all other regions. */
 export function RegionSteps({ draft, counts, onChange, open, onOpen }: Props) {
-  const { t } = useTranslation()
-  const language = useLanguage()
+  const { t, language } = useTranslation()
   const atlas = useAtlas()
   const summarise = useSummary()
   const chosen = currentRegions(draft.region, atlas)

@@ -3,7 +3,7 @@ import 'leaflet/dist/leaflet.css'
 import { useEffect, useRef } from 'react'
 import { useAtlas } from '@/hooks/browse/use-regions'
 import { useAbout } from '@/hooks/network/use-about'
-import { useLanguage, useTranslation } from '@/i18n'
+import { useTranslation } from '@/i18n'
 import { useColors } from '@/theme'
 import type { PinMapProps } from '../props'
 import { element, icon } from './elements'
@@ -12,9 +12,8 @@ import { addPlaceNames } from './place-names'
 import { ZoomButtons } from './ZoomButtons'
 
 export function LeafletMap({ lat, lng, name, still }: PinMapProps) {
-  const { t } = useTranslation()
+  const { t, language } = useTranslation()
   const colors = useColors()
-  const language = useLanguage()
   const regions = useAtlas().list.items
   const tiles = useAbout()?.mapTiles
   const frame = useRef<HTMLDivElement>(null)
