@@ -1,8 +1,7 @@
 // Tests start hundreds of embedded databases and use each for a moment. `npm test` asks for these
 // savings, and benchmarks and recordings get the database as it ships.
-import { appendFileSync, cpSync, readFileSync } from 'node:fs'
+import { cpSync, readFileSync } from 'node:fs'
 import { createRequire } from 'node:module'
-import { join } from 'node:path'
 import { setFlagsFromString } from 'node:v8'
 
 const isWanted = Boolean(process.env.TEST_QUICK_START)
@@ -20,8 +19,6 @@ const held = {}
 export function copyEmbeddedDatabase(from, to) {
   cpSync(from, to, { recursive: true, filter: path => !(isWanted && UNREAD.test(path)) })
   if (!isWanted) return
-  // Clearing the usual 128 MB is half of a start.
-  appendFileSync(join(to, 'postgresql.conf'), 'shared_buffers = 16MB\n')
   const wasm = createRequire(import.meta.url).resolve('@electric-sql/pglite/pglite.wasm')
   held.module ??= new WebAssembly.Module(readFileSync(wasm))
 }
