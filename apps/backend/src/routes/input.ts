@@ -1,8 +1,7 @@
-import type { Endpoint } from '@adoption/shared'
+import { memoise, type Endpoint } from '@adoption/shared'
 import type { Request } from 'express'
 import { z } from 'zod'
 import { ApiError } from '../lib/api-error'
-import { memoise } from '../lib/memoise'
 
 const MAX_CAUSES = 5
 const MAX_NAME_LENGTH = 50

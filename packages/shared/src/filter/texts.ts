@@ -1,4 +1,4 @@
-import { remembered } from '../rules/remembered'
+import { memoise } from '../rules/memoise'
 import { foldText } from '../rules/text'
 import type { Trait } from './dimension'
 import type { Reading } from './search/reading'
@@ -8,7 +8,7 @@ const searchText = (...fields: (string | null)[]) =>
   // Unlike `replace`, `join` gives a flat string, which takes a fraction of the memory.
   foldText(fields.join('|')).split(' ').join('')
 
-const commonText = remembered(searchText)
+const commonText = memoise(searchText)
 
 /** The searched texts that thousands of animals have in common. */
 export const sharedTexts: Trait<string>[] = [

@@ -1,9 +1,9 @@
 import type { Listed } from '../filter/dimension'
-import { remembered } from '../rules/remembered'
+import { memoise } from '../rules/memoise'
 import { foldText } from '../rules/text'
 
 const lettersOf = (text: string) => foldText(text).replace(/[^\p{L}\p{N}]/gu, '')
-const sheltersLetters = remembered(lettersOf)
+const sheltersLetters = memoise(lettersOf)
 
 /** What shelters write where they know no place, or were handed the animal at their desk. */
 const NO_PLACE = /^(미상|불명|없음|모름|기타|(유기)?(동물|견)?(보호소|보호센터|센터))?$/

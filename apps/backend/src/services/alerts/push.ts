@@ -6,7 +6,7 @@ import type { Db } from '../../db/database'
 import { sessions } from '../../db/schema/account'
 import { deviceTokens, notifications, unpushedRounds } from '../../db/schema/alerts'
 import type { Context } from '../context'
-import { inParts } from './in-parts'
+import { inParts } from '../../lib/in-parts'
 import { readUnread } from './unread'
 
 const MEMBERS_AT_ONCE = 1000

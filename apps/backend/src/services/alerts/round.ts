@@ -3,7 +3,7 @@ import pLimit from 'p-limit'
 import type { Db } from '../../db/database'
 import { users } from '../../db/schema/account'
 import { news, notifications, unpushedRounds } from '../../db/schema/alerts'
-import { inParts } from './in-parts'
+import { inParts } from '../../lib/in-parts'
 import type { News } from './notification'
 
 export const ROUND_CHANNEL = 'alert_round'

@@ -1,9 +1,8 @@
-import type { Animal, AnimalFilter } from '@adoption/shared'
+import { memoise, type Animal, type AnimalFilter } from '@adoption/shared'
 import { and, eq, gt, sql } from 'drizzle-orm'
 import type { Db } from '../../db/database'
 import { subscriptions } from '../../db/schema/alerts'
 import type { Catalogue } from '../catalogue'
-import { memoise } from '../../lib/memoise'
 import { fromStored } from './stored-search'
 
 const MEMBERS_AT_ONCE = 250

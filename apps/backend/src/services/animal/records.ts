@@ -4,6 +4,7 @@ import { hash } from 'node:crypto'
 import type { Context } from '../context'
 import { isAnyOf } from '../../db/any-of'
 import { animals } from '../../db/schema/animals'
+import { inParts } from '../../lib/in-parts'
 import type { Gallery } from '../gallery'
 import type { Shelters } from '../shelter'
 import { animalOf } from './answer'
@@ -56,9 +57,8 @@ export function createRecords(
         if (json) found.set(noticeNo, json)
         else missing.push(noticeNo)
       }
-      for (let start = 0; start < missing.length; start += BATCH_SIZE) {
-        const loaded = await load(missing.slice(start, start + BATCH_SIZE))
-        for (const [noticeNo, json] of loaded) found.set(noticeNo, json)
+      for (const batch of inParts(missing, BATCH_SIZE)) {
+        for (const [noticeNo, json] of await load(batch)) found.set(noticeNo, json)
       }
       return found
     },

@@ -1,9 +1,8 @@
-import type { AnimalFilter, Listed } from '@adoption/shared'
+import { memoise, type AnimalFilter, type Listed } from '@adoption/shared'
 import { conditionsOf, type Condition } from '@adoption/shared/filter'
 import { createListing, type Listing } from './listing'
 import type { Rows } from './listing/rows'
 import { select } from './listing/select'
-import { memoise } from '../../lib/memoise'
 import type { SceneOf } from './scenes'
 
 /** Indexes a batch of animals once, so that thousands of searches can be tried on it. */

@@ -1,7 +1,6 @@
-import { facets, type FacetName, type Suggestion, type Tally } from '@adoption/shared'
+import { facets, memoise, type FacetName, type Suggestion, type Tally } from '@adoption/shared'
 import { suggest } from '@adoption/shared/filter/search'
 import { tallyOf } from './listing/tally'
-import { memoise } from '../../lib/memoise'
 import type { DatedFilter, Sources } from './sources'
 
 const MAX_SUGGESTIONS = 8

@@ -4,7 +4,7 @@ import { BREEDS } from '../../vocabulary/breeds'
 import { runTogether } from '../../vocabulary/glossary'
 import { isHangul, keysOf } from './hangul'
 import type { Word } from './lexicon'
-import { remembered } from '../../rules/remembered'
+import { memoise } from '../../rules/memoise'
 import { tokensOf } from './tokens'
 import { COLOUR_WORDS } from './words/colours'
 import { namesOf } from './words/places'
@@ -20,7 +20,7 @@ export interface Sources {
 /** As in Dongnae-gu. They are no word of the name. */
 const PLACE_ENDINGS = ['do', 'si', 'gun', 'gu']
 
-const formsOf = remembered(name => {
+const formsOf = memoise(name => {
   const words = tokensOf(name)
   const spelling = runTogether(words.join(''))
   const laterKeys = words.flatMap((word, at) =>

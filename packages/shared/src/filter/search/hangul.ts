@@ -5,11 +5,11 @@ import {
   combineCharacter,
   removeLastCharacter,
 } from 'es-hangul'
-import { remembered } from '../../rules/remembered'
+import { memoise } from '../../rules/memoise'
 
 export const isHangul = (word: string) => /[가-힣ㄱ-ㅎ]/.test(word)
 
-const keysOfSyllable = remembered(disassemble)
+const keysOfSyllable = memoise(disassemble)
 
 /** The keys that type a word. 맕, on the way to 말티즈, is ㅁㅏㄹㅌ. */
 export const keysOf = (word: string) => word.replace(/[가-힣]/g, keysOfSyllable)

@@ -2,7 +2,7 @@ import { keepOpen } from './completions'
 import { guess, type Clues } from './guess'
 import { lookUp, splitsOf, type Lexicon, type Piece } from './lexicon'
 import { either, textTerm } from './terms'
-import { remembered } from '../../rules/remembered'
+import { memoise } from '../../rules/memoise'
 
 const LONGEST_PHRASE = 6
 
@@ -34,6 +34,6 @@ function cut(tokens: string[], clues: Clues): Piece[] {
 
 /** Cuts a search into its meanings, wherever its spaces fall: `golden retriever`, `검은고양이`. */
 export function piecesOf(tokens: string[], lexicon: Lexicon, occurs: Clues['occurs']) {
-  const clues = { lexicon, occurs: remembered(occurs), isLast: true }
+  const clues = { lexicon, occurs: memoise(occurs), isLast: true }
   return keepOpen(cut(tokens, clues), lexicon)
 }

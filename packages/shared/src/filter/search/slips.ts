@@ -1,7 +1,7 @@
 import leven from 'leven'
 import { isHangul, keysOf } from './hangul'
 import type { Entry, Lexicon } from './lexicon'
-import { remembered } from '../../rules/remembered'
+import { memoise } from '../../rules/memoise'
 
 /** Korean spells a foreign name with either letter of these pairs. */
 const ALIKE = new Map(
@@ -19,7 +19,7 @@ const shelves = new WeakMap<Lexicon, (sound: string) => Entry[]>()
 export function startingLike(word: string, lexicon: Lexicon) {
   const shelfOf =
     shelves.get(lexicon) ??
-    remembered(sound => [...lexicon.values()].filter(it => soundOf(it.keys.charAt(0)) === sound))
+    memoise(sound => [...lexicon.values()].filter(it => soundOf(it.keys.charAt(0)) === sound))
   shelves.set(lexicon, shelfOf)
   return shelfOf(soundOf(keysOf(word).charAt(0)))
 }
