@@ -54,6 +54,8 @@ export async function launchAsMember(page, server, email, { path = 'profile', ni
   )
   await page.goto(`/app/${path}`)
   await earlierVisit.dispose()
+  // What a test changes next must arrive as a live event, and not with the launch.
+  await expect.poll(() => server.services.realtime.membersHere()).toContain(member.id)
   return member
 }
 
