@@ -29,7 +29,7 @@ const project = platform => {
 module.exports = {
   projects: ['ios', 'android'].map(project),
   globalSetup: '<rootDir>/src/__tests__/whole-app/server/global-setup.js',
-  // In CI other suites run alongside, and each worker would compile the same modules.
+  // In CI longer suites run alongside.
   maxWorkers: process.env.CI ? '25%' : '50%',
   // An app never ends by itself, so a test may leave one of its timers running.
   forceExit: true,
