@@ -33,7 +33,7 @@ const projectsOf = (name: string, all: string[], env = {}) =>
 const takesEitherDatabase = (file: string) =>
   file.startsWith('apps/backend') && !/\.(postgres|embedded)\./.test(file)
 
-const projects = projectsOf(TEST_DATABASE_URL ? 'postgres' : 'embedded', files)
+const projects = projectsOf('unit', files)
 if (CI && TEST_DATABASE_URL) {
   projects.push(
     ...projectsOf('embedded', files.filter(takesEitherDatabase), { TEST_DATABASE_URL: '' })
